@@ -1,0 +1,48 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const missingFromHermes = ['PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+  object: 'Intl',
+  property,
+  message: 'Hermes lacks it, and neither Jest nor Chromium would notice.',
+}));
+
+// The type checker and dependency-cruiser already resolve every import, and far faster.
+const importResolution = [
+  'namespace',
+  'no-unresolved',
+  'named',
+  'default',
+  'export',
+  'no-named-as-default',
+  'no-named-as-default-member',
+  'no-duplicates',
+];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '**/expo-env.d.ts', 'test-results', 'playwright-report']),
+  {
+    files: ['apps/mobile/**', 'dev/mobile/**', '**/*.tsx'],
+    extends: [expo],
+    rules: Object.fromEntries(importResolution.map((rule) => [`import/${rule}`, 'off'])),
+  },
+  typescript.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-duplicate-imports': ['error', { allowSeparateTypeImports: true }],
+      '@typescript-eslint/no-redeclare': 'off',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['apps/mobile/**', 'packages/**'],
+    rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
+  },
+  {
+    // Metro loads assets, and Jest its mocks, through require.
+    files: ['apps/mobile/**', 'dev/mobile/**', 'test/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+);
