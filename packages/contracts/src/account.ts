@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { Id, Instant } from './common';
+import { Tier, TierSource } from './membership';
+import { defineRoute } from './route';
+
+export const User = z.object({
+  id: Id,
+  email: z.string().nullable(),
+  displayName: z.string(),
+  createdAt: Instant,
+  consentedAt: Instant.nullable(),
+  tier: Tier,
+  tierSource: TierSource,
+  tierExpiresAt: Instant.nullable(),
+  /** Finished in this Seoul month. */
+  usage: z.object({ debates: z.number(), analyses: z.number() }),
+  usageRenewsAt: Instant,
+  /** Questions put to the moderator in this Seoul day. */
+  prechatToday: z.number(),
+});
+export type User = z.infer<typeof User>;
+
+export const getMe = defineRoute({ method: 'GET', path: '/me', access: 'beforeConsent', reply: User });
+
+export const giveConsent = defineRoute({
+  method: 'POST',
+  path: '/me/consent',
+  access: 'beforeConsent',
+  reply: User,
+});

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { CitedText } from './citations';
+import { Id, StockSymbol, typedText } from './common';
+import {
+  ClosingEvent,
+  Conclusion,
+  DoneEvent,
+  FailedEvent,
+  Message,
+  Speaker,
+  StartedEvent,
+} from './conversations';
+import { limits } from './limits';
+import { defineStream } from './route';
+
+export const ROUNDS = 3;
+
+/** One checked sentence to append as it is. Its citations index its own text. */
+const DeltaEvent = CitedText.extend({ type: z.literal('delta'), speaker: Speaker, round: z.number() });
+const MessageEvent = Message.extend({ type: z.literal('message') });
+const ConclusionEvent = Conclusion.extend({ type: z.literal('conclusion') });
+
+export const PrechatEvent = z.discriminatedUnion('type', [
+  StartedEvent,
+  DeltaEvent,
+  MessageEvent,
+  DoneEvent,
+  FailedEvent,
+]);
+export type PrechatEvent = z.infer<typeof PrechatEvent>;
+
+export const DebateEvent = z.discriminatedUnion('type', [
+  ...PrechatEvent.options,
+  ClosingEvent,
+  ConclusionEvent,
+]);
+export type DebateEvent = z.infer<typeof DebateEvent>;
+
+/** Streams `started`, the user's own `message`, then the moderator's answer. It needs no receipt. */
+export const askModerator = defineStream({
+  method: 'POST',
+  path: '/prechat',
+  body: z.object({
+    symbol: StockSymbol,
+    prechatId: Id.nullish(),
+    text: typedText(limits.messageCharacters).min(1),
+  }),
+  events: PrechatEvent,
+});
+
+export const startDebate = defineStream({
+  method: 'POST',
+  path: '/debates',
+  body: z.object({ symbol: StockSymbol, prechatId: Id.nullish() }),
+  events: DebateEvent,
+});

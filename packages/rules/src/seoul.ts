@@ -1,0 +1,35 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// Korea keeps no summer time, so a fixed offset is exact and needs no Intl support on the phone.
+const SEOUL_OFFSET_MS = 9 * HOUR_MS;
+
+const seoulWallClock = (instant: Date) => new Date(instant.getTime() + SEOUL_OFFSET_MS).toISOString();
+
+/** YYYY-MM-DD */
+export const seoulDay = (instant: Date) => seoulWallClock(instant).slice(0, 10);
+/** YYYY-MM */
+export const seoulMonth = (instant: Date) => seoulWallClock(instant).slice(0, 7);
+/** HH:MM */
+export const seoulTime = (instant: Date) => seoulWallClock(instant).slice(11, 16);
+
+export const startOfSeoulDay = (day: string) => new Date(Date.parse(day) - SEOUL_OFFSET_MS);
+
+export const addDays = (day: string, count: number) =>
+  new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** 0 is Sunday. */
+export const weekdayOf = (day: string) => new Date(day).getUTCDay();
+
+export function shiftMonth(month: string, count: number) {
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + count);
+  return first.toISOString().slice(0, 7);
+}
+
+export const nextSeoulDayStart = (instant: Date) => startOfSeoulDay(addDays(seoulDay(instant), 1));
+export const nextSeoulMonthStart = (instant: Date) =>
+  startOfSeoulDay(`${shiftMonth(seoulMonth(instant), 1)}-01`);
