@@ -1,0 +1,10 @@
+import { accountFeature } from './features/account/feature';
+import type { Feature } from './features/feature';
+import { signInFeature } from './features/sign-in/feature';
+import type { Services } from './services';
+
+/** Jobs that are run together run in this order. */
+export const listFeatures = (services: Services): Feature[] => [
+  signInFeature(services),
+  accountFeature(services),
+];

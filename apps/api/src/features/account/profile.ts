@@ -1,0 +1,36 @@
+import type { User } from '@wontak/contracts/account';
+import { quotaRenewsAt } from '@wontak/rules/quotas';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Core } from '../../core';
+import { users } from '../../db/schema/users';
+import { signedOut } from '../../http/common-refusals';
+import { readStanding } from '../membership/tier';
+import { readUsage } from '../membership/usage';
+
+export async function readProfile({ db, clock }: Core, userId: string): Promise<User> {
+  const now = clock.now();
+  const [[user], standing, { prechat, ...usage }] = await Promise.all([
+    db.select().from(users).where(eq(users.id, userId)),
+    readStanding(db, userId, now),
+    readUsage(db, userId, now),
+  ]);
+  if (!user) throw signedOut();
+  return {
+    id: user.id,
+    email: user.email,
+    displayName: user.displayName,
+    createdAt: user.createdAt.toISOString(),
+    consentedAt: user.consentedAt?.toISOString() ?? null,
+    ...standing,
+    usage,
+    usageRenewsAt: quotaRenewsAt('debates', now).toISOString(),
+    prechatToday: prechat,
+  };
+}
+
+export async function recordConsent({ db, clock }: Core, userId: string) {
+  await db
+    .update(users)
+    .set({ consentedAt: clock.now() })
+    .where(and(eq(users.id, userId), isNull(users.consentedAt)));
+}

@@ -1,0 +1,56 @@
+import type { Language } from '@wontak/contracts/common';
+import type { ParsedInput, Route, RouteEvent, RouteReply, StreamRoute } from '@wontak/contracts/route';
+import type { Context } from 'hono';
+import { eventStream, type EventSink } from './event-stream';
+import { readInput } from './read-input';
+
+export interface Session {
+  userId: string;
+  tokenHash: string;
+  consented: boolean;
+}
+
+/** What the middleware has learned about the caller. `session` is unset on public routes. */
+export interface CallerVariables {
+  Variables: { language: Language; clientIp: string; session: Session };
+}
+
+export type Call<R extends Route> = ParsedInput<R> & { language: Language; clientIp: string } & (R extends {
+    access: 'public';
+  }
+    ? unknown
+    : Session);
+
+export interface Endpoint {
+  route: Route;
+  respond(context: Context<CallerVariables>): Promise<Response>;
+}
+
+async function readCall<R extends Route>(route: R, context: Context<CallerVariables>) {
+  const { language, clientIp, session } = context.var;
+  return { ...(await readInput(route, context.req)), ...session, language, clientIp } as Call<R>;
+}
+
+export function endpoint<R extends Route>(
+  route: R,
+  handle: (call: Call<R>) => Promise<RouteReply<R>>,
+): Endpoint {
+  return {
+    route,
+    async respond(context) {
+      const reply = await handle(await readCall(route, context));
+      return route.reply ? context.json(reply as object) : context.body(null, 204);
+    },
+  };
+}
+
+/** `prepare` may still refuse with a status. The function that it returns runs once the stream is open. */
+export function streamEndpoint<R extends StreamRoute>(
+  route: R,
+  prepare: (call: Call<R>) => Promise<(sink: EventSink<RouteEvent<R>>) => Promise<void>>,
+): Endpoint {
+  return {
+    route,
+    respond: async (context) => eventStream(context, await prepare(await readCall(route, context))),
+  };
+}

@@ -1,0 +1,24 @@
+export interface PromptMessage {
+  role: 'system' | 'user' | 'assistant';
+  content: string;
+}
+
+export interface Prompt {
+  messages: PromptMessage[];
+  maxTokens: number;
+  /** Asks for JSON of this shape in place of prose. */
+  jsonSchema?: { name: string; schema: Record<string, unknown> };
+}
+
+export interface TokenUse {
+  input: number;
+  output: number;
+}
+
+export interface Model {
+  /** Yields the reply as it is written. Throws unless the model itself ended the reply. */
+  stream(
+    prompt: Prompt,
+    options: { signal: AbortSignal; onTokens(use: TokenUse): void },
+  ): AsyncIterable<string>;
+}

@@ -1,0 +1,37 @@
+import { fileURLToPath } from 'node:url';
+import type { DestinationStream } from 'pino';
+import type { Clock } from './clock';
+import type { Core } from './core';
+import { connectDatabase } from './db/connect';
+import { migrateDatabase } from './db/migrate';
+import { createSmtpMailer } from './integrations/smtp/smtp-mailer';
+import { createLog } from './log';
+import { createSecrets } from './secrets';
+import type { Settings } from './settings';
+
+// One folder up from both src/ and the built dist/.
+const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
+
+/** What an entry point hands in as objects. Everything else is built from the settings. */
+export interface HandedIn {
+  clock: Clock;
+  logDestination?: DestinationStream;
+}
+
+export async function openServices(settings: Settings, { clock, logDestination }: HandedIn) {
+  const log = createLog(settings.LOG_LEVEL, logDestination);
+  const db = connectDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
+  await migrateDatabase(db, MIGRATIONS);
+  const secrets = createSecrets(settings.HASH_SECRET, settings.ENCRYPTION_KEY);
+  const core: Core = { settings, db, clock, log, secrets };
+
+  return {
+    ...core,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    async close() {
+      await db.$client.end();
+    },
+  };
+}
+
+export type Services = Awaited<ReturnType<typeof openServices>>;

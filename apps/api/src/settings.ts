@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+const address = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ''));
+const wholeNumber = (fallback: number) => z.coerce.number().int().min(0).default(fallback);
+const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+
+const Settings = z.object({
+  PORT: wholeNumber(8787),
+  /** Where users reach this server. The web version is served from it. */
+  PUBLIC_URL: address,
+  CORS_ORIGINS: commaList.default([]),
+  /** How many proxies stand in front of the server, each adding to X-Forwarded-For. */
+  PROXY_HOPS: wholeNumber(0),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: wholeNumber(10),
+  /** Off for an instance that should only answer requests. */
+  RUN_JOBS: z.stringbool().default(true),
+  HASH_SECRET: z.string().min(32),
+  ENCRYPTION_KEY: z.hex().length(64),
+
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+  SIGN_INS_PER_IP_HOUR: wholeNumber(60),
+
+  MODEL_BASE_URL: address,
+  MODEL_API_KEY: z.string(),
+  MODEL_NAME: z.string(),
+
+  KIS_BASE_URL: address,
+  KIS_MASTER_URL: address,
+  KIS_APP_KEY: z.string(),
+  KIS_APP_SECRET: z.string(),
+  KIS_PACE_MS: wholeNumber(100),
+});
+export type Settings = z.infer<typeof Settings>;
+
+export type Environment = Record<string, string | undefined>;
+
+/** `NAME=` in a .env file means "not set". */
+export const withoutBlanks = (environment: Environment): Environment =>
+  Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
+
+export function readSettings(environment: Environment): Settings {
+  const given = withoutBlanks(environment);
+  const parsed = Settings.safeParse(given);
+  if (parsed.success) return parsed.data;
+  const problems = parsed.error.issues.map(({ path, message }) =>
+    String(path[0]) in given ? `${path.join('.')}: ${message}` : `${path.join('.')} is not set`,
+  );
+  throw new Error(`Check the settings:\n  ${problems.join('\n  ')}`);
+}

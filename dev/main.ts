@@ -1,0 +1,47 @@
+import './env-file';
+import { networkInterfaces } from 'node:os';
+import { developmentDatabase } from './database';
+import { spawnExpo } from './expo';
+import { signInCodeIn } from './mail/inbox';
+import { startStack } from './stack';
+
+const webPort = process.env.WEB_PORT || '8081';
+const lanAddress = Object.values(networkInterfaces())
+  .flat()
+  .find((network) => network?.family === 'IPv4' && !network.internal)?.address;
+
+async function develop() {
+  const webOrigins = ['localhost', '127.0.0.1', lanAddress]
+    .filter(Boolean)
+    .map((host) => `http://${host}:${webPort}`);
+  const { api, standIns } = await startStack({
+    port: Number(process.env.DEV_PORT || 8788),
+    settings: {
+      PUBLIC_URL: `http://localhost:${process.env.PORT || 8787}`,
+      CORS_ORIGINS: webOrigins.join(),
+      ...process.env,
+      DATABASE_URL: await developmentDatabase(),
+    },
+    onMail: (mail) => console.log(`Sign-in code for ${mail.to}: ${signInCodeIn(mail)}`),
+  });
+  console.log(`\n  API       http://localhost:${api.port}/v1\n  Dev page  ${standIns.url}`);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit());
+  if (process.argv.includes('--api-only')) return;
+
+  console.log(`  Web       http://localhost:${webPort}`);
+  if (lanAddress) console.log(`  Phone     exp://${lanAddress}:${webPort}\n`);
+  const { MODEL_BASE_URL, KIS_BASE_URL } = api.services.settings;
+  const expo = spawnExpo(new URL('mobile', import.meta.url), ['start', '--port', webPort], {
+    EXPO_PUBLIC_API_PORT: String(api.port),
+    EXPO_PUBLIC_SAMPLE_DATA: String(
+      [MODEL_BASE_URL, KIS_BASE_URL].some((url) => url.startsWith(standIns.url)),
+    ),
+  });
+  expo.once('exit', (code) => process.exit(code));
+  process.once('exit', () => expo.kill());
+}
+
+await develop().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -1,0 +1,44 @@
+import type { HandedIn } from '@wontak/api/services';
+import { readSettings, withoutBlanks, type Environment } from '@wontak/api/settings';
+import { startApi } from '@wontak/api/start';
+import { createMovableClock } from './clock';
+import { controlRoutes } from './control/routes';
+import { startStandIns, type StandInOptions } from './stand-ins';
+
+const localSettings = {
+  PUBLIC_URL: 'http://localhost:8787',
+  HASH_SECRET: 'a secret for development and tests only',
+  ENCRYPTION_KEY: 'de'.repeat(32),
+  SIGN_INS_PER_IP_HOUR: '100000',
+  LOG_LEVEL: 'warn',
+};
+
+export interface StackOptions extends StandInOptions, Pick<HandedIn, 'logDestination'> {
+  /** Must hold DATABASE_URL. Any other setting replaces its stand-in. */
+  settings: Environment;
+  startAt?: Date;
+}
+
+/** The real API among stand-ins: what `npm run dev` and the tests run. */
+export async function startStack({ settings, startAt, logDestination, ...standInOptions }: StackOptions) {
+  const clock = createMovableClock(startAt);
+  const standIns = await startStandIns(clock, standInOptions);
+  const environment = { ...localSettings, ...standIns.settings, ...withoutBlanks(settings) };
+  const api = await startApi(readSettings(environment), { clock, logDestination });
+  standIns.app.route('/', controlRoutes(standIns, api));
+
+  return {
+    clock,
+    standIns,
+    api,
+    apiUrl: `http://127.0.0.1:${api.port}/v1`,
+    /** Enough to start another API process on the same database and stand-ins. */
+    environment,
+    async stop() {
+      await api.stop();
+      await standIns.stop();
+    },
+  };
+}
+
+export type Stack = Awaited<ReturnType<typeof startStack>>;

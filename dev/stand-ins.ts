@@ -1,0 +1,43 @@
+import { listen } from '@wontak/api/http/listen';
+import { Hono } from 'hono';
+import { TrieRouter } from 'hono/router/trie-router';
+import type { MovableClock } from './clock';
+import { startInbox, type ReceivedMail } from './mail/inbox';
+
+export interface StandInOptions {
+  port?: number;
+  onMail?: (mail: ReceivedMail) => void;
+}
+
+/** Starts a loopback stand-in for each outside service, and gives the settings that point the API at them. */
+export async function startStandIns(clock: MovableClock, { port = 0, onMail }: StandInOptions = {}) {
+  const inbox = await startInbox(onMail);
+
+  // This router takes routes after its first request; the controls are added once the API is up.
+  const app = new Hono({ router: new TrieRouter() });
+  const server = await listen(app, { port, host: '127.0.0.1' });
+  const url = `http://127.0.0.1:${server.port}`;
+
+  return {
+    app,
+    url,
+    clock,
+    inbox,
+    settings: {
+      SMTP_URL: inbox.url,
+      MAIL_FROM: 'Wontak <no-reply@wontak.test>',
+      MODEL_BASE_URL: `${url}/model/v1`,
+      MODEL_API_KEY: 'sample-model-key',
+      MODEL_NAME: 'sample-model',
+      KIS_BASE_URL: `${url}/kis`,
+      KIS_MASTER_URL: `${url}/kis/master`,
+      KIS_APP_KEY: 'sample-operator-key',
+      KIS_APP_SECRET: 'sample-operator-secret',
+    },
+    async stop() {
+      await Promise.all([server.close(), inbox.stop()]);
+    },
+  };
+}
+
+export type StandIns = Awaited<ReturnType<typeof startStandIns>>;

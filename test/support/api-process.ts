@@ -1,0 +1,26 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+
+/** The production entry as a process of its own, on a stack's database and stand-ins. It keeps real time. */
+export async function startApiProcess(stack, settings = {}) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/api/src/main.ts'], {
+    env: { PATH: process.env.PATH, ...stack.environment, PORT: '0', LOG_LEVEL: 'info', ...settings },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const port = await new Promise((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      if (line.includes('"listening"')) resolve(JSON.parse(line).port);
+    });
+    exited.then(() => reject(new Error('The API process ended before it listened')));
+  });
+  return {
+    pid: child.pid,
+    apiUrl: `http://127.0.0.1:${port}/v1`,
+    async kill(signal = 'SIGKILL') {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}
