@@ -6,7 +6,68 @@ export const Judgment = z.enum(['positive', 'neutral', 'negative']);
 export type Judgment = z.infer<typeof Judgment>;
 
 /** What a fact measures. Its words are in `@wontak/rules/facts`. */
-export const Metric = z.enum(['price', 'sma20', 'sma60', 'sma120', 'rsi14', 'weight']);
+export const Metric = z.enum([
+  // Trend
+  'price',
+  'dayChange',
+  'return1w',
+  'return1m',
+  'return3m',
+  'return6m',
+  'return1y',
+  'excessReturn3m',
+  'excessReturn1y',
+  'sma20',
+  'sma60',
+  'sma120',
+  'sma20Gap',
+  'sma60Gap',
+  'sma120Gap',
+  'rsi14',
+  'macd',
+  'macdSignal',
+  'volumeRatio',
+  'high52w',
+  'low52w',
+  'high52wGap',
+  'low52wGap',
+  'foreignFlow',
+  'institutionalFlow',
+  // Risk
+  'volatility',
+  'maxDrawdown',
+  'beta',
+  'debtRatio',
+  'usdKrw',
+  'usdKrwChange3m',
+  // Earnings
+  'revenue',
+  'revenueGrowth',
+  'operatingProfit',
+  'operatingProfitGrowth',
+  'operatingMargin',
+  'netIncome',
+  'eps',
+  'roe',
+  // Valuation
+  'marketCap',
+  'per',
+  'pbr',
+  'peerPer',
+  'peerPbr',
+  'dividendYield',
+  // The user's account
+  'weight',
+  'profitPercent',
+  'drawdownImpact',
+  'sectorWeight',
+  'cashWeight',
+  'dollarWeight',
+  'holdingWeight',
+  // The last debate
+  'previousPrice',
+  'changeSincePrevious',
+]);
 export type Metric = z.infer<typeof Metric>;
 
 export const Unit = z.enum(['KRW', 'USD', 'percent', 'percentPoint', 'multiple', 'number']);
@@ -19,10 +80,13 @@ export const Period = z.discriminatedUnion('kind', [
 export type Period = z.infer<typeof Period>;
 
 export const Fact = z.object({
-  /** The metric's name, with a suffix where the sheet holds the metric more than once. */
+  /**
+   * The metric's name, with a suffix where the sheet holds the metric more than once: `operatingMargin` is
+   * the newest quarter's, beside `.previous`, `.yearAgo` and `.year`; holdings are `holdingWeight.1` and on.
+   */
   id: z.string(),
   metric: Metric,
-  /** A percentage is 14.1, not 0.141. */
+  /** Rounded as it is printed, large sums apart. A percentage is 14.1, not 0.141. */
   value: z.number(),
   unit: Unit,
   period: Period,
@@ -33,10 +97,12 @@ export const Fact = z.object({
     'statements',
     'filings',
     'peers',
+    'dividends',
+    'exchangeRate',
     'portfolio',
     'lastDebate',
   ]),
-  /** Whose figure it is, when not the debated stock's: another holding, a peer, a sector. */
+  /** Whose figure it is, when not the debated stock's: another holding, a sector, the index compared with. */
   subject: z.string().optional(),
 });
 export type Fact = z.infer<typeof Fact>;
@@ -50,8 +116,10 @@ export const Gap = z.enum([
   'statements',
   'valuation',
   'peers',
+  'dividends',
   'news',
   'exchangeRate',
+  'weights',
 ]);
 export type Gap = z.infer<typeof Gap>;
 
