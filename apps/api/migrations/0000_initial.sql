@@ -1,3 +1,27 @@
+CREATE TABLE "krx_days" (
+	"date" date PRIMARY KEY NOT NULL,
+	"open" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"symbol" text PRIMARY KEY NOT NULL,
+	"listing" jsonb NOT NULL,
+	"delisted" boolean NOT NULL,
+	"loaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "market_cache" (
+	"key" text PRIMARY KEY NOT NULL,
+	"value" jsonb,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	"fresh_until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "us_statements" (
+	"symbol" text PRIMARY KEY NOT NULL,
+	"statements" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "usage_counters" (
 	"user_id" uuid NOT NULL,
 	"period" text NOT NULL,

@@ -1,0 +1,160 @@
+import { MINUTE_MS } from '@wontak/rules/seoul';
+import type { Core } from '../../../core';
+import type { MarketSource, MarketSources } from '../../../integrations/kis/market-source';
+import { marketUnavailable } from '../refusals';
+import { createBackOff } from './back-off';
+import { createEntryStore, type Entry } from './entry-store';
+import { createFlights, waitAtMost } from './flights';
+
+const USER_WAIT_MS = 1500;
+/** With no last value to fall back on. The app gives up after 15 seconds. */
+const USER_FIRST_WAIT_MS = 12_000;
+const JOB_WAIT_MS = 10 * MINUTE_MS;
+/** An entry from further in the future was fetched before the clock was set back. */
+const CLOCK_SKEW_MS = 5000;
+
+/** One kind of data, and how it is fetched and kept. */
+export interface Feed<Subject, Value> {
+  key(subject: Subject): string;
+  /** The values in the subjects' order: undefined for one that the provider does not know. */
+  fetch(source: MarketSource, subjects: Subject[]): Promise<(Value | undefined)[]>;
+  freshUntil(subject: Subject, fetchedAt: Date): Date;
+  /** Groups that arrive, fail and expire together. Left out, each subject is on its own. */
+  batches?(subjects: Subject[]): Subject[][];
+}
+
+export interface ReadOptions {
+  /** For jobs: users' calls go first, and a slow feed is waited for. */
+  background?: boolean;
+  /** How long to wait for the feed before settling for the last value. */
+  waitMs?: number;
+  /** Also renews what would expire within this time. */
+  aheadMs?: number;
+}
+
+export interface Cached<Value> {
+  value: Value;
+  fetchedAt: Date;
+  /** Expired, and the feed did not renew it in time. */
+  stale: boolean;
+}
+
+export function createFeedCache(core: Core, sources: MarketSources) {
+  const { clock, log } = core;
+  const store = createEntryStore(core);
+  const backOff = createBackOff(clock);
+  // Kept apart, so that a user never waits on a call that is queued behind a job's thousands.
+  const fetches = { interactive: createFlights(), background: createFlights() };
+
+  const isFresh = (entry: Entry | undefined, at: number, now: number) =>
+    entry !== undefined && at < entry.freshUntil.getTime() && entry.fetchedAt.getTime() < now + CLOCK_SKEW_MS;
+
+  async function fetchBatch<Subject>(feed: Feed<Subject, unknown>, source: MarketSource, batch: Subject[]) {
+    try {
+      const values = await feed.fetch(source, batch);
+      const fetchedAt = clock.now();
+      let freshUntil: Date | undefined;
+      return batch.flatMap((subject, position) => {
+        const [key, value] = [feed.key(subject), values[position]];
+        if (value === undefined) {
+          backOff.unknownToFeed(key);
+          return [];
+        }
+        freshUntil ??= feed.freshUntil(subject, fetchedAt);
+        const entry = { key, value, fetchedAt, freshUntil };
+        backOff.clear(key);
+        store.hold(entry);
+        return [entry];
+      });
+    } catch (error) {
+      const keys = batch.map(feed.key);
+      log.warn({ error, key: keys[0], count: keys.length }, 'market feed failed');
+      for (const key of keys) backOff.failed(key, { hasLastValue: Boolean(store.held(key)) });
+      return [];
+    }
+  }
+
+  /** Never rejects. However many batches there are, they are written in one query. */
+  async function renew<Subject>(
+    feed: Feed<Subject, unknown>,
+    subjects: Subject[],
+    lane: keyof MarketSources,
+  ) {
+    const arrivals = (feed.batches?.(subjects) ?? subjects.map((subject) => [subject])).map((batch) => {
+      const arrival = fetchBatch(feed, sources[lane], batch);
+      fetches[lane].add(batch.map(feed.key), arrival);
+      return arrival;
+    });
+    await store
+      .share((await Promise.all(arrivals)).flat())
+      .catch((error: unknown) => log.warn({ error }, 'market cache not saved'));
+  }
+
+  async function catchUp<Subject>(feed: Feed<Subject, unknown>, subjects: Subject[], options: ReadOptions) {
+    const { background, waitMs = background ? JOB_WAIT_MS : USER_WAIT_MS, aheadMs = 0 } = options;
+    const lane = background ? 'background' : 'interactive';
+    const flights = fetches[lane];
+    let now = clock.now().getTime();
+    const isExpired = (subject: Subject) => !isFresh(store.held(feed.key(subject)), now + aheadMs, now);
+
+    const expired = subjects.filter(isExpired);
+    if (!expired.length) return;
+    await store.recall(expired.map(feed.key).filter((key) => !flights.has(key)));
+
+    now = clock.now().getTime();
+    const due = expired.filter((subject) => isExpired(subject) && !backOff.isResting(feed.key(subject), now));
+    const keys = due.map(feed.key);
+    const neverSeen = keys.filter((key) => !store.held(key));
+    const renewal = renew(
+      feed,
+      due.filter((subject) => !flights.has(feed.key(subject))),
+      lane,
+    );
+    await Promise.all([
+      waitAtMost(waitMs, Promise.all([renewal, flights.landed(keys)])),
+      waitAtMost(USER_FIRST_WAIT_MS, flights.landed(neverSeen)),
+    ]);
+  }
+
+  /** In the subjects' order: undefined where no value has ever been known. Subjects must be distinct. */
+  async function readMany<Subject, Value>(
+    feed: Feed<Subject, Value>,
+    subjects: Subject[],
+    options: ReadOptions = {},
+  ): Promise<(Cached<Value> | undefined)[]> {
+    const askedAt = clock.now().getTime();
+    await catchUp(feed, subjects, options);
+    const now = clock.now().getTime();
+    return subjects.map((subject) => {
+      const entry = store.held(feed.key(subject)) as Entry<Value> | undefined;
+      return (
+        entry && { value: entry.value, fetchedAt: entry.fetchedAt, stale: !isFresh(entry, askedAt, now) }
+      );
+    });
+  }
+
+  return {
+    readMany,
+
+    async read<Subject, Value>(feed: Feed<Subject, Value>, subject: Subject, options?: ReadOptions) {
+      const [cached] = await readMany(feed, [subject], options);
+      if (!cached) throw marketUnavailable();
+      return cached;
+    },
+
+    async expire(keys: string[]) {
+      // A reply already on its way would otherwise be taken for a new one.
+      await Promise.all(Object.values(fetches).map((flights) => flights.landed(keys)));
+      await store.expire(keys);
+      keys.forEach(backOff.clear);
+    },
+  };
+}
+
+export type FeedCache = ReturnType<typeof createFeedCache>;
+
+/** The `fetch` of a feed whose provider takes one subject a call. */
+export const oneByOne =
+  <Subject, Value>(fetchOne: (source: MarketSource, subject: Subject) => Promise<Value | undefined>) =>
+  (source: MarketSource, subjects: Subject[]) =>
+    Promise.all(subjects.map((subject) => fetchOne(source, subject)));

@@ -1,0 +1,20 @@
+/** Work under way, by key, so that whoever needs the same key waits for it and does not repeat it. */
+export function createFlights() {
+  const flights = new Map<string, Promise<unknown>>();
+  return {
+    has: (key: string) => flights.has(key),
+    add(keys: string[], work: Promise<unknown>) {
+      const forget = () => keys.forEach((key) => flights.delete(key));
+      for (const key of keys) flights.set(key, work);
+      work.then(forget, forget);
+    },
+    landed: (keys: string[]) => Promise.all(new Set(keys.map((key) => flights.get(key)))),
+  };
+}
+
+/** Waits for the work, but no longer than `ms`. The work itself carries on. */
+export async function waitAtMost(ms: number, work: Promise<unknown>) {
+  let timer: NodeJS.Timeout | undefined;
+  const timeUp = new Promise((resolve) => (timer = setTimeout(resolve, ms)));
+  await Promise.race([work, timeUp]).finally(() => clearTimeout(timer));
+}

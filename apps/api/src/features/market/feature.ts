@@ -1,0 +1,23 @@
+import { getQuotes, getStock, searchStocks } from '@wontak/contracts/market';
+import { endpoint } from '../../http/endpoint';
+import type { Feature } from '../feature';
+import type { MarketData } from './market-data';
+import { toStock } from './to-stock';
+
+export function marketFeature({ market }: { market: MarketData }): Feature {
+  return {
+    endpoints: [
+      endpoint(searchStocks, async ({ query }) => (await market.search(query.q)).map(toStock)),
+      endpoint(getStock, async ({ params }) => toStock(await market.requireStock(params.symbol))),
+      endpoint(getQuotes, async ({ query }) => [...(await market.quotes(query.symbols)).values()]),
+    ],
+    jobs: [
+      // Repeated, so that an installation that first started while the feed was down mends itself.
+      { name: 'prepare-market', cron: '*/5 * * * *', atStart: true, run: market.prepare },
+      // 08:10 in Seoul: after the day's master files appear, and before KRX opens.
+      { name: 'refresh-listings', cron: '10 23 * * *', run: market.refreshListings },
+      { name: 'refresh-krx-calendar', cron: '10 23 * * *', run: market.refreshCalendar },
+      { name: 'refresh-indices-and-rates', cron: '* * * * *', run: market.refreshLevels },
+    ],
+  };
+}

@@ -1,0 +1,23 @@
+import { disassemble } from 'es-hangul';
+import { memoize } from '../memoize';
+
+const HANGUL = /[가-힣ㄱ-ㅣ]/g;
+const SYLLABLE = /[가-힣]/g;
+/** Spaces, dots, dashes and brackets do not tell names apart. These three signs do. */
+const NOISE = /[^\p{L}\p{N}%&+]+/gu;
+
+const keysOf = memoize(disassemble);
+
+/** Lower case, half width, and without punctuation. */
+export const plainOf = (text: string) => text.normalize('NFKC').toLowerCase().replace(NOISE, '');
+
+/** Each word after a space, so that a search can ask for the start of one. */
+export const wordsOf = (text: string) => ` ${text}`.normalize('NFKC').toLowerCase().replace(NOISE, ' ');
+
+/** The keys pressed to type the text. On the way to 삼성전자 a keyboard shows 삼성젅, whose keys begin the same. */
+export const keystrokesOf = (text: string) =>
+  text.replace(HANGUL, keysOf).normalize('NFKD').toLowerCase().replace(NOISE, '');
+
+/** 삼성전자 gives ㅅㅅㅈㅈ. */
+export const initialsOf = (text: string) =>
+  keystrokesOf(text.replace(SYLLABLE, (syllable) => keysOf(syllable).charAt(0)));

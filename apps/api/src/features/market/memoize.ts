@@ -1,0 +1,8 @@
+/** Nothing is ever forgotten, so the keys must be few. */
+export function memoize<Key, Value>(compute: (key: Key) => Value) {
+  const known = new Map<Key, Value>();
+  return (key: Key) => {
+    if (!known.has(key)) known.set(key, compute(key));
+    return known.get(key) as Value;
+  };
+}
