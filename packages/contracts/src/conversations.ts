@@ -24,6 +24,7 @@ export const FailureCode = z.enum([
   'disconnected',
   'no_receipt',
   'replaced',
+  'deleted',
   'quota_exceeded',
   'model_unavailable',
   'model_unusable',
@@ -76,14 +77,19 @@ export const Conversation = ConversationSummary.extend({
   /** Null until the status is `done`. */
   conclusion: Conclusion.nullable(),
   withheldSentences: z.number(),
+  tokens: z.object({ input: z.number(), output: z.number() }).optional(),
 });
 export type Conversation = z.infer<typeof Conversation>;
 
 /** The events that every conversation's stream shares. */
 export const StartedEvent = FactSheet.extend({ type: z.literal('started'), conversationId: Id });
+export const MessageEvent = Message.extend({ type: z.literal('message') });
 export const ClosingEvent = z.object({ type: z.literal('closing') });
 export const DoneEvent = z.object({ type: z.literal('done') });
 export const FailedEvent = z.object({ type: z.literal('failed'), code: FailureCode });
+export type RunEvent = z.infer<
+  typeof StartedEvent | typeof MessageEvent | typeof ClosingEvent | typeof DoneEvent | typeof FailedEvent
+>;
 
 /** Newest first. Pre-chats are not listed. */
 export const listConversations = defineRoute({
@@ -106,7 +112,10 @@ export const deleteConversation = defineRoute({
   params: IdParams,
 });
 
-/** The app's answer to `closing`. It proves that the reader is still there, and is what uses quota. */
+/**
+ * The app's answer to `closing`. It proves that the reader is still there, and is what uses quota.
+ * It is safe to repeat. The reply's status is `failed` when it came too late; before `closing` it is a 409.
+ */
 export const sendReceipt = defineRoute({
   method: 'POST',
   path: '/conversations/:id/receipt',

@@ -6,7 +6,7 @@ import {
   Conclusion,
   DoneEvent,
   FailedEvent,
-  Message,
+  MessageEvent,
   Speaker,
   StartedEvent,
 } from './conversations';
@@ -15,9 +15,8 @@ import { defineStream } from './route';
 
 export const ROUNDS = 3;
 
-/** One checked sentence to append as it is. Its citations index its own text. */
+/** One checked sentence to append as it is. Its citations index its own text. The `message` replaces the deltas. */
 const DeltaEvent = CitedText.extend({ type: z.literal('delta'), speaker: Speaker, round: z.number() });
-const MessageEvent = Message.extend({ type: z.literal('message') });
 const ConclusionEvent = Conclusion.extend({ type: z.literal('conclusion') });
 
 export const PrechatEvent = z.discriminatedUnion('type', [
@@ -48,6 +47,7 @@ export const askModerator = defineStream({
   events: PrechatEvent,
 });
 
+/** Here and in pre-chat, a `prechatId` that is gone, or is another user's or stock's, is 404 `prechat_not_found`. */
 export const startDebate = defineStream({
   method: 'POST',
   path: '/debates',

@@ -22,3 +22,16 @@ export interface Model {
     options: { signal: AbortSignal; onTokens(use: TokenUse): void },
   ): AsyncIterable<string>;
 }
+
+/**
+ * `unavailable`: no text came, retries included. `broken`: the stream failed part-way.
+ * `cutOff`: the server ended the reply early, as at the token limit.
+ */
+export class ModelError extends Error {
+  constructor(
+    readonly kind: 'unavailable' | 'broken' | 'cutOff',
+    cause: unknown,
+  ) {
+    super(`The model call failed: ${kind}`, { cause });
+  }
+}
