@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Core } from './core';
 import { connectDatabase } from './db/connect';
 import { migrateDatabase } from './db/migrate';
+import { createOpenAiModel } from './integrations/model/openai-model';
 import { createSmtpMailer } from './integrations/smtp/smtp-mailer';
 import { createLog } from './log';
 import { createSecrets } from './secrets';
@@ -28,6 +29,7 @@ export async function openServices(settings: Settings, { clock, logDestination }
   return {
     ...core,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    model: createOpenAiModel(settings),
     async close() {
       await db.$client.end();
     },

@@ -26,6 +26,13 @@ const Settings = z.object({
   MODEL_BASE_URL: address,
   MODEL_API_KEY: z.string(),
   MODEL_NAME: z.string(),
+  /** The longest silence in a call, the wait for its first word included. Raise it for a slow local server. */
+  MODEL_STALL_MS: wholeNumber(30_000),
+  /** Added to each call's token limit, for a model that thinks before it answers. */
+  MODEL_REASONING_TOKENS: wholeNumber(0),
+  RECEIPT_WAIT_MS: wholeNumber(10_000),
+  /** How long a stopping process lets running debates and analyses go on. */
+  SHUTDOWN_GRACE_MS: wholeNumber(25_000),
 
   KIS_BASE_URL: address,
   KIS_MASTER_URL: address,
