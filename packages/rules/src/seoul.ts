@@ -30,6 +30,13 @@ export function shiftMonth(month: string, count: number) {
   return first.toISOString().slice(0, 7);
 }
 
+/** The same day of another month, or that month's last day if it is shorter. */
+export function addMonths(day: string, count: number) {
+  const sameDay = shiftMonth(day.slice(0, 7), count) + day.slice(7);
+  const lastDay = addDays(`${shiftMonth(day.slice(0, 7), count + 1)}-01`, -1);
+  return sameDay < lastDay ? sameDay : lastDay;
+}
+
 export const nextSeoulDayStart = (instant: Date) => startOfSeoulDay(addDays(seoulDay(instant), 1));
 export const nextSeoulMonthStart = (instant: Date) =>
   startOfSeoulDay(`${shiftMonth(seoulMonth(instant), 1)}-01`);

@@ -58,8 +58,11 @@ export const companyMetrics = {
     { large: true },
   ),
   eps: earnings(
-    ['EPS', '1년 순이익을 주식 수로 나눈 주당순이익이에요.'],
-    ['EPS', "Earnings per share: a year's net income divided by the number of shares."],
+    ['EPS', '1년 순이익을 주식 수로 나눈 주당순이익이에요. 국내 주식은 직전 결산 연도가 기준이에요.'],
+    [
+      'EPS',
+      "Earnings per share: a year's net income divided by the number of shares. Korean stocks use the last full year.",
+    ],
   ),
   roe: earnings(
     ['ROE', '자기자본으로 순이익을 얼마나 냈는지예요. 높을수록 주주의 돈을 효율적으로 굴렸어요.'],
@@ -74,10 +77,13 @@ export const companyMetrics = {
     { large: true },
   ),
   per: valuation(
-    ['PER', '주가가 주당순이익의 몇 배인지예요. 높을수록 성장 기대가 주가에 많이 들어 있어요.'],
     [
       'PER',
-      'The price as a multiple of earnings per share. The higher it is, the more growth the price assumes.',
+      '주가가 주당순이익의 몇 배인지로, 높을수록 성장 기대가 많이 들어 있어요. 국내 주식은 직전 결산 연도의 이익이 기준이에요.',
+    ],
+    [
+      'PER',
+      "The price as a multiple of earnings per share: the higher, the more growth it assumes. Korean stocks use the last full year's earnings.",
     ],
   ),
   pbr: valuation(

@@ -1,0 +1,79 @@
+import type { Fact, Headline, StockSheet } from '@wontak/contracts/facts';
+import type { PortfolioSnapshot } from '@wontak/contracts/portfolio-snapshot';
+import { groupWords, metrics } from '@wontak/rules/facts';
+import { addMonths, DAY_MS } from '@wontak/rules/seoul';
+import { accountFacts } from './account-facts';
+import { earningsFacts } from './earnings-facts';
+import { benchmarks, quoteDay, type Evidence, type PreviousDebate } from './evidence';
+import { currencyFacts, flowFacts, indexFacts } from './market-facts';
+import { previousFacts } from './previous-facts';
+import { indicatorFacts, quoteFacts, rangeFacts, returnFacts } from './price-facts';
+import type { Section } from './section';
+import { since } from './series';
+import { dividendFacts, peerFacts, valuationFacts } from './valuation-facts';
+
+const HEADLINES = 5;
+const HEADLINE_MAX_AGE_MS = 30 * DAY_MS;
+const CHART = { months: 6, quarters: 8, years: 4 };
+
+const stockSections = [
+  quoteFacts,
+  returnFacts,
+  indicatorFacts,
+  rangeFacts,
+  indexFacts,
+  flowFacts,
+  earningsFacts,
+  currencyFacts,
+  valuationFacts,
+  peerFacts,
+  dividendFacts,
+];
+
+const groups = Object.keys(groupWords);
+const groupRank = ({ metric }: Fact) => groups.indexOf(metrics[metric].group);
+
+const factsOf = (sections: Section[]) =>
+  sections.flatMap(({ facts = [] }) => facts).filter((fact) => fact !== null);
+
+const recentHeadlines = (headlines: Headline[], now: Date) =>
+  headlines
+    .filter(({ publishedAt }) => now.getTime() - Date.parse(publishedAt) <= HEADLINE_MAX_AGE_MS)
+    .filter(({ title }, place, all) => all.findIndex((other) => other.title === title) === place)
+    .slice(0, HEADLINES);
+
+interface Occasion {
+  now: Date;
+  portfolio: PortfolioSnapshot;
+  previous?: PreviousDebate;
+}
+
+export function computeSheet(evidence: Evidence, { now, portfolio, previous }: Occasion): StockSheet {
+  const { stock, quote, candles = [], index, statements, headlines } = evidence;
+  const ofStock = stockSections.map((section) => section(evidence));
+  const deepestFall = factsOf(ofStock).find(({ id }) => id === 'maxDrawdown')?.value;
+  const sections: Section[] = [
+    ...ofStock,
+    { gaps: [!headlines && 'news'] },
+    accountFacts(stock, portfolio, deepestFall),
+    previousFacts(evidence, previous),
+  ];
+  return {
+    asOf: now.toISOString(),
+    stock,
+    quote,
+    index: index ? { code: benchmarks[stock.exchange].code, level: index.level } : null,
+    facts: factsOf(sections).sort((a, b) => groupRank(a) - groupRank(b)),
+    gaps: sections.flatMap(({ gaps = [] }) => gaps).filter((gap) => gap !== false),
+    headlines: recentHeadlines(headlines ?? [], now),
+    closes: since(candles, addMonths(quoteDay(quote), -CHART.months)).map(({ date, close }) => ({
+      date,
+      close,
+    })),
+    quarters: statements?.quarters.slice(-CHART.quarters) ?? [],
+    years: statements?.years.slice(-CHART.years) ?? [],
+    previous: previous
+      ? { conversationId: previous.conversationId, judgment: previous.judgment, at: previous.at }
+      : null,
+  };
+}

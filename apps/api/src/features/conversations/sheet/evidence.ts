@@ -1,0 +1,46 @@
+import type { FactSheet, Headline } from '@wontak/contracts/facts';
+import type { Exchange, IndexCode, Quote, Stock } from '@wontak/contracts/market';
+import type {
+  Candle,
+  DeclaredDividend,
+  InvestorFlow,
+  KeyFigures,
+  LevelSeries,
+  Statements,
+} from '../../../integrations/kis/market-source';
+
+/** The market data behind one sheet. A part is absent if it failed, came late or does not apply. */
+export interface Evidence {
+  stock: Stock;
+  quote: Quote;
+  /** Adjusted, completed sessions only. */
+  candles?: Candle[];
+  keyFigures?: KeyFigures | null;
+  statements?: Statements | null;
+  index?: LevelSeries;
+  usdKrw?: LevelSeries & { asOf: string };
+  flows?: InvestorFlow[];
+  headlines?: Headline[];
+  dividends?: DeclaredDividend[];
+  peers?: Pick<KeyFigures, 'per' | 'pbr'>[];
+}
+
+export type PreviousDebate = NonNullable<FactSheet['previous']> & { sheet: FactSheet };
+
+export const benchmarks: Record<Exchange, { code: IndexCode; name: string }> = {
+  KOSPI: { code: 'KOSPI', name: 'KOSPI' },
+  KOSDAQ: { code: 'KOSDAQ', name: 'KOSDAQ' },
+  NASDAQ: { code: 'NASDAQ', name: 'Nasdaq' },
+  NYSE: { code: 'SP500', name: 'S&P 500' },
+  AMEX: { code: 'SP500', name: 'S&P 500' },
+};
+
+export const isCompany = ({ kind }: Stock) => kind === 'common' || kind === 'preferred' || kind === 'reit';
+
+/** A preferred share trades at a discount of its own, and would always look cheap beside common shares. */
+export const hasPeers = (stock: Stock) => isCompany(stock) && stock.kind !== 'preferred';
+
+export const isHalted = ({ flags }: Stock) => flags.includes('halted');
+
+/** The regular hours of both markets fall on the same date in UTC as at the exchange. */
+export const quoteDay = ({ asOf }: Quote) => asOf.slice(0, 10);

@@ -1,0 +1,71 @@
+import { addDays } from '@wontak/rules/seoul';
+import { getMedian } from 'trading-signals';
+import { hasPeers, isCompany, quoteDay, type Evidence } from './evidence';
+import { atInstant, factsFrom, type Section } from './section';
+import { total } from './series';
+
+const FEWEST_PEERS = 2;
+// A little under a year, as an ex-date that drifts by a few days must not count five quarters.
+const DIVIDEND_YEAR_DAYS = 350;
+
+const isPositive = (value: number | null): value is number => value !== null && value > 0;
+
+/** The feed's EPS is the last fiscal year's, so it stays positive for a while after a company turns to losses. */
+function lostMoneyLately({ statements }: Evidence) {
+  const incomes = (statements?.quarters ?? []).slice(-4).flatMap(({ netIncome }) => netIncome ?? []);
+  return incomes.length === 4 && total(incomes) <= 0;
+}
+
+export function valuationFacts(evidence: Evidence): Section {
+  const { stock, quote, keyFigures } = evidence;
+  if (!keyFigures) return { gaps: [isCompany(stock) && 'valuation'] };
+  const fact = factsFrom('quote', atInstant(quote.asOf));
+  // Key figures are cached for longer than quotes, and must agree with the price beside them.
+  const atLivePrice = (value: number | null) =>
+    isPositive(value) ? (value * quote.price) / keyFigures.price : null;
+  const marketCap = fact('marketCap', atLivePrice(keyFigures.marketCap), stock.currency);
+  if (!isCompany(stock)) return { facts: [marketCap] };
+
+  const { per, pbr, eps } = keyFigures;
+  const reportedLoss = eps !== null && eps < 0;
+  const makesLosses = reportedLoss || lostMoneyLately(evidence);
+  return {
+    facts: [
+      fact('eps', makesLosses && !reportedLoss ? null : eps, stock.currency),
+      marketCap,
+      fact('per', makesLosses ? null : atLivePrice(per), 'multiple'),
+      fact('pbr', atLivePrice(pbr), 'multiple'),
+    ],
+    gaps: [!makesLosses && !per && !pbr && 'valuation'],
+  };
+}
+
+export function peerFacts({ stock, quote, peers = [] }: Evidence): Section {
+  if (!hasPeers(stock)) return {};
+  const median = (ratio: 'per' | 'pbr') => {
+    const values = peers.map((peer) => peer[ratio]).filter(isPositive);
+    return values.length < FEWEST_PEERS ? null : getMedian(values.sort((a, b) => a - b));
+  };
+  const fact = factsFrom('peers', atInstant(quote.asOf));
+  const facts = [fact('peerPer', median('per'), 'multiple'), fact('peerPbr', median('pbr'), 'multiple')];
+  return { facts, gaps: [!facts.some(Boolean) && 'peers'] };
+}
+
+export function dividendFacts({ quote, dividends }: Evidence): Section {
+  if (!dividends) return { gaps: ['dividends'] };
+  const past = dividends
+    .map(({ exDate, recordDate, amount }) => ({ date: exDate ?? recordDate, amount }))
+    .filter(({ date }) => date <= quoteDay(quote))
+    .sort((a, b) => (a.date < b.date ? -1 : 1));
+  const newest = past.at(-1);
+  if (!newest) return {};
+  const yearStart = addDays(newest.date, -DIVIDEND_YEAR_DAYS);
+  const paymentsInYear = past.filter(({ date }) => date > yearStart).length;
+  // A Korean year-end amount is declared weeks after its ex-date. Until then, last year's stands in.
+  const amounts = past
+    .flatMap(({ amount }) => (amount === null ? [] : Number(amount)))
+    .slice(-paymentsInYear);
+  if (amounts.length < paymentsInYear) return { gaps: ['dividends'] };
+  const fact = factsFrom('dividends', atInstant(quote.asOf));
+  return { facts: [fact('dividendYield', (total(amounts) / quote.price) * 100, 'percent')] };
+}
