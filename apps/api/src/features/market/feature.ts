@@ -1,6 +1,7 @@
 import { getQuotes, getStock, searchStocks } from '@wontak/contracts/market';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../feature';
+import { importSecCommand } from './import-sec';
 import type { MarketData } from './market-data';
 import { toStock } from './to-stock';
 
@@ -19,5 +20,6 @@ export function marketFeature({ market }: { market: MarketData }): Feature {
       { name: 'refresh-krx-calendar', cron: '10 23 * * *', run: market.refreshCalendar },
       { name: 'refresh-indices-and-rates', cron: '* * * * *', run: market.refreshLevels },
     ],
+    commands: [importSecCommand(market)],
   };
 }
