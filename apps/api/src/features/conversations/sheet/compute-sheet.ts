@@ -3,6 +3,7 @@ import type { PortfolioSnapshot } from '@wontak/contracts/portfolio-snapshot';
 import { groupWords, metrics } from '@wontak/rules/facts';
 import { addMonths, DAY_MS } from '@wontak/rules/seoul';
 import { accountFacts } from './account-facts';
+import { dividendFacts } from './dividend-facts';
 import { earningsFacts } from './earnings-facts';
 import { benchmarks, quoteDay, type Evidence, type PreviousDebate } from './evidence';
 import { currencyFacts, flowFacts, indexFacts } from './market-facts';
@@ -10,7 +11,7 @@ import { previousFacts } from './previous-facts';
 import { indicatorFacts, quoteFacts, rangeFacts, returnFacts } from './price-facts';
 import type { Section } from './section';
 import { since } from './series';
-import { dividendFacts, peerFacts, valuationFacts } from './valuation-facts';
+import { peerFacts, valuationFacts } from './valuation-facts';
 
 const HEADLINES = 5;
 const HEADLINE_MAX_AGE_MS = 30 * DAY_MS;

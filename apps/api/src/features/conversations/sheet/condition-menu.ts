@@ -1,3 +1,4 @@
+import type { Currency } from '@wontak/contracts/common';
 import type { Condition } from '@wontak/contracts/conditions';
 import type { StockSheet } from '@wontak/contracts/facts';
 import { recentValues } from '@wontak/rules/conditions';
@@ -39,30 +40,32 @@ function typicalMove(sheet: StockSheet) {
   return clamp(yearly * Math.sqrt(HORIZON_MONTHS / 12), TYPICAL_MOVE_PERCENT);
 }
 
-/** The chart's landmarks on one side that lie within the band, nearest first, or else a round price. */
+/** Three significant digits, as a person would name a level, rounded away from today's price. */
+function roundLevel(value: number, unit: Currency, direction: Direction) {
+  const outwards = direction === 'above' ? Big.roundUp : Big.roundDown;
+  return Big(value)
+    .prec(3, outwards)
+    .round(factDecimals({ metric: 'price', unit, value }), outwards)
+    .toNumber();
+}
+
+/** The chart's landmarks within the band, nearest first, led by a round level if none is about a move away. */
 function priceLevels(sheet: StockSheet, direction: Direction): Pick<Condition, 'basis' | 'threshold'>[] {
   const { price, previousClose, currency } = sheet.quote;
   const lastClose = sheet.closes.at(-1)?.close ?? previousClose ?? price;
   const sign = direction === 'above' ? 1 : -1;
   const start = direction === 'above' ? Math.max(price, lastClose) : Math.min(price, lastClose);
-  const move = typicalMove(sheet);
-
-  const levels = [];
-  let nearest = BAND.nearest;
-  for (const { metric, value } of landmarks
+  const move = (sign * start * typicalMove(sheet)) / 100;
+  const candidates = landmarks
     .flatMap((id) => findFact(sheet, id) ?? [])
-    .sort((a, b) => sign * (a.value - b.value))) {
-    const distance = (sign * percentChange(start, value)) / move;
-    if (distance < nearest || distance > BAND.farthest) continue;
-    levels.push({ basis: metric, threshold: value });
-    nearest = distance + BAND.apart;
-  }
-  if (levels.length > 0) return levels;
-
-  const value = start * (1 + (sign * move) / 100);
-  const outwards = direction === 'above' ? Big.roundUp : Big.roundDown;
-  const decimals = factDecimals({ metric: 'price', unit: currency, value });
-  return [{ basis: null, threshold: Big(value).prec(3, outwards).round(decimals, outwards).toNumber() }];
+    .map(({ metric, value }) => ({ basis: metric, threshold: value, moves: (value - start) / move }))
+    .filter(({ moves }) => moves >= BAND.nearest && moves <= BAND.farthest)
+    .sort((a, b) => a.moves - b.moves);
+  const levels = candidates.filter(
+    ({ moves }, place) => place === 0 || moves - candidates[place - 1]!.moves >= BAND.apart,
+  );
+  if (levels.some(({ moves }) => moves < 1 + BAND.apart)) return levels;
+  return [{ basis: null, threshold: roundLevel(start + move, currency, direction) }, ...levels];
 }
 
 function priceConditions(sheet: StockSheet, direction: Direction, endDate: string) {

@@ -1,12 +1,9 @@
-import { addDays } from '@wontak/rules/seoul';
 import { getMedian } from 'trading-signals';
-import { hasPeers, isCompany, quoteDay, type Evidence } from './evidence';
+import { hasPeers, isCompany, type Evidence } from './evidence';
 import { atInstant, factsFrom, type Section } from './section';
 import { total } from './series';
 
 const FEWEST_PEERS = 2;
-// A little under a year, as an ex-date that drifts by a few days must not count five quarters.
-const DIVIDEND_YEAR_DAYS = 350;
 
 const isPositive = (value: number | null): value is number => value !== null && value > 0;
 
@@ -49,23 +46,4 @@ export function peerFacts({ stock, quote, peers = [] }: Evidence): Section {
   const fact = factsFrom('peers', atInstant(quote.asOf));
   const facts = [fact('peerPer', median('per'), 'multiple'), fact('peerPbr', median('pbr'), 'multiple')];
   return { facts, gaps: [!facts.some(Boolean) && 'peers'] };
-}
-
-export function dividendFacts({ quote, dividends }: Evidence): Section {
-  if (!dividends) return { gaps: ['dividends'] };
-  const past = dividends
-    .map(({ exDate, recordDate, amount }) => ({ date: exDate ?? recordDate, amount }))
-    .filter(({ date }) => date <= quoteDay(quote))
-    .sort((a, b) => (a.date < b.date ? -1 : 1));
-  const newest = past.at(-1);
-  if (!newest) return {};
-  const yearStart = addDays(newest.date, -DIVIDEND_YEAR_DAYS);
-  const paymentsInYear = past.filter(({ date }) => date > yearStart).length;
-  // A Korean year-end amount is declared weeks after its ex-date. Until then, last year's stands in.
-  const amounts = past
-    .flatMap(({ amount }) => (amount === null ? [] : Number(amount)))
-    .slice(-paymentsInYear);
-  if (amounts.length < paymentsInYear) return { gaps: ['dividends'] };
-  const fact = factsFrom('dividends', atInstant(quote.asOf));
-  return { facts: [fact('dividendYield', (total(amounts) / quote.price) * 100, 'percent')] };
 }
