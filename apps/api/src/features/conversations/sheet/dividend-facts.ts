@@ -1,0 +1,39 @@
+import { addDays } from '@wontak/rules/seoul';
+import { isCompany, quoteDay, type Evidence } from './evidence';
+import { atInstant, factsFrom, type Section } from './section';
+import { total } from './series';
+
+// A little under a year, as an ex-date that drifts by a few days must not count five quarters.
+const YEAR_DAYS = 350;
+const DOUBTFUL_YIELD = 0.1;
+const DOUBTFUL_DROP = 1.8;
+
+/** Past amounts are not adjusted for splits, and would make a split stock's yield several times too high. */
+function mayPredateSplit({ stock, quote, keyFigures }: Evidence, amounts: number[]) {
+  if (!isCompany(stock)) return false;
+  // US companies pay in equal parts, so a split shows as a steep drop. Korean ones pay most at the year's end.
+  if (stock.market === 'US' && Math.max(...amounts) > amounts.at(-1)! * DOUBTFUL_DROP) return true;
+  return (
+    stock.kind !== 'reit' && total(amounts) > Math.max(quote.price * DOUBTFUL_YIELD, keyFigures?.eps ?? 0)
+  );
+}
+
+export function dividendFacts(evidence: Evidence): Section {
+  const { quote, dividends } = evidence;
+  if (!dividends) return { gaps: ['dividends'] };
+  const past = dividends
+    .map(({ exDate, recordDate, amount }) => ({ date: exDate ?? recordDate, amount }))
+    .filter(({ date }) => date <= quoteDay(quote))
+    .sort((a, b) => (a.date < b.date ? -1 : 1));
+  const newest = past.at(-1);
+  if (!newest) return {};
+  const yearStart = addDays(newest.date, -YEAR_DAYS);
+  const paymentsInYear = past.filter(({ date }) => date > yearStart).length;
+  // A Korean year-end amount is declared weeks after its ex-date. Until then, last year's stands in.
+  const amounts = past
+    .flatMap(({ amount }) => (amount === null ? [] : Number(amount)))
+    .slice(-paymentsInYear);
+  if (amounts.length < paymentsInYear || mayPredateSplit(evidence, amounts)) return { gaps: ['dividends'] };
+  const fact = factsFrom('dividends', atInstant(quote.asOf));
+  return { facts: [fact('dividendYield', (total(amounts) / quote.price) * 100, 'percent')] };
+}
