@@ -1,3 +1,14 @@
+CREATE TABLE "kis_pace" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"next_slot_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "kis_tokens" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"sealed_token" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "krx_days" (
 	"date" date PRIMARY KEY NOT NULL,
 	"open" boolean NOT NULL
