@@ -51,7 +51,9 @@ export function createLevels(cache: FeedCache, calendar: TradingCalendar, clock:
         cache.read(recent, code, options),
         cache.readMany(history, [code], options),
       ]);
-      const closes = year?.value.closes ?? value.closes;
+      const [firstRecent] = value.closes;
+      const older = year?.value.closes.filter(({ date }) => !firstRecent || date < firstRecent.date) ?? [];
+      const closes = [...older, ...value.closes];
       return { ...value, closes, asOf: asOf(code, fetchedAt).toISOString(), stale };
     };
 
@@ -81,7 +83,7 @@ export function createLevels(cache: FeedCache, calendar: TradingCalendar, clock:
     index,
     exchangeRate,
     /** Waits only for what a debate needs and has never been fetched. */
-    prepare: () => fetchAll(['USD'], { waitMs: 0 }),
+    prepare: () => fetchAll(['USD'], { background: true, waitMs: 0 }),
     /** Run each minute, it renews every level before a user finds it expired. */
     refresh: () => fetchAll(ForeignCurrency.options, { background: true, aheadMs: MINUTE_MS }),
   };

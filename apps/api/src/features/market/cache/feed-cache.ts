@@ -39,12 +39,14 @@ export interface Cached<Value> {
   stale: boolean;
 }
 
+const createLane = () => ({ fetching: createFlights(), unsaved: createFlights() });
+
 export function createFeedCache(core: Core, sources: MarketSources) {
   const { clock, log } = core;
   const store = createEntryStore(core);
   const backOff = createBackOff(clock);
   // Kept apart, so that a user never waits on a call that is queued behind a job's thousands.
-  const fetches = { interactive: createFlights(), background: createFlights() };
+  const lanes = { interactive: createLane(), background: createLane() };
 
   const isFresh = (entry: Entry | undefined, at: number, now: number) =>
     entry !== undefined && at < entry.freshUntil.getTime() && entry.fetchedAt.getTime() < now + CLOCK_SKEW_MS;
@@ -82,18 +84,20 @@ export function createFeedCache(core: Core, sources: MarketSources) {
   ) {
     const arrivals = (feed.batches?.(subjects) ?? subjects.map((subject) => [subject])).map((batch) => {
       const arrival = fetchBatch(feed, sources[lane], batch);
-      fetches[lane].add(batch.map(feed.key), arrival);
+      lanes[lane].fetching.add(batch.map(feed.key), arrival);
       return arrival;
     });
-    await store
-      .share((await Promise.all(arrivals)).flat())
+    const saved = Promise.all(arrivals)
+      .then((batches) => store.share(batches.flat()))
       .catch((error: unknown) => log.warn({ error }, 'market cache not saved'));
+    lanes[lane].unsaved.add(subjects.map(feed.key), saved);
+    await saved;
   }
 
   async function catchUp<Subject>(feed: Feed<Subject, unknown>, subjects: Subject[], options: ReadOptions) {
     const { background, waitMs = background ? JOB_WAIT_MS : USER_WAIT_MS, aheadMs = 0 } = options;
     const lane = background ? 'background' : 'interactive';
-    const flights = fetches[lane];
+    const flights = lanes[lane].fetching;
     let now = clock.now().getTime();
     const isExpired = (subject: Subject) => !isFresh(store.held(feed.key(subject)), now + aheadMs, now);
 
@@ -144,7 +148,7 @@ export function createFeedCache(core: Core, sources: MarketSources) {
 
     async expire(keys: string[]) {
       // A reply already on its way would otherwise be taken for a new one.
-      await Promise.all(Object.values(fetches).map((flights) => flights.landed(keys)));
+      await Promise.all(Object.values(lanes).map(({ unsaved }) => unsaved.landed(keys)));
       await store.expire(keys);
       keys.forEach(backOff.clear);
     },

@@ -4,7 +4,7 @@ export function createFlights() {
   return {
     has: (key: string) => flights.has(key),
     add(keys: string[], work: Promise<unknown>) {
-      const forget = () => keys.forEach((key) => flights.delete(key));
+      const forget = () => keys.forEach((key) => flights.get(key) === work && flights.delete(key));
       for (const key of keys) flights.set(key, work);
       work.then(forget, forget);
     },
