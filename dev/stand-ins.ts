@@ -2,6 +2,8 @@ import { listen } from '@wontak/api/http/listen';
 import { Hono } from 'hono';
 import { TrieRouter } from 'hono/router/trie-router';
 import type { MovableClock } from './clock';
+import { createKisStandIn } from './kis/server';
+import { OPERATOR_KEY } from './kis/tokens';
 import { startInbox, type ReceivedMail } from './mail/inbox';
 
 export interface StandInOptions {
@@ -12,9 +14,11 @@ export interface StandInOptions {
 /** Starts a loopback stand-in for each outside service, and gives the settings that point the API at them. */
 export async function startStandIns(clock: MovableClock, { port = 0, onMail }: StandInOptions = {}) {
   const inbox = await startInbox(onMail);
+  const kis = createKisStandIn(clock);
 
   // This router takes routes after its first request; the controls are added once the API is up.
   const app = new Hono({ router: new TrieRouter() });
+  app.route('/kis', kis.app);
   const server = await listen(app, { port, host: '127.0.0.1' });
   const url = `http://127.0.0.1:${server.port}`;
 
@@ -23,6 +27,7 @@ export async function startStandIns(clock: MovableClock, { port = 0, onMail }: S
     url,
     clock,
     inbox,
+    kis,
     settings: {
       SMTP_URL: inbox.url,
       MAIL_FROM: 'Wontak <no-reply@wontak.test>',
@@ -31,8 +36,8 @@ export async function startStandIns(clock: MovableClock, { port = 0, onMail }: S
       MODEL_NAME: 'sample-model',
       KIS_BASE_URL: `${url}/kis`,
       KIS_MASTER_URL: `${url}/kis/master`,
-      KIS_APP_KEY: 'sample-operator-key',
-      KIS_APP_SECRET: 'sample-operator-secret',
+      KIS_APP_KEY: OPERATOR_KEY.appKey,
+      KIS_APP_SECRET: OPERATOR_KEY.appSecret,
     },
     async stop() {
       await Promise.all([server.close(), inbox.stop()]);
