@@ -64,16 +64,17 @@ const search = (query) => symbolsOf(directory.search(query));
 // prettier-ignore
 test.each([
   ['005930', ['005930', '００５９３０', 'A005930', '005930.KS', '삼전', '삼성', '삼성 전자', '전자', 'samsung', 'Electronics']],
-  ['005930', ['ㅅㅅㅈㅈ', 'ㅅㅅㅈㅈ'.normalize('NFKD'), '삼성ㅈㅈ', '삼성전자'.normalize('NFD')]],
-  ['000660', ['하닉', '하이닉스', 'sk 하이닉스', 'ＳＫ하이', 'skㅎㅇㄴㅅ']],
+  ['005930', ['ㅅㅅㅈㅈ', 'ㅅㅅㅈㅈ'.normalize('NFKD'), '삼성ㅈㅈ', 'tkatjd', '삼성전자'.normalize('NFD')]],
+  ['000660', ['하닉', '하이닉스', '에스케이', 'sk 하이닉스', 'ＳＫ하이', 'skㅎㅇㄴㅅ']],
   ['0126Z0', ['0126Z0', '0126z0']],
   ['28513K', ['28513K']],
   ['035420', ['네이버', 'naver', '네입']],
   ['AAPL', [' aapl ', 'ＡＡＰＬ', '$AAPL', 'apple', '애플']],
   ['AA', ['aa']],
-  ['NVDA', ['엔비디아', '엔비딩', 'ㅇㅂㄷㅇ']],
+  ['NVDA', ['엔비디아', '엔비디아 주가', '엔비딩', 'ㅇㅂㄷㅇ']],
   ['GOOGL', ['구글', 'google', '알파벳']],
-  ['900004', ['tiger 배당']],
+  ['900004', ['tiger 배당', '타이거 미국']],
+  ['005935', ['삼전우', '삼성전자 우선주']],
 ])('%s comes first for %j', (symbol, queries) => {
   expect(queries.map((query) => search(query)[0])).toEqual(queries.map(() => symbol));
 });

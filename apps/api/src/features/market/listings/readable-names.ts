@@ -1,12 +1,13 @@
 import type { Listing } from '../../../integrations/kis/market-source';
+import { hasHangul } from './spelling';
 import { wellKnown } from './well-known';
 
 /** Where a company's name ends and its legal form, or the terms of its receipts, begin. */
 const LEGAL_TAIL =
-  /,?( (&|AND))? (INC|INCORPORATED|CORP|CORPORATION|CO|COMPANY|LTD|LIMITED|PLC|LLC|L\.?P|N\.?V|S\.?A|AG|SE|SPON|ADS|ADR)\.?([ ,(].*)?$/;
+  /,?( (&|AND))? (INC|INCORPORATED|CORP|CORPORATION|CO|COMPANY|LTD|LIMITED|PLC|LLC|L[. ]?P|N[. ]?V|S[. ]?A|AG|SE|SPON|ADS|ADR)\.?([ ,(].*)?$/;
 
 const SHORT_WORDS = new Set(
-  `AIR ALL ART BAY BIG BIO BOX CAP CAR CO DAY DOW ERA EX FOX FUN GAP GAS GEN HUB ICE INC INN JOY KEY LAB LAS LOW LTD MAX MID
+  `AIR ALL AON ARM ART BAY BIG BIO BOX CAP CAR CO DAY DOW END ERA EX FOX FUN GAP GAS GEN HUB ICE INC INN JOY KEY LAB LAM LAS LOW LTD MAX MID
    NET NEW NON OAK OIL OLD ONE OUT PAN PAY PET PRO RED RIO SAN SEA SIX SKY SUN TAX TEN THE TOP TRI TWO VAN WAY WEB
    JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC`.split(/\s+/),
 );
@@ -28,6 +29,7 @@ function calm(name: string) {
   if (/[a-z]/.test(name)) return name;
   return name
     .replace(/\s+/g, ' ')
+    .replace(/\bHLDG/, 'HOLDING')
     .replace(/(?<=[A-Z]{3}) S(?= |$)/, "'S")
     .replace(/[A-Z]+('S)?/g, calmWord);
 }
@@ -45,7 +47,7 @@ function usEnglishName({ name, englishName, kind }: Listing) {
 export function withReadableNames(listing: Listing): Listing {
   const known = wellKnown.get(listing.symbol)?.englishName;
   if (listing.market === 'KRX') return { ...listing, englishName: known ?? listing.englishName };
-  if (listing.kind === 'common' || /[가-힣]/.test(listing.name))
+  if (listing.kind === 'common' || hasHangul(listing.name))
     return { ...listing, englishName: known ?? usEnglishName(listing) };
   // A fund has no Korean name. What stands in its place is shorter and clearer than its legal name.
   const name = known ?? calm(listing.name);

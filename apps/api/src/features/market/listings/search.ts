@@ -1,10 +1,14 @@
 import { canonicalSymbol } from '@wontak/contracts/common';
+import { convertQwertyToAlphabet } from 'es-hangul';
 import type { Listing } from '../../../integrations/kis/market-source';
+import { aliasesOf } from './aliases';
 import { prominenceOf } from './prominence';
-import { initialsOf, keystrokesOf, plainOf, wordsOf } from './spelling';
-import { suggestedSymbols, wellKnown } from './well-known';
+import { hasHangul, plainOf, spell, wordsOf, type Spelling } from './spelling';
+import { suggestedSymbols } from './well-known';
 
 const MAX_RESULTS = 30;
+/** 삼성 typed with the keyboard still in English is tkatjd. Anything shorter may be a mistyped ticker. */
+const MAYBE_WRONG_LAYOUT = /^[a-z ]{6,}$/i;
 
 /** Added to a stock's prominence, where one point is worth a tenfold size. Exact matches always lead. */
 const FIT = {
@@ -17,19 +21,12 @@ const FIT = {
   none: -Infinity,
 };
 
-const spell = (text: string) => ({
-  plain: plainOf(text),
-  keystrokes: keystrokesOf(text),
-  initials: initialsOf(text),
-});
-type Spelling = ReturnType<typeof spell>;
-
 const toEntry = (listing: Listing) => ({
   listing,
   prominence: prominenceOf(listing),
   symbol: plainOf(listing.symbol),
   name: spell(listing.name),
-  aliases: wellKnown.get(listing.symbol)?.aliases.map(spell) ?? [],
+  aliases: aliasesOf(listing).map(spell),
   english: plainOf(listing.englishName ?? ''),
   englishWords: wordsOf(listing.englishName ?? ''),
 });
@@ -43,7 +40,7 @@ function toQuery(text: string) {
     ticker: canonicalSymbol(text).replace(/^\$|^A(?=\d{4}\w{2}$)|(?<=^\d\w{5})\.K[SQ]$/g, ''),
     words: wordsOf(text),
     syllableRuns: text.match(/[가-힣]+/g) ?? [],
-    isKorean: /\p{Script=Hangul}/u.test(text),
+    isKorean: hasHangul(text),
     hasLoneConsonant: /[\u1100-\u11ff]/.test(spelling.plain),
   };
 }
@@ -85,9 +82,7 @@ export function createSearch(listed: Listing[]) {
     (symbol) => listed.find((listing) => listing.symbol === symbol) ?? [],
   );
 
-  return (typed: string): Listing[] => {
-    const text = typed.normalize('NFC').trim();
-    if (!text) return suggested;
+  function bestMatches(text: string) {
     const whole = toQuery(text);
     if (!whole.plain) return [];
     const words = [...new Set(text.split(/\s+/))].map(toQuery).filter((word) => word.plain);
@@ -104,5 +99,17 @@ export function createSearch(listed: Listing[]) {
       .sort((a, b) => b.score - a.score || (a.listing.symbol < b.listing.symbol ? -1 : 1))
       .slice(0, MAX_RESULTS)
       .map(({ listing }) => listing);
+  }
+
+  return (typed: string): Listing[] => {
+    const text = typed
+      .normalize('NFC')
+      .trim()
+      .replace(/\s+주가$/, '');
+    if (!text) return suggested;
+    const found = bestMatches(text);
+    return found.length || !MAYBE_WRONG_LAYOUT.test(text)
+      ? found
+      : bestMatches(convertQwertyToAlphabet(text));
   };
 }
