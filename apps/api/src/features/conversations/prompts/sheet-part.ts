@@ -1,0 +1,75 @@
+import type { Language } from '@wontak/contracts/common';
+import type { Fact, FactSheet } from '@wontak/contracts/facts';
+import type { Stock, StockFlag } from '@wontak/contracts/market';
+import { factLabel, factPeriod, formatFact, gapWords, groupWords, metrics } from '@wontak/rules/facts';
+import { formatMoment } from '@wontak/rules/format-date';
+import { stockName } from '@wontak/rules/stock-name';
+import { inert, joinLines, quote, section } from './quote';
+
+const NAME_LENGTH = 80;
+const HEADLINE_LENGTH = 150;
+
+const noBusiness = 'It has no earnings, debt or PER of its own, and their absence is no fault.';
+
+const shareClasses: Record<Stock['kind'], string> = {
+  common: 'Ordinary voting shares.',
+  preferred:
+    "Not the common stock. It has its own price and no vote; the statements are the whole company's.",
+  reit: 'A property trust. Rent, payouts and interest rates matter more than growth.',
+  etf: `A fund that holds a basket. ${noBusiness}`,
+  etn: `A note that tracks an index and depends on its issuer's credit. ${noBusiness}`,
+  fund: `A listed fund. ${noBusiness}`,
+};
+
+const flagMeanings: Record<StockFlag, string> = {
+  halted:
+    'Trading is suspended. The price is the last one before the halt, and trend signals are out of date.',
+  administrative: 'The exchange has put it under supervision (관리종목), which can end in delisting.',
+  warning: 'The exchange has issued a warning about unusual trading.',
+  delisting: 'It is being delisted.',
+};
+
+function subject({ stock, quote: price, index, previous, asOf }: FactSheet, language: Language) {
+  const now = `Now: ${formatMoment(asOf, language)}, Seoul time`;
+  if (!stock) return section('subject', ["The reader's whole portfolio.", now]);
+  return section('subject', [
+    `Name: ${quote(stockName(stock, language), NAME_LENGTH)}`,
+    `Symbol: ${stock.symbol} on ${stock.exchange}. Discuss this listing, and no other with a similar name.`,
+    `Share class: ${stock.kind}. ${shareClasses[stock.kind]}`,
+    stock.sector && `Sector: ${quote(stock.sector, NAME_LENGTH)}`,
+    index && `Index: ${index.code}`,
+    ...stock.flags.map((flag) => `Flag: ${flag}. ${flagMeanings[flag]}`),
+    now,
+    price && `Trading session: ${price.session}`,
+    previous && `Last debate: ${previous.judgment}, on ${formatMoment(previous.at, language)}`,
+  ]);
+}
+
+function factLine(fact: Fact, language: Language) {
+  const label = inert(factLabel(fact, language), NAME_LENGTH);
+  const period = factPeriod(fact, language);
+  return `- ${label}: ${formatFact(fact, language)}${label.includes(period) ? '' : ` (${period})`}`;
+}
+
+const facts = (sheet: FactSheet, language: Language) =>
+  Object.entries(groupWords).flatMap(([group, heading]) => {
+    const members = sheet.facts.filter((fact) => metrics[fact.metric].group === group);
+    return members.length ? [heading[language], ...members.map((fact) => factLine(fact, language))] : [];
+  });
+
+export function sheetPart(sheet: FactSheet, language: Language) {
+  const gaps = sheet.gaps.map((gap) => `- ${gapWords[gap][language]}`);
+  const headlines = sheet.headlines.map(
+    ({ title, outlet, publishedAt }) =>
+      `- ${quote(title, HEADLINE_LENGTH)} from ${quote(outlet, NAME_LENGTH)}, ${formatMoment(publishedAt, language)}`,
+  );
+  return joinLines(
+    [
+      subject(sheet, language),
+      section('facts', facts(sheet, language)),
+      section('missing', gaps),
+      section('headlines', headlines),
+    ],
+    '\n\n',
+  );
+}

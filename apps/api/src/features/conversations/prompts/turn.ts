@@ -1,0 +1,57 @@
+import { cast } from '@wontak/rules/cast';
+import type { Prompt } from '../../../integrations/model/model';
+import { latestQuestion, type Briefing, type Turn } from './briefing';
+import { personaLines } from './personas';
+import { section } from './quote';
+import { isConcentrated } from './reader-part';
+import { secondTry } from './rules';
+import { promptMessages } from './shared';
+import { transcriptPart } from './transcript';
+
+interface TurnRequest extends Omit<Turn, 'text'> {
+  earlier: Turn[];
+  retry?: boolean;
+}
+
+const stateView = (briefing: Briefing, { speaker }: TurnRequest) => [
+  'Round 1 of 3. State your view of the next three months, and support it with your two strongest facts.',
+  'If your evidence is in <missing>, say so first, and argue from what there is.',
+  speaker === 'risk' &&
+    isConcentrated(briefing) &&
+    "Give this stock's weight, and say what such concentration means for the account.",
+  latestQuestion(briefing) && 'If <question> touches your field, speak to it.',
+];
+
+const rebut = (colleague: string) => [
+  `Round 2 of 3. Answer ${colleague}. Begin with that name, and take up one claim that they really made.`,
+  'Say what the claim overlooks, with a fact from your own evidence that nobody has used yet.',
+  'If you reach the same view, test their reasoning instead. Do not invent a quarrel.',
+];
+
+const close = (colleague: string) => [
+  `Round 3 of 3. ${colleague} challenged you in round 2. Name them, and concede what is fair in it.`,
+  'Say what still stands, and end on where you come down (positive, neutral or negative) and on the one ' +
+    'factor to consider that would change your mind.',
+];
+
+export function turnPrompt(briefing: Briefing, request: TurnRequest): Prompt {
+  const { language } = briefing;
+  const { speaker, round, answers, earlier, retry } = request;
+  const answer = round === 2 ? rebut : close;
+  const task = [
+    ...personaLines(speaker, language),
+    ...(answers ? answer(cast[answers][language].name) : stateView(briefing, request)),
+    round > 1 && 'Repeat no sentence, figure or argument from <debate>. The reader has just read it.',
+    'Write two to four short sentences with at most three figures, in one paragraph. Write only what you say ' +
+      'aloud, without your own name in front.',
+    retry && secondTry,
+  ];
+  return {
+    messages: promptMessages(
+      briefing,
+      transcriptPart(earlier, language),
+      section('task', task, { kind: 'turn', speaker, round, answers }),
+    ),
+    maxTokens: 600,
+  };
+}

@@ -1,0 +1,91 @@
+import type { Exchange } from './exchange';
+
+export const riskExchanges = {
+  swings: {
+    gist: ['출렁임', 'the swings'],
+    objection: [
+      '{who}, [흔들리는 폭과 가는 방향은 다른 얘기예요|출렁임은 아래로만이 아니라 위로도 나요].',
+      '{who}, [how hard it shakes and where it heads are different things|swings go up as well as down].',
+    ],
+    question: [
+      '많이 흔들린다는 것만으로 방향까지 말할 수 있나요?',
+      'Can swings alone tell us the direction?',
+    ],
+    concession: [
+      '{who}, 출렁임이 방향까지 알려 주지는 않는다는 [지적은 맞아요|점은 받아들일게요].',
+      "{who}, you're right that swings say nothing about direction.",
+    ],
+  },
+  fall: {
+    gist: ['낙폭', 'that fall'],
+    objection: [
+      '{who}, 그 낙폭은 [백미러에 비친 풍경이에요|가장 나빴던 구간만 잘라 낸 숫자예요].',
+      '{who}, that fall is [the view in the rear mirror|the single worst stretch of the year].',
+    ],
+    question: [
+      '지나간 낙폭이 앞으로 석 달의 잣대가 될까요?',
+      'Is a past fall the right yardstick for the next three months?',
+    ],
+    concession: [
+      '{who}, 지난 낙폭이 [그대로 되풀이된다는 법은 없다는 건 인정해요|예측이 아니라 가정이라는 건 맞아요].',
+      '{who}, I accept that a past fall is a what-if and not a forecast.',
+    ],
+  },
+  calm: {
+    gist: ['차분한 움직임', 'the calm'],
+    objection: [
+      '{who}, [조용하다고 안전한 건 아니에요|덜 흔들리면서 천천히 밀리는 종목도 있어요].',
+      '{who}, [quiet is not the same as safe|a stock can sink slowly without ever shaking].',
+    ],
+    question: ['덜 흔들린다는 게 오를 이유가 되나요?', 'Is being calm any reason for it to rise?'],
+    concession: [
+      '{who}, 덜 흔들린다고 오르는 건 아니라는 [말은 맞아요|점은 인정해요].',
+      "{who}, you're right that calm alone lifts nothing.",
+    ],
+  },
+  sturdy: {
+    gist: ['재무 체력', 'the balance sheet'],
+    objection: [
+      '{who}, 재무가 튼튼한 회사도 [주가는 얼마든지 밀려요|주가까지 튼튼한 건 아니에요].',
+      '{who}, sound companies [have falling share prices all the time|can still have weak charts].',
+    ],
+    question: [
+      '재무 체력이 석 달 안의 주가까지 지켜 주나요?',
+      'Does a balance sheet protect the price over three months?',
+    ],
+    concession: [
+      '{who}, 재무 체력이 지켜 주는 건 회사이지 주가가 아니라는 점은 인정해요.',
+      '{who}, I concede that a balance sheet protects the company and not its price.',
+    ],
+  },
+  debt: {
+    gist: ['재무 부담', 'the financial strain'],
+    objection: [
+      '{who}, 재무 부담은 [시장이 이미 아는 얘기예요|어제오늘 나온 소식이 아니에요].',
+      '{who}, the market [already knows about the finances|read those accounts long ago].',
+    ],
+    question: [
+      '다 알려진 부담이 앞으로 석 달을 새로 흔들까요?',
+      'Will a strain that everyone knows about move the next three months?',
+    ],
+    concession: [
+      '{who}, 재무 부담이 새 소식은 아니라는 건 맞아요.',
+      "{who}, it's true that the financial strain is not news.",
+    ],
+  },
+  concentration: {
+    gist: ['쏠림', 'the concentration'],
+    objection: [
+      '{who}, 비중은 [계좌의 사정이고 주가는 그걸 모르고 움직여요|계좌 얘기이지 종목 얘기는 아니에요].',
+      "{who}, [the market doesn't know how much anyone holds|weight describes the account, not the stock].",
+    ],
+    question: [
+      '종목의 위험과 계좌의 위험은 다른 문제 아닌가요?',
+      "Aren't the stock's risk and the account's risk separate questions?",
+    ],
+    concession: [
+      '{who}, 쏠림이 종목 탓은 아니라는 [말은 맞아요|점은 인정해요].',
+      "{who}, you're right that concentration is not the stock's fault.",
+    ],
+  },
+} satisfies Record<string, Exchange>;

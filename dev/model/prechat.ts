@@ -1,0 +1,108 @@
+import { Analyst } from '@wontak/contracts/conversations';
+import type { Metric } from '@wontak/contracts/facts';
+import { metrics } from '@wontak/rules/facts';
+import type { Dossier } from './dossier';
+import { linkSentences } from './link';
+import type { Topic } from './points/point';
+import { answerOn, asksForOrders, topicOf, topics } from './topics';
+import { inBrief, signs, type Table } from './views';
+import { holds, write, type Wording } from './wording';
+
+const terms: [RegExp, Metric][] = [
+  [/\bper\b|p\/e/i, 'per'],
+  [/\bpbr\b/i, 'pbr'],
+  [/\broe\b/i, 'roe'],
+  [/\beps\b/i, 'eps'],
+  [/\brsi\b/i, 'rsi14'],
+  [/\bmacd\b/i, 'macd'],
+  [/베타|beta/i, 'beta'],
+  [/변동성|volatility/i, 'volatility'],
+  [/낙폭|drawdown|deepest fall/i, 'maxDrawdown'],
+  [/부채비율|debt ratio/i, 'debtRatio'],
+  [/이동평균|이평선|일선|moving average/i, 'sma60'],
+  [/이익률|margin/i, 'operatingMargin'],
+  [/배당수익률|dividend yield/i, 'dividendYield'],
+  [/시가총액|시총|market cap/i, 'marketCap'],
+];
+const asksMeaning = /뭐|뭔|무엇|무슨|뜻|의미|설명|란\??$|what|mean|explain/i;
+const asksNews = /뉴스|소식|기사|이슈|호재|악재|news|headline/i;
+const asksOverview = /어때|어떤|어떻|전망|요약|괜찮|overview|outlook|summar|how (is|does)|think|tell me/i;
+
+const lines = {
+  noOrders: [
+    '사고파는 결정이나 앞으로의 주가는 제가 말씀드릴 수 없어요.',
+    "I don't give orders to trade, and I don't forecast prices.",
+  ],
+  overview: ['지금 자료에서 가장 눈에 띄는 것부터 말씀드릴게요.', 'Here is what stands out in the evidence.'],
+  offerDebate: [
+    '어느 쪽이 더 무거운지는 토론에서 세 분석가와 따져 볼게요.',
+    'In the debate, the three analysts will weigh these against the rest.',
+  ],
+  cannotAnswer: [
+    '저는 이 종목의 시세와 실적 자료에 있는 것만 답할 수 있어요. 위험, 실적, 가격 수준, 주가 흐름, 배당 가운데 어떤 게 궁금하세요?',
+    "I can only answer from this stock's prices and results. Would you like to hear about risk, earnings, valuation, the trend or the dividend?",
+  ],
+  noNews: [
+    '이 종목의 최근 뉴스는 받아 둔 게 없어요. 대신 실적이나 주가 흐름은 숫자로 말씀드릴 수 있어요.',
+    'I have no recent news for this stock. I can go through its earnings or its trend instead.',
+  ],
+  news: [
+    '가장 최근 기사 제목은 {headline:예요}. 저는 제목만 볼 수 있어서, 그 내용이 실적으로 이어지는지가 살펴볼 요인이에요.',
+    'The latest headline reads {headline}. I see only the title, so the factor to consider is whether it shows up in earnings.',
+  ],
+  figure: ['이 종목의 {label:는} {figure:예요}.', '{label} for this stock is {figure}.'],
+  noFigure: ['이 종목 자료에는 그 수치가 없어요.', 'The evidence for this stock does not include it.'],
+} satisfies Record<string, Wording>;
+
+function explainTerm(metric: Metric, dossier: Dossier) {
+  const { label, meaning } = metrics[metric];
+  const figure = dossier.printed[metric];
+  return [
+    meaning[dossier.language],
+    figure
+      ? write(lines.figure, dossier, { label: label[dossier.language], figure })
+      : write(lines.noFigure, dossier),
+  ];
+}
+
+/** The strongest fact for the stock and the strongest against it. */
+function bothSides({ dossier, views }: Table, opening: Wording) {
+  const claims = inBrief(
+    Analyst.options.flatMap((analyst) => views[analyst].claims),
+    dossier,
+  );
+  const ranked = claims.sort((a, b) => b.lean - a.lean);
+  const extremes = ranked.filter((_, rank) => rank === 0 || rank === ranked.length - 1);
+  return [write(opening, dossier), ...linkSentences(extremes, dossier), write(lines.offerDebate, dossier)];
+}
+
+function answerTopic(topic: Topic, table: Table) {
+  const { dossier } = table;
+  const { side, claims, verdict } = answerOn(topic, table);
+  // Whoever asks about risk wants the worst of it, however mild that is.
+  const direction = topic === 'risk' ? -1 : signs[side];
+  const relevance = ({ urgent, lean }: { urgent?: boolean; lean: number }) =>
+    urgent ? 10 : lean * direction;
+  const evidence = inBrief(claims, dossier).sort((a, b) => relevance(b) - relevance(a));
+  const fresh = evidence.filter(({ sentence }) => !holds(dossier.chat, sentence));
+  const shown = (fresh.length ? fresh : evidence).slice(0, 2);
+  return [
+    write(verdict, dossier),
+    ...linkSentences(shown, dossier, signs[side]),
+    write(topics[topic].factor, dossier),
+  ];
+}
+
+export function writePrechatAnswer(table: Table) {
+  const { dossier } = table;
+  const { question, headlines } = dossier;
+  const term = asksMeaning.test(question) && terms.find(([name]) => name.test(question));
+  if (term) return explainTerm(term[1], dossier).join(' ');
+  if (asksForOrders(question)) return bothSides(table, lines.noOrders).join(' ');
+  if (asksNews.test(question))
+    return write(headlines.length ? lines.news : lines.noNews, dossier, { headline: `“${headlines[0]}”` });
+  const topic = topicOf(question);
+  if (topic) return answerTopic(topic, table).join(' ');
+  if (asksOverview.test(question)) return bothSides(table, lines.overview).join(' ');
+  return write(lines.cannotAnswer, dossier);
+}

@@ -1,0 +1,36 @@
+import { Analyst } from '@wontak/contracts/conversations';
+import { z } from 'zod';
+import type { ChatRequest } from './protocol';
+
+const Task = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('turn'),
+    speaker: Analyst,
+    round: z.coerce.number(),
+    answers: Analyst.optional(),
+  }),
+  z.object({ kind: z.enum(['conclusion', 'prechat']) }),
+]);
+export type Task = z.infer<typeof Task>;
+export type TurnTask = Extract<Task, { kind: 'turn' }>;
+
+/** The lines between a tag and its closing tag. */
+export function readSection(prompt: string, tag: string) {
+  const [, body] = prompt.match(new RegExp(`^<${tag}(?: .*)?>\\n([^]*?)\\n</${tag}>$`, 'm')) ?? [];
+  return body?.split('\n') ?? [];
+}
+
+export const quotedIn = (line = '') => line.split('"')[1] ?? '';
+
+export function readTask(messages: ChatRequest['messages']) {
+  const [tag = ''] = messages.at(-1)?.content.match(/^<task .*>$/m) ?? [];
+  const attributes = [...tag.matchAll(/(\w+)="(.*?)"/g)].map(([, name, value]) => [name, value]);
+  return Task.safeParse(Object.fromEntries(attributes)).data;
+}
+
+export const readSpeech = (prompt: string, analyst: Analyst, round: number) =>
+  quotedIn(
+    readSection(prompt, 'debate').find(
+      (line) => line.startsWith(`Round ${round},`) && line.includes(`(${analyst}): "`),
+    ),
+  );
