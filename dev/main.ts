@@ -3,6 +3,7 @@ import { networkInterfaces } from 'node:os';
 import { developmentDatabase } from './database';
 import { spawnExpo } from './expo';
 import { signInCodeIn } from './mail/inbox';
+import { lifelikePace } from './model/pace';
 import { startStack } from './stack';
 
 const webPort = process.env.WEB_PORT || '8081';
@@ -16,6 +17,7 @@ async function develop() {
     .map((host) => `http://${host}:${webPort}`);
   const { api, standIns } = await startStack({
     port: Number(process.env.DEV_PORT || 8788),
+    modelPace: lifelikePace,
     settings: {
       PUBLIC_URL: `http://localhost:${process.env.PORT || 8787}`,
       CORS_ORIGINS: webOrigins.join(),

@@ -5,20 +5,28 @@ import type { MovableClock } from './clock';
 import { createKisStandIn } from './kis/server';
 import { OPERATOR_KEY } from './kis/tokens';
 import { startInbox, type ReceivedMail } from './mail/inbox';
+import type { Pace } from './model/pace';
+import { createModelStandIn, SAMPLE_MODEL_KEY } from './model/server';
 
 export interface StandInOptions {
   port?: number;
+  modelPace?: Pace;
   onMail?: (mail: ReceivedMail) => void;
 }
 
 /** Starts a loopback stand-in for each outside service, and gives the settings that point the API at them. */
-export async function startStandIns(clock: MovableClock, { port = 0, onMail }: StandInOptions = {}) {
+export async function startStandIns(
+  clock: MovableClock,
+  { port = 0, modelPace, onMail }: StandInOptions = {},
+) {
   const inbox = await startInbox(onMail);
   const kis = createKisStandIn(clock);
+  const model = createModelStandIn(modelPace);
 
   // This router takes routes after its first request; the controls are added once the API is up.
   const app = new Hono({ router: new TrieRouter() });
   app.route('/kis', kis.app);
+  app.route('/model/v1', model.app);
   const server = await listen(app, { port, host: '127.0.0.1' });
   const url = `http://127.0.0.1:${server.port}`;
 
@@ -28,11 +36,12 @@ export async function startStandIns(clock: MovableClock, { port = 0, onMail }: S
     clock,
     inbox,
     kis,
+    model,
     settings: {
       SMTP_URL: inbox.url,
       MAIL_FROM: 'Wontak <no-reply@wontak.test>',
       MODEL_BASE_URL: `${url}/model/v1`,
-      MODEL_API_KEY: 'sample-model-key',
+      MODEL_API_KEY: SAMPLE_MODEL_KEY,
       MODEL_NAME: 'sample-model',
       KIS_BASE_URL: `${url}/kis`,
       KIS_MASTER_URL: `${url}/kis/master`,

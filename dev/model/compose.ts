@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import { writeConclusion } from './conclusion';
 import { readDossier } from './dossier';
 import { writePrechatAnswer } from './prechat';
@@ -7,14 +6,19 @@ import type { Task } from './read-prompt';
 import { writeTurn } from './turn';
 import { weighEvidence, type Table } from './views';
 
+const TABLES_KEPT = 500;
+const tables = new Map<string, Table>();
+
 /** A debate's ten calls begin alike, so their shared part is read once. */
-const tables = new LRUCache<string, Table>({
-  max: 500,
-  memoMethod: (sharedPart) => weighEvidence(readDossier(sharedPart)),
-});
+function tableFor(sharedPart: string) {
+  if (tables.size > TABLES_KEPT) tables.clear();
+  const table = tables.get(sharedPart) ?? weighEvidence(readDossier(sharedPart));
+  tables.set(sharedPart, table);
+  return table;
+}
 
 export function composeReply(messages: ChatRequest['messages'], task: Task) {
-  const table = tables.memo(messages[0]?.content ?? '');
+  const table = tableFor(messages[0]?.content ?? '');
   const prompt = messages.at(-1)?.content ?? '';
   switch (task.kind) {
     case 'turn':
