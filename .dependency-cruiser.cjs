@@ -59,6 +59,7 @@ module.exports = {
   options: {
     exclude: 'node_modules|/dist/|\\.test\\.tsx?$',
     tsPreCompilationDeps: true,
+    tsConfig: { fileName: `${__dirname}/apps/mobile/tsconfig.json` },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'default'] },
   },
 };

@@ -1,0 +1,10 @@
+import { Stack } from 'expo-router';
+import { Toasts } from '../ui/Toasts';
+
+export function RootLayout() {
+  return (
+    <Toasts>
+      <Stack screenOptions={{ headerShown: false }} />
+    </Toasts>
+  );
+}

@@ -1,0 +1,87 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { size } from '@/constants/theme';
+import { useCommonText } from '@/lib/text/common-text';
+import { Column, Row } from './Flex';
+import { IconButton } from './IconButton';
+import { pageStyles } from './Screen';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: ReactNode;
+  actions?: ReactNode;
+}
+
+/** After a reload or a deep link there is no history, so Back needs somewhere to go. */
+export const goBack = (fallback: Href = '/') =>
+  router.canGoBack() ? router.back() : router.replace(fallback);
+
+/** The bar of a pushed screen. It stands above the scrolling part. */
+export function StackHeader({ title, subtitle, actions, backTo }: HeaderProps & { backTo?: Href }) {
+  const t = useCommonText();
+  return (
+    <Row style={[pageStyles.column, styles.bar]}>
+      <IconButton icon="chevron-back" label={t('back')} onPress={() => goBack(backTo)} />
+      <Column fill>
+        <Text role="heading" variant="headline" align="center" numberOfLines={1}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" color="muted" align="center" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      <Row justify="flex-end" style={styles.actions}>
+        {actions}
+      </Row>
+    </Row>
+  );
+}
+
+/** A tab's large title. It is the first thing in the scrolling part. */
+export function TabHeader({ title, subtitle, actions }: HeaderProps) {
+  return (
+    <Row style={styles.tab}>
+      <Column fill gap={2}>
+        <Text role="heading" variant="hero">
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+export function SectionHeader({ title, link }: { title: string; link?: { label: string; onPress(): void } }) {
+  return (
+    <Row style={styles.section}>
+      <Text role="heading" variant="headline" style={pageStyles.fill}>
+        {title}
+      </Text>
+      {link && (
+        <Touchable onPress={link.onPress} style={styles.link}>
+          <Text variant="small" weight="semibold" color="primary">
+            {link.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: 16, paddingVertical: 10 },
+  actions: { minWidth: size.touch },
+  tab: { paddingTop: 24, paddingBottom: 2 },
+  section: { minHeight: size.touch, marginTop: -4, marginBottom: -12 },
+  link: { minHeight: size.touch, minWidth: size.touch, alignItems: 'flex-end', justifyContent: 'center' },
+});

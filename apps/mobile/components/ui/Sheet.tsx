@@ -1,0 +1,111 @@
+import { useEffect, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { motion, radius, size, space } from '@/constants/theme';
+import { useCommonText } from '@/lib/text/common-text';
+import { themedStyles } from '@/lib/theme';
+import { Row } from './Flex';
+import { Text } from './Text';
+
+export interface SheetProps {
+  open: boolean;
+  onClose(): void;
+  title: string;
+  /** Sits beside the title. */
+  accessory?: ReactNode;
+  children: ReactNode;
+}
+
+/** Rises from the bottom on a phone, and is a centred dialog on a wide screen. */
+export function Sheet({ open, ...panel }: SheetProps) {
+  if (!open) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panel.title}
+      onRequestClose={panel.onClose}
+    >
+      <SheetPanel {...panel} />
+    </Modal>
+  );
+}
+
+function SheetPanel({ onClose, title, accessory, children }: Omit<SheetProps, 'open'>) {
+  const t = useCommonText();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const wide = useWindowDimensions().width >= size.sideRailFrom;
+  const shown = useSharedValue(0);
+  useEffect(() => {
+    shown.set(withTiming(1, { duration: motion.mediumMs, easing: Easing.out(Easing.cubic) }));
+  }, [shown]);
+  const fade = useAnimatedStyle(() => ({ opacity: shown.get() }));
+  const rise = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - shown.get()) * (wide ? 24 : 320) }],
+  }));
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + size.touch }]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fade]}>
+        <Pressable role="button" aria-label={t('dismiss')} onPress={onClose} style={styles.backdrop} />
+      </Animated.View>
+      <Animated.View style={[styles.panel, wide && styles.dialog, rise]}>
+        {!wide && <View style={styles.handle} />}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: space.gutter + insets.bottom }]}
+        >
+          <Row justify="space-between">
+            <Text role="heading" variant="headline" style={styles.title}>
+              {title}
+            </Text>
+            {accessory}
+          </Row>
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center' },
+  scrim: { backgroundColor: colors.scrim },
+  backdrop: { flex: 1, cursor: 'auto', outlineWidth: 0, outlineStyle: 'solid' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 520,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  dialog: { maxWidth: 440, marginBottom: size.touch, borderRadius: radius.sheet },
+  handle: {
+    alignSelf: 'center',
+    width: 44,
+    height: 5,
+    marginTop: 10,
+    marginBottom: -8,
+    borderRadius: radius.pill,
+    backgroundColor: colors.hairline,
+  },
+  content: { gap: space.betweenCards, padding: space.gutter },
+  title: { flexShrink: 1 },
+}));

@@ -1,0 +1,10 @@
+import type * as Native from './system-chrome';
+
+export const matchSystemChrome: typeof Native.matchSystemChrome = ({ theme, language }) => {
+  const root = document.documentElement;
+  root.lang = language;
+  root.style.colorScheme = theme.scheme;
+  root.style.backgroundColor = theme.colors.page;
+  // Korean breaks between words, not inside them.
+  root.style.wordBreak = 'keep-all';
+};

@@ -1,0 +1,6 @@
+import { getQuotes, getStock, searchStocks } from '@wontak/contracts/market';
+import { defineQuery } from '../store/api';
+
+export const stockSearchQuery = defineQuery(searchStocks);
+export const stockQuery = defineQuery(getStock);
+export const quotesQuery = defineQuery(getQuotes);

@@ -1,0 +1,17 @@
+import { createContext, useContext } from 'react';
+import type { Backend } from './backend/backend';
+
+/** What an entry point hands to the app. */
+export interface Services {
+  backend: Backend;
+  /** The address of the web version. */
+  webUrl: string;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices() {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices needs AppProviders above it');
+  return services;
+}

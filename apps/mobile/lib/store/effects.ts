@@ -1,0 +1,38 @@
+import { createListenerMiddleware } from '@reduxjs/toolkit';
+import { getMe } from '@wontak/contracts/account';
+import { sessionToken } from '../platform/session-token';
+import { api } from './api';
+import { callBackend } from './backend-calls';
+import { serverAnswered } from './connection';
+import type { AppDispatch, RootState } from './root-reducer';
+import { sessionEnded, sessionStarted } from './session';
+
+const PROBE_EVERY_MS = 5000;
+
+export function createEffects() {
+  const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
+
+  startListening({ actionCreator: sessionStarted, effect: ({ payload }) => sessionToken.write(payload) });
+
+  startListening({
+    actionCreator: sessionEnded,
+    async effect(_, { dispatch }) {
+      dispatch(api.util.resetApiState());
+      await sessionToken.clear();
+    },
+  });
+
+  // No event tells us that the server is back, so ask until it answers.
+  startListening({
+    actionCreator: serverAnswered,
+    async effect(_, { dispatch, getState, delay, cancelActiveListeners }) {
+      cancelActiveListeners();
+      while (getState().connection.hasNetwork && !getState().connection.serverAnswers) {
+        await delay(PROBE_EVERY_MS);
+        await dispatch(callBackend(getMe, {})).catch(() => undefined);
+      }
+    },
+  });
+
+  return middleware;
+}

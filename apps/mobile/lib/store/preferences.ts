@@ -1,0 +1,21 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Language } from '@wontak/contracts/common';
+
+/** These belong to the device, and outlast signing out. */
+export interface Preferences {
+  language: Language | 'auto';
+  theme: 'light' | 'dark' | 'auto';
+}
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: { language: 'auto', theme: 'auto' } as Preferences,
+  reducers: {
+    preferencesChanged: (preferences, { payload }: PayloadAction<Partial<Preferences>>) => ({
+      ...preferences,
+      ...payload,
+    }),
+  },
+});
+
+export const { preferencesChanged } = preferencesSlice.actions;
