@@ -8,6 +8,8 @@ const Settings = z.object({
   PORT: wholeNumber(8787),
   /** Where users reach this server. The web version is served from it. */
   PUBLIC_URL: address,
+  /** The folder of the exported web version. Unset, only the API is served. */
+  WEB_ROOT: z.string().optional(),
   CORS_ORIGINS: commaList.default([]),
   /** How many proxies stand in front of the server, each adding to X-Forwarded-For. */
   PROXY_HOPS: wholeNumber(0),

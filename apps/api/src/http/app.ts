@@ -9,6 +9,7 @@ import { describeCaller, guardAccess } from './caller';
 import { notFound, serverFault, tooLarge } from './common-refusals';
 import type { CallerVariables, Endpoint } from './endpoint';
 import { Refusal } from './refusal';
+import { webVersion } from './web-version';
 
 const limitBody = (maxBytes: number) =>
   bodyLimit({
@@ -41,6 +42,8 @@ export function createApp(core: Core, endpoints: Endpoint[]) {
       respond,
     );
   }
+
+  if (settings.WEB_ROOT) app.route('/', webVersion(settings.WEB_ROOT));
 
   app.notFound((context) => context.json(notFound().toReply(context.var.language), 404));
   app.onError((error, context) => {
