@@ -86,7 +86,7 @@ export const Fact = z.object({
    */
   id: z.string(),
   metric: Metric,
-  /** Rounded as it is printed, large sums apart. A percentage is 14.1, not 0.141. */
+  /** Rounded as it is printed, except for large sums. A percentage is 14.1, not 0.141. */
   value: z.number(),
   unit: Unit,
   period: Period,
@@ -104,6 +104,7 @@ export const Fact = z.object({
   ]),
   /** Whose figure it is, when not the debated stock's: another holding, a sector, the index compared with. */
   subject: z.string().optional(),
+  englishSubject: z.string().optional(),
 });
 export type Fact = z.infer<typeof Fact>;
 

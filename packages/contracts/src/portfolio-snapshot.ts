@@ -5,6 +5,7 @@ import { Instant, Market } from './common';
 export const Position = z.object({
   symbol: z.string(),
   name: z.string(),
+  englishName: z.string().nullish(),
   market: Market,
   sector: z.string().nullable(),
   quantity: z.string(),

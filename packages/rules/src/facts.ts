@@ -137,9 +137,13 @@ export function factPeriod({ period }: Pick<Fact, 'period'>, language: Language)
 }
 
 /** The metric's label, with the period or the subject that tells it from others of its kind. */
-export function factLabel(fact: Pick<Fact, 'metric' | 'period' | 'subject'>, language: Language) {
+export function factLabel(
+  fact: Pick<Fact, 'metric' | 'period' | 'subject' | 'englishSubject'>,
+  language: Language,
+) {
   const label = metrics[fact.metric].label[language];
-  if (fact.subject) return `${label} (${fact.subject})`;
+  const subject = (language === 'en' && fact.englishSubject) || fact.subject;
+  if (subject) return `${label} (${subject})`;
   if (fact.period.kind !== 'quarter' && fact.period.kind !== 'year') return label;
   // Ratios are dated by the newest statement, but do not measure that one period.
   if (fact.metric === 'roe' || fact.metric === 'debtRatio') return label;

@@ -129,7 +129,12 @@ export function valuePortfolio<Holding extends HeldLot>({
   };
 }
 
-type DescribedLot = HeldLot & { name: string; sector?: string | null; note?: string | null };
+type DescribedLot = HeldLot & {
+  name: string;
+  englishName?: string | null;
+  sector?: string | null;
+  note?: string | null;
+};
 type RowsOfStock = [ValuedRow<DescribedLot>, ...ValuedRow<DescribedLot>[]];
 
 // Costs may be in different currencies, so each is counted in the shares that it would buy today.
@@ -143,12 +148,13 @@ function combinedProfitPercent(rows: RowsOfStock, shares: number) {
 }
 
 function toPosition(rows: RowsOfStock, totalKrw: number | null): Position {
-  const { symbol, name, market, sector = null } = rows[0].holding;
+  const { symbol, name, englishName = null, market, sector = null } = rows[0].holding;
   const quantity = sumDecimals(rows.map(({ holding }) => holding.quantity));
   const valueKrw = totalOf(rows, 'valueKrw');
   return {
     symbol,
     name,
+    englishName,
     market,
     sector,
     quantity,

@@ -40,8 +40,12 @@ export function accountFacts(
       fact('dollarWeight', dollars || null, 'percent'),
       ...others
         .slice(0, OTHER_HOLDINGS)
-        .map(({ name, weight }, rank) =>
-          fact('holdingWeight', weight, 'percent', { suffix: `${rank + 1}`, subject: name }),
+        .map(({ name, englishName, weight }, rank) =>
+          fact('holdingWeight', weight, 'percent', {
+            suffix: `${rank + 1}`,
+            subject: name,
+            englishSubject: englishName ?? name,
+          }),
         ),
     ],
     gaps: [positions.some(({ weight }) => weight === null) && 'weights'],

@@ -1,20 +1,18 @@
 import type { Stock } from '@wontak/contracts/market';
-import { daysBetween } from '@wontak/rules/seoul';
 import type { Core } from '../../../core';
 import { Refusal } from '../../../http/refusal';
-import type { Candle, KeyFigures } from '../../../integrations/kis/market-source';
+import type { KeyFigures } from '../../../integrations/kis/market-source';
 import type { MarketData } from '../../market/market-data';
 import { toStock } from '../../market/to-stock';
-import { benchmarks, hasPeers, isHalted, type Evidence } from './evidence';
-import { priceOutdated, priceUnavailable } from './refusals';
+import { currentBars } from './current-bars';
+import { benchmarks, hasPeers, type Evidence } from './evidence';
+import { priceUnavailable } from './refusals';
 
 export type SheetDeps = Pick<Core, 'clock' | 'log'> & { market: MarketData };
 
 const DEADLINE_MS = 5000;
 /** Each peer costs one paced call to the feed. */
 const PEERS = 3;
-/** How far the newest bar may lie behind the market's last session. */
-const BAR_LAG_DAYS = { usable: 7, believable: 30 };
 
 /** One deadline for many calls. A call that fails or misses it gives undefined, and may still fill the cache. */
 function startDeadline({ log }: SheetDeps) {
@@ -38,17 +36,8 @@ const withLiveStatus = (stock: Stock, keyFigures: KeyFigures | null | undefined)
   flags: [...new Set([...stock.flags, ...(keyFigures?.flags ?? [])])],
 });
 
-/** Bars that stopped long ago mean that the quote, too, only repeats an old trade. A known halt explains them. */
-function currentBars({ market, clock }: SheetDeps, stock: Stock, candles: Candle[] | undefined) {
-  const date = candles?.at(-1)?.date;
-  if (!date || isHalted(stock)) return candles;
-  const lag = daysBetween(date, market.calendar.lastCompletedSession(stock.market, clock.now()).date);
-  if (lag > BAR_LAG_DAYS.believable) throw priceOutdated({ date });
-  return lag > BAR_LAG_DAYS.usable ? undefined : candles;
-}
-
 export async function gatherEvidence(deps: SheetDeps, symbol: string): Promise<Evidence> {
-  const { market } = deps;
+  const { market, clock } = deps;
   const listing = await market.requireStock(symbol);
   const { inTime, cancel } = startDeadline(deps);
 
@@ -84,10 +73,11 @@ export async function gatherEvidence(deps: SheetDeps, symbol: string): Promise<E
     // Key figures are shown under the quote's time, which expired ones would not deserve.
     const keyFigures = figures?.stale ? undefined : figures;
     const stock = withLiveStatus(toStock(listing), keyFigures);
+    const lastSession = market.calendar.lastCompletedSession(stock.market, clock.now());
     return {
       stock,
       quote,
-      candles: currentBars(deps, stock, candles),
+      candles: currentBars({ stock, quote, candles }, lastSession.date),
       keyFigures,
       statements,
       index,

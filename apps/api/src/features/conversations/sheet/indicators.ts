@@ -1,9 +1,10 @@
 import { percentChange } from '@wontak/rules/percent';
 import { EMA, getAverage, getStandardDeviation, MACD, RSI, SMA } from 'trading-signals';
 
-// Each function takes closes, oldest first, and gives null when they are too few to mean anything.
+// Each function takes a series, oldest first, and gives null when it is too short to mean anything.
 
 const RSI_SESSIONS = 14;
+const VOLUME_SESSIONS = 20;
 const VOLATILITY_SESSIONS = 60;
 const FEWEST_FOR_VOLATILITY = 20;
 const FEWEST_FOR_BETA = 60;
@@ -32,6 +33,14 @@ export function macd(closes: number[]) {
   const indicator = new MACD(new MeanSeededEma(12), new MeanSeededEma(26), new MeanSeededEma(9));
   const lines = indicator.updates(closes).at(-1);
   return lines && !Number.isNaN(lines.signal) ? lines : null;
+}
+
+/** The last session's volume over the average before it. */
+export function volumeRatio(volumes: number[]) {
+  const recent = volumes.slice(-VOLUME_SESSIONS - 1);
+  const usual = movingAverage(recent.slice(0, -1), VOLUME_SESSIONS);
+  // KRX halts a stock to split it, and the volumes from before are still counted in the old shares.
+  return usual === null || recent.includes(0) ? null : recent.at(-1)! / usual;
 }
 
 const dailyReturns = (closes: number[]) =>

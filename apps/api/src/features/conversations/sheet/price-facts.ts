@@ -1,10 +1,8 @@
 import { addDays, addMonths } from '@wontak/rules/seoul';
 import { isHalted, quoteDay, type Evidence } from './evidence';
-import { macd, maxDrawdown, movingAverage, rsi, volatility } from './indicators';
+import { macd, maxDrawdown, movingAverage, rsi, volatility, volumeRatio } from './indicators';
 import { atClose, atInstant, factsFrom, type Section } from './section';
 import { changeFrom, closeOn, closesOf, since, tradedOnly } from './series';
-
-const VOLUME_SESSIONS = 20;
 
 export function quoteFacts({ stock, quote }: Evidence): Section {
   const fact = factsFrom('quote', atInstant(quote.asOf));
@@ -63,17 +61,13 @@ export function indicatorFacts({ stock, quote, candles }: Evidence): Section {
   if (isHalted(stock) || last !== candles?.at(-1)) return { facts: [...averages, ...swings] };
 
   const lines = macd(closes);
-  const usualVolume = movingAverage(
-    traded.slice(0, -1).map(({ volume }) => volume),
-    VOLUME_SESSIONS,
-  );
   return {
     facts: [
       ...averages,
       fact('rsi14', rsi(closes), 'number'),
       fact('macd', lines?.macd, 'number'),
       fact('macdSignal', lines?.signal, 'number'),
-      fact('volumeRatio', usualVolume && last.volume / usualVolume, 'multiple'),
+      fact('volumeRatio', volumeRatio(candles.map(({ volume }) => volume)), 'multiple'),
       ...swings,
     ],
   };

@@ -17,18 +17,10 @@ export const factsFrom =
     metric: Metric,
     exact: number | null | undefined,
     unit: Unit,
-    { suffix, subject }: { suffix?: string; subject?: string } = {},
+    { suffix, ...whose }: { suffix?: string } & Pick<Fact, 'subject' | 'englishSubject'> = {},
   ): Fact | null => {
     if (exact == null || !Number.isFinite(exact)) return null;
     // Adding zero turns -0, which JSON cannot hold, into 0.
     const value = Number(exact.toFixed(factDecimals({ metric, value: exact, unit }))) + 0;
-    return {
-      id: suffix ? `${metric}.${suffix}` : metric,
-      metric,
-      value,
-      unit,
-      period,
-      source,
-      ...(subject && { subject }),
-    };
+    return { id: suffix ? `${metric}.${suffix}` : metric, metric, value, unit, period, source, ...whose };
   };
