@@ -3,6 +3,7 @@ import { readSettings, withoutBlanks, type Environment } from '@wontak/api/setti
 import { startApi } from '@wontak/api/start';
 import { createMovableClock } from './clock';
 import { controlRoutes } from './control/routes';
+import { joinSampleMarket } from './join-sample-market';
 import { startStandIns, type StandInOptions } from './stand-ins';
 
 const localSettings = {
@@ -22,15 +23,20 @@ export interface StackOptions extends StandInOptions, Pick<HandedIn, 'logDestina
 /** The real API among stand-ins: what `npm run dev` and the tests run. */
 export async function startStack({ settings, startAt, logDestination, ...standInOptions }: StackOptions) {
   const clock = createMovableClock(startAt);
+  const startedAt = clock.now();
   const standIns = await startStandIns(clock, standInOptions);
   const environment = { ...localSettings, ...standIns.settings, ...withoutBlanks(settings) };
   const api = await startApi(readSettings(environment), { clock, logDestination });
-  standIns.app.route('/', controlRoutes(standIns, api));
+  // Invented earnings must never stand beside real prices.
+  const isSampleMarket = environment.KIS_BASE_URL === standIns.settings.KIS_BASE_URL;
+  const sampleMarket = isSampleMarket ? await joinSampleMarket(api.services, startedAt) : undefined;
+  standIns.app.route('/', controlRoutes(standIns, api, sampleMarket));
 
   return {
     clock,
     standIns,
     api,
+    sampleMarket,
     apiUrl: `http://127.0.0.1:${api.port}/v1`,
     /** Enough to start another API process on the same database and stand-ins. */
     environment,

@@ -4,6 +4,8 @@ import type { Clock } from './clock';
 import type { Core } from './core';
 import { connectDatabase } from './db/connect';
 import { migrateDatabase } from './db/migrate';
+import { createMarketData } from './features/market/market-data';
+import { createKisMarketSources } from './integrations/kis/kis-market-source';
 import { createOpenAiModel } from './integrations/model/openai-model';
 import { createSmtpMailer } from './integrations/smtp/smtp-mailer';
 import { createLog } from './log';
@@ -29,6 +31,7 @@ export async function openServices(settings: Settings, { clock, logDestination }
   return {
     ...core,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    market: createMarketData(core, createKisMarketSources(core)),
     model: createOpenAiModel(settings),
     async close() {
       await db.$client.end();
