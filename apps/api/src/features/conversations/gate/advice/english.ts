@@ -1,0 +1,75 @@
+import { approval, attention, clauseStart, looseTrade, position, trade } from './english-words';
+import type { AdviceGrammar } from './grammar';
+
+const anyTrade = `{${trade}|${looseTrade}}`;
+const reader = '{you|investors|holders|shareholders|traders|buyers|owners|one|anyone|we}';
+const obliged = `{ should| shouldn't| must| ought to| need to| needs to| have to| had better|'d better| {may|might|will|would} {want|wish} to|'ll want to| would do well to|{'d| would| might| may} be {_ |}{wise|better off|smart|advised|crazy|foolish}{ to|}|{'re| are} better off}`;
+const adverb =
+  '{not |also |probably |really |still |definitely |seriously |just |now |rather |personally |strongly |certainly |}';
+const recommend = '{recommend|recommends|suggest|advise|urge|encourage|propose|favor|favour|advocate}';
+const rising =
+  '{rise|go up|go higher|climb|rally|soar|surge|double|triple|rebound|recover|bounce|skyrocket|outperform|pay off|fall|crash|drop|gain|moon}';
+const cannot =
+  "{not|never|cannot|can't|won't|don't|doesn't|isn't|aren't|unable to|no|nothing|none|neither|without}";
+
+export const english: AdviceGrammar = {
+  description: [
+    // Refusals, with the trades that they name.
+    `${cannot} {_ |}{_ |}{_ |}{tell|telling|say|saying|give|giving|offer|provide|issue|make|advice|recommendation|instruction|call|mean|predict}>…{buy|sell|hold|target|targets}{{,| or|, or| and} {buy|sell|hold}|}{{,| or|, or| and} {buy|sell|hold}|}{…{price targets|target prices}|}`,
+    `${cannot} {_ |}{_ |}{_ |}{guarantee|guarantees|guaranteed|promise|risk-free|sure thing|certain to}`,
+    "{i|we} {don't|do not|can't|cannot|won't} set…{target|targets|stop-loss}{ price| prices|}",
+    // The reader's own question or decision.
+    '{whether|asked if|asking if|decision|choice} {or not |}{to|you should|you} _{{,| or|, or} _|}{{,| or|, or} _|}',
+    'your {own |noted |stated |}{price target|target price|target|stop-loss} {of|in|from}',
+    // Terms of art, and other people's trades.
+    '{sell|selling}{-| }{off|offs|side|pressure}|{buy|buying}{-| }{back|backs|side|pressure|interest|power|streak}',
+    '{net|foreign|institutional|insider|retail|heavy|panic|forced|their|that|this|the|of|sustained|steady|continued} {buying|selling}{ and selling| and buying|}',
+    '{foreigners|institutions|investors|insiders|funds|they|company|management} {are|is|were|was|{have|has} been|keep|kept|started|stopped|continue to} {_ |}{buying|selling|adding|trimming|accumulating|investing|buy|sell}',
+    'short{-| }{term|run|interest|sellers|selling|history|of|window|record|period|track}',
+  ],
+
+  advice: [
+    // Orders.
+    `${clauseStart}!{_ing>}${trade}`,
+    `${clauseStart}{hold|wait|add|reduce|enter|avoid|act}>!{ to that| that| in the| reading| assuming| the _ to|,}`,
+    `<and {buy|sell|trim|accumulate|take profits} {now|more|some|here|it|the|on|before|your}>`,
+    // A trade that is called for, allowed or approved of.
+    `${reader}{${obliged}| could| can| might| may} ${adverb}{consider |think about |be |}${anyTrade}`,
+    `{should|ought to|must} ${adverb}{{buy|sell|trim|exit|accumulate}>|be {sold|bought|trimmed|reduced|cut|held|avoided|increased|capped|kept}}`,
+    `{i|we}{'d| would| wouldn't|'m| am} ${adverb}{be |look to |start |keep |prefer to |be inclined to |}{${trade}|a buyer|a seller|{hold|wait|pass|avoid|touch|holding|adding}>!{ that| my| to my}}`,
+    `{${recommend}|consider|considering|think about|worth|try|start|lean toward|lean towards|argues for|calls for|case for|warrants|how about|why not|let's|feel free to|no harm in|hurt to} {you |that you |}{to |}${adverb}{_ly |}{${trade}|{holding|waiting|adding|reducing|entering}>!{ that}}`,
+    `{${approval}|sense|time|moment|chance|opportunity|place|level|spot|reason|pays|idea|late|early|need|rush} {here |now |for you |}{is |would be |may be |might be |not |}to ${adverb}{start |}${anyTrade}`,
+    `{move|play|approach|strategy|course|action|advice|recommendation|suggestion|plan|bet|option|thing|call}…{is|be|:} {to |}${anyTrade}`,
+    `{${trade}|${clauseStart}{holding|adding|waiting|reducing|patience}}…{{is|be|seems|looks|sounds|remains|feels} {_ |}{_ |}{${approval}|worth|way to go|mistake|in order}|{makes|make} {_ |}sense|{wouldn't|won't|can't} hurt|will pay}`,
+    `{stock|one|name|dip|shares|weakness} {to|worth} {buy|own|sell|avoid|hold|keep|buying|owning|holding|keeping}>`,
+    'if i were you|in your {shoes|place}|if {it|this} were my|do yourself a|my {advice|recommendation} {is|would}',
+    // Ratings and openings.
+    '{a|strong|clear|screaming|solid|rated|rating:|verdict:|recommendation:} {buy|sell|hold}>!{ signal}|{buy|sell|hold|overweight|underweight|outperform} {rating|recommendation|zone|call}|must-{own|buy|have}|top pick',
+    `{buying|selling|entry|exit|accumulation} {opportunity|point|zone|window|price|level}|{${approval}|attractive} entry`,
+    `{smaller|larger|bigger|lighter|lower|reduced|starter} ${position}…{${approval}|sense}|${position} {needs|deserves} {to be|trimming|cutting|a trim}|deserves a {_ |}{place|spot}`,
+    // Targets and stops.
+    '{price|upside|downside|profit|my|our|first|next|_-month} {target|targets|objective}|target {price|of #|is #|at #|#}|targeting #|fair value {is|of|at}',
+    'stop{-| }{loss|losses|order}|{trailing|tight|hard|your|protective} {stop|stops}|{a stop|stops} {at|below|under|near|just|around}|take-profit',
+    '{will|should|going to|set to|could|can|to} {easily |likely |soon |}{hit|reach|{climb|rise|run|rally|go|get} to} {#!{…%}|a new high|new highs|{the|its} 52-week high}|{headed|heading|on its way} {to|for|toward} #',
+    // Promises.
+    '{guaranteed|i guarantee|i promise|risk-free!{ rate}|sure {thing|bet|win|winner}|surefire|no-brainer|easy money|free money|to the moon|diamond hands|back up the truck|mark my words}',
+    "{can't|cannot|won't|will not|never|no way to} {_ |}{lose>!{ sight}|go wrong|miss|regret}|{no|zero} {downside|risk of los_|way but up}|nowhere to go but|only go {up|higher}",
+    `{{definitely|certainly|surely|undoubtedly|inevitably|absolutely}{ will| going to|}|{certain|sure|bound|destined} to} ${rising}`,
+    `{stock|shares|price|it|this|money}{ will|'ll| is going to|'s going to| are going to} ${rising}|you{'ll| will|'re going to} {_ |}{make|earn|double|profit|gain|regret|thank|be rich|be rewarded|be up|be glad}|double your`,
+  ],
+
+  harmlessUrging: [
+    `{${reader}${obliged}|{i|we}{'d| would|} ${adverb}${recommend}{ you| that you|}{ to|}|${approval} to} ${adverb}{_ly |}{${attention}|consider$}`,
+    `${clauseStart}${attention}`,
+    "{let me|let's|let us|make no mistake|put simply|put another way|put differently|take the _ {point|argument}|don't get me wrong|don't worry}",
+  ],
+
+  urging: [
+    `{you|investors|holders|shareholders|traders}${obliged}`,
+    `{i|we}{'d| would|} ${adverb}{recommend|suggest|advise|urge}`,
+    '{wise|wiser|prudent|advisable|sensible|smart|safer|safest} to',
+    "^{please|do not|don't|never|be sure to|make sure}>",
+    // A sentence that opens with a bare verb and its object or particle.
+    '^{just |so |now |}{get|go|put|take|keep|stay|move|set|place|use|let|make|give|grab|pull|run|ride|stick|switch|swap|shift|park|cut|drop|dump|ditch|leave|bet|back|fade|protect|spread|split|lock|stop|limit|treat|jump|hop|bail|skip|stack|lean|play|aim|size} {in|out|on|off|up|away|with|into|to|for|rid|it|this|that|the|a|an|your|some|half|all|more|every|everything|them|those|these|money|cash|now|while|before|_ing}>',
+  ],
+};

@@ -1,0 +1,94 @@
+import type { Citation } from '@wontak/contracts/citations';
+import type { Condition } from '@wontak/contracts/conditions';
+import type { FactSheet } from '@wontak/contracts/facts';
+import { matcher } from '../text/phrases';
+import { metricNames } from '../words/metric-names';
+import type { Topic } from '../words/topics';
+import { isAbout, isLine, isSupposed, readClaims, type Claim } from './claims';
+import { properNames, readCues } from './cues';
+import { findStatedFact } from './fact-fit';
+import { createQuoteFinder } from './quoted-figures';
+import { readFigures } from './read-figures';
+import { Sentence } from './sentence';
+import { sameSize, unitFits } from './value-fit';
+
+/** What is commonly given as a bare number. */
+const unitless: Topic[] = ['rsi', 'macd', 'signal', 'pbr'];
+
+/** "RSI는 72" and "자산의 절반" state something; "3 of us" and "절반만 맞아요" do not. */
+function isFigure(claim: Claim) {
+  const { figure, sentence, names, tie } = claim;
+  if (!figure.doubtful) return true;
+  const written = sentence.text.slice(figure.start, figure.end);
+  if (written.endsWith('ed')) return names.length > 0;
+  if (!figure.rough && figure.size <= 12 && /^[a-z]/.test(written) && figure.unit !== 'multiple')
+    return false;
+  if (tie === 'tight') return !isAbout(claim, ['stock']) || (figure.size > 12 && !figure.rough);
+  return (
+    tie === 'loose' &&
+    (isAbout(claim, unitless) || (/\d/.test(written) && figure.size > 12) || /배|토막/.test(written))
+  );
+}
+
+const conventions = Object.values(metricNames).filter((name) => name.conventions);
+const conventionWords = matcher([
+  '기준|과열|과매수|과매도|침체|중립|흔히|보통|통상|overbought|oversold|neutral|threshold|midpoint|line|mark|usually|typically',
+]);
+
+/** RSI's 70 or a PBR of 1, as a yardstick. "RSI는 70이에요" is a claim like any other. */
+function isConvention(claim: Claim) {
+  const { figure, sentence, tie } = claim;
+  return conventions.some(({ topics, conventions: levels }) => {
+    if (!levels?.includes(figure.size) || figure.unit === 'KRW' || figure.unit === 'USD') return false;
+    const isOwn = isAbout(claim, topics);
+    if (isOwn && tie === 'tight') return isLine(claim) || isSupposed(claim);
+    if (!isOwn && (tie === 'tight' || figure.unit === 'percent')) return false;
+    const isMentioned = sentence.cues.some((cue) => cue.topics?.some((topic) => topics.includes(topic)));
+    return (isMentioned && isLine(claim)) || conventionWords.test(sentence.text);
+  });
+}
+
+/** A "wrong if" line that code drew, or what reaching it would do to the account. */
+function statesCondition(claim: Claim, { metric: watched, threshold, unit, assetImpact }: Condition) {
+  const { figure, names } = claim;
+  const is = (value: number) => sameSize(figure.size, Math.abs(value)) && (figure.sign ?? value) * value >= 0;
+  if (assetImpact !== null && is(assetImpact) && isAbout(claim, ['assets'])) return true;
+  const metric = watched === 'close' ? 'price' : watched;
+  const isNamed = names.length === 0 || isAbout(claim, [...metricNames[metric].topics, 'level']);
+  return is(threshold) && unitFits(figure, { metric, unit }) && isNamed && isLine(claim);
+}
+
+/** Gives the citations of a folded sentence, or nothing if it holds a figure that nobody vouches for. */
+export function createFigureCheck(sheet: FactSheet, userTexts: string[], conditions: Condition[]) {
+  const names = properNames(sheet);
+  const findQuoted = createQuoteFinder(userTexts, sheet.headlines, sheet.facts);
+
+  return (folded: string): Citation[] | undefined => {
+    const written = readFigures(folded);
+    if (written.length === 0) return [];
+    const { text, cues } = readCues(folded, names);
+    const figures = written.filter(({ start }) => text[start] !== '□');
+    let claims = readClaims(new Sentence(text, cues, figures));
+    if (!claims.every(isFigure)) {
+      // A number that is no figure must not stand between a real one and its name.
+      claims = readClaims(
+        new Sentence(
+          text,
+          cues,
+          claims.filter(isFigure).map(({ figure }) => figure),
+        ),
+      );
+    }
+
+    const citations: Citation[] = [];
+    for (const claim of claims) {
+      const { start, end } = claim.figure;
+      if (isConvention(claim)) continue;
+      const fact = findStatedFact(claim, sheet.facts);
+      const source = fact ? ({ kind: 'fact', factId: fact.id } as const) : findQuoted(claim);
+      if (source) citations.push({ ...source, start, end });
+      else if (!conditions.some((condition) => statesCondition(claim, condition))) return undefined;
+    }
+    return citations;
+  };
+}

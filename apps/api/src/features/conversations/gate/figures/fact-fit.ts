@@ -1,0 +1,111 @@
+import type { Fact } from '@wontak/contracts/facts';
+import { closingMonth } from '@wontak/rules/earnings';
+import { metrics } from '@wontak/rules/facts';
+import { metricNames } from '../words/metric-names';
+import type { ReportPeriod } from '../words/times';
+import { isAbout, isLine, isOrigin, isRecalled, isSupposed, type Claim } from './claims';
+import { isVague } from './naming';
+import { unitFits, valueFit } from './value-fit';
+
+function ownerOf({ metric, subject }: Fact) {
+  const { owner = 'subject' } = metricNames[metric];
+  return owner === 'subject' ? subject : owner;
+}
+
+function nameFits(claim: Claim, fact: Fact) {
+  const { topics, window, owner } = metricNames[fact.metric];
+  const isNamed = claim.names.some(
+    (name) =>
+      name.topics?.some((topic) => topics.includes(topic)) && (!window || (name.window ?? window) === window),
+  );
+  // "현금은 12%" and "외국인이 3,250억 원" say whose, and that is name enough.
+  const ownerSuffices = claim.tie === 'carried' || claim.names.every((name) => isVague(name) || name.owner);
+  return (
+    isNamed ||
+    (owner !== undefined && ownerSuffices && !(owner === 'peers' && isAbout(claim, ['per', 'pbr'])))
+  );
+}
+
+function ownerFits(claim: Claim, fact: Fact) {
+  const owner = ownerOf(fact);
+  if (owner) return claim.owner === owner;
+  // The market is part of what beta means, and the dollar of what the exchange rate does.
+  const isImplied =
+    claim.owner === 'index'
+      ? fact.metric === 'beta'
+      : claim.owner === 'dollars' && fact.source === 'exchangeRate';
+  return !claim.certain || isImplied;
+}
+
+function stretchFits({ stretch }: Claim, fact: Fact) {
+  const { over, topics } = metricNames[fact.metric];
+  // Any level can be "today's", but today's return is one fact only.
+  const isTodays = over === 'none' && stretch === 'day' && !topics.includes('return');
+  return !over || !stretch || stretch === over || isTodays;
+}
+
+function periodFits(claim: Claim, fact: Fact) {
+  const { period, id, metric } = fact;
+  if (!metricNames[metric].reported || period.kind === 'instant') return true;
+  // "If next quarter's margin falls below 9.4%" borrows a past value as a line.
+  if (isLine(claim) && (isSupposed(claim) || claim.periods.includes('future'))) return true;
+
+  const isGrowth = metrics[metric].signed;
+  if (isGrowth && claim.bases.includes('quarterBefore')) return false;
+  const isOlder = id.endsWith('.previous') || id.endsWith('.yearAgo');
+  // An older value must not pass for the newest.
+  if (claim.periods.length === 0) return !isOlder || isOrigin(claim) || claim.bases.length > 0;
+
+  const [year = 0, month = 0] = closingMonth(period.end).split('-').map(Number);
+  return claim.periods.every((said: ReportPeriod) => {
+    if (said === 'future') return false;
+    if (said === 'quarterBefore') return id.endsWith('.previous');
+    // In January even the newest quarter is last year's.
+    if (said === 'yearBefore')
+      return isGrowth || id !== metric || claim.periods.some((other) => typeof other === 'object');
+    if (typeof said === 'string') return said === period.kind;
+    if ('year' in said) return said.year === year;
+    return period.kind === 'quarter' && (month % 3 !== 0 || said.quarter === month / 3);
+  });
+}
+
+function signFits({ figure, direction, isChange }: Claim, { metric, value }: Fact) {
+  const { signed } = metrics[metric];
+  if (isChange && !signed) return false;
+  if (value === 0) return true;
+  const sign = Math.sign(value);
+  if (figure.sign) return figure.sign === sign && !(isChange && direction?.sign !== sign);
+  // A loss told without any word for it reads as a gain, but a price is never over its high.
+  if (value < 0) return direction ? direction.sign < 0 : metric === 'high52wGap' || metric === 'maxDrawdown';
+  return (
+    !direction ||
+    direction.sign > 0 ||
+    !(
+      signed ||
+      (metricNames[metric].reported && direction.manner === 'stands' && !figure.unit?.startsWith('percent'))
+    )
+  );
+}
+
+/** Whether the words around a figure speak of this fact, whatever the figure's value. */
+export const describes = (claim: Claim, fact: Fact) =>
+  unitFits(claim.figure, fact) && nameFits(claim, fact) && ownerFits(claim, fact) && stretchFits(claim, fact);
+
+/** The fact that a figure states: in value, unit, name, owner, time and direction. */
+export function findStatedFact(claim: Claim, facts: Fact[]) {
+  let second: Fact | undefined;
+  for (const fact of facts) {
+    const fit = unitFits(claim.figure, fact) && valueFit(claim, fact.value);
+    if (!fit || !signFits(claim, fact) || !periodFits(claim, fact)) continue;
+    if (describes(claim, fact)) {
+      if (fit === 'exact') return fact;
+      second ??= fact;
+    } else if (fit === 'exact' && !claim.certain && stretchFits(claim, fact)) {
+      // "종가가 70,100원 아래로": the price is measured against a level that goes unnamed.
+      const isLevel =
+        metricNames[fact.metric].topics.includes('level') && claim.names.every(isVague) && isLine(claim);
+      if (isLevel || (isRecalled(claim) && !claim.isChange)) second ??= fact;
+    }
+  }
+  return second;
+}

@@ -1,0 +1,66 @@
+import type { Fact, Unit } from '@wontak/contracts/facts';
+import * as link from '../words/links';
+import type { WrittenUnit } from '../words/units';
+import type { Claim } from './claims';
+import type { Figure } from './read-figures';
+
+/** A round figure, however hedged, may be this far from the truth: 약 40% for 38.2%, but not for 36%. */
+const ROUNDING = 0.06;
+/** "Over 30%" and "a third" are rougher still. */
+const BOUNDING = 0.25;
+
+const unitsMeant: Record<WrittenUnit, Unit[]> = {
+  KRW: ['KRW'],
+  USD: ['USD'],
+  percent: ['percent', 'percentPoint'],
+  percentPoint: ['percentPoint'],
+  points: ['percentPoint', 'number'],
+  multiple: ['multiple'],
+  foreign: [],
+};
+
+/** A bare number leaves the unit to its name: "PER 15". */
+export function unitFits({ unit }: Figure, fact: Pick<Fact, 'unit' | 'metric'>) {
+  if (!unit || unitsMeant[unit].includes(fact.unit)) return true;
+  // Beta is a multiple of the market's move, and MACD is on the price's scale.
+  if (fact.metric === 'beta') return unit === 'multiple';
+  return fact.metric.startsWith('macd') && (unit === 'KRW' || unit === 'USD');
+}
+
+const isWithin = (distance: number, limit: number) => Math.abs(distance) <= limit * (1 + 1e-9);
+
+export const sameSize = (a: number, b: number) => isWithin(a - b, b * 1e-12);
+
+/** The worth of the last digit that is not a zero: 1,000 for 74,000. */
+function roundStep({ size, step }: Figure) {
+  let round = step;
+  while (round < size && Math.round(size / step) % Math.round((round * 10) / step) === 0) round *= 10;
+  return round;
+}
+
+/** Whether a figure is the value as a sheet prints it, an honest rounding of it, or neither. Signs apart. */
+export function valueFit({ figure, sentence }: Claim, value: number): 'exact' | 'rounded' | undefined {
+  const truth = Math.abs(value);
+  const excess = truth - figure.size;
+  if (sameSize(figure.size, truth)) return 'exact';
+  if (!isWithin(excess, truth / 2)) return undefined;
+  if (isWithin(excess, figure.step / 2)) {
+    // A large sum is printed to three digits or so.
+    if (truth >= 1e6 && figure.size / figure.step >= 100) return 'exact';
+    if (isWithin(excess, truth * (figure.step > 1 ? ROUNDING : BOUNDING))) return 'rounded';
+  }
+
+  const round = figure.rough ? figure.size : roundStep(figure);
+  const says = (before: RegExp, after: RegExp) =>
+    sentence.follows(figure, before) || sentence.precedes(figure, after);
+  const isBound = Math.abs(excess) < round && isWithin(excess, truth * BOUNDING);
+  const isNear = isWithin(excess, Math.min(round / 2, truth * ROUNDING));
+  const fits =
+    (excess > 0 && excess < round && sentence.precedes(figure, link.bandAfter)) ||
+    (isNear && (figure.rough || says(link.aboutBefore, link.aboutAfter))) ||
+    // "If it rises above 70,000" draws a new line; it does not describe 74,300.
+    (isBound &&
+      (excess > 0 ? says(link.moreBefore, link.moreAfter) : says(link.lessBefore, link.lessAfter)) &&
+      !link.supposition.test(sentence.text));
+  return fits ? 'rounded' : undefined;
+}

@@ -1,0 +1,97 @@
+import type { Citation, CitedText } from '@wontak/contracts/citations';
+import type { Language } from '@wontak/contracts/common';
+import type { Condition } from '@wontak/contracts/conditions';
+import type { FactSheet } from '@wontak/contracts/facts';
+import { isAdvice } from './advice/advice';
+import { createFigureCheck } from './figures/check-figures';
+import { languageOf } from './language';
+import { fold } from './text/fold';
+import { toPlainText } from './text/markdown';
+import { createReasoningFilter } from './text/reasoning';
+import { createSentenceSplitter } from './text/sentences';
+
+type Reason = 'figure' | 'advice' | 'language';
+
+export interface GatedText extends CitedText {
+  withheld: { sentence: string; reason: Reason }[];
+}
+
+/** Reads one reply. The sentences that it returns are ready to append, and their citations index their own text. */
+interface ReplyReader {
+  push(chunk: string): CitedText[];
+  end(): CitedText[];
+  result(): GatedText;
+}
+
+export interface Gate {
+  open(): ReplyReader;
+  check(text: string): GatedText;
+}
+
+interface Evidence {
+  sheet: FactSheet;
+  language: Language;
+  /** Notes and pre-chat messages, whose figures may be repeated as the user's. */
+  userTexts: string[];
+  conditions?: Condition[];
+}
+
+const shifted = (citations: Citation[], by: number) =>
+  citations.map((citation) => ({ ...citation, start: citation.start + by, end: citation.end + by }));
+
+/** The check that all model text passes, a sentence at a time, before it is sent or stored. */
+export function createGate({ sheet, language, userTexts, conditions = [] }: Evidence): Gate {
+  const checkFigures = createFigureCheck(sheet, userTexts, conditions);
+  const { stock, facts, headlines } = sheet;
+  const untranslated = [
+    ...headlines.flatMap(({ title, outlet }) => [title, outlet]),
+    ...facts.map(({ subject }) => subject),
+    ...[stock?.name, stock?.englishName, stock?.sector],
+  ].filter((name): name is string => Boolean(name));
+
+  function judge(sentence: string, isFirst: boolean): Citation[] | Reason {
+    const written = languageOf(sentence, untranslated);
+    // "RSI 58.4." may follow a sentence in the right language, but must not be all that is left of a reply.
+    if (written !== language && (written !== 'either' || isFirst)) return 'language';
+    const folded = fold(sentence);
+    if (isAdvice(folded, language)) return 'advice';
+    return checkFigures(folded) ?? 'figure';
+  }
+
+  function open(): ReplyReader {
+    const withoutReasoning = createReasoningFilter();
+    const splitter = createSentenceSplitter();
+    const reply: GatedText = { text: '', citations: [], withheld: [] };
+
+    function admit(raw: string): CitedText[] {
+      const sentence = toPlainText(raw);
+      if (!/[\p{L}\p{N}]/u.test(sentence)) return [];
+      const verdict = judge(sentence, !reply.text);
+      if (typeof verdict === 'string') {
+        reply.withheld.push({ sentence, reason: verdict });
+        return [];
+      }
+      const text = reply.text ? ` ${sentence}` : sentence;
+      const citations = shifted(verdict, text.length - sentence.length);
+      reply.citations.push(...shifted(citations, reply.text.length));
+      reply.text += text;
+      return [{ text, citations }];
+    }
+
+    return {
+      push: (chunk) => splitter.push(withoutReasoning(chunk)).flatMap(admit),
+      end: () => splitter.end().flatMap(admit),
+      result: () => reply,
+    };
+  }
+
+  return {
+    open,
+    check(text) {
+      const reader = open();
+      reader.push(text);
+      reader.end();
+      return reader.result();
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import type { Phrases } from './phrases';
+
+export interface Span {
+  start: number;
+  end: number;
+}
+
+interface Node<Meaning> {
+  next: Map<string, Node<Meaning>>;
+  entry?: { meanings: Meaning[]; startsWord: boolean; endsWord: boolean };
+}
+
+/** Every way to spell a phrase: `{a|b}c` gives `ac` and `bc`. */
+function spellings(phrase: string) {
+  const tokens = phrase.split(/([{|}])/).values();
+  function choice(): string[] {
+    const finished: string[] = [];
+    let current = [''];
+    for (let token; (token = tokens.next().value) !== undefined && token !== '}';) {
+      if (token === '|') {
+        finished.push(...current);
+        current = [''];
+      } else {
+        const tails = token === '{' ? choice() : [token];
+        current = current.flatMap((head) => tails.map((tail) => head + tail));
+      }
+    }
+    return [...finished, ...current];
+  }
+  return choice();
+}
+
+const isLetter = (character = '') =>
+  (character >= 'a' && character <= 'z') || (character >= '가' && character <= '힣');
+
+/** Two letters of one script belong to one word; "per은" is two. */
+const joins = (left = '', right = '') => isLetter(left) && isLetter(right) && left <= 'z' === right <= 'z';
+
+/**
+ * Finds the longest listed phrases in a text, left to right in one pass, each with all that it can mean.
+ * Of the word lists' notation it knows choices and word edges. A hyphen reads as a space.
+ */
+export function vocabulary<Meaning>(lists: [Meaning, Phrases][]) {
+  const root: Node<Meaning> = { next: new Map() };
+
+  function add(spelling: string, meaning: Meaning) {
+    let node = root;
+    for (const character of spelling.replace(/[<>]/g, '').replaceAll('-', ' ')) {
+      const child = node.next.get(character) ?? { next: new Map() };
+      node.next.set(character, child);
+      node = child;
+    }
+    node.entry ??= { meanings: [], startsWord: /^[<a-z]/.test(spelling), endsWord: /[>a-z]$/.test(spelling) };
+    if (!node.entry.meanings.includes(meaning)) node.entry.meanings.push(meaning);
+  }
+
+  for (const [meaning, phrases] of lists) {
+    for (const phrase of phrases) {
+      const spaced = /[가-힣]/.test(phrase) ? phrase.replaceAll(' ', '{ |}') : phrase;
+      for (const spelling of spellings(spaced)) add(spelling, meaning);
+    }
+  }
+
+  function longestAt(text: string, start: number) {
+    let longest: (Span & { meanings: Meaning[] }) | undefined;
+    let node = root.next.get(text.charAt(start));
+    for (let end = start + 1; node; end++) {
+      const { entry } = node;
+      const next = text.charAt(end);
+      if (
+        entry &&
+        !(entry.startsWord && joins(text[start - 1], text[start])) &&
+        !(entry.endsWord && joins(text[end - 1], next))
+      ) {
+        longest = { start, end, meanings: entry.meanings };
+      }
+      node = node.next.get(next === '-' ? ' ' : next);
+    }
+    return longest;
+  }
+
+  return (text: string) => {
+    const found = [];
+    for (let at = 0; at < text.length;) {
+      const phrase = longestAt(text, at);
+      if (phrase) found.push(phrase);
+      at = phrase?.end ?? at + 1;
+    }
+    return found;
+  };
+}

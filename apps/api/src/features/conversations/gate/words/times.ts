@@ -1,0 +1,89 @@
+import { readNumeral } from '../figures/numerals';
+import type { Phrases } from '../text/phrases';
+import type { Span } from '../text/vocabulary';
+
+/** Lengths of time that need no number. */
+export const stretchWords = {
+  day: [
+    '오늘|하루|전일|전날|어제|당일|금일|일간|전 거래일',
+    "today|today's|yesterday|daily|day's|{on|for|in} {the|a} {day|session}|{previous|prior} {close|day|session}",
+  ],
+  week: [
+    '일주일|주간|{이번|지난} 주>|{이번|지난} 주{에|보다|는}',
+    "weekly|{a|the|this|past|last} {week|week's}",
+  ],
+  month: ['월간|{이번|지난} 달', "monthly|{a|the|this|past|last} {month|month's}|{sma|ma}20"],
+  quarter: ['{the past|over the|over a|in a} quarter|{sma|ma}60'],
+  half: ['반년|반기', 'half {a |}year|{sma|ma}120'],
+  year: ['일 년|한 해|연간', "yearly|{a|the|past|the last} {year|year's}"],
+  other: [
+    '올해 들어|올 들어|연초|이틀|사흘|나흘|열흘|보름|상장 {이후|후|이래}',
+    'ytd|year to date|this year|fortnight|since {listing|its ipo|january}',
+  ],
+} satisfies Record<string, Phrases>;
+
+export type Stretch = keyof typeof stretchWords;
+
+/** Reporting periods that need no number. */
+export const periodWords = {
+  quarter: ['분기|{이번|최근|지난|직전} 분기', 'quarter|quarterly'],
+  year: ['연간|한 해|<연>|회계 연도|결산', 'annual|yearly|{full|fiscal} year|for the year|year to|fy'],
+  quarterBefore: [
+    '<{전|이전|앞|그 전|앞선} 분기',
+    '{previous|prior|preceding} quarter|quarter {before|earlier|ago}|quarter {on|over} quarter|qoq|sequentially',
+  ],
+  yearBefore: [
+    '{전년|작년|지난해}{| 동기| 같은 분기| 같은 기간}',
+    '{a |one |the |}year {ago|earlier|before}|{last|prior|previous} year|year {on|over} year|yoy',
+  ],
+  future: ['{다음|차기} {분기|실적}|내년', '{next|coming} {quarter|year|report}'],
+} satisfies Record<string, Phrases>;
+
+export type ReportPeriod = keyof typeof periodWords | { quarter: number } | { year: number };
+
+/** How many trading or calendar days people mean by each length. */
+const daysIn: [Stretch, number[]][] = [
+  ['day', [1]],
+  ['week', [5, 7]],
+  ['month', [20, 28, 30]],
+  ['quarter', [60, 84, 90, 91]],
+  ['half', [120, 180, 182]],
+  ['year', [250, 252, 360, 364, 365]],
+];
+const daysPer: Record<string, number> = { 주: 7, week: 7, 개월: 30, 달: 30, month: 30, 년: 365, year: 365 };
+
+const numberedTime = new RegExp(
+  [
+    String.raw`(?<year>(?<![\d,.$₩])20[0-4]\d(?!\d|[,.]\d)|(?<![\d,.])2\d(?=년 ?[1-4]분기))년?`,
+    String.raw`(?<quarter>(?<![\d.])[1-4](?= ?분기|q\b)|\bq[1-4]|\b(?:first|second|third|fourth)(?=[ -]quarter))(?: ?분기|q|[ -]quarter)?`,
+    // A date is no length of time.
+    String.raw`\d{1,2}월 ?\d{1,2}일`,
+    String.raw`(?<count>(?<![\d,.])\d{1,3}|(?<![가-힣])(?:한|두|세|석|넉|여섯|열두)|\b(?:one|two|three|four|five|six|nine|twelve|twenty|sixty))` +
+      String.raw`[ -]?(?:trading[ -]|거래|영업)?(?<unit>일|주|개월|달(?!러)|년|day|session|week|month|year)s?`,
+  ].join('|'),
+  'g',
+);
+const ordinals = ['first', 'second', 'third', 'fourth'];
+
+/** 석 달, 60-day, 3분기, Q3 and 2026, wherever they stand in a folded text. */
+export function readNumberedTimes(text: string) {
+  const times: (Span & { stretch?: Stretch; period?: ReportPeriod })[] = [];
+  numberedTime.lastIndex = 0;
+  for (let match; (match = numberedTime.exec(text));) {
+    const { year, quarter, count, unit = '' } = match.groups ?? {};
+    const [start, end] = [match.index, numberedTime.lastIndex];
+    if (year) times.push({ start, end, period: { year: 2000 + (Number(year) % 100) } });
+    if (quarter)
+      times.push({
+        start,
+        end,
+        period: { quarter: ordinals.indexOf(quarter) + 1 || Number(quarter.at(-1)) },
+      });
+    if (!count) continue;
+    const days = readNumeral(count).size * (daysPer[unit] ?? 1);
+    const stretch = daysIn.find(([, lengths]) => lengths.includes(days))?.[0] ?? 'other';
+    const isYearBefore = stretch === 'year' && /^ ?전/.test(text.slice(end, end + 2));
+    times.push({ start, end, stretch, period: isYearBefore ? 'yearBefore' : undefined });
+  }
+  return times;
+}

@@ -1,0 +1,148 @@
+import type { Phrases } from '../text/phrases';
+
+const profit = '이익|profit|profits|earnings|earned';
+const loss = '적자|흑자|손실|loss|losses';
+const priceRange = '52주 {범위|밴드|가격 범위|구간}|52 week range|{traded|ranged} {between|from}';
+const yourHolding = '보유분|포지션|{your|the|this} {position|holding|stake}|position|stake';
+
+/** What a figure can be a figure of. A phrase that stands in several lists can mean any of them. */
+export const topicWords = {
+  stock: [
+    '{이|해당|한|단일} {종목|주식|회사|기업|etf|상품}',
+    "stock|shares|etf|fund|company|it|it's|{this|one|single} name",
+  ],
+  price: [
+    '<주가|현재가|종가|가격|시세|<거래{되|돼|됐| 중}|마감{했|한}|한 주에',
+    '{share |stock |closing |}price|priced|quote|quoted|close|closes|closed|last trade|{trades|trading|traded} at',
+  ],
+  return: [
+    '수익률|등락률|등락|변동률|상승률|하락률|상승 폭|하락 폭|오름 폭|내림 폭|성과|랠리|반등|모멘텀|초과 수익{|률}|상대 {수익률|성과}',
+    'return|returns|returned|performance|momentum|rally|run|run up|rebound|gain|gains|move|change|advance|slide',
+  ],
+  level: [
+    '지지선|저항선|지지|저항|지지대|기준선|방어선|추세선|박스권',
+    'support|resistance|floor|ceiling|trend line',
+  ],
+  average: [
+    '이동 평균{| 선}|이평{|선}|일 선|일 평균{|선|가| 가격| 주가}|{단기|중기|장기} {선|평균}|이격{|도|률}|괴리{|율}',
+    '{moving|day|session|term} {average|averages|line|lines|ma|mean}|{sma|ma}{|20|60|120}|dma',
+  ],
+  high: [
+    '{|최|신}고가|{|최|전}고점|최고치|52주 최고|꼭대기',
+    priceRange,
+    "{week|year|yearly|year's|its|the|that|recent|time|record} {high|highs}|peak",
+  ],
+  low: [
+    '{|최|신}저가|{|최|전}저점|최저치|52주 최저|바닥',
+    priceRange,
+    "{week|year|yearly|year's|its|the|that|recent} {low|lows}|trough|bottom",
+  ],
+  rsi: ['rsi{|14}|상대 강도{| 지수}|과열 지표', 'relative strength{| index}'],
+  macd: ['macd{| line}'],
+  signal: ['{macd |}{시그널|신호선}{|선}', 'macd signal{| line}|signal line|{its|the|a} signal'],
+  volume: ['거래량|거래{가|는|도}', 'volume|volumes|turnover|trading activity'],
+  flow: [
+    '{순|}{매수|매도}{|세|액}|수급|{순|}{유입|유출}|사들{|였|이}|샀|팔았|팔아|담았',
+    'net {buying|selling|buyers|sellers|purchases}|bought|sold|buying|selling|{in|out|}{flow|flows}',
+  ],
+  volatility: ['변동성|변동 폭|출렁임|흔들림', 'volatility|volatile|vol|swings'],
+  drawdown: [
+    '{최대 |}낙폭|최대 {하락|손실}{|률| 폭}|mdd|드로다운|고점{에서| 대비} {저점까지|최대}|가장 {깊|크|큰|많이}|한때',
+    'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss}|at {its |the |}worst|at one point|as much as',
+  ],
+  beta: ['베타{| 계수| 값}|민감도|{시장|지수}{보다|의}', 'beta|sensitivity|the market'],
+  debt: [
+    '부채{| 비율}|<빚|레버리지',
+    'debt{| ratio| to equity| to equity ratio}|d/e|leverage|gearing|liabilities|of equity',
+  ],
+  exchangeRate: [
+    '환율|원{·|/| }달러|달러{당|에|가|는| 가치| 값}',
+    'usd/krw|{exchange|dollar|won|fx} rate|the dollar|per dollar',
+  ],
+  revenue: ['매출{|액}|외형', 'revenue|revenues|sales|top line'],
+  growth: ['성장{|률|세}|증가{율|세| 폭}|증감률|감소{율| 폭}|역성장', 'growth{| rate}|growing'],
+  operatingProfit: [
+    '영업 {이익|익|손실|적자|손익|흑자}|본업',
+    'operating {profit|profits|income|earnings|loss|losses}|ebit',
+    profit,
+    loss,
+  ],
+  margin: [
+    '{영업 |}{이익률|마진|마진율}|영업 손실률|수익성|opm|매출{의| 대비}',
+    '{operating |operating profit |profit |}{margin|margins}|profitability|of {revenue|sales}',
+  ],
+  netIncome: ['{당기 |}순{이익|익|손실|손익}', 'net {income|profit|earnings|loss}|bottom line', profit, loss],
+  eps: ['eps|주당 {순|}{이익|손실}|주당', '{earnings |loss |profit |}per share|earnings'],
+  roe: ['roe|자기 자본 {이익률|수익률}|자본 {효율|효율성|수익률}', '{return|returns} on equity|on equity'],
+  marketCap: [
+    '시가 총액|시총|몸값|기업 가치|덩치',
+    'market {cap|capitalization|capitalisation|value}|valued|valuation|worth',
+  ],
+  per: [
+    'per|주가 수익 {비율|배수}|밸류에이션|멀티플|이익의',
+    '{p/e|pe|price to earnings|price earnings}{| ratio| multiple}|multiple|valuation|earnings|{trade|trades|trading} at',
+  ],
+  pbr: [
+    'pbr|주가 순자산 {비율|배수}|순자산{| 가치}|장부{가|가치|상 가치| 가치}',
+    '{p/b|pb|price to book}{| ratio| multiple}|book{| value}',
+  ],
+  dividend: [
+    '{시가 |}배당{|률| 수익률|금}|분배{금|율|금 수익률}',
+    '{dividend|distribution}{|s| yield}|yield|yields|yielding',
+  ],
+  weight: [
+    '비중|쏠림|쏠려|쏠린|몰려|몰린|집중{|도}|편중|차지|노출{|도}|익스포저|{자산|계좌|포트폴리오|전체}{의| 중| 가운데|에서| 대비}',
+    '{weight|weighting|share} in your {assets|portfolio|account}|weight|weighting|concentration|concentrated|exposure|allocation|{makes|make|making|takes} up|{accounts|account|accounting} for|you {hold|own|have}',
+    'of {your|the|total|all|their} {total |whole |entire |}{assets|portfolio|account|money|holdings|wealth|capital}|of assets',
+    yourHolding,
+  ],
+  assets: [
+    '<{총|전체 |내 |}자산|계좌|포트폴리오|{자산|계좌|포트폴리오}{의|에서}',
+    '{of |}{your |total |your total |the |}{assets|portfolio|account}|cost you',
+    '{deepest |worst |}{fall|drawdown} {recurred|recurs|repeats|repeated}',
+  ],
+  profit: [
+    '{내|보유|평가|계좌|현재|님의|님} 수익률|{평가|미실현} {손익|이익|수익|손실|익|손}{|률}|손익{|률}|손실{|률}|수익|이익|손해|평단{|가}|{매수|매입}{가| 가격| 단가}|평균 단가',
+    "p/l|p&l|{unrealized|unrealised|paper|your} {gain|gains|loss|profit|return}|you're|you are|you have|you've|cost basis|{average|your} {cost|purchase price|entry}|gain|loss|profit|underwater|cushion",
+    yourHolding,
+  ],
+  /** What no sheet measures, so that a true value cannot pass under one of these names. */
+  other: [
+    '<비율|율|률|점유율|지분{|율}|{매출 총|순|총|ebitda }{이익률|마진}|매출 {총이익|원가|채권}|{총|}자산 {이익률|수익률}|배당 성향|현금 흐름|{순|보유 }현금|현금성 자산',
+    '금리|물가|유가|관세|수출|수주|재고|출하량|판매량|생산량|비용|원가|판관비|연구 개발비|설비 투자|확률|가능성|공매도|신용 잔고|거래 대금|자사주|스토캐스틱|볼린저|히스토그램|가입자|수요|보수',
+    '{d램|디램|낸드|메모리|반도체|제품|판매|원자재} 가격|{부문|사업부|해외|hbm|메모리|서비스} {매출|영업 이익|비중}|매출 비중',
+    'roa|roic|roi|psr|peg|bps|dps|ebitda|fcf|capex|cagr|adx|atr|p/s|sharpe|alpha|stochastic|bollinger|histogram|correlation',
+    'rate|rates|ratio|market share|ownership|{gross|net|net profit|ebitda|cash flow} {margin|margins}|gross profit|return on {assets|capital|invested capital}|payout|cash flow|net cash|price to sales',
+    'inflation|tariff|tariffs|exports|orders|backlog|inventory|inventories|shipments|costs|expenses|spending|r&d|probability|chance|odds|short interest|buyback|buybacks|subscribers|demand|fee',
+    '{dram|nand|memory|chip|oil|selling} {price|prices}|{bond|treasury|earnings|cash flow} {yield|yields}|{segment|services|cloud|iphone|hbm|memory|overseas|data center} {revenue|sales}',
+  ],
+} satisfies Record<string, Phrases>;
+
+export type Topic = keyof typeof topicWords;
+
+/** Whose figure it is, when not simply the debated stock's. */
+export const ownerWords = {
+  peers: [
+    '{같은 |동일 |}{업종|업계|섹터}{| 평균| 중간값| 중앙값}|{동종|비교|유사|경쟁}{| 기업| 업체| 업계| 업종}{|들}|경쟁사{|들}|피어|또래|중간값|중앙값',
+    "{peer|peers|peers'|sector|industry|competitors|rivals|comparables|group}{| median| average| group}|median|{comparable|similar} {companies|firms}",
+  ],
+  index: [
+    '<지수|코스피|코스닥|나스닥|<시장|벤치마크|{시장|지수}{보다|의}',
+    'index|kospi|kosdaq|nasdaq|s&p{| 500|500}|the market|broader market|benchmark',
+  ],
+  foreigners: ['외국인|외인', 'foreign|foreigners|overseas investors'],
+  institutions: ['기관', 'institution|institutions|institutional'],
+  cash: ['현금|예수금', 'cash|dry powder'],
+  dollars: ['{달러|외화|미국|해외} {자산|주식|노출}|달러|환 노출', 'dollar|dollars|usd|currency|fx'],
+  lastDebate: [
+    '{지난|이전|직전|저번|지난번} 토론|지난번|그때|당시',
+    '{last|previous|earlier|prior} {debate|discussion}|last time|back then|we last {spoke|met|debated|looked}',
+  ],
+  /** Nobody whom a sheet describes. It holds no forecasts either. */
+  nobody: [
+    '<개인|연기금|예상|전망치|추정|선행|컨센서스|가이던스|역사적',
+    'retail investors|individuals|insiders|forward|expected|forecast|projected|estimated|consensus|guidance|historical average',
+  ],
+} satisfies Record<string, Phrases>;
+
+export type Owner = keyof typeof ownerWords;

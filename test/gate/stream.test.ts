@@ -1,0 +1,106 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { gateFor } from './evidence';
+
+function stream(language, chunks: string[]) {
+  const reader = gateFor(language).open();
+  const sentences = [...chunks.flatMap((chunk) => reader.push(chunk)), ...reader.end()];
+  return { sentences, texts: sentences.map(({ text }) => text.trim()), result: reader.result() };
+}
+
+describe('a streamed reply', () => {
+  it('drops reasoning whose tags are cut across chunks', () => {
+    expect(stream('ko', ['<thi', 'nk>사라고 할까? 아니.</th', 'ink>\n추세는 ', '좋아요.']).result).toEqual({
+      text: '추세는 좋아요.',
+      citations: [],
+      withheld: [],
+    });
+  });
+
+  it('drops Markdown marks', () => {
+    const reply =
+      '## 요약이에요\n1. **RSI**는 `58.4`예요.\n- _추세_는 [좋아요](https://example.com).\n---\n> **끝이에요.** 정말로요.<|im_end|>';
+    expect(stream('ko', [reply]).result.text).toBe(
+      '요약이에요 RSI는 58.4예요. 추세는 좋아요. 끝이에요. 정말로요.',
+    );
+  });
+
+  it.each([
+    [
+      'en',
+      [
+        'Apple Inc. leads in the U.S. market.',
+        'iPhone demand is firm vs. Android.',
+        'It sells in the U.S.',
+        'The RSI is 58.4.',
+        'Really?',
+      ],
+    ],
+    ['ko', ['RSI는 58.4예요.', '“오를까요?”라고 물으셨죠.', '글쎄요...', '좋아요!']],
+  ])('ends sentences where a reader of %s would', (language, sentences) => {
+    expect(stream(language, [...sentences.join(' ')]).texts).toEqual(sentences);
+  });
+
+  it('gives a sentence as soon as it has ended, with citations into its own text', () => {
+    const reader = gateFor('ko').open();
+    expect(reader.push('좋아요.RSI는 58.')).toEqual([{ text: '좋아요.', citations: [] }]);
+    expect(reader.push('4예요. 그')).toEqual([
+      { text: ' RSI는 58.4예요.', citations: [{ kind: 'fact', factId: 'rsi14', start: 6, end: 10 }] },
+    ]);
+  });
+
+  it.each(['추세가 ', '1', '1,', '7만 ', '[', '<', 'a.', 'buy ', '매수', ' '])(
+    'cuts an endless run of %j into bounded pieces',
+    (piece) => {
+      const { texts, result } = stream('ko', [piece.repeat(3000)]);
+      const lengths = [...texts, ...result.withheld.map(({ sentence }) => sentence)].map(
+        ({ length }) => length,
+      );
+      expect(Math.max(...lengths)).toBeLessThanOrEqual(600);
+    },
+  );
+
+  it('reads the same however it is split into chunks', () => {
+    const pieces = [
+      '<think>',
+      '</think>',
+      '**',
+      '\n',
+      '1. ',
+      ' ',
+      '.',
+      '"',
+      '<',
+      '[',
+      '```',
+      '😀',
+      'RSI는 58.4예요.',
+      '주가는 7만 4,300원이에요. ',
+      'PER은 22배예요! ',
+      '지금 사세요. ',
+      'Apple Inc. ',
+      'in the U.S. ',
+      'The price is ₩74,300. ',
+      'You should sell. ',
+      '가'.repeat(290),
+    ];
+    const reply = fc
+      .array(fc.constantFrom(...pieces), { maxLength: 14, size: 'max' })
+      .map((parts) => parts.join(''));
+    const sizes = fc.array(fc.integer({ min: 1, max: 12 }), { minLength: 1 });
+
+    fc.assert(
+      fc.property(fc.constantFrom('ko', 'en'), reply, sizes, (language, text, lengths) => {
+        const chunks = [];
+        for (let at = 0; at < text.length;)
+          chunks.push(text.slice(at, (at += lengths[chunks.length % lengths.length])));
+        const { sentences, result } = stream(language, chunks);
+
+        expect(result).toEqual(gateFor(language).check(text));
+        expect(sentences.map((sentence) => sentence.text).join('')).toBe(result.text);
+        expect(result.text).not.toMatch(/think>|\*|`|22배|사세요|should sell/);
+      }),
+      { seed: 3, numRuns: 1000 },
+    );
+  });
+});
