@@ -16,14 +16,13 @@ const facts = (byUnit: Record<string, Record<string, number>>, subjects: Record<
       const [metric, variant] = id.split('.');
       const isReported = /^(revenue|operating|netIncome)/.test(id);
       const newest = isReported ? { kind: 'quarter', end: '2026-09-30' } : { kind: 'instant', at: asOf };
-      const source = id.startsWith('usdKrw') ? 'exchangeRate' : 'quote';
       return {
         id,
         metric,
         value,
         unit,
         period: periods[variant] ?? newest,
-        source,
+        source: 'quote',
         subject: subjects[id],
       } as Fact;
     }),

@@ -36,7 +36,7 @@ interface Evidence {
   conditions?: Condition[];
 }
 
-const shifted = (citations: Citation[], by: number) =>
+export const shiftCitations = (citations: Citation[], by: number) =>
   citations.map((citation) => ({ ...citation, start: citation.start + by, end: citation.end + by }));
 
 /** The check that all model text passes, a sentence at a time, before it is sent or stored. */
@@ -72,8 +72,8 @@ export function createGate({ sheet, language, userTexts, conditions = [] }: Evid
         return [];
       }
       const text = reply.text ? ` ${sentence}` : sentence;
-      const citations = shifted(verdict, text.length - sentence.length);
-      reply.citations.push(...shifted(citations, reply.text.length));
+      const citations = shiftCitations(verdict, text.length - sentence.length);
+      reply.citations.push(...shiftCitations(citations, reply.text.length));
       reply.text += text;
       return [{ text, citations }];
     }

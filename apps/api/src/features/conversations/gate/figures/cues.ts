@@ -3,7 +3,7 @@ import { fold } from '../text/fold';
 import type { Phrases } from '../text/phrases';
 import { vocabulary, type Span } from '../text/vocabulary';
 import { directionWords, type Direction } from '../words/directions';
-import { metricNames } from '../words/metric-names';
+import { metricNames, ownerOfFact } from '../words/metric-names';
 import {
   periodWords,
   readNumberedTimes,
@@ -42,9 +42,9 @@ const findPhrases = vocabulary([
 /** The proper names on a sheet, folded and longest first, with what a mention of each means. */
 export function properNames({ stock, facts }: FactSheet) {
   const names = new Map<string, Meaning>();
-  for (const { subject, metric } of facts) {
-    const { owner = 'subject' } = metricNames[metric];
-    if (subject) names.set(fold(subject), { owner: owner === 'subject' ? subject : owner });
+  for (const fact of facts) {
+    if (fact.subject)
+      names.set(fold(fact.subject), { owner: ownerOfFact(fact) ?? metricNames[fact.metric].implies });
   }
   // "Samsung" will do for Samsung Electronics. A ticker of a letter or two is also an English word.
   for (const name of [stock?.name, stock?.englishName, stock?.englishName?.split(/[ ,]/)[0], stock?.symbol]) {

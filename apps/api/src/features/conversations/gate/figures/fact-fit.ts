@@ -1,16 +1,11 @@
 import type { Fact } from '@wontak/contracts/facts';
 import { closingMonth } from '@wontak/rules/earnings';
 import { metrics } from '@wontak/rules/facts';
-import { metricNames } from '../words/metric-names';
+import { metricNames, ownerOfFact } from '../words/metric-names';
 import type { ReportPeriod } from '../words/times';
 import { isAbout, isLine, isOrigin, isRecalled, isSupposed, type Claim } from './claims';
 import { isVague } from './naming';
 import { unitFits, valueFit } from './value-fit';
-
-function ownerOf({ metric, subject }: Fact) {
-  const { owner = 'subject' } = metricNames[metric];
-  return owner === 'subject' ? subject : owner;
-}
 
 function nameFits(claim: Claim, fact: Fact) {
   const { topics, window, owner } = metricNames[fact.metric];
@@ -27,14 +22,9 @@ function nameFits(claim: Claim, fact: Fact) {
 }
 
 function ownerFits(claim: Claim, fact: Fact) {
-  const owner = ownerOf(fact);
+  const owner = ownerOfFact(fact);
   if (owner) return claim.owner === owner;
-  // The market is part of what beta means, and the dollar of what the exchange rate does.
-  const isImplied =
-    claim.owner === 'index'
-      ? fact.metric === 'beta'
-      : claim.owner === 'dollars' && fact.source === 'exchangeRate';
-  return !claim.certain || isImplied;
+  return !claim.certain || claim.owner === metricNames[fact.metric].implies;
 }
 
 function stretchFits({ stretch }: Claim, fact: Fact) {

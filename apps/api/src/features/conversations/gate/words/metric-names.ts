@@ -1,12 +1,14 @@
-import type { Metric } from '@wontak/contracts/facts';
+import type { Fact, Metric } from '@wontak/contracts/facts';
 import type { Stretch } from './times';
 import type { Owner, Topic } from './topics';
 
-export interface MetricName {
+interface MetricName {
   /** Any of these names the metric; the unit tells a level from a change in it. */
   topics: Topic[];
   /** Who must be mentioned. `subject` is the fact's own, such as another holding. */
   owner?: Owner | 'subject';
+  /** Who may be mentioned, being part of what it means. */
+  implies?: Owner;
   /** The time over which it builds up, wherever the clause states one. `none` if no time fits. */
   over?: Stretch | 'none';
   /** The time that is part of its name: the 60 of 60일선. */
@@ -48,10 +50,10 @@ export const metricNames: Record<Metric, MetricName> = {
 
   volatility: { topics: ['volatility'] },
   maxDrawdown: { topics: ['drawdown'], over: 'year' },
-  beta: { topics: ['beta'], conventions: [1] },
+  beta: { topics: ['beta'], implies: 'index', conventions: [1] },
   debtRatio: { topics: ['debt'], conventions: [100, 200] },
-  usdKrw: { topics: ['exchangeRate'] },
-  usdKrwChange3m: { topics: ['exchangeRate'], over: 'quarter' },
+  usdKrw: { topics: ['exchangeRate'], implies: 'dollars' },
+  usdKrwChange3m: { topics: ['exchangeRate'], implies: 'dollars', over: 'quarter' },
 
   revenue: { topics: ['revenue'], reported: true },
   revenueGrowth: { topics: ['revenue', 'growth'], reported: true, conventions: [0] },
@@ -80,3 +82,10 @@ export const metricNames: Record<Metric, MetricName> = {
   previousPrice: { topics: ['price', 'stock'], owner: 'lastDebate' },
   changeSincePrevious: { topics: move, owner: 'lastDebate', over: 'none' },
 };
+
+/** Who must be mentioned with a fact. A subject that the metric does not explain is a peer or a holding. */
+export function ownerOfFact({ metric, subject }: Fact) {
+  const { owner = 'subject', implies } = metricNames[metric];
+  if (implies) return undefined;
+  return owner === 'subject' ? subject : owner;
+}
