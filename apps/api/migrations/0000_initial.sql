@@ -1,3 +1,68 @@
+CREATE TABLE "abandoned_runs" (
+	"conversation_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"abandoned_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "conclusions" (
+	"conversation_id" uuid PRIMARY KEY NOT NULL,
+	"judgment" text NOT NULL,
+	"summary" json NOT NULL,
+	"reasons" json NOT NULL,
+	"stances" json NOT NULL,
+	"worded_condition" text
+);
+--> statement-breakpoint
+CREATE TABLE "conditions" (
+	"conversation_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"position" integer NOT NULL,
+	"symbol" text NOT NULL,
+	"metric" text NOT NULL,
+	"direction" text NOT NULL,
+	"threshold" double precision NOT NULL,
+	"unit" text NOT NULL,
+	"basis" text,
+	"start_value" double precision NOT NULL,
+	"end_date" date NOT NULL,
+	"asset_impact" double precision,
+	"state" text DEFAULT 'watching' NOT NULL,
+	"settled_at" timestamp (3) with time zone,
+	CONSTRAINT "conditions_conversation_id_id_pk" PRIMARY KEY("conversation_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"failure" text,
+	"symbol" text,
+	"stock" json,
+	"language" text NOT NULL,
+	"prechat_id" uuid,
+	"sheet" json NOT NULL,
+	"context_snapshot" json NOT NULL,
+	"input_tokens" integer DEFAULT 0 NOT NULL,
+	"output_tokens" integer DEFAULT 0 NOT NULL,
+	"withheld_sentences" integer DEFAULT 0 NOT NULL,
+	"runner" text,
+	"receipt_due_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"speaker" text NOT NULL,
+	"round" integer NOT NULL,
+	"answers" text,
+	"text" text NOT NULL,
+	"citations" json NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "kis_pace" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"next_slot_at" timestamp (3) with time zone NOT NULL
@@ -70,6 +135,19 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_authId_unique" UNIQUE("auth_id")
 );
 --> statement-breakpoint
+ALTER TABLE "abandoned_runs" ADD CONSTRAINT "abandoned_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conclusions" ADD CONSTRAINT "conclusions_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conditions" ADD CONSTRAINT "conditions_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_prechat_id_conversations_id_fk" FOREIGN KEY ("prechat_id") REFERENCES "public"."conversations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "usage_counters" ADD CONSTRAINT "usage_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "abandoned_runs_user_id_abandoned_at_index" ON "abandoned_runs" USING btree ("user_id","abandoned_at");--> statement-breakpoint
+CREATE INDEX "conditions_open_by_symbol" ON "conditions" USING btree ("symbol") WHERE "conditions"."state" = 'watching';--> statement-breakpoint
+CREATE INDEX "conversations_user_id_created_at_id_index" ON "conversations" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "conversations_user_id_symbol_created_at_index" ON "conversations" USING btree ("user_id","symbol","created_at");--> statement-breakpoint
+CREATE INDEX "conversations_prechat_id_index" ON "conversations" USING btree ("prechat_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_one_running" ON "conversations" USING btree ("user_id","kind") WHERE "conversations"."status" = 'running';--> statement-breakpoint
+CREATE INDEX "messages_conversation_id_position_index" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");

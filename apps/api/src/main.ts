@@ -3,8 +3,10 @@ import { readSettings } from './settings';
 import { startApi } from './start';
 
 try {
-  const api = await startApi(readSettings(process.env), { clock: systemClock });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void api.stop());
+  const settings = readSettings(process.env);
+  const api = await startApi(settings, { clock: systemClock });
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.once(signal, () => void api.stop(settings.SHUTDOWN_GRACE_MS));
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);

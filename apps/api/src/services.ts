@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Core } from './core';
 import { connectDatabase } from './db/connect';
 import { migrateDatabase } from './db/migrate';
+import { openRuns } from './features/conversations/runs/runs';
 import { createMarketData } from './features/market/market-data';
 import { createKisMarketSources } from './integrations/kis/kis-market-source';
 import { createOpenAiModel } from './integrations/model/openai-model';
@@ -27,13 +28,16 @@ export async function openServices(settings: Settings, { clock, logDestination }
   await migrateDatabase(db, MIGRATIONS);
   const secrets = createSecrets(settings.HASH_SECRET, settings.ENCRYPTION_KEY);
   const core: Core = { settings, db, clock, log, secrets };
+  const runs = await openRuns(core);
 
   return {
     ...core,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     market: createMarketData(core, createKisMarketSources(core)),
     model: createOpenAiModel(settings),
+    runs,
     async close() {
+      await runs.close();
       await db.$client.end();
     },
   };

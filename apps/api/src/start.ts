@@ -24,7 +24,8 @@ export async function startApi(settings: Settings, handedIn: HandedIn) {
     services,
     endpoints,
     jobs,
-    async stop() {
+    async stop(graceMs = 0) {
+      await services.runs.drain(graceMs);
       await Promise.all([server.close(), scheduler?.stop()]);
       await services.close();
     },

@@ -2,8 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import OpenAI from 'openai';
 import type { Settings } from '../../settings';
 import { ModelError, type Model, type Prompt } from './model';
+import { createReplyReader } from './reply-reader';
 import { createRequestWriter } from './request';
 import { retryDelayMs, Stall } from './retry';
+import { createTransport, type StreamingResponse } from './transport';
 
 type ModelSettings = Pick<Settings, Extract<keyof Settings, `MODEL_${string}`>>;
 type CallOptions = Parameters<Model['stream']>[1];
@@ -13,6 +15,7 @@ export function createOpenAiModel(settings: ModelSettings): Model {
   const client = new OpenAI({
     baseURL: settings.MODEL_BASE_URL,
     apiKey: settings.MODEL_API_KEY,
+    fetch: createTransport(settings.MODEL_BASE_URL),
     maxRetries: 0,
     logLevel: 'off',
   });
@@ -23,22 +26,23 @@ export function createOpenAiModel(settings: ModelSettings): Model {
     const stop = () => call.abort(signal.reason);
     const stallTimer = setTimeout(() => call.abort(new Stall()), settings.MODEL_STALL_MS);
     signal.addEventListener('abort', stop);
+    const reply = createReplyReader();
     try {
-      let finishReason: string | undefined;
-      const chunks = await client.chat.completions.create(requests.write(prompt), { signal: call.signal });
-      for await (const { choices, usage } of chunks) {
-        stallTimer.refresh();
-        if (usage) onTokens({ input: usage.prompt_tokens, output: usage.completion_tokens });
-        const choice = choices?.[0];
-        if (choice?.delta?.content) yield choice.delta.content;
-        finishReason = choice?.finish_reason ?? finishReason;
+      const response = await client.chat.completions
+        .create(requests.write(prompt), { signal: call.signal })
+        .asResponse();
+      for await (const received of (response as StreamingResponse).incoming.setEncoding('utf8')) {
+        const text = reply.feed(received);
+        // A gateway's keep-alive comments say nothing about the model behind it.
+        if (text !== undefined) stallTimer.refresh();
+        if (text) yield text;
       }
-      // A dropped or aborted stream ends the loop as quietly as a whole one.
-      if (!finishReason) throw new Error('The stream ended before the reply did');
-      if (finishReason !== 'stop') throw new ModelError('cutOff', finishReason);
+      if (!reply.finishReason) throw new Error('The stream ended before the reply did');
+      if (reply.finishReason !== 'stop') throw new ModelError('cutOff', reply.finishReason);
     } catch (error) {
       throw call.signal.aborted ? call.signal.reason : error;
     } finally {
+      if (reply.tokens) onTokens(reply.tokens);
       clearTimeout(stallTimer);
       signal.removeEventListener('abort', stop);
     }

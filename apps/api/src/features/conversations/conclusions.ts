@@ -1,0 +1,86 @@
+import type { Language } from '@wontak/contracts/common';
+import type { WatchedCondition } from '@wontak/contracts/conditions';
+import type { Conclusion } from '@wontak/contracts/conversations';
+import { conditionInWords } from '@wontak/rules/conditions';
+import { and, desc, eq } from 'drizzle-orm';
+import type { Queryable } from '../../db/connect';
+import { conclusions, conditions, conversations } from '../../db/schema/conversations';
+
+/** A conclusion as it is stored: its conditions are put into words when it is read. */
+export type Verdict = Omit<typeof conclusions.$inferSelect, 'conversationId'> & {
+  conditions: WatchedCondition[];
+};
+
+/** Joins a conversation to its conclusion only once a receipt has revealed it. */
+export const revealedConclusion = and(
+  eq(conclusions.conversationId, conversations.id),
+  eq(conversations.status, 'done'),
+);
+
+export const toConclusion = (verdict: Verdict, language: Language): Conclusion => ({
+  judgment: verdict.judgment,
+  summary: verdict.summary.text,
+  reasons: verdict.reasons.map((reason) => reason.text),
+  citations: {
+    summary: verdict.summary.citations,
+    reasons: verdict.reasons.map((reason) => reason.citations),
+  },
+  stances: verdict.stances,
+  wrongIf: verdict.conditions
+    .map((condition) => conditionInWords(condition, language))
+    .concat(verdict.wordedCondition ?? []),
+  conditions: verdict.conditions,
+});
+
+export async function storeVerdict(db: Queryable, conversationId: string, symbol: string, verdict: Verdict) {
+  await db.insert(conclusions).values({ ...verdict, conversationId });
+  await db.insert(conditions).values(
+    verdict.conditions.map((condition, position) => ({
+      ...condition,
+      conversationId,
+      position,
+      symbol,
+      settledAt: null,
+    })),
+  );
+}
+
+export const toWatchedCondition = ({
+  conversationId,
+  position,
+  symbol,
+  settledAt,
+  ...condition
+}: typeof conditions.$inferSelect): WatchedCondition => ({
+  ...condition,
+  settledAt: settledAt?.toISOString() ?? null,
+});
+
+export async function readVerdict(db: Queryable, id: string): Promise<Verdict | undefined> {
+  const rows = await db
+    .select()
+    .from(conclusions)
+    .innerJoin(conditions, eq(conditions.conversationId, conclusions.conversationId))
+    .where(eq(conclusions.conversationId, id))
+    .orderBy(conditions.position);
+  return (
+    rows[0] && { ...rows[0].conclusions, conditions: rows.map((row) => toWatchedCondition(row.conditions)) }
+  );
+}
+
+/** The user's latest finished debate on a stock. */
+export async function readLastDebate(db: Queryable, userId: string, symbol: string) {
+  const [last] = await db
+    .select({
+      conversationId: conversations.id,
+      judgment: conclusions.judgment,
+      at: conversations.createdAt,
+      sheet: conversations.sheet,
+    })
+    .from(conversations)
+    .innerJoin(conclusions, revealedConclusion)
+    .where(and(eq(conversations.userId, userId), eq(conversations.symbol, symbol)))
+    .orderBy(desc(conversations.createdAt))
+    .limit(1);
+  return last && { ...last, at: last.at.toISOString() };
+}

@@ -1,0 +1,47 @@
+import type { Conversation, ConversationKind } from '@wontak/contracts/conversations';
+import type { Allowance } from '@wontak/contracts/membership';
+import { and, gte, lt } from 'drizzle-orm';
+import type { Core } from '../../../core';
+import { conversations } from '../../../db/schema/conversations';
+import { defineRefusal, Refusal } from '../../../http/refusal';
+import { spendAllowance } from '../../membership/usage';
+import { ownConversation, readConversation } from '../history';
+import { failRunsNow, isRunning } from './fail-runs';
+import { announceOutcome } from './signals';
+
+const allowanceFor: Record<ConversationKind, Allowance> = {
+  prechat: 'prechat',
+  debate: 'debates',
+  stockAnalysis: 'analyses',
+  portfolioAnalysis: 'analyses',
+};
+
+const notClosing = defineRefusal(409, 'not_closing', {
+  ko: '아직 결론이 나오지 않았어요.',
+  en: 'There is no result to receive yet.',
+});
+
+/** Reveals and charges for a closing run. For one that has ended, it only tells how: `done` or `failed`. */
+export async function takeReceipt(core: Core, userId: string, id: string): Promise<Conversation> {
+  const now = core.clock.now();
+  const own = ownConversation(userId, id);
+  try {
+    const taken = await core.db.transaction(async (transaction) => {
+      const [run] = await transaction
+        .update(conversations)
+        .set({ status: 'done' })
+        .where(and(own, isRunning, gte(conversations.receiptDueAt, now)))
+        .returning({ kind: conversations.kind, announceOutcome });
+      if (run) await spendAllowance(transaction, userId, allowanceFor[run.kind], now);
+      return run;
+    });
+    if (!taken) await failRunsNow(core, and(own, lt(conversations.receiptDueAt, now)), 'no_receipt');
+  } catch (error) {
+    if (error instanceof Refusal) await failRunsNow(core, own, 'quota_exceeded');
+    throw error;
+  }
+
+  const conversation = await readConversation(core.db, userId, id);
+  if (conversation.status === 'running') throw notClosing();
+  return conversation;
+}

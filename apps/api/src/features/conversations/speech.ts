@@ -1,0 +1,64 @@
+import type { CitedText } from '@wontak/contracts/citations';
+import type { FailureCode } from '@wontak/contracts/conversations';
+import { ModelError, type Model, type Prompt } from '../../integrations/model/model';
+import type { Gate, GatedText } from './gate/gate';
+
+export const emptyTally = () => ({ inputTokens: 0, outputTokens: 0, withheldSentences: 0 });
+export type Tally = ReturnType<typeof emptyTally>;
+
+/** The model as one conversation uses it: checked by its gate, counted, and stopped with it. */
+export interface Voice {
+  model: Model;
+  gate: Gate;
+  tally: Tally;
+  signal: AbortSignal;
+}
+
+/** The model answered twice, and neither reply could be shown. */
+export class UnusableReply extends Error {}
+
+/** A reply that began and did not finish, which is worth asking for again. */
+export const isUnfinished = (error: unknown) => error instanceof ModelError && error.kind !== 'unavailable';
+
+export function failureCodeOf(error: unknown): FailureCode {
+  if (error instanceof ModelError) return error.kind === 'cutOff' ? 'model_unusable' : 'model_unavailable';
+  return error instanceof UnusableReply ? 'model_unusable' : 'internal';
+}
+
+export const callModel = ({ model, tally, signal }: Voice, prompt: Prompt) =>
+  model.stream(prompt, {
+    signal,
+    onTokens({ input, output }) {
+      tally.inputTokens += input;
+      tally.outputTokens += output;
+    },
+  });
+
+export interface Listener {
+  onSentence(sentence: CitedText): void;
+  /** The sentences so far are void, and a new reply follows. */
+  onRestart(): void;
+}
+
+/** Streams one reply through the gate. One that is unfinished or not `usable` is asked for once more. */
+export async function speak(
+  voice: Voice,
+  promptFor: (retry: boolean) => Prompt,
+  { onSentence, onRestart }: Listener,
+  usable = (reply: GatedText) => reply.text !== '',
+): Promise<GatedText> {
+  for (const retry of [false, true]) {
+    if (retry) onRestart();
+    const reader = voice.gate.open();
+    try {
+      for await (const chunk of callModel(voice, promptFor(retry))) reader.push(chunk).forEach(onSentence);
+      reader.end().forEach(onSentence);
+      if (usable(reader.result())) return reader.result();
+    } catch (error) {
+      if (retry || !isUnfinished(error)) throw error;
+    } finally {
+      voice.tally.withheldSentences += reader.result().withheld.length;
+    }
+  }
+  throw new UnusableReply('No sentence passed the gate');
+}

@@ -1,0 +1,18 @@
+import type { Language } from '@wontak/contracts/common';
+import type { FactSheet } from '@wontak/contracts/facts';
+import type { PortfolioSnapshot } from '@wontak/contracts/portfolio-snapshot';
+
+/** What a conversation is about, and in which language. */
+export interface Subject {
+  sheet: FactSheet;
+  portfolio: PortfolioSnapshot;
+  language: Language;
+}
+
+export const subjectColumns = ({ sheet, portfolio, language }: Subject) => ({
+  symbol: sheet.stock?.symbol,
+  stock: sheet.stock,
+  sheet,
+  contextSnapshot: portfolio,
+  language,
+});

@@ -1,0 +1,80 @@
+import type { CitedText } from '@wontak/contracts/citations';
+import type { PrechatEvent } from '@wontak/contracts/debates';
+import type { EventSink } from '../../http/event-stream';
+import { createBubble } from '../conversations/bubble';
+import type { GatedText } from '../conversations/gate/gate';
+import { newMessage, storeMessage } from '../conversations/messages';
+import type { Briefing } from '../conversations/prompts/briefing';
+import { noOrdersReply, prechatPrompt } from '../conversations/prompts/prechat';
+import { emptyTally, failureCodeOf, speak, type Voice } from '../conversations/speech';
+import { refundAllowance } from '../membership/usage';
+import { asksForOrders } from './asks-for-orders';
+import { gateFor } from './gate-for';
+import { mergeSheets } from './prechat-sheet';
+import { addTally, storeQuestion } from './prechat-store';
+import { prepareBriefing, type DebateDeps, type StockRequest } from './prepare';
+
+/** What passes the gate, then the fixed words when an order was asked for or withheld. */
+async function answer(
+  voice: Voice,
+  briefing: Briefing,
+  question: string,
+  sendDelta: (delta: CitedText) => void,
+) {
+  const touchesOrders = ({ withheld }: GatedText) =>
+    asksForOrders(question) || withheld.some(({ reason }) => reason === 'advice');
+  const bubble = createBubble(sendDelta);
+  bubble.open();
+  const reply = await speak(
+    voice,
+    (retry) => prechatPrompt(briefing, { retry }),
+    bubble,
+    (gated) => gated.text !== '' || touchesOrders(gated),
+  );
+  if (touchesOrders(reply))
+    bubble.onSentence({ text: ` ${noOrdersReply[briefing.language]}`, citations: [] });
+  return bubble.close();
+}
+
+/** Counts and stores a question to the moderator, and returns what streams the answer. */
+export async function beginAnswer(deps: DebateDeps, request: StockRequest & { text: string }) {
+  const { db, clock, log, model } = deps;
+  const { userId, text } = request;
+  const { briefing, prechat } = await prepareBriefing(deps, 'prechat', request);
+  const { sheet, recite } = mergeSheets(briefing.sheet, prechat);
+  const askedAt = clock.now();
+  const { id, question, thread } = await storeQuestion(
+    db,
+    { userId, prechat, subject: { ...briefing, sheet }, text },
+    askedAt,
+  );
+  const report = (error: unknown) => log.error({ error, conversationId: id }, 'pre-chat failed');
+
+  return async ({ send, signal }: EventSink<PrechatEvent>) => {
+    const moderator = { speaker: 'moderator', round: 0 } as const;
+    const tally = emptyTally();
+    let answerBegan = false;
+    let last: PrechatEvent = { type: 'done' };
+
+    send({ type: 'started', conversationId: id, ...sheet });
+    send({ type: 'message', ...question });
+    try {
+      const asked = { ...briefing, prechat: thread };
+      const said = await answer({ model, gate: gateFor(asked), tally, signal }, asked, text, (delta) => {
+        answerBegan = true;
+        send({ type: 'delta', ...moderator, ...recite(delta) });
+      });
+      const message = newMessage({ ...moderator, answers: null, ...recite(said) }, clock.now());
+      await storeMessage(db, id, thread.length, message);
+      send({ type: 'message', ...message });
+    } catch (error) {
+      if (!signal.aborted) report(error);
+      // Hanging up on an answer must not make it free.
+      if (!(signal.aborted && answerBegan))
+        await refundAllowance(db, userId, 'prechat', askedAt).catch(report);
+      last = { type: 'failed', code: failureCodeOf(error) };
+    }
+    await addTally(db, id, tally).catch(report);
+    send(last);
+  };
+}
