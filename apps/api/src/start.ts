@@ -5,6 +5,8 @@ import { runJobs, scheduleJobs } from './jobs/scheduler';
 import { openServices, type HandedIn } from './services';
 import type { Settings } from './settings';
 
+const LAST_REPLIES_MS = 4000;
+
 export async function startApi(settings: Settings, handedIn: HandedIn) {
   const services = await openServices(settings, handedIn);
   const features = listFeatures(services);
@@ -25,8 +27,9 @@ export async function startApi(settings: Settings, handedIn: HandedIn) {
     endpoints,
     jobs,
     async stop(graceMs = 0) {
+      // The port stays open while runs finish, since their receipts have yet to come in.
       await services.runs.drain(graceMs);
-      await Promise.all([server.close(), scheduler?.stop()]);
+      await Promise.all([server.close(Math.min(graceMs, LAST_REPLIES_MS)), scheduler?.stop()]);
       await services.close();
     },
   };

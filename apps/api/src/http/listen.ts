@@ -12,9 +12,13 @@ export async function listen(app: FetchHandler, address: { port: number; host?: 
   await once(server, 'listening');
   return {
     port: (server.address() as AddressInfo).port,
-    async close() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
+    /** Replies under way get `graceMs` to finish. */
+    async close(graceMs = 0) {
+      const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
+      const closeAll = setTimeout(() => server.closeAllConnections(), graceMs);
+      await once(server.close(), 'close');
+      clearInterval(closeIdle);
+      clearTimeout(closeAll);
     },
   };
 }

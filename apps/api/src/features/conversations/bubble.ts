@@ -1,7 +1,5 @@
-import type { Citation, CitedText } from '@wontak/contracts/citations';
-
-export const shiftCitations = (citations: Citation[], by: number) =>
-  citations.map((citation) => ({ ...citation, start: citation.start + by, end: citation.end + by }));
+import type { CitedText } from '@wontak/contracts/citations';
+import { shiftCitations } from './gate/gate';
 
 function withoutLeadingSpace({ text, citations }: CitedText): CitedText {
   const trimmed = text.trimStart();

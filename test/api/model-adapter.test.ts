@@ -1,0 +1,103 @@
+import { listen } from '@wontak/api/http/listen';
+import { createOpenAiModel } from '@wontak/api/integrations/model/openai-model';
+import { expect, onTestFinished, test } from 'vitest';
+import { latch } from '../support/debates';
+
+const prompt = {
+  messages: [{ role: 'user', content: 'Hello' }],
+  maxTokens: 50,
+  jsonSchema: { name: 'reply', schema: {} },
+};
+
+const event = (chunk) => `data: ${JSON.stringify(chunk)}\n\n`;
+const text = (content) => event({ choices: [{ delta: { content } }] });
+const usage = (output) => event({ choices: [], usage: { prompt_tokens: 7, completion_tokens: output } });
+const stop = event({ choices: [{ delta: {}, finish_reason: 'stop' }] });
+const reply = (body) => new Response(body, { headers: { 'Content-Type': 'text/event-stream' } });
+const whole = () => reply(`${text('안녕')}${stop}data: [DONE]\n\n`);
+const neverEnding = (start) =>
+  reply(new ReadableStream({ start: (stream) => stream.enqueue(Buffer.from(start)) }));
+const refusal = (status, message, headers = {}) => Response.json({ error: { message } }, { status, headers });
+
+/** Calls the adapter against a server that answers each request with `respond(body)`. */
+async function call(respond, { signal = new AbortController().signal, stallMs = 60_000 } = {}) {
+  const outcome = { requests: [], tokens: [], text: '', error: undefined };
+  const server = await listen(
+    {
+      async fetch(request) {
+        outcome.requests.push(await request.json());
+        return respond(outcome.requests.at(-1));
+      },
+    },
+    { port: 0, host: '127.0.0.1' },
+  );
+  onTestFinished(() => server.close());
+  const model = createOpenAiModel({
+    MODEL_BASE_URL: `http://127.0.0.1:${server.port}`,
+    MODEL_API_KEY: 'key',
+    MODEL_NAME: 'any',
+    MODEL_STALL_MS: stallMs,
+    MODEL_REASONING_TOKENS: 100,
+  });
+  try {
+    for await (const chunk of model.stream(prompt, { signal, onTokens: (use) => outcome.tokens.push(use) }))
+      outcome.text += chunk;
+  } catch (error) {
+    outcome.error = error;
+  }
+  return outcome;
+}
+
+test('token use is counted once, also from a server that reports a running total', async () => {
+  const outcome = await call(() => reply(text('안') + usage(1) + text('녕') + stop + usage(2)));
+  expect(outcome).toMatchObject({ text: '안녕', tokens: [{ input: 7, output: 2 }], error: undefined });
+});
+
+test('a stream that ends without a finish reason, or with an error, is no reply', async () => {
+  expect((await call(() => reply(text('안')))).error.kind).toBe('broken');
+  const { error } = await call(() => reply(text('안') + event({ error: { message: 'Overloaded' } }) + stop));
+  expect(error.cause.message).toBe('Overloaded');
+});
+
+test.for([
+  ['before its headers', () => new Promise(() => {})],
+  ['behind keep-alive comments', () => neverEnding(': waiting\n\n')],
+])('a stall %s is given up after a bounded retry', async ([, respond]) => {
+  const { error, requests } = await call(respond, { stallMs: 100 });
+  expect(error.kind).toBe('unavailable');
+  expect(error.cause.message).toContain('MODEL_STALL_MS');
+  expect(requests.length).toBeLessThanOrEqual(2);
+});
+
+test('a wrong key is not tried again', async () => {
+  const { error, requests } = await call(() => refusal(401, 'Incorrect API key'));
+  expect(error.kind).toBe('unavailable');
+  expect(requests).toHaveLength(1);
+});
+
+test('an abort ends the wait for a retry', async () => {
+  const refused = latch();
+  const caller = new AbortController();
+  const outcome = call(
+    () => {
+      refused.open();
+      return refusal(429, 'Slow down', { 'Retry-After': '3600' });
+    },
+    { signal: caller.signal },
+  );
+  await refused.opened;
+  setTimeout(() => caller.abort(), 50);
+  expect(await outcome).toMatchObject({ error: { name: 'AbortError' }, requests: [expect.anything()] });
+});
+
+test('a server that names a field in its 400 is sent the other form', async () => {
+  const { text, requests } = await call((body) => {
+    if (body.max_tokens) return refusal(400, "Use 'max_completion_tokens' instead.");
+    return body.response_format.type === 'json_schema' ? refusal(400, 'Unknown response_format') : whole();
+  });
+  expect(text).toBe('안녕');
+  expect(requests.at(-1)).toMatchObject({
+    max_completion_tokens: 150,
+    response_format: { type: 'json_object' },
+  });
+});
