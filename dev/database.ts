@@ -24,9 +24,15 @@ export async function ensureDatabase(name: string) {
   return url.href;
 }
 
-/** The database that DATABASE_URL names or, when it names only a server, `wontak_dev` there. */
+/** Real market data gets a database of its own, so that no stored sample is ever taken for it. */
+const defaultName = () =>
+  ['wontak_dev', process.env.KIS_BASE_URL && 'kis', process.env.KIS_MASTER_URL && 'masters']
+    .filter(Boolean)
+    .join('_');
+
+/** The database that DATABASE_URL names or, when it names only a server, the default one there. */
 export const developmentDatabase = async () =>
-  new URL(serverUrl()).pathname.length > 1 ? serverUrl() : ensureDatabase('wontak_dev');
+  new URL(serverUrl()).pathname.length > 1 ? serverUrl() : ensureDatabase(defaultName());
 
 export const dropDatabase = (name: string) =>
   onServer((client) => client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`));
