@@ -69,18 +69,20 @@ export function createTokenKeeper(options: TokenOptions, timeoutMs: number) {
     token.expiresAt.getTime() - options.clock.now().getTime() > RENEW_AHEAD_MS;
 
   async function renew() {
-    held = await options.tokenStore.update(async (stored) =>
-      stored && isUsable(stored) ? stored : issueToken(options, timeoutMs),
-    );
-    refusedValue = undefined;
-    return held;
+    try {
+      held = await options.tokenStore.update(async (stored) =>
+        stored && isUsable(stored) ? stored : issueToken(options, timeoutMs),
+      );
+      return held;
+    } finally {
+      // If no new token could be had, the next call gives the old one another try.
+      refusedValue = undefined;
+      renewal = undefined;
+    }
   }
 
   return {
-    async current() {
-      if (held && isUsable(held)) return held;
-      return (renewal ??= renew().finally(() => (renewal = undefined)));
-    },
+    current: async () => (held && isUsable(held) ? held : (renewal ??= renew())),
     /** A late refusal of a token that was already replaced changes nothing. */
     markRefused(token: AccessToken) {
       if (token === held) refusedValue = token.value;
