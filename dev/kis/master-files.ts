@@ -60,7 +60,7 @@ function krxLine({ symbol, exchange, name, kind, sector, price, shares }: Sample
     [121 - early]: symbol === HALTED_SYMBOL ? 'YNN00' : 'NNN00',
     [166 - early]: compactDate(firstDay),
     [174 - early]: digits(shares / 1000, 15),
-    [210 - early]: '12',
+    [210 - early]: groups[kind] ? '' : '12',
     [219 - early]: kind === 'preferred' ? '1' : '0',
     [273 - late]: digits((price * shares) / 1e8, 9),
   });

@@ -72,12 +72,20 @@ test('US rows are told apart by type and name', () => {
     ['ZZA/C', '지지에이 우선주 C', 'ZZA CORP FXD RT PFD SER C'],
     ['ZZAW', '지지에이 콜 워런트', 'ZZA CORP C/WTS (TO PUR COM)'],
     ['ZZAR', 'ZZA CORP RIGHTS', 'ZZA CORP RIGHTS'],
+    ['ZZBR', '지지비 권리주', 'ZZB CORP COM'],
+    ['ZZA/D', '지지에이 선순위채권', 'ZZA CORP 6% NOTES DUE 2050'],
     ['ZZE', 'ZZ TRUST', 'ZZ TRUST UNIT SER 1', '3', '001'],
     ['ZZN', 'ZZ NOTES', 'ZZ NOTES', '3', '002'],
     ['ZZI', '지수', 'ZZ INDEX', '1'],
   );
   const memberships = parseIndexMemberships(fileOf(104, { 0: 'QZZAb', 50: '지지에이', 94: '101' }));
   const listings = parseUsMaster(file, 'NYSE', memberships);
-  expect(kinds(listings)).toEqual({ 'ZZA.B': 'common', 'ZZA.C': 'preferred', ZZE: 'etf', ZZN: 'etn' });
+  expect(kinds(listings)).toEqual({
+    'ZZA.B': 'common',
+    'ZZA.C': 'preferred',
+    'ZZA.D': 'etn',
+    ZZE: 'etf',
+    ZZN: 'etn',
+  });
   expect(listings[0]).toMatchObject({ name: '지지에이 B', sector: '반도체', indexMemberships: 2 });
 });

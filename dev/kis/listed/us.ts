@@ -91,8 +91,8 @@ export const nyseBySector: Record<string, UsRow[]> = {
     ['BRK.A', '버크셔 해서웨이 A', 'Berkshire Hathaway Inc A', 753_900, 'sideways', 1085, 17, 21, 1, 0],
     ['BRK.B', '버크셔 해서웨이 B', 'Berkshire Hathaway Inc B', 502.6, 'sideways', 1085, 17, 21, 1, 0],
     ['GS', '골드만삭스', 'Goldman Sachs Group Inc', 795.14, 'rising', 241, 16.5, 33, 13, 2],
-    ['MS', '모간 스탠리', 'Morgan Stanley', 158.72, 'rising', 253, 17.5, 28, 12, 2.5],
-    ['AXP', '아메리칸 익스프레스', 'American Express Co', 332.45, 'fading', 231, 23, 19, 9, 1],
+    ['MS', '모간스탠리', 'Morgan Stanley', 158.72, 'rising', 253, 17.5, 28, 12, 2.5],
+    ['AXP', '아메리칸 엑스프레스', 'American Express Co', 332.45, 'fading', 231, 23, 19, 9, 1],
   ],
   '010': [
     ['XOM', '엑슨 모빌', 'Exxon Mobil Corp', 112.87, 'sideways', 481, 16, 12, -3, 3.5],

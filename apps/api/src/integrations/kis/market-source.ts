@@ -85,7 +85,7 @@ export interface MarketSource {
   index(code: IndexCode, range: DateRange): Promise<LevelSeries>;
   /** Won for one unit of the currency. */
   exchangeRate(currency: ForeignCurrency, range: DateRange): Promise<LevelSeries>;
-  /** Null for US stocks and for funds. */
+  /** Null for US stocks, funds and REITs. */
   statements(stock: StockKey & Pick<Listing, 'fiscalYearEndMonth'>): Promise<Statements | null>;
   investorFlows(stock: StockKey): Promise<InvestorFlow[]>;
   /** Newest first. */

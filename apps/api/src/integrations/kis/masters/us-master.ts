@@ -8,9 +8,10 @@ const STOCK = '2';
 const TRADED_PRODUCT = '3';
 const kindByProduct: Partial<Record<string, Listing['kind']>> = { '002': 'etn', '004': 'fund', '006': 'etn' };
 
-// Warrants, rights and preferred shares are all filed as plain stocks. Only their names tell.
+// Warrants, rights, listed bonds and preferred shares are all filed as plain stocks. Only their names tell.
 const WARRANT_OR_RIGHT =
-  /워런트|신주인수권|\bC\/WTS?\b|\bUNIT\b.*\b(WT|RT|RIGHT|WARRANT)S?\b|\b(WARRANTS?|RIGHTS)$/;
+  /워런트|권리주|\bC\/WTS?\b|\bUNIT\b.*\b(WT|RT|RIGHT|WARRANT)S?\b|\b(WARRANTS?|RIGHTS)$/;
+const LISTED_BOND = /채권/;
 const PREFERRED = /우선주|\bPFD\b/;
 
 /** How many of the Dow, the Nasdaq 100 and the S&P 500 hold each stock. This file writes BRK.B as BRKb. */
@@ -51,5 +52,7 @@ export const parseUsMaster = (file: Buffer, exchange: Exchange, memberships: Map
 function kindOf(type: string, product: string, names: string): Listing['kind'] | undefined {
   if (type === TRADED_PRODUCT) return kindByProduct[product] ?? 'etf';
   if (type !== STOCK || WARRANT_OR_RIGHT.test(names)) return undefined;
+  // A listed bond is nearest to an ETN: a note with a price and no earnings of its own.
+  if (LISTED_BOND.test(names)) return 'etn';
   return PREFERRED.test(names) ? 'preferred' : 'common';
 }

@@ -10,12 +10,12 @@ import { blank, krxStockQuery, toKisSymbol } from './stock-query';
 
 const YEARLY = '0';
 const QUARTERLY = '1';
-const DECEMBER = 12;
 // US dividend dates are looked up by announcement, which can come four months before the record date.
 const ANNOUNCEMENT_LEAD_DAYS = 150;
 
 export async function fetchStatements(kis: KisClient, stock: StockKey & Pick<Listing, 'fiscalYearEndMonth'>) {
-  if (stock.market === 'US') return null;
+  // Funds and REITs list no year end, and without one a running total cannot be cut into quarters.
+  if (stock.market === 'US' || stock.fiscalYearEndMonth === null) return null;
   const query = (period: string) => ({
     fid_cond_mrkt_div_code: 'J',
     fid_input_iscd: stock.symbol,
@@ -26,7 +26,7 @@ export async function fetchStatements(kis: KisClient, stock: StockKey & Pick<Lis
     kis.get('krxIncome', query(YEARLY)),
     kis.get('krxRatios', query(QUARTERLY)),
   ]);
-  return readStatements({ quarterly, yearly, ratios }, stock.fiscalYearEndMonth ?? DECEMBER);
+  return readStatements({ quarterly, yearly, ratios }, stock.fiscalYearEndMonth);
 }
 
 export const fetchInvestorFlows = async (kis: KisClient, stock: StockKey) =>
