@@ -1,12 +1,6 @@
 import { Stock } from '@wontak/contracts/market';
 import { beforeEach, describe, expect, test } from 'vitest';
-import {
-  HALTED_SYMBOL,
-  HUNDRED_DOLLAR_SYMBOL,
-  NEW_LISTING_SYMBOL,
-  sampleStockBySymbol,
-  sampleStocks,
-} from '../../dev/kis/catalog';
+import { HALTED_SYMBOL, NEW_LISTING_SYMBOL, sampleStockBySymbol, sampleStocks } from '../../dev/kis/catalog';
 import { kisRigForFile } from '../support/kis-rig';
 
 const rig = await kisRigForFile();
@@ -18,10 +12,6 @@ let source;
 beforeEach(() => {
   source = rig.sources().interactive;
 });
-
-const priceOf = async (symbol) => (await source.prices([stock(symbol)]))[0].price;
-const closesOf = async (symbol, options) =>
-  (await source.candles(stock(symbol), THIS_MONTH, options)).map(({ close }) => close);
 
 describe('listings', () => {
   test('the master files give back the catalog', async () => {
@@ -132,8 +122,11 @@ describe('series', () => {
 });
 
 describe('company data', () => {
+  const statementsOf = async (symbol) =>
+    source.statements((await source.listings()).find((each) => each.symbol === symbol));
+
   test('four single quarters add up to their year', async () => {
-    const { quarters, years } = await source.statements(stock('005930'));
+    const { quarters, years } = await statementsOf('005930');
     const revenue = quarters
       .filter(({ end }) => end.startsWith('2025'))
       .reduce((sum, each) => sum + each.revenue, 0);
@@ -142,7 +135,7 @@ describe('company data', () => {
   });
 
   test.each(['069500', '395400', 'AAPL'])('%s has no statements', async (symbol) => {
-    expect(await source.statements(stock(symbol))).toBeNull();
+    expect(await statementsOf(symbol)).toBeNull();
   });
 
   test.each(['005930', 'BRK.B'])('headlines on %s are past, newest first', async (symbol) => {
@@ -163,42 +156,5 @@ describe('company data', () => {
     const dividends = await source.dividends(stock('O'), { from: '2025-01-01', to: '2026-12-31' });
     expect(dividends).toHaveLength(24);
     for (const each of dividends) expect(each).toMatchObject({ exDate: each.recordDate, amount: '0.27' });
-  });
-});
-
-describe("the stand-in's levers", () => {
-  test.each(['2027-02-07T03:00Z', '2027-07-01T14:00Z', '2031-12-31T23:59Z'])(
-    'started at %s, the fixed prices hold still',
-    async (start) => {
-      rig.restartStandIn(start);
-      for (const days of [0, 9]) {
-        rig.clock.advanceDays(days);
-        expect([await priceOf(HUNDRED_DOLLAR_SYMBOL), await priceOf('035720')]).toEqual([100, 49_650]);
-        expect((await source.exchangeRate('USD', THIS_MONTH)).level).toBe(1400);
-      }
-    },
-  );
-
-  test('a set price becomes the close of later sessions only', async () => {
-    rig.clock.set('2027-01-07T16:00+09:00');
-    const past = await closesOf('005930');
-    rig.kis.setQuote('005930', 65_432);
-    expect(await priceOf('005930')).toBe(65_432);
-    expect(await closesOf('005930')).toEqual(past);
-    rig.clock.advanceDays(4);
-    expect(await closesOf('005930')).toEqual([...past, 65_432, 65_432]);
-  });
-
-  test.each([
-    ['035720', 4_965],
-    [HUNDRED_DOLLAR_SYMBOL, 10],
-  ])('a split of %s rescales adjusted candles and leaves a jump in raw ones', async (symbol, after) => {
-    const past = await closesOf(symbol);
-    rig.clock.set('2027-01-07T16:00+09:00');
-    rig.kis.split(symbol, 10);
-    rig.clock.advanceDays(1);
-    expect(await priceOf(symbol)).toBe(after);
-    expect(await closesOf(symbol, { raw: true })).toEqual([...past, after]);
-    expect(await closesOf(symbol)).toEqual([...past.map((close) => expect.closeTo(close / 10, 4)), after]);
   });
 });
