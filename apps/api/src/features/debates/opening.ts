@@ -1,6 +1,5 @@
 import type { CitedText } from '@wontak/contracts/citations';
-import { shiftCitations } from '../conversations/bubble';
-import type { Gate } from '../conversations/gate/gate';
+import { shiftCitations, type Gate } from '../conversations/gate/gate';
 import type { Briefing } from '../conversations/prompts/briefing';
 import { openingText } from '../conversations/prompts/opening';
 
