@@ -3,26 +3,34 @@ import type { Dossier } from './dossier';
 import { linkSentences } from './link';
 import { readSection } from './read-prompt';
 import { writeSummary } from './summary';
-import { inBrief, signs, type Table } from './views';
+import { inBrief, signs, type Claim, type Table } from './views';
 import { write } from './wording';
 
+/** For a side: each analyst's best fact on it. For Neutral: what is unknown, and the best on both sides. */
+function leadingReasons(byAnalyst: Claim[][], sign: number) {
+  if (sign) return byAnalyst.flatMap((claims) => claims.find(({ lean }) => lean * sign >= 0.5) ?? []);
+  const ranked = byAnalyst.flat().sort((a, b) => b.lean - a.lean);
+  const extremes = [...ranked.slice(0, 1), ...ranked.slice(-1)];
+  const unheard = byAnalyst.filter((claims) => !claims.some((claim) => extremes.includes(claim)));
+  return [
+    ...extremes,
+    ...unheard.flatMap((claims) => claims.find(({ urgent }) => urgent) ?? claims[0] ?? []),
+  ];
+}
+
 function chooseReasons({ dossier, views, judgment }: Table) {
-  const byAnalyst = [views.fundamental, views.technical, views.risk].map(({ claims }) =>
-    inBrief(claims, dossier).filter(({ topic }) => topic !== 'account'),
+  const sign = signs[judgment];
+  const strongestFirst = (a: Claim, b: Claim) => (b.lean - a.lean) * (sign || 1);
+  const briefs = [views.fundamental, views.technical, views.risk].map(({ claims }) =>
+    inBrief(claims, dossier),
   );
-  const agreeing = byAnalyst.map((claims) =>
-    judgment === 'neutral'
-      ? claims.toSorted((a, b) => Number(b.urgent ?? false) - Number(a.urgent ?? false))
-      : claims.filter(({ lean }) => lean * signs[judgment] >= 0.5),
-  );
-  const bestOfEach = agreeing.flatMap((claims) => claims.slice(0, 1));
-  const rest = byAnalyst.flat().sort((a, b) => (b.lean - a.lean) * signs[judgment]);
-  const concentration = inBrief(views.risk.claims, dossier).filter(
-    ({ topic, urgent }) => topic === 'account' && urgent && dossier.position === 'concentrated',
-  );
-  const reasons = [...new Set([...bestOfEach, ...rest])]
+  const byAnalyst = briefs.map((claims) => claims.filter(({ topic }) => topic !== 'account'));
+  const concentration = briefs
+    .flat()
+    .filter(({ topic, urgent }) => topic === 'account' && urgent && dossier.position === 'concentrated');
+  const reasons = [...new Set([...leadingReasons(byAnalyst, sign), ...byAnalyst.flat().sort(strongestFirst)])]
     .slice(0, 3 - concentration.length)
-    .sort((a, b) => (b.lean - a.lean) * (signs[judgment] || 1));
+    .sort(strongestFirst);
   return linkSentences([...reasons, ...concentration], dossier);
 }
 

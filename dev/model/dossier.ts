@@ -14,6 +14,7 @@ export function readDossier(prompt: string) {
   const missing = readSection(prompt, 'missing');
   const name = quotedIn(detail('Name:'));
   const shareClass = keyword('Share class:');
+  const gaps = Gap.options.filter((gap) => missing.includes(`- ${gapWords[gap][language]}`));
 
   return {
     ...readFigures(readSection(prompt, 'facts'), language),
@@ -23,7 +24,8 @@ export function readDossier(prompt: string) {
     isBasket: ['etf', 'etn', 'fund'].includes(shareClass),
     isLender: /금융|은행|보험|증권|카드|뱅크|bank|financ|insur/i.test(`${name} ${detail('Sector:')}`),
     flags: StockFlag.options.filter((flag) => detail(`Flag: ${flag}`)),
-    gaps: Gap.options.filter((gap) => missing.includes(`- ${gapWords[gap][language]}`)),
+    gaps,
+    isNew: gaps.includes('shortHistory'),
     headlines: readSection(prompt, 'headlines').map(quotedIn),
     lastJudgment: Judgment.safeParse(keyword('Last debate:')).data,
     position: keyword('Position:'),

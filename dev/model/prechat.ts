@@ -2,9 +2,10 @@ import { Analyst } from '@wontak/contracts/conversations';
 import type { Metric } from '@wontak/contracts/facts';
 import { metrics } from '@wontak/rules/facts';
 import type { Dossier } from './dossier';
+import { intentOf } from './intent';
 import { linkSentences } from './link';
 import type { Topic } from './points/point';
-import { answerOn, asksForOrders, topicOf, topics } from './topics';
+import { answerOn, topics } from './topics';
 import { inBrief, signs, type Table } from './views';
 import { holds, write, type Wording } from './wording';
 
@@ -24,14 +25,14 @@ const terms: [RegExp, Metric][] = [
   [/배당수익률|dividend yield/i, 'dividendYield'],
   [/시가총액|시총|market cap/i, 'marketCap'],
 ];
+const namesFactor = /살펴볼 요인|factor to consider/;
 const asksMeaning = /뭐|뭔|무엇|무슨|뜻|의미|설명|란\??$|what|mean|explain/i;
-const asksNews = /뉴스|소식|기사|이슈|호재|악재|news|headline/i;
-const asksOverview = /어때|어떤|어떻|전망|요약|괜찮|overview|outlook|summar|how (is|does)|think|tell me/i;
 
 const lines = {
-  noOrders: [
-    '사고파는 결정이나 앞으로의 주가는 제가 말씀드릴 수 없어요.',
-    "I don't give orders to trade, and I don't forecast prices.",
+  orders: ['양쪽에서 살펴볼 요인을 하나씩 짚어 볼게요.', 'Here is one factor to consider on each side.'],
+  forecast: [
+    '앞으로의 주가는 알 수 없지만, 지금 자료가 어떤지는 말씀드릴 수 있어요.',
+    'Nobody knows where the price goes next, but I can tell you how things stand.',
   ],
   overview: ['지금 자료에서 가장 눈에 띄는 것부터 말씀드릴게요.', 'Here is what stands out in the evidence.'],
   offerDebate: [
@@ -50,6 +51,7 @@ const lines = {
     '가장 최근 기사 제목은 {headline:예요}. 저는 제목만 볼 수 있어서, 그 내용이 실적으로 이어지는지가 살펴볼 요인이에요.',
     'The latest headline reads {headline}. I see only the title, so the factor to consider is whether it shows up in earnings.',
   ],
+  meaning: ['{label:는} {meaning}', '{label}, in plain words: {meaning}'],
   figure: ['이 종목의 {label:는} {figure:예요}.', '{label} for this stock is {figure}.'],
   noFigure: ['이 종목 자료에는 그 수치가 없어요.', 'The evidence for this stock does not include it.'],
 } satisfies Record<string, Wording>;
@@ -58,7 +60,7 @@ function explainTerm(metric: Metric, dossier: Dossier) {
   const { label, meaning } = metrics[metric];
   const figure = dossier.printed[metric];
   return [
-    meaning[dossier.language],
+    write(lines.meaning, dossier, { label: label[dossier.language], meaning: meaning[dossier.language] }),
     figure
       ? write(lines.figure, dossier, { label: label[dossier.language], figure })
       : write(lines.noFigure, dossier),
@@ -73,7 +75,7 @@ function bothSides({ dossier, views }: Table, opening: Wording) {
   );
   const ranked = claims.sort((a, b) => b.lean - a.lean);
   const extremes = ranked.filter((_, rank) => rank === 0 || rank === ranked.length - 1);
-  return [write(opening, dossier), ...linkSentences(extremes, dossier), write(lines.offerDebate, dossier)];
+  return [write(opening, dossier), ...linkSentences(extremes, dossier)];
 }
 
 function answerTopic(topic: Topic, table: Table) {
@@ -89,20 +91,34 @@ function answerTopic(topic: Topic, table: Table) {
   return [
     write(verdict, dossier),
     ...linkSentences(shown, dossier, signs[side]),
-    write(topics[topic].factor, dossier),
+    ...(shown.some(({ sentence }) => namesFactor.test(sentence))
+      ? []
+      : [write(topics[topic].factor, dossier)]),
   ];
 }
 
-export function writePrechatAnswer(table: Table) {
+function answer(table: Table) {
   const { dossier } = table;
   const { question, headlines } = dossier;
   const term = asksMeaning.test(question) && terms.find(([name]) => name.test(question));
-  if (term) return explainTerm(term[1], dossier).join(' ');
-  if (asksForOrders(question)) return bothSides(table, lines.noOrders).join(' ');
-  if (asksNews.test(question))
-    return write(headlines.length ? lines.news : lines.noNews, dossier, { headline: `“${headlines[0]}”` });
-  const topic = topicOf(question);
-  if (topic) return answerTopic(topic, table).join(' ');
-  if (asksOverview.test(question)) return bothSides(table, lines.overview).join(' ');
-  return write(lines.cannotAnswer, dossier);
+  if (term) return explainTerm(term[1], dossier);
+  const intent = intentOf(question);
+  switch (intent) {
+    case 'orders':
+      // The API adds, in fixed words, that the moderator gives none.
+      return bothSides(table, lines.orders);
+    case 'forecast':
+    case 'overview':
+      return [...bothSides(table, lines[intent]), write(lines.offerDebate, dossier)];
+    case 'news':
+      return [
+        write(headlines.length ? lines.news : lines.noNews, dossier, { headline: `“${headlines[0]}”` }),
+      ];
+    case 'other':
+      return [write(lines.cannotAnswer, dossier)];
+    default:
+      return answerTopic(intent, table);
+  }
 }
+
+export const writePrechatAnswer = (table: Table) => answer(table).join(' ');

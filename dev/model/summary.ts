@@ -1,5 +1,6 @@
 import { Analyst } from '@wontak/contracts/conversations';
-import { answerOn, asksForOrders, topicOf } from './topics';
+import { intentOf } from './intent';
+import { answerOn } from './topics';
 import { signs, type Table } from './views';
 import { leadInto, write, type Wording } from './wording';
 
@@ -65,7 +66,12 @@ const lines = {
   ],
   changed: ['지난번과 달리', 'Unlike last time,'],
   asked: ['물어보신', 'As to your question,'],
-  noOrders: [
+  news: [
+    '물어보신 뉴스는 제목뿐이라 판단에 넣지 않았어요.',
+    'The news you asked about is only headlines, so it did not count.',
+  ],
+  other: ['물어보신 내용은 오늘 자료로는 답하기 어려워요.', "Today's evidence cannot answer your question."],
+  orders: [
     '물어보신 매매 여부는 정해 드릴 수 없고, 아래 조건이 살펴볼 요인이에요.',
     'Whether to trade is your decision, and the conditions below are the factors to consider.',
   ],
@@ -97,10 +103,11 @@ function headline(table: Table) {
 
 function answerQuestion(table: Table) {
   const { dossier } = table;
-  if (asksForOrders(dossier.question)) return [write(lines.noOrders, dossier)];
-  const topic = topicOf(dossier.question);
-  if (topic) return [leadInto(write(lines.asked, dossier), write(answerOn(topic, table).verdict, dossier))];
-  return [];
+  const intent = intentOf(dossier.question);
+  // The headline is itself the answer to a general question.
+  if (!dossier.question || intent === 'overview' || intent === 'forecast') return [];
+  if (intent === 'orders' || intent === 'news' || intent === 'other') return [write(lines[intent], dossier)];
+  return [leadInto(write(lines.asked, dossier), write(answerOn(intent, table).verdict, dossier))];
 }
 
 export const writeSummary = (table: Table) => [headline(table), ...answerQuestion(table)].join(' ');

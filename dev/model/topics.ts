@@ -53,7 +53,7 @@ export const topics: Record<Topic, TopicWords> = {
   },
   risk: {
     asked:
-      /위험|리스크|걱정|불안|변동성|낙폭|부채|안전|환율|risk|danger|worr|safe|volatil|debt|downside|go wrong/i,
+      /위험|리스크|걱정|불안|변동성|낙폭|부채|안전|환율|베타|beta|risk|danger|worr|safe|volatil|debt|downside|go wrong/i,
     positive: ['위험은 크지 않은 편이에요.', 'The risks look modest.'],
     neutral: ['위험은 보통 수준이에요.', 'The risks are about average.'],
     negative: ['위험은 가볍게 볼 수준이 아니에요.', 'The risks are not to be taken lightly.'],
@@ -64,7 +64,8 @@ export const topics: Record<Topic, TopicWords> = {
     ],
   },
   earnings: {
-    asked: /실적|매출|이익|적자|흑자|성장|마진|업황|earning|revenue|profit|sales|growth|margin|results/i,
+    asked:
+      /실적|매출|이익|적자|흑자|성장|마진|업황|\b(roe|eps)\b|earning|revenue|profit|sales|growth|margin|results/i,
     positive: ['실적은 좋은 흐름이에요.', 'Earnings are in good shape.'],
     neutral: ['실적은 어느 한쪽이라고 말하기 어려워요.', 'Earnings point neither way.'],
     negative: ['실적은 부진한 편이에요.', 'Earnings are on the weak side.'],
@@ -87,7 +88,7 @@ export const topics: Record<Topic, TopicWords> = {
   },
   trend: {
     asked:
-      /추세|차트|흐름|주가|올랐|오르|내렸|내리|떨어|빠[지졌]|상승|하락|과열|바닥|trend|chart|momentum|price|ris(e|ing)|fall|drop|rally/i,
+      /추세|차트|흐름|주가|올랐|오르|내렸|내리|떨어|빠[지졌]|상승|하락|과열|바닥|이동평균|일선|\b(rsi|macd)\b|average|trend|chart|momentum|price|ris(e|ing)|fall|drop|rally/i,
     positive: ['주가 흐름은 오름세예요.', 'The trend is up.'],
     neutral: ['주가 흐름은 방향이 뚜렷하지 않아요.', 'The trend has no clear direction.'],
     negative: ['주가 흐름은 내림세예요.', 'The trend is down.'],
@@ -98,14 +99,6 @@ export const topics: Record<Topic, TopicWords> = {
     ],
   },
 };
-
-export const topicOf = (text: string) =>
-  (Object.keys(topics) as Topic[]).find((topic) => topics[topic].asked.test(text));
-
-export const asksForOrders = (question: string) =>
-  /[팔살]까|팔아|사[도야] |사도\b|(?<![순과])매[수도]|손절|익절|물타|들어가도|목표가|추천|[줄늘][일릴]까|오를까|갈까|should i|\b(buy|sell|hold)\b|target|will it/i.test(
-    question,
-  );
 
 /** What the table knows of one topic, and the short answer that it adds up to. */
 export function answerOn(topic: Topic, { dossier, views }: Table) {

@@ -2,12 +2,12 @@ import type { Analyst } from '@wontak/contracts/conversations';
 import { cast } from '@wontak/rules/cast';
 import { writeAside } from './asides';
 import type { Dossier } from './dossier';
-import { unusualExchanges } from './exchanges/unusual';
-import { linkSentences } from './link';
+import { anyClaim } from './exchanges/exchange';
+import { linked, linkSentences } from './link';
 import { readSpeech, type TurnTask } from './read-prompt';
 import { signs, type Claim, type Table, type View } from './views';
 import { voices } from './voices';
-import { holds, leadInto, write } from './wording';
+import { holds, write } from './wording';
 
 const leaning = (claims: Claim[], sign: number) => claims.filter(({ lean }) => Math.sign(lean) === sign);
 
@@ -16,11 +16,13 @@ const moodOf = ({ stance, lacksEvidence }: View) => (lacksEvidence ? 'unsure' : 
 const address = (colleague: Analyst, { language }: Dossier) =>
   cast[colleague][language].name + (language === 'ko' ? ' 님' : '');
 
-/** The claim of an analyst's first turn that the debate goes on to argue over. */
-function disputedClaim({ claims }: View, speech: string) {
-  const made = claims.filter(({ exchange, sentence }) => exchange && holds(speech, sentence));
-  const claim = made.find(({ urgent }) => urgent) ?? made[0];
-  return { lean: claim?.lean ?? 0, exchange: claim?.exchange ?? unusualExchanges.blind };
+/** The claims that an analyst really made in round 1 and that a colleague can take up, the urgent first. */
+function claimsMade({ views }: Table, analyst: Analyst, prompt: string) {
+  const speech = readSpeech(prompt, analyst, 1);
+  return views[analyst].claims
+    .filter(({ sentence }) => holds(speech, sentence))
+    .flatMap(({ exchange, lean, urgent = false }) => (exchange ? { ...exchange, lean, urgent } : []))
+    .sort((a, b) => Number(b.urgent) - Number(a.urgent));
 }
 
 function stateView(table: Table, speaker: Analyst) {
@@ -33,7 +35,8 @@ function stateView(table: Table, speaker: Analyst) {
     view.stance === 'neutral'
       ? [1, -1].flatMap((sign) => leaning(others, sign).slice(0, 1))
       : leaning(others, signs[view.stance]);
-  const room = urgent.length && !aside.length ? 3 : 2;
+  // An analyst with little evidence keeps some for the later rounds.
+  const room = urgent.length && !aside.length && others.length > 3 ? 3 : 2;
   // The account comes last, once the stock itself has been described.
   const claims = [...new Set([...urgent, ...supporting, ...others])]
     .slice(0, room)
@@ -45,41 +48,39 @@ function stateView(table: Table, speaker: Analyst) {
   ];
 }
 
-function rebut(
-  { dossier, views }: Table,
-  speaker: Analyst,
-  colleague: Analyst,
-  prompt: string,
-  unsaid: Claim[],
-) {
-  const { lean, exchange } = disputedClaim(views[colleague], readSpeech(prompt, colleague, 1));
-  const words = { who: address(colleague, dossier), gist: write(exchange.gist, dossier) };
-  const question = write(exchange.question, dossier);
-  const [contrary] = lean ? leaning(unsaid, -Math.sign(lean)) : unsaid;
-  if (contrary) return [write(exchange.objection, dossier, words), contrary.sentence, question];
+function rebut(table: Table, speaker: Analyst, colleague: Analyst, prompt: string, unsaid: Claim[]) {
+  const { dossier } = table;
+  const made = claimsMade(table, colleague, prompt);
+  const ownSide = signs[table.views[speaker].stance];
+  const target = made.find(({ urgent, lean }) => urgent || lean * ownSide < 0) ?? made[0] ?? anyClaim;
+  const words = { who: address(colleague, dossier), gist: write(target.gist, dossier) };
+  const question = write(target.question, dossier);
 
-  const [concurring] = leaning(unsaid, Math.sign(lean));
-  const doubt = leadInto(write(['그런데', 'But'], dossier), question);
-  if (concurring) return [write(voices[speaker].agrees, dossier, words), concurring.sentence, doubt];
-  const admission = write(
-    ['{who}, {gist}에 맞설 숫자는 제게 없어요.', '{who}, I have no figure to set against {gist}.'],
-    dossier,
-    words,
-  );
-  return [admission, doubt];
+  const side = Math.sign(target.lean);
+  const contrary = (side ? leaning(unsaid, -side) : unsaid).slice(0, 1);
+  const [concurring] = leaning(unsaid, side);
+  if (!contrary.length && concurring) {
+    const { agrees, presses } = voices[speaker];
+    return [write(agrees, dossier, words), concurring.sentence, linked(presses, question, dossier)];
+  }
+  const evidence = contrary.length ? contrary : leaning(unsaid, 0).slice(0, 1);
+  return [write(target.objection, dossier, words), ...evidence.map(({ sentence }) => sentence), question];
 }
 
 function close(table: Table, speaker: Analyst, challenger: Analyst, prompt: string, unsaid: Claim[]) {
   const { dossier } = table;
   const view = table.views[speaker];
-  const { exchange } = disputedClaim(view, readSpeech(prompt, speaker, 1));
+  const challenge = readSpeech(prompt, challenger, 2);
+  const { concession } =
+    claimsMade(table, speaker, prompt).find(({ question }) => holds(challenge, write(question, dossier))) ??
+    anyClaim;
   const isNeutral = view.stance === 'neutral';
-  const link = write(isNeutral ? ['덧붙이면', 'For the record,'] : ['그래도', '[Still,|Even so,]'], dossier);
   const lastEvidence = (isNeutral ? unsaid : leaning(unsaid, signs[view.stance])).slice(0, 1);
+  const { adds, insists, closes } = voices[speaker];
   return [
-    write(exchange.concession, dossier, { who: address(challenger, dossier) }),
-    ...lastEvidence.map(({ sentence }) => leadInto(link, sentence)),
-    write(voices[speaker].closes[moodOf(view)], dossier),
+    write(concession, dossier, { who: address(challenger, dossier) }),
+    ...lastEvidence.map(({ sentence }) => linked(isNeutral ? adds : insists, sentence, dossier)),
+    write(closes[moodOf(view)], dossier),
     ...writeAside(table, speaker, 3),
   ];
 }

@@ -1,6 +1,7 @@
 import { Analyst } from '@wontak/contracts/conversations';
 import type { Judgment } from '@wontak/contracts/facts';
 import type { Dossier } from './dossier';
+import { unusualExchanges } from './exchanges/unusual';
 import { accountPoints } from './points/account';
 import { earningsPoints } from './points/earnings';
 import { flowPoints, momentumPoints } from './points/momentum';
@@ -12,7 +13,7 @@ import { dividendPoints, valuationPoints } from './points/valuation';
 import { canWrite, write } from './wording';
 
 /** A point that applies to this stock, with its sentence written out. */
-export type Claim = Point & { sentence: string };
+export type Claim = Omit<Point, 'lean'> & { lean: number; sentence: string };
 
 const repertoires: Record<Analyst, (dossier: Dossier) => Point[][]> = {
   risk: () => [unusualRiskPoints, riskPoints, accountPoints],
@@ -22,6 +23,9 @@ const repertoires: Record<Analyst, (dossier: Dossier) => Point[][]> = {
       : [unusualTrendPoints, trendPoints, flowPoints, momentumPoints],
   fundamental: () => [unusualEarningsPoints, earningsPoints, valuationPoints, dividendPoints],
 };
+
+const { unmeasured, noChart, noBooks, basket } = unusualExchanges;
+const blindSpots = new Set<Point['exchange']>([unmeasured, noChart, noBooks, basket]);
 
 export const signs: Record<Judgment, number> = { positive: 1, neutral: 0, negative: -1 };
 
@@ -36,13 +40,17 @@ function viewOf(analyst: Analyst, dossier: Dossier) {
   const claims = repertoires[analyst](dossier)
     .flat()
     .filter((point) => point.when(dossier.values, dossier) && canWrite(point.says, dossier))
-    .map((point) => ({ ...point, sentence: write(point.says, dossier) }))
+    .map(({ lean, ...point }) => ({
+      ...point,
+      lean: typeof lean === 'number' ? lean : lean(dossier.values),
+      sentence: write(point.says, dossier),
+    }))
     .sort((a, b) => Math.abs(b.lean) - Math.abs(a.lean));
   // What the reader holds is no evidence about the stock.
   const evidence = claims.filter(({ topic }) => topic !== 'account');
   const lean = totalLean(evidence);
   const stance = sideOf(lean, 1.4);
-  const lacksEvidence = stance === 'neutral' && evidence.filter(({ brief }) => brief).length < 4;
+  const lacksEvidence = stance === 'neutral' && claims.some(({ exchange }) => blindSpots.has(exchange));
   return { claims, lean, stance, lacksEvidence };
 }
 

@@ -8,6 +8,12 @@ interface Voice {
   opens: ByStance;
   /** Takes up a colleague's claim, `{gist}`, when there is nothing to set against it. */
   agrees: Wording;
+  /** Leads from that agreement into a question all the same. */
+  presses: Wording;
+  /** Leads from a concession back to the analyst's own case. */
+  insists: Wording;
+  /** The same for a neutral analyst, who has no case to return to. */
+  adds: Wording;
   closes: ByStance;
 }
 
@@ -28,16 +34,19 @@ const risk: Voice = {
     unsure: ['오늘은 모르는 것부터 말씀드릴게요.', "Let me begin with what we don't know."],
   },
   agrees: [
-    '{who}이 짚은 {gist:는} [위험 쪽에서 봐도 같은 그림이에요|제 자료와도 어긋나지 않아요].',
+    '{who}이 짚은 {gist:는} [제 자료와도 맞아떨어져요|저도 눈여겨봤어요].',
     '{who}, what you say about {gist} [looks the same from the risk side|squares with my own figures].',
   ],
+  presses: ['그래도 하나 묻자면,', 'I still have to ask:'],
+  insists: ['그렇다 해도', 'Even so,'],
+  adds: ['하나 더 짚자면,', 'One more thing:'],
   closes: {
     positive: [
       '[감당할 만한 위험이라 제 의견은 긍정이고|위험만 놓고 보면 저는 긍정이고], 출렁임이 갑자기 커지는지가 살펴볼 요인이에요.',
       '[The risks look bearable, so I am positive|On risk alone I am positive], and the factor to consider is any sudden rise in its swings.',
     ],
     neutral: [
-      '[제 의견은 중립이고|저는 중립에 서고], 조정이 왔을 때 [계좌와 마음이 버틸 수 있는지가|어디까지 감당할 수 있는지가] 살펴볼 요인이에요.',
+      '[제 의견은 중립이고|저는 중립이고], 조정이 왔을 때 [흔들리지 않고 견딜 수 있는지가|어디까지 감당할 수 있는지가] 살펴볼 요인이에요.',
       '[I end up neutral|I stay neutral], and the factor to consider is how deep a dip you could live with.',
     ],
     negative: [
@@ -68,9 +77,12 @@ const technical: Voice = {
     unsure: ['오늘은 읽을 차트가 마땅치 않아요.', "There isn't much of a chart to read today."],
   },
   agrees: [
-    '{who}, {gist} 얘기에 [차트도 토를 달지 않아요|차트 쪽에서 하나 보탤게요].',
-    "{who}, the chart [won't argue with you about|has something to add on] {gist}.",
+    '{who}, [방향은 같은데 저는 {gist}보다 지금 흐름을 봐요|{gist}보다 더 빠른 신호가 있어요].',
+    "{who}, [same direction, but I'd put today's trading ahead of|there's a quicker signal than] {gist}.",
   ],
+  presses: ['그런데', 'But'],
+  insists: ['그래도', 'Still,'],
+  adds: ['참고로', 'For the record,'],
   closes: {
     positive: [
       '[저는 긍정이에요|흐름이 살아 있으니 긍정이에요].',
@@ -85,8 +97,8 @@ const technical: Voice = {
       "[I'm negative|No turn yet, so I'm negative].",
     ],
     unsure: [
-      '시세가 쌓여 신호가 나올 때까지 저는 중립이에요.',
-      "I'm neutral until there are enough prices to give a signal.",
+      '읽을 수 있는 신호가 나올 때까지 저는 중립이에요.',
+      "I'm neutral until there is a signal to read.",
     ],
   },
 };
@@ -94,16 +106,16 @@ const technical: Voice = {
 const fundamental: Voice = {
   opens: {
     positive: [
-      '[주가는 잠시 접어 두고 장부를 펴 보면, 사업은 잘 굴러가고 있어요|주가는 결국 이익을 따라가는데, 이 회사는 그 바탕이 괜찮아요|실적을 차근차근 읽어 보면 반가운 대목이 많아요].',
-      '[Set the price aside and open the books, and you find a business running well|Prices follow profit in the end, and here the groundwork is sound|Read the results slowly and there is a good deal to like].',
+      '[차트는 잠시 접어 두고 장부를 펴 보면, 기댈 만한 숫자가 보여요|주가는 결국 이익을 따라가는데, 이 회사는 그 바탕이 괜찮아요|실적을 차근차근 읽어 보면 반가운 대목이 많아요].',
+      '[Set the chart aside and open the books, and you find numbers to lean on|Prices follow profit in the end, and here the groundwork is sound|Read the results slowly and there is a good deal to like].',
     ],
     neutral: [
       '[장부를 펴 보면 반가운 대목과 아쉬운 대목이 함께 있어요|실적을 차근차근 읽어 봐도 한쪽으로 기울지는 않아요].',
       '[Open the books and you find something to like and something to doubt|Read slowly, the results do not lean far either way].',
     ],
     negative: [
-      '[장부를 펴 보면 사업이 힘든 구간을 지나고 있어요|주가는 결국 이익을 따라가는데, 그 바탕이 약해요].',
-      '[Open the books and you find a business in a hard stretch|Prices follow profit in the end, and here the groundwork is weak].',
+      '[장부를 차근차근 넘겨 보면 아쉬운 대목이 많아요|주가는 결국 이익을 따라가는데, 그 바탕이 약해요].',
+      '[Open the books and there is a good deal to doubt|Prices follow profit in the end, and here the groundwork is weak].',
     ],
     unsure: [
       '저는 늘 장부부터 펴는데, 오늘은 사정이 조금 달라요.',
@@ -114,6 +126,9 @@ const fundamental: Voice = {
     '{who}이 본 {gist}에는 [장부에서도 찾을 수 있는 이유가 있어요|그럴 만한 까닭이 있어요].',
     '{who}, [the books offer a reason for|there is a cause behind] {gist}.',
   ],
+  presses: ['한 가지 궁금한 건,', 'One thing I do wonder:'],
+  insists: ['하지만', 'All the same,'],
+  adds: ['한편', 'Meanwhile,'],
   closes: {
     positive: [
       '[버는 힘을 믿고 저는 긍정으로 보지만|사업이 받쳐 주니 제 의견은 긍정이지만], 다음 분기에 이익률이 꺾이면 생각을 고칠게요.',

@@ -8,11 +8,11 @@ export const earningsExchanges = {
       "{who}, profits have improved, but [the market has already read that report|good results don't shield a price].",
     ],
     question: [
-      '눈높이가 올라간 다음 분기에도 같은 숫자가 나올까요?',
-      'Can it do that again next quarter, with expectations higher?',
+      '[눈높이가 올라간 다음 분기에도 그만한 실적이 나올까요|높아진 눈높이를 다음 실적이 또 넘을 수 있을까요]?',
+      '[Can the company repeat those profits now that expectations are higher|With expectations raised, can the next results clear the bar]?',
     ],
     concession: [
-      '{who}, 눈높이가 올라간 만큼 다음 분기가 더 어려운 시험이라는 [데 동의해요|점은 인정해요].',
+      '{who}, 눈높이가 올라간 만큼 다음 분기가 더 어려운 시험이라는 [데 동의해요|말씀은 옳아요].',
       '{who}, I agree that higher expectations make next quarter a harder test.',
     ],
   },
@@ -23,11 +23,11 @@ export const earningsExchanges = {
       '{who}, a poor quarter and a company in danger are not the same thing.',
     ],
     question: [
-      '이 부진은 한 분기로 끝날 일인가요, 더 길게 갈 일인가요?',
-      'Is this one weak quarter, or the start of something longer?',
+      '[이 부진은 한 분기로 끝날 일인가요, 더 길게 갈 일인가요|부진이 언제쯤 끝날지 장부에 단서가 있나요]?',
+      '[Is this one weak quarter, or the start of something longer|Do the books hint at when the weakness ends]?',
     ],
     concession: [
-      '{who}, 부진이 얼마나 갈지 [지금 숫자만으로는 알 수 없다는 걸 인정해요|저도 단정할 수는 없어요].',
+      '{who}, 부진이 얼마나 갈지 [지금 숫자만으로는 솔직히 알 수 없어요|저도 단정할 수는 없어요].',
       "{who}, I admit these figures can't say how long the weakness lasts.",
     ],
   },
@@ -42,7 +42,7 @@ export const earningsExchanges = {
       "Would today's price still make sense after one slow quarter?",
     ],
     concession: [
-      '{who}, 성장이 주춤하면 주가가 먼저 반응한다는 [지적은 옳아요|점은 인정해요].',
+      '{who}, 성장이 주춤하면 주가가 먼저 반응한다는 [지적은 옳아요|데 동의해요].',
       '{who}, you are right that the price would react first to a slowdown.',
     ],
   },
@@ -84,7 +84,7 @@ export const earningsExchanges = {
       'Might the market have a reason for pricing it low?',
     ],
     concession: [
-      '{who}, 싸다는 것만으로 주가가 움직이지는 않는다는 점은 인정해요.',
+      '{who}, 싸다는 것만으로 주가가 움직이지는 않는다는 말씀은 옳아요.',
       '{who}, I accept that cheapness alone moves nothing.',
     ],
   },
@@ -96,7 +96,7 @@ export const earningsExchanges = {
     ],
     question: ['그 가격 부담이 석 달 안에 문제가 될까요?', 'Will that valuation matter within three months?'],
     concession: [
-      '{who}, 비싼 주식이 한동안 비싼 채로 갈 수 있다는 건 인정해요.',
+      '{who}, 비싼 주식이 한동안 비싼 채로 갈 수 있다는 데 동의해요.',
       '{who}, I grant that an expensive stock can stay expensive for a good while.',
     ],
   },

@@ -8,8 +8,8 @@ export const riskExchanges = {
       '{who}, [how hard it shakes and where it heads are different things|swings go up as well as down].',
     ],
     question: [
-      '많이 흔들린다는 것만으로 방향까지 말할 수 있나요?',
-      'Can swings alone tell us the direction?',
+      '[흔들린다는 것만으로 방향까지 말할 수 있나요|그 출렁임이 어느 쪽으로 날지도 알 수 있나요]?',
+      '[Can swings alone tell us the direction|Do those swings say which way]?',
     ],
     concession: [
       '{who}, 출렁임이 방향까지 알려 주지는 않는다는 [지적은 맞아요|점은 받아들일게요].',
@@ -23,11 +23,11 @@ export const riskExchanges = {
       '{who}, that fall is [the view in the rear mirror|the single worst stretch of the year].',
     ],
     question: [
-      '지나간 낙폭이 앞으로 석 달의 잣대가 될까요?',
-      'Is a past fall the right yardstick for the next three months?',
+      '[지나간 낙폭이 앞으로 석 달의 잣대가 되나요|그때 그만큼 밀렸다고 이번에도 그럴까요]?',
+      '[Is a past fall the right yardstick for the next three months|Why would the next dip match the last one]?',
     ],
     concession: [
-      '{who}, 지난 낙폭이 [그대로 되풀이된다는 법은 없다는 건 인정해요|예측이 아니라 가정이라는 건 맞아요].',
+      '{who}, 지난 낙폭이 [꼭 되풀이되지는 않는다는 점은 받아들일게요|예측이 아니라 가정이라는 건 맞아요].',
       '{who}, I accept that a past fall is a what-if and not a forecast.',
     ],
   },
@@ -39,7 +39,7 @@ export const riskExchanges = {
     ],
     question: ['덜 흔들린다는 게 오를 이유가 되나요?', 'Is being calm any reason for it to rise?'],
     concession: [
-      '{who}, 덜 흔들린다고 오르는 건 아니라는 [말은 맞아요|점은 인정해요].',
+      '{who}, 덜 흔들린다고 오르는 건 아니라는 [말은 맞아요|점은 받아들일게요].',
       "{who}, you're right that calm alone lifts nothing.",
     ],
   },
@@ -54,7 +54,7 @@ export const riskExchanges = {
       'Does a balance sheet protect the price over three months?',
     ],
     concession: [
-      '{who}, 재무 체력이 지켜 주는 건 회사이지 주가가 아니라는 점은 인정해요.',
+      '{who}, 재무 체력이 지켜 주는 건 회사이지 주가가 아니라는 말은 맞아요.',
       '{who}, I concede that a balance sheet protects the company and not its price.',
     ],
   },
@@ -80,12 +80,12 @@ export const riskExchanges = {
       "{who}, [the market doesn't know how much anyone holds|weight describes the account, not the stock].",
     ],
     question: [
-      '종목의 위험과 계좌의 위험은 다른 문제 아닌가요?',
-      "Aren't the stock's risk and the account's risk separate questions?",
+      '비중이 작았더라도 이 종목을 똑같이 걱정하셨을까요?',
+      'Would you worry as much if the position were small?',
     ],
     concession: [
-      '{who}, 쏠림이 종목 탓은 아니라는 [말은 맞아요|점은 인정해요].',
-      "{who}, you're right that concentration is not the stock's fault.",
+      '{who} 말이 맞아요, 비중이 작았다면 제 걱정도 훨씬 덜했을 거예요.',
+      "{who}, you're right, with a small position I would worry far less.",
     ],
   },
 } satisfies Record<string, Exchange>;

@@ -4,16 +4,16 @@ export const trendExchanges = {
   uptrend: {
     gist: ['오름세', 'the uptrend'],
     objection: [
-      '{who}, 주가가 높은 자리에 있다는 건 [결과이지 이유가 아니에요|지나온 길이지 갈 길은 아니에요].',
-      '{who}, a price that stands high is [a result, not a reason|where it has been, not where it is going].',
+      '{who}, 주가가 높은 자리에 있다는 건 [결과이지 이유가 아니에요|지나온 길을 보여 줄 뿐이에요].',
+      '{who}, a price that stands high is [a result, not a reason|only a record of where it has been].',
     ],
     question: [
-      '실적 발표가 기대와 어긋나는 날에도 그 선이 버텨 줄까요?',
-      'Would those lines hold on a day when results disappoint?',
+      '[나쁜 소식이 나오는 날에도 그 흐름이 버텨 줄까요|악재 하나에도 흐름은 뒤집히지 않나요|뜻밖의 악재 앞에서도 이동평균선이 힘을 쓸까요]?',
+      "[Would that trend survive a day of bad news|Can't one bad headline reverse a trend]?",
     ],
     concession: [
-      '{who}, 실적이 어긋나면 [선은 하루 만에도 깨져요, 인정해요|이동평균선이 막아 주지 못한다는 건 맞아요].',
-      '{who}, fair point: [one bad report can break any line|no average stops a bad report].',
+      '{who}, [인정해요, 악재 앞에서는 선이 하루 만에도 깨져요|악재는 차트가 못 막는다는 거, 인정해요].',
+      '{who}, fair point: [bad news can break any line|no average stops bad news].',
     ],
   },
   downtrend: {
@@ -23,8 +23,8 @@ export const trendExchanges = {
       "{who}, a sagging price [doesn't make the business that much worse|and a failing business are different things].",
     ],
     question: [
-      '차트는 바닥을 지나고 나서야 바닥이었다고 알려 주지 않나요?',
-      "Doesn't a chart only show the bottom once it has passed?",
+      '[차트는 바닥을 지나고 나서야 바닥이었다고 알려 주지 않나요|형편이 먼저 돌아서면 차트가 그 바닥을 제때 알아볼까요]?',
+      "[Doesn't a chart only show the bottom once it has passed|Would the chart spot the bottom in time]?",
     ],
     concession: [
       '{who}, [맞아요, 차트는 바닥을 한발 늦게 알려 줘요|차트가 바닥에서 늦는다는 건 인정해요].',

@@ -24,7 +24,7 @@ export const unusualExchanges = {
     ],
     question: ['결국 문제는 구조보다 방향 아닌가요?', "Isn't direction the real question, more than design?"],
     concession: [
-      '{who}, 방향이 맞을 때는 그 구조가 힘이 된다는 건 인정해요.',
+      '{who}, 방향이 맞을 때는 그 구조가 힘이 된다는 말은 맞아요.',
       '{who}, I grant that the design helps when the direction is right.',
     ],
   },
@@ -43,19 +43,49 @@ export const unusualExchanges = {
       '{who}, you are right that a basket is no help when the whole market falls.',
     ],
   },
-  blind: {
-    gist: ['근거가 부족하다는 점', 'the thin evidence'],
+  unmeasured: {
+    gist: ['재지 못한 위험', 'the unmeasured risk'],
     objection: [
-      '{who}, 그쪽 근거가 모자라다면 제 쪽 자료로 조금 메워 볼게요.',
-      '{who}, where your evidence runs out, let me see what mine can add.',
+      '{who}, 기록이 없다는 건 좋은 쪽으로도 열려 있다는 뜻이에요.',
+      '{who}, a blank record leaves room for good surprises too.',
     ],
     question: [
-      '보이지 않는 부분을 나쁜 소식으로 읽을 필요는 없지 않을까요?',
-      "Need we read what we can't see as bad news?",
+      '보이지 않는 부분을 꼭 나쁜 소식으로 읽어야 하나요?',
+      "Must we read what we can't see as bad news?",
     ],
     concession: [
-      '{who}, 모른다는 것과 나쁘다는 것이 다르다는 데는 동의해요.',
-      '{who}, I agree that unknown is not the same as bad.',
+      '{who}, 모른다는 것과 나쁘다는 것이 다르다는 말은 맞아요.',
+      "{who}, you're right that unknown is not the same as bad.",
+    ],
+  },
+  noChart: {
+    gist: ['읽기 어려운 차트', 'the missing chart'],
+    objection: [
+      '{who}, 차트를 읽기 어려울 때일수록 사업을 봐야 해요.',
+      '{who}, when the chart is silent, the business has to speak.',
+    ],
+    question: [
+      '차트 없이도 회사의 형편은 판단할 수 있지 않을까요?',
+      "Can't we judge the company without a chart?",
+    ],
+    concession: [
+      '{who}, 인정해요, 오늘은 장부가 차트보다 할 말이 많네요.',
+      '{who}, granted, today the books have more to say than the chart.',
+    ],
+  },
+  noBooks: {
+    gist: ['실적 자료의 공백', 'the missing statements'],
+    objection: [
+      '{who}, 실적을 볼 수 없다는 것 자체가 저에게는 위험이에요.',
+      '{who}, not being able to see the earnings is itself a risk to me.',
+    ],
+    question: [
+      '이익을 모르는 채로 지금 가격을 믿어도 될까요?',
+      'Can a price be trusted without knowing the profit behind it?',
+    ],
+    concession: [
+      '{who}, 이익을 모르고는 가격을 평가할 수 없다는 데 동의해요.',
+      '{who}, I agree that a price cannot be judged without the profit behind it.',
     ],
   },
 } satisfies Record<string, Exchange>;

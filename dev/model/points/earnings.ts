@@ -2,7 +2,9 @@ import { earningsExchanges as over } from '../exchanges/earnings';
 import type { Figures } from '../read-figures';
 import { about } from './point';
 
-const marginChange = (f: Figures) => f.operatingMargin - f.operatingMarginYearAgo;
+/** The change on the year, where 1 is the least worth a mention: a thin margin feels a small change more. */
+const marginChange = (f: Figures) =>
+  (f.operatingMargin - f.operatingMarginYearAgo) / Math.max(0.5, Math.abs(f.operatingMarginYearAgo) / 20);
 const stayedProfitable = (f: Figures) => f.operatingMargin >= 0 && f.operatingMarginYearAgo >= 0;
 
 export const earningsPoints = about('earnings', [
@@ -23,8 +25,8 @@ export const earningsPoints = about('earnings', [
     when: (f) => stayedProfitable(f) && marginChange(f) <= -1,
     lean: -1.5,
     says: [
-      '영업이익률이 1년 전 {operatingMarginYearAgo}에서 {operatingMargin:로} 내려왔는데, [같은 만큼 팔아도 덜 남는다는 뜻이에요|비용을 가격에 다 얹지 못한다는 뜻이에요].',
-      'Operating margin has narrowed from {operatingMarginYearAgo} a year ago to {operatingMargin}, which means [it keeps less of every sale|costs are outrunning prices].',
+      '영업이익률이 1년 전 {operatingMarginYearAgo}에서 {operatingMargin:로} 내려왔는데, [같은 만큼 팔아도 덜 남는다는 뜻이에요|장사의 실속이 줄었다는 뜻이에요].',
+      'Operating margin has narrowed from {operatingMarginYearAgo} a year ago to {operatingMargin}, which means [it keeps less of every sale|the business has become less rewarding].',
     ],
     brief: [
       '최근 분기 영업이익률이 {operatingMargin:로} 나빠졌어요.',
@@ -42,6 +44,19 @@ export const earningsPoints = about('earnings', [
     brief: [
       '최근 분기 영업이익률이 {operatingMargin:로} 안정적이에요.',
       'Operating margin is steady at {operatingMargin}.',
+    ],
+    exchange: over.steady,
+  },
+  {
+    when: (f) => f.operatingMargin >= 0 && Number.isNaN(f.operatingMarginYearAgo),
+    lean: 0.2,
+    says: [
+      '영업이익률은 {operatingMargin:로} 흑자지만, 견줄 만한 예전 실적이 없어요.',
+      'It is profitable at an operating margin of {operatingMargin}, but there is no earlier year to compare with.',
+    ],
+    brief: [
+      '최근 분기 영업이익률은 {operatingMargin:예요}.',
+      'Operating margin was {operatingMargin} in the latest quarter.',
     ],
     exchange: over.steady,
   },
@@ -110,7 +125,7 @@ export const earningsPoints = about('earnings', [
       '분기 매출이 1년 전보다 {~revenueGrowth} 늘었어요.',
       'Quarterly revenue is up {~revenueGrowth} on the year.',
     ],
-    exchange: over.growth,
+    exchange: over.steady,
   },
   {
     when: (f) => Math.abs(f.revenueGrowth) < 3,

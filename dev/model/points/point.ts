@@ -10,7 +10,7 @@ export interface Point {
   topic: Topic;
   when(figures: Figures, dossier: Dossier): boolean;
   /** How far it speaks for the stock (up to 2) or against it. */
-  lean: number;
+  lean: number | ((figures: Figures) => number);
   /** It must be said in round 1, whichever way it leans. */
   urgent?: boolean;
   /** As the analyst says it. */

@@ -36,7 +36,20 @@ export const riskPoints = about('risk', [
     exchange: over.calm,
   },
   {
-    when: (f) => f.maxDrawdown <= -33,
+    when: (f, stock) => f.maxDrawdown <= -16 && stock.isNew,
+    lean: -1,
+    says: [
+      '그 짧은 기간에도 최대 낙폭이 벌써 {maxDrawdown:예요}.',
+      'Even in that short time, its deepest fall is already {maxDrawdown}.',
+    ],
+    brief: [
+      '상장한 지 얼마 안 됐는데 최대 낙폭이 {maxDrawdown:예요}.',
+      'Though newly listed, its deepest fall is already {maxDrawdown}.',
+    ],
+    exchange: over.fall,
+  },
+  {
+    when: (f, stock) => f.maxDrawdown <= -33 && !stock.isNew,
     lean: -1.2,
     says: [
       '1년 최대 낙폭이 {maxDrawdown:로}, [한번 밀리면 깊게 밀리는 종목이에요|분위기가 바뀌면 바닥이 꽤 멀어요].',
@@ -49,7 +62,7 @@ export const riskPoints = about('risk', [
     exchange: over.fall,
   },
   {
-    when: (f) => f.maxDrawdown > -33 && f.maxDrawdown <= -16,
+    when: (f, stock) => f.maxDrawdown > -33 && f.maxDrawdown <= -16 && !stock.isNew,
     lean: -0.4,
     says: [
       '1년 최대 낙폭이 {maxDrawdown:라} [그만한 조정은 또 올 수 있어요|조정이 남의 일은 아니에요].',
@@ -62,7 +75,7 @@ export const riskPoints = about('risk', [
     exchange: over.fall,
   },
   {
-    when: (f, stock) => f.maxDrawdown > -16 && !stock.gaps.includes('shortHistory'),
+    when: (f, stock) => f.maxDrawdown > -16 && !stock.isNew,
     lean: 0.8,
     says: [
       '1년 최대 낙폭이 {maxDrawdown}에 그쳐 [나쁠 때도 크게 무너지지 않았어요|힘든 구간도 잘 버텼어요].',
@@ -134,11 +147,19 @@ export const riskPoints = about('risk', [
     exchange: over.sturdy,
   },
   {
-    when: (f, stock) => f.debtRatio >= 150 && !stock.isLender,
+    when: (f, stock) => f.debtRatio >= 150 && !stock.isLender && f.roe >= 25,
+    lean: 0,
+    says: [
+      '부채비율 {debtRatio:는} 높지만, 버는 힘이 커서 당장의 짐은 아니에요.',
+      'A debt ratio of {debtRatio} is high, but it earns enough to carry that for now.',
+    ],
+  },
+  {
+    when: (f, stock) => f.debtRatio >= 150 && !stock.isLender && !(f.roe >= 25),
     lean: -1,
     says: [
-      '부채비율이 {debtRatio:라} [이익이 줄면 빚의 무게가 금방 드러나요|실수를 받아 줄 여유가 적어요].',
-      'The debt ratio is {debtRatio}, [and that load shows quickly when profit thins|which leaves little room for mistakes].',
+      '부채비율이 {debtRatio:라} [업황이 나쁠수록 빚이 무겁게 느껴져요|실수를 받아 줄 여유가 적어요].',
+      'The debt ratio is {debtRatio}, [and that load feels heaviest in a bad year|which leaves little room for mistakes].',
     ],
     brief: ['부채비율이 {debtRatio:로} 재무 부담이 커요.', 'A debt ratio of {debtRatio} is a heavy load.'],
     exchange: over.debt,

@@ -4,7 +4,7 @@ import { about } from './point';
 export const trendPoints = about('trend', [
   {
     when: (f) => f.sma60Gap >= 1.5 && f.sma20Gap >= 0,
-    lean: 1.6,
+    lean: (f) => (f.sma60Gap >= 4 ? 1.6 : 0.9),
     says: [
       '주가가 60일선보다 {~sma60Gap} 위에 있고 [20일선도 지키고 있어요|20일선도 발밑에 두고 있어요].',
       'The price is {~sma60Gap} above its 60-day average [and holding the 20-day line too|with the 20-day line under it as well].',
@@ -43,7 +43,7 @@ export const trendPoints = about('trend', [
   },
   {
     when: (f) => f.sma60Gap <= -1.5 && f.sma20Gap <= 0,
-    lean: -1.6,
+    lean: (f) => (f.sma60Gap <= -4 ? -1.6 : -0.9),
     says: [
       '주가가 60일선보다 {~sma60Gap} 아래에 있고 [20일선조차 못 넘고 있어요|20일선에도 막혀 있어요].',
       "The price is {~sma60Gap} below its 60-day average [and can't even clear the 20-day line|with the 20-day line overhead too].",
@@ -128,7 +128,7 @@ export const trendPoints = about('trend', [
     exchange: over.sideways,
   },
   {
-    when: (f) => f.high52wGap > -7 && f.high52wGap < 0,
+    when: (f, stock) => f.high52wGap > -7 && f.high52wGap < 0 && !stock.isNew,
     lean: 0.5,
     says: [
       '52주 최고가 대비 {high52wGap:라} [위에서 누르는 매물이 많지 않아요|고점이 바로 눈앞이에요].',
@@ -141,7 +141,7 @@ export const trendPoints = about('trend', [
     exchange: over.uptrend,
   },
   {
-    when: (f) => f.high52wGap <= -20,
+    when: (f, stock) => f.high52wGap <= -20 && !stock.isNew,
     lean: -0.5,
     says: [
       '52주 최고가보다 {~high52wGap} 낮은 자리라 [오를 때마다 본전을 찾는 매물이 나오기 쉬워요|위로 갈수록 매물이 두꺼워요].',

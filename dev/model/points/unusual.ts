@@ -80,24 +80,24 @@ export const unusualRiskPoints = about('risk', [
     brief: ['여러 자산에 분산돼 개별 기업 위험이 작아요.', 'A basket spreads the risk of any one company.'],
   },
   {
-    when: (_, stock) => stock.gaps.includes('shortHistory'),
+    when: (_, stock) => stock.isNew,
     lean: -0.8,
     urgent: true,
     says: [
       '거래 기록이 짧아서 나쁜 장에서 어디까지 밀리는지 아직 본 적이 없어요.',
       'With so short a record, we have never seen how far it sinks in a bad market.',
     ],
-    exchange: over.blind,
+    exchange: over.unmeasured,
   },
   {
     when: (_, stock) => stock.gaps.includes('priceHistory'),
     lean: -0.3,
     urgent: true,
     says: [
-      '변동성도 낙폭도 잴 수 없는데, 재지 못한 위험이 없는 위험은 아니에요.',
+      '변동성도 낙폭도 잴 수 없는데, 못 쟀다고 위험이 없는 건 아니에요.',
       'I can measure neither its swings nor its falls, and an unmeasured risk is still a risk.',
     ],
-    exchange: over.blind,
+    exchange: over.unmeasured,
   },
 ]);
 
@@ -111,7 +111,7 @@ export const unusualTrendPoints = about('trend', [
       'With trading stopped, the averages and RSI are only a record of the days before.',
     ],
     brief: ['거래가 멈춰 추세 지표를 믿을 수 없어요.', 'The halt leaves every trend signal out of date.'],
-    exchange: over.blind,
+    exchange: over.noChart,
   },
   {
     when: (_, stock) => stock.gaps.includes('priceHistory'),
@@ -125,10 +125,10 @@ export const unusualTrendPoints = about('trend', [
       '과거 시세가 없어 추세를 확인하지 못했어요.',
       'Without price history, the trend could not be checked.',
     ],
-    exchange: over.blind,
+    exchange: over.noChart,
   },
   {
-    when: (_, stock) => stock.gaps.includes('shortHistory'),
+    when: (_, stock) => stock.isNew,
     lean: 0,
     urgent: true,
     says: [
@@ -139,7 +139,7 @@ export const unusualTrendPoints = about('trend', [
       '거래 기간이 짧아 긴 추세는 확인할 수 없어요.',
       'The trading record is too short to show a long trend.',
     ],
-    exchange: over.blind,
+    exchange: over.noChart,
   },
 ]);
 
@@ -159,6 +159,22 @@ export const unusualEarningsPoints = about('earnings', [
     exchange: over.basket,
   },
   {
+    when: (_, stock) => stock.isBasket,
+    lean: 0,
+    says: [
+      '이 상품의 값은 결국 따라가는 자산의 형편이 정해요.',
+      'In the end, its price is set by how the assets it follows are doing.',
+    ],
+  },
+  {
+    when: (_, stock) => stock.isBasket,
+    lean: 0,
+    says: [
+      '시가총액은 {marketCap}이고, 운용 보수처럼 오늘 자료에 없는 비용도 성과에 쌓여요.',
+      "Its market cap is {marketCap}, and fees, which today's evidence leaves out, add up over time.",
+    ],
+  },
+  {
     when: (_, stock) => stock.gaps.includes('statements'),
     lean: 0,
     urgent: true,
@@ -170,7 +186,7 @@ export const unusualEarningsPoints = about('earnings', [
       '최근 실적 자료가 없어 이익 흐름은 확인하지 못했어요.',
       'Without recent statements, earnings could not be checked.',
     ],
-    exchange: over.blind,
+    exchange: over.noBooks,
   },
   {
     when: (_, stock) => stock.shareClass === 'preferred',

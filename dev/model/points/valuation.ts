@@ -20,8 +20,8 @@ export const valuationPoints = about('valuation', [
     when: (f) => againstPeers(f) >= 1.2,
     lean: -0.75,
     says: [
-      'PER이 {per:로} 동종 기업 {peerPer}보다 높아서, [좋은 소식은 이미 값에 꽤 들어 있어요|주가가 앞날의 성장을 미리 당겨 쓰고 있어요].',
-      "Its PER is {per} against peers' {peerPer}, so [plenty of good news is already in the price|the price has borrowed from future growth].",
+      'PER이 {per:로} 동종 기업 {peerPer}보다 높아서, [버는 돈에 비해 값이 무거워요|주가가 앞날의 성장을 미리 당겨 쓰고 있어요].',
+      "Its PER is {per} against peers' {peerPer}, so [it is priced heavily for what it earns|the price has borrowed from future growth].",
     ],
     brief: ['PER이 {per:로} 동종 기업 {peerPer}보다 높아요.', "Its PER of {per} is over peers' {peerPer}."],
     exchange: over.dear,
@@ -115,8 +115,8 @@ export const dividendPoints = about('dividend', [
     when: (f) => f.dividendYield > 0 && f.dividendYield < 3,
     lean: 0,
     says: [
-      '배당수익률은 {dividendYield:라} 성과는 결국 주가가 좌우해요.',
-      'The dividend yield is {dividendYield}, so the outcome rests mostly on the price.',
+      '배당수익률은 {dividendYield:로} 덤에 가까워요.',
+      'The dividend yield is {dividendYield}, more of an extra than a reason.',
     ],
     brief: ['배당수익률은 {dividendYield:로} 크지 않아요.', 'A dividend yield of {dividendYield} is modest.'],
     exchange: over.payout,

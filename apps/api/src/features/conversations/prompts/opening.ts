@@ -1,6 +1,5 @@
 import type { Language } from '@wontak/contracts/common';
 import { judgmentWords } from '@wontak/rules/cast';
-import { findFact, formatFact } from '@wontak/rules/facts';
 import { formatMoney } from '@wontak/rules/format-number';
 import { stockName } from '@wontak/rules/stock-name';
 import { latestQuestion, type Briefing } from './briefing';
@@ -13,26 +12,23 @@ interface Opening {
   name: string;
   price: string;
   halted: boolean;
-  weight?: string;
   lastJudgment?: string;
   question?: string;
 }
 
 const sentences: Record<Language, (opening: Opening) => (string | undefined)[]> = {
-  ko: ({ name, price, halted, weight, lastJudgment, question }) => [
+  ko: ({ name, price, halted, lastJudgment, question }) => [
     `${name} 토론을 시작할게요.`,
     `${halted ? '거래정지 중이고, 마지막 주가는' : '현재가는'} ${withParticle(price, '이에요/예요')}.`,
-    weight && `자산에서 차지하는 비중은 ${withParticle(weight, '이에요/예요')}.`,
     lastJudgment && `지난번 결론은 ‘${lastJudgment}’이었는데, 지금도 그런지 따져 볼게요.`,
     question
       ? `${withParticle(`“${question}”`, '이라/라')}는 질문에는 결론에서 답할게요.`
       : '위험, 추세, 실적 순서로 들어 볼게요.',
   ],
-  en: ({ name, price, halted, weight, lastJudgment, question }) => [
+  en: ({ name, price, halted, lastJudgment, question }) => [
     halted
       ? `On the table today is ${name}, halted at a last price of ${price}.`
       : `On the table today is ${name}, at a price of ${price}.`,
-    weight && `Its weight in your assets is ${weight}.`,
     lastJudgment && `Last time we concluded ${lastJudgment}, so let's see if that still stands.`,
     question
       ? `You asked, “${question}” and I'll answer that in the conclusion.`
@@ -43,13 +39,11 @@ const sentences: Record<Language, (opening: Opening) => (string | undefined)[]> 
 /** Composed in code, so that it is on the screen before the model has answered. */
 export function openingText(briefing: Briefing) {
   const { sheet, language } = briefing;
-  const weight = findFact(sheet, 'weight');
   const question = latestQuestion(briefing);
   const opening = {
     name: stockName(sheet.stock, language),
     price: formatMoney(sheet.quote.price, sheet.quote.currency, language),
     halted: sheet.stock.flags.includes('halted'),
-    weight: weight && formatFact(weight, language),
     lastJudgment: sheet.previous ? judgmentWords[sheet.previous.judgment][language] : undefined,
     question: question && shorten(question.text, QUOTED_QUESTION_LENGTH),
   };

@@ -48,7 +48,9 @@ function subject({ stock, quote: price, index, previous, asOf }: FactSheet, lang
 function factLine(fact: Fact, language: Language) {
   const label = inert(factLabel(fact, language), NAME_LENGTH);
   const period = factPeriod(fact, language);
-  return `- ${label}: ${formatFact(fact, language)}${label.includes(period) ? '' : ` (${period})`}`;
+  // A time on every line would cost many tokens and tell the model nothing.
+  const needsDate = fact.metric === 'price' || (fact.period.kind === 'quarter' && !label.includes(period));
+  return `- ${label}: ${formatFact(fact, language)}${needsDate ? ` (${period})` : ''}`;
 }
 
 const facts = (sheet: FactSheet, language: Language) =>
