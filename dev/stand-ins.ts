@@ -6,7 +6,7 @@ import { createKisStandIn } from './kis/server';
 import { OPERATOR_KEY } from './kis/tokens';
 import { startInbox, type ReceivedMail } from './mail/inbox';
 import type { Pace } from './model/pace';
-import { createModelStandIn, SAMPLE_MODEL_KEY } from './model/server';
+import { createModelStandIn, modelSettingsAt } from './model/server';
 
 export interface StandInOptions {
   port?: number;
@@ -40,9 +40,7 @@ export async function startStandIns(
     settings: {
       SMTP_URL: inbox.url,
       MAIL_FROM: 'Wontak <no-reply@wontak.test>',
-      MODEL_BASE_URL: `${url}/model/v1`,
-      MODEL_API_KEY: SAMPLE_MODEL_KEY,
-      MODEL_NAME: 'sample-model',
+      ...modelSettingsAt(`${url}/model/v1`),
       KIS_BASE_URL: `${url}/kis`,
       KIS_MASTER_URL: `${url}/kis/master`,
       KIS_APP_KEY: OPERATOR_KEY.appKey,

@@ -7,7 +7,13 @@ import { cutIntoChunks, writePaced, type Pace } from './pace';
 import { ChatRequest, completion, errorResponse, streamEvents } from './protocol';
 import { readTask, type Task } from './read-prompt';
 
-export const SAMPLE_MODEL_KEY = 'sample-model-key';
+const SAMPLE_MODEL_KEY = 'sample-model-key';
+
+export const modelSettingsAt = (url: string) => ({
+  MODEL_BASE_URL: url,
+  MODEL_API_KEY: SAMPLE_MODEL_KEY,
+  MODEL_NAME: 'sample-model',
+});
 
 /** A long-running dev server must not keep every prompt that it has seen. */
 const CALLS_KEPT = 5000;

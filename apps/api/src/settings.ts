@@ -4,6 +4,16 @@ const address = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/
 const wholeNumber = (fallback: number) => z.coerce.number().int().min(0).default(fallback);
 const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 
+const ModelSettings = z.object({
+  MODEL_BASE_URL: address,
+  MODEL_API_KEY: z.string(),
+  MODEL_NAME: z.string(),
+  /** The longest silence in a call, the wait for its first word included. Raise it for a slow local server. */
+  MODEL_STALL_MS: wholeNumber(30_000),
+  /** Added to each call's token limit, for a model that thinks before it answers. */
+  MODEL_REASONING_TOKENS: wholeNumber(0),
+});
+
 const Settings = z.object({
   PORT: wholeNumber(8787),
   /** Where users reach this server. The web version is served from it. */
@@ -25,13 +35,7 @@ const Settings = z.object({
   MAIL_FROM: z.string(),
   SIGN_INS_PER_IP_HOUR: wholeNumber(60),
 
-  MODEL_BASE_URL: address,
-  MODEL_API_KEY: z.string(),
-  MODEL_NAME: z.string(),
-  /** The longest silence in a call, the wait for its first word included. Raise it for a slow local server. */
-  MODEL_STALL_MS: wholeNumber(30_000),
-  /** Added to each call's token limit, for a model that thinks before it answers. */
-  MODEL_REASONING_TOKENS: wholeNumber(0),
+  ...ModelSettings.shape,
   RECEIPT_WAIT_MS: wholeNumber(10_000),
   /** How long a stopping process lets running debates and analyses go on. */
   SHUTDOWN_GRACE_MS: wholeNumber(25_000),
@@ -50,12 +54,17 @@ export type Environment = Record<string, string | undefined>;
 export const withoutBlanks = (environment: Environment): Environment =>
   Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
 
-export function readSettings(environment: Environment): Settings {
+function read<Shape>(schema: z.ZodType<Shape>, environment: Environment): Shape {
   const given = withoutBlanks(environment);
-  const parsed = Settings.safeParse(given);
+  const parsed = schema.safeParse(given);
   if (parsed.success) return parsed.data;
   const problems = parsed.error.issues.map(({ path, message }) =>
     String(path[0]) in given ? `${path.join('.')}: ${message}` : `${path.join('.')} is not set`,
   );
   throw new Error(`Check the settings:\n  ${problems.join('\n  ')}`);
 }
+
+export const readSettings = (environment: Environment) => read(Settings, environment);
+
+/** For evaluating a model, which needs no other setting. */
+export const readModelSettings = (environment: Environment) => read(ModelSettings, environment);

@@ -10,5 +10,8 @@ function spokenEnding(text: string) {
   return /\d$/.test(word) ? numberToHangul(Number(word.at(-1))) : word;
 }
 
-export const withParticle = (text: string, particle: Particle) =>
-  text + josa.pick(spokenEnding(text), particle);
+export function withParticle(text: string, particle: Particle) {
+  const ending = spokenEnding(text);
+  // `josa` reads initials such as PER aloud, which `josa.pick` does not, but it gives nothing for no word.
+  return text + (josa(ending, particle).slice(ending.length) || josa.pick(text, particle));
+}
