@@ -102,5 +102,6 @@ export const companyMetrics = {
       'Dividend yield',
       "The past year's payouts per share divided by the price, before tax. Future payouts may differ.",
     ],
+    { decimals: 2 },
   ),
 } satisfies Definitions;

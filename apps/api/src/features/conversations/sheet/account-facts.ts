@@ -1,5 +1,6 @@
 import type { Stock } from '@wontak/contracts/market';
 import type { PortfolioSnapshot, Position } from '@wontak/contracts/portfolio-snapshot';
+import { sectorName } from '@wontak/rules/sector-name';
 import { atInstant, factsFrom, type Section } from './section';
 import { total } from './series';
 
@@ -34,19 +35,20 @@ export function accountFacts(
       ),
       // With nothing else in the sector, its weight would only repeat the stock's.
       stock.sector && restOfSector
-        ? fact('sectorWeight', restOfSector + (held?.weight ?? 0), 'percent', { subject: stock.sector })
+        ? fact('sectorWeight', restOfSector + (held?.weight ?? 0), 'percent', {
+            subject: stock.sector,
+            englishSubject: sectorName(stock.sector, 'en'),
+          })
         : null,
       fact('cashWeight', cash.weight, 'percent'),
       fact('dollarWeight', dollars || null, 'percent'),
-      ...others
-        .slice(0, OTHER_HOLDINGS)
-        .map(({ name, englishName, weight }, rank) =>
-          fact('holdingWeight', weight, 'percent', {
-            suffix: `${rank + 1}`,
-            subject: name,
-            englishSubject: englishName ?? name,
-          }),
-        ),
+      ...others.slice(0, OTHER_HOLDINGS).map(({ name, englishName, weight }, rank) =>
+        fact('holdingWeight', weight, 'percent', {
+          suffix: `${rank + 1}`,
+          subject: name,
+          englishSubject: englishName ?? name,
+        }),
+      ),
     ],
     gaps: [positions.some(({ weight }) => weight === null) && 'weights'],
   };

@@ -155,8 +155,12 @@ describe('kinds of stock', () => {
 
 describe('valuation', () => {
   it('follows the live price, and leaves loss-making peers out of the median', () => {
-    const peers = [30, -8, 10].map((per) => ({ per, pbr: null }));
+    const peers = [25, -8, 15].map((per) => ({ per, pbr: null }));
     expect(valuesOf(sheetOf({ quote: { price: 81_730 }, peers }))).toMatchObject({ per: 16.5, peerPer: 20 });
+  });
+
+  it('makes no norm of two peers that are far apart', () => {
+    expect(sheetOf({ peers: [7, 240].map((per) => ({ per, pbr: null })) }).gaps).toEqual(['peers']);
   });
 
   it.each([

@@ -1,7 +1,8 @@
 import type { Stock } from '@wontak/contracts/market';
 import type { Core } from '../../../core';
 import { Refusal } from '../../../http/refusal';
-import type { KeyFigures } from '../../../integrations/kis/market-source';
+import type { KeyFigures, Listing } from '../../../integrations/kis/market-source';
+import { waitAtMost } from '../../market/cache/flights';
 import type { MarketData } from '../../market/market-data';
 import { toStock } from '../../market/to-stock';
 import { currentBars } from './current-bars';
@@ -11,8 +12,9 @@ import { priceUnavailable } from './refusals';
 export type SheetDeps = Pick<Core, 'clock' | 'log'> & { market: MarketData };
 
 const DEADLINE_MS = 5000;
+const HEAD_START_MS = 100;
 /** Each peer costs one paced call to the feed. */
-const PEERS = 3;
+const PEERS = 4;
 
 /** One deadline for many calls. A call that fails or misses it gives undefined, and may still fill the cache. */
 function startDeadline({ log }: SheetDeps) {
@@ -36,58 +38,55 @@ const withLiveStatus = (stock: Stock, keyFigures: KeyFigures | null | undefined)
   flags: [...new Set([...stock.flags, ...(keyFigures?.flags ?? [])])],
 });
 
+interface Reading extends Pick<SheetDeps, 'market'>, Pick<ReturnType<typeof startDeadline>, 'inTime'> {
+  listing: Listing;
+}
+
+async function readQuote({ market, listing, inTime }: Reading) {
+  const quotes = await inTime(market.quotes([listing.symbol], { waitMs: DEADLINE_MS }));
+  const quote = quotes?.get(listing.symbol);
+  if (!quote?.price || quote.stale) throw priceUnavailable();
+  return quote;
+}
+
+async function readMainParts({ market, listing, inTime }: Reading) {
+  const [candles, statements, keyFigures, index, usdKrw] = await Promise.all([
+    inTime(market.candles(listing)),
+    inTime(market.statements(listing)),
+    inTime(market.keyFigures(listing)),
+    inTime(market.index(benchmarks[listing.exchange].code)),
+    listing.market === 'US' ? inTime(market.exchangeRate('USD')) : undefined,
+  ]);
+  // Key figures are shown under the quote's time, which expired ones would not deserve.
+  return { candles, statements, keyFigures: keyFigures?.stale ? undefined : keyFigures, index, usdKrw };
+}
+
+async function readLesserParts({ market, listing, inTime }: Reading) {
+  const peerListings = hasPeers(listing) ? await inTime(market.peers(listing, PEERS)) : undefined;
+  const [flows, headlines, dividends, ...peers] = await Promise.all([
+    listing.market === 'KRX' ? inTime(market.investorFlows(listing)) : undefined,
+    inTime(market.headlines(listing)),
+    inTime(market.dividends(listing)),
+    ...(peerListings ?? []).map((peer) => inTime(market.keyFigures(peer))),
+  ]);
+  return { flows, headlines, dividends, peers: peers.flatMap((peer) => (peer && !peer.stale ? peer : [])) };
+}
+
+/** The feed is paced, so each group gets a head start in its queue on those that matter less. */
+async function readInOrder(reading: Reading) {
+  const quote = readQuote(reading);
+  await waitAtMost(HEAD_START_MS, quote);
+  const main = readMainParts(reading);
+  await waitAtMost(HEAD_START_MS, Promise.all([quote, main]));
+  return Promise.all([quote, main, readLesserParts(reading)]);
+}
+
 export async function gatherEvidence(deps: SheetDeps, symbol: string): Promise<Evidence> {
   const { market, clock } = deps;
   const listing = await market.requireStock(symbol);
   const { inTime, cancel } = startDeadline(deps);
-
-  async function currentQuote() {
-    const quotes = await inTime(market.quotes([listing.symbol], { waitMs: DEADLINE_MS }));
-    const quote = quotes?.get(listing.symbol);
-    if (!quote?.price || quote.stale) throw priceUnavailable();
-    return quote;
-  }
-
-  async function peerFigures() {
-    const peers = hasPeers(listing) ? await market.peers(listing, PEERS) : [];
-    const figures = await Promise.all(peers.map((peer) => inTime(market.keyFigures(peer))));
-    return figures.flatMap((peer) => (peer && !peer.stale ? peer : []));
-  }
-
-  try {
-    // The feed is paced, so calls are made in the order of their worth, and peers only once there is a price.
-    const priced = currentQuote();
-    const [quote, candles, statements, figures, index, usdKrw, flows, headlines, dividends, peers] =
-      await Promise.all([
-        priced,
-        inTime(market.candles(listing)),
-        inTime(market.statements(listing)),
-        inTime(market.keyFigures(listing)),
-        inTime(market.index(benchmarks[listing.exchange].code)),
-        listing.market === 'US' ? inTime(market.exchangeRate('USD')) : undefined,
-        listing.market === 'KRX' ? inTime(market.investorFlows(listing)) : undefined,
-        inTime(market.headlines(listing)),
-        inTime(market.dividends(listing)),
-        priced.then(peerFigures),
-      ]);
-    // Key figures are shown under the quote's time, which expired ones would not deserve.
-    const keyFigures = figures?.stale ? undefined : figures;
-    const stock = withLiveStatus(toStock(listing), keyFigures);
-    const lastSession = market.calendar.lastCompletedSession(stock.market, clock.now());
-    return {
-      stock,
-      quote,
-      candles: currentBars({ stock, quote, candles }, lastSession.date),
-      keyFigures,
-      statements,
-      index,
-      usdKrw,
-      flows,
-      headlines,
-      dividends,
-      peers,
-    };
-  } finally {
-    cancel();
-  }
+  const [quote, main, lesser] = await readInOrder({ market, listing, inTime }).finally(cancel);
+  const evidence = { stock: withLiveStatus(toStock(listing), main.keyFigures), quote, ...main, ...lesser };
+  const lastSession = market.calendar.lastCompletedSession(listing.market, clock.now());
+  return { ...evidence, candles: currentBars(evidence, lastSession.date) };
 }

@@ -3,8 +3,6 @@ import { hasPeers, isCompany, type Evidence } from './evidence';
 import { atInstant, factsFrom, type Section } from './section';
 import { total } from './series';
 
-const FEWEST_PEERS = 2;
-
 const isPositive = (value: number | null): value is number => value !== null && value > 0;
 
 /** The feed's EPS is the last fiscal year's, so it stays positive for a while after a company turns to losses. */
@@ -37,12 +35,17 @@ export function valuationFacts(evidence: Evidence): Section {
   };
 }
 
+/** One peer is no norm, and neither is the midpoint of two that are far apart. */
+function typicalRatio(ratios: (number | null)[]) {
+  const values = ratios.filter(isPositive).sort((a, b) => a - b);
+  const [lowest, next, ...more] = values;
+  if (!lowest || !next || (more.length === 0 && next > 2 * lowest)) return null;
+  return getMedian(values);
+}
+
 export function peerFacts({ stock, quote, peers = [] }: Evidence): Section {
   if (!hasPeers(stock)) return {};
-  const median = (ratio: 'per' | 'pbr') => {
-    const values = peers.map((peer) => peer[ratio]).filter(isPositive);
-    return values.length < FEWEST_PEERS ? null : getMedian(values.sort((a, b) => a - b));
-  };
+  const median = (ratio: 'per' | 'pbr') => typicalRatio(peers.map((peer) => peer[ratio]));
   const fact = factsFrom('peers', atInstant(quote.asOf));
   const facts = [fact('peerPer', median('per'), 'multiple'), fact('peerPbr', median('pbr'), 'multiple')];
   return { facts, gaps: [!facts.some(Boolean) && 'peers'] };
