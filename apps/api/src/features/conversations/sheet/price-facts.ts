@@ -1,4 +1,5 @@
 import { addDays, addMonths } from '@wontak/rules/seoul';
+import type { Candle } from '../../../integrations/kis/market-source';
 import { isHalted, quoteDay, type Evidence } from './evidence';
 import { macd, maxDrawdown, movingAverage, rsi, volatility, volumeRatio } from './indicators';
 import { atClose, atInstant, factsFrom, type Section } from './section';
@@ -37,6 +38,19 @@ export function returnFacts({ quote, candles }: Evidence): Section {
   };
 }
 
+// These two are most of a sheet's cost, and the cache hands the same bars to every debate on a stock.
+const knownMomentum = new WeakMap<Candle[], { rsi: number | null; lines: ReturnType<typeof macd> }>();
+
+function momentumOf(candles: Candle[]) {
+  let momentum = knownMomentum.get(candles);
+  if (!momentum) {
+    const closes = closesOf(tradedOnly(candles));
+    momentum = { rsi: rsi(closes), lines: macd(closes) };
+    knownMomentum.set(candles, momentum);
+  }
+  return momentum;
+}
+
 /** From completed sessions alone, and dated by the last one in which the stock traded. */
 export function indicatorFacts({ stock, quote, candles }: Evidence): Section {
   const traded = tradedOnly(candles);
@@ -60,13 +74,13 @@ export function indicatorFacts({ stock, quote, candles }: Evidence): Section {
   // A stock that is not trading has no momentum to read.
   if (isHalted(stock) || last !== candles?.at(-1)) return { facts: [...averages, ...swings] };
 
-  const lines = macd(closes);
+  const momentum = momentumOf(candles);
   return {
     facts: [
       ...averages,
-      fact('rsi14', rsi(closes), 'number'),
-      fact('macd', lines?.macd, 'number'),
-      fact('macdSignal', lines?.signal, 'number'),
+      fact('rsi14', momentum.rsi, 'number'),
+      fact('macd', momentum.lines?.macd, 'number'),
+      fact('macdSignal', momentum.lines?.signal, 'number'),
       fact('volumeRatio', volumeRatio(candles.map(({ volume }) => volume)), 'multiple'),
       ...swings,
     ],
