@@ -32,7 +32,7 @@ export interface ReadOptions {
   aheadMs?: number;
 }
 
-export interface Cached<Value> {
+interface Cached<Value> {
   value: Value;
   fetchedAt: Date;
   /** Expired, and the feed did not renew it in time. */

@@ -23,7 +23,7 @@ export function createPeerFinder(listed: Listing[]) {
       .map((listing) => ({ listing, size: sizeOf(listing) })),
   );
 
-  return (subject: Listing, count: number) => {
+  function nearest(subject: Listing, count: number) {
     if (!subject.sector) return [];
     const candidates = comparableIn(sectorOf(subject));
     const ownSymbol = commonShareSymbol(subject);
@@ -38,5 +38,8 @@ export function createPeerFinder(listed: Listing[]) {
       if (!peers.has(companyOf(listing))) peers.set(companyOf(listing), listing);
     }
     return [...peers.values()].slice(1);
-  };
+  }
+
+  const peersOf = memoize((subject: Listing) => memoize((count: number) => nearest(subject, count)));
+  return (subject: Listing, count: number) => peersOf(subject)(count);
 }
