@@ -1,10 +1,24 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { useMemo } from 'react';
+import { useTheme } from '@/lib/theme';
 import { Toasts } from '../ui/Toasts';
 
 export function RootLayout() {
+  const { colors, scheme } = useTheme();
+  // The navigator paints behind a screen while it slides in or loads.
+  const navigatorTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card },
+    }),
+    [colors, scheme],
+  );
   return (
-    <Toasts>
-      <Stack screenOptions={{ headerShown: false }} />
-    </Toasts>
+    <ThemeProvider value={navigatorTheme}>
+      <Toasts>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+      </Toasts>
+    </ThemeProvider>
   );
 }

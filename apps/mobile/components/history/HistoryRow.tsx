@@ -1,0 +1,38 @@
+import type { ConversationSummary } from '@wontak/contracts/conversations';
+import { formatDay } from '@wontak/rules/format-date';
+import { daysBetween, seoulDay, seoulTime } from '@wontak/rules/seoul';
+import { stockName } from '@wontak/rules/stock-name';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useLanguage } from '@/lib/text/i18n';
+import { useToday } from '@/lib/use-today';
+import { Badge } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+import { StatusPill } from './StatusPill';
+import { useHistoryText } from './text';
+
+function useWhen(instant: Date) {
+  const t = useHistoryText();
+  const language = useLanguage();
+  const today = useToday();
+  const day = seoulDay(instant);
+  const recent = (['today', 'yesterday'] as const)[daysBetween(day, today)];
+  if (recent) return t(recent, { time: seoulTime(instant) });
+  return formatDay(day, language, { withYear: day.slice(0, 4) !== today.slice(0, 4) });
+}
+
+export const HistoryRow = memo(function HistoryRow({ conversation }: { conversation: ConversationSummary }) {
+  const { id, stock, symbol, status, judgment, createdAt } = conversation;
+  const language = useLanguage();
+  const when = useWhen(new Date(createdAt));
+  const name = stock ? stockName(stock, language) : (symbol ?? '');
+  return (
+    <ListRow
+      leading={<Badge initialOf={name} />}
+      title={name}
+      subtitle={when}
+      trailing={<StatusPill status={status} judgment={judgment} />}
+      onPress={() => router.navigate(`/debate/${id}`)}
+    />
+  );
+});

@@ -1,0 +1,20 @@
+import type { ConversationSummary } from '@wontak/contracts/conversations';
+import { judgmentWords } from '@wontak/rules/cast';
+import { useLanguage } from '@/lib/text/i18n';
+import { Pill } from '../ui/Pill';
+import { useHistoryText } from './text';
+
+const looks = {
+  running: { tone: 'primary', icon: 'ellipsis-horizontal' },
+  failed: { tone: 'danger', icon: 'alert-circle-outline' },
+  done: { tone: 'neutral', icon: 'checkmark' },
+} as const;
+
+/** The judgment once there is one, and until then the status. */
+export function StatusPill({ status, judgment }: Pick<ConversationSummary, 'status' | 'judgment'>) {
+  const t = useHistoryText();
+  const language = useLanguage();
+  if (status === 'done' && judgment)
+    return <Pill tone={judgment} label={judgmentWords[judgment][language]} />;
+  return <Pill {...looks[status]} label={t(status)} />;
+}

@@ -1,0 +1,15 @@
+import { defineText } from '@/lib/text/define-text';
+
+export const useHistoryText = defineText('history', {
+  title: { ko: '토론 기록', en: 'Debate History' },
+  today: { ko: '오늘 {{time}}', en: 'Today, {{time}}' },
+  yesterday: { ko: '어제 {{time}}', en: 'Yesterday, {{time}}' },
+  running: { ko: '진행 중', en: 'Running' },
+  failed: { ko: '중단됨', en: 'Failed' },
+  done: { ko: '완료', en: 'Done' },
+  empty: { ko: '아직 토론이 없어요', en: 'No debates yet' },
+  emptyHelp: {
+    ko: '토론은 결론과 함께 여기에 자동으로 저장돼요.',
+    en: 'Every debate is saved here, with its conclusion.',
+  },
+});

@@ -1,0 +1,30 @@
+import { getMe } from '@wontak/contracts/account';
+import { listConversations } from '@wontak/contracts/conversations';
+import { formatDayWithWeekday } from '@wontak/rules/format-date';
+import { useRefresh } from '@/lib/store/use-refresh';
+import { useLanguage } from '@/lib/text/i18n';
+import { useToday } from '@/lib/use-today';
+import { useShellText } from '../shell/text';
+import { TabHeader } from '../ui/Headers';
+import { Screen } from '../ui/Screen';
+import { ScreenScroll } from '../ui/ScreenScroll';
+import { NewDebateCard } from './NewDebateCard';
+import { RecentDebates } from './RecentDebates';
+
+/** What the cards read. Each card fetches for itself, so that one failure leaves the others standing. */
+const shownRoutes = [getMe, listConversations];
+
+export function HomeScreen() {
+  const shell = useShellText();
+  const today = formatDayWithWeekday(useToday(), useLanguage());
+  const refresh = useRefresh(shownRoutes);
+  return (
+    <Screen inTabs>
+      <ScreenScroll onRefresh={refresh}>
+        <TabHeader title={shell('home')} subtitle={today} />
+        <NewDebateCard />
+        <RecentDebates />
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { defineText } from '@/lib/text/define-text';
+
+export const useShellText = defineText('shell', {
+  home: { ko: '홈', en: 'Home' },
+  account: { ko: '계정', en: 'Account' },
+  goHome: { ko: '홈으로 가기', en: 'Go to Home' },
+  notFound: { ko: '찾을 수 없는 화면이에요', en: 'There is nothing at this address' },
+  notFoundHelp: {
+    ko: '주소가 바뀌었거나 잘못 입력됐을 수 있어요.',
+    en: 'The link may be out of date or mistyped.',
+  },
+  crashed: { ko: '화면을 표시하지 못했어요', en: 'This screen could not be shown' },
+  crashedHelp: {
+    ko: '저장된 기록은 그대로 있어요. 다시 시도해 주세요.',
+    en: 'Everything you saved is still there. Please try again.',
+  },
+});

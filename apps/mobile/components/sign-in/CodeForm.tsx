@@ -1,0 +1,94 @@
+import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_MINUTES, SignInCode } from '@wontak/contracts/sign-in';
+import { getStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { fontFamilies } from '@/constants/fonts';
+import { typeScale } from '@/constants/theme';
+import { sendCodeMutation, verifyCodeMutation } from '@/lib/queries/sign-in';
+import { useAppDispatch } from '@/lib/store/hooks';
+import { sessionStarted } from '@/lib/store/session';
+import { useFailureMessage } from '@/lib/text/common-text';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Flex';
+import { TextField } from '../ui/TextField';
+import { codeIn } from './code-in';
+import { useSignInText } from './text';
+
+const isComplete = (code: string) => SignInCode.safeParse(code).success;
+
+export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmail(): void }) {
+  const t = useSignInText();
+  const failureMessage = useFailureMessage();
+  const dispatch = useAppDispatch();
+  const [code, setCode] = useState('');
+  const [problem, setProblem] = useState<string>();
+  const [verifyCode, verifying] = verifyCodeMutation.useMutation();
+  const [sendCode, resending] = sendCodeMutation.useMutation();
+  const busy = verifying.isLoading || verifying.isSuccess;
+
+  async function submit(entered: string) {
+    if (busy) return;
+    if (!isComplete(entered)) return setProblem(t('codeInvalid', { digits: SIGN_IN_CODE_DIGITS }));
+    const { data, error } = await verifyCode({ body: { email, code: entered } });
+    if (data) dispatch(sessionStarted(data.token));
+    else setProblem(failureMessage(error));
+  }
+
+  function enter(text: string) {
+    const entered = codeIn(text);
+    // A seventh digit changes nothing, and must not cost one of the few tries.
+    if (entered === code) return;
+    setCode(entered);
+    setProblem(undefined);
+    if (isComplete(entered)) void submit(entered);
+  }
+
+  async function paste() {
+    const copied = codeIn(await getStringAsync().catch(() => ''));
+    if (isComplete(copied)) enter(copied);
+    else setProblem(t('nothingToPaste'));
+  }
+
+  async function resend() {
+    const { error } = await sendCode({ body: { email } });
+    setProblem(error && failureMessage(error));
+    if (!error) setCode('');
+  }
+
+  return (
+    <>
+      <Card>
+        <TextField
+          autoFocus
+          label={t('code')}
+          placeholder={'0'.repeat(SIGN_IN_CODE_DIGITS)}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          value={code}
+          hint={resending.isSuccess ? t('resent') : t('codeHint', { minutes: SIGN_IN_CODE_MINUTES })}
+          error={problem}
+          style={styles.code}
+          trailing={<Button kind="plain" compact label={t('paste')} style={styles.paste} onPress={paste} />}
+          onChangeText={enter}
+          onSubmitEditing={() => submit(code)}
+        />
+        <Button label={t('signIn')} busy={busy} onPress={() => submit(code)} />
+      </Card>
+      <Row justify="center" gap={0} wrap>
+        <Button kind="plain" compact label={t('resend')} busy={resending.isLoading} onPress={resend} />
+        <Button kind="plain" compact label={t('changeEmail')} onPress={onChangeEmail} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: typeScale.title.fontSize,
+    fontVariant: ['tabular-nums'],
+    letterSpacing: 6,
+  },
+  paste: { marginRight: -12 },
+});

@@ -1,0 +1,60 @@
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
+import { useAppSelector } from '@/lib/store/hooks';
+import { selectSessionStatus } from '@/lib/store/session';
+import { EntryGate } from '../shell/Gate';
+import { Banner } from '../ui/Banner';
+import { Column } from '../ui/Flex';
+import { Screen } from '../ui/Screen';
+import { ScreenScroll } from '../ui/ScreenScroll';
+import { Text } from '../ui/Text';
+import { CodeForm } from './CodeForm';
+import { EmailForm } from './EmailForm';
+import { RoundTable } from './RoundTable';
+import { useSignInText } from './text';
+
+export function SignInScreen() {
+  const t = useSignInText();
+  const { width, height } = useWindowDimensions();
+  const expired = useAppSelector(selectSessionStatus) === 'expired';
+  const [{ email, codeSent }, setProgress] = useState({ email: '', codeSent: false });
+  const scroll = useRef<ScrollView>(null);
+
+  // The keyboard shortens the page; the form, not the picture, should stay in view.
+  useEffect(() => {
+    const keyboard = Keyboard.addListener('keyboardDidShow', () => scroll.current?.scrollToEnd());
+    return () => keyboard.remove();
+  }, []);
+
+  return (
+    <EntryGate step="/sign-in">
+      <Screen>
+        <ScreenScroll ref={scroll} contentContainerStyle={styles.page}>
+          <Column align="center" gap={14} style={styles.welcome}>
+            <RoundTable small={width < 350 || height < 720} />
+            <Column gap={4} style={styles.words}>
+              <Text role="heading" variant="title" align="center">
+                {t(codeSent ? 'checkMail' : 'tagline')}
+              </Text>
+              <Text color="muted" align="center">
+                {codeSent ? email : t('pitch')}
+              </Text>
+            </Column>
+          </Column>
+          {expired && !codeSent && <Banner icon="time-outline" message={t('expired')} />}
+          {codeSent ? (
+            <CodeForm email={email} onChangeEmail={() => setProgress({ email, codeSent: false })} />
+          ) : (
+            <EmailForm initialEmail={email} onSent={(to) => setProgress({ email: to, codeSent: true })} />
+          )}
+        </ScreenScroll>
+      </Screen>
+    </EntryGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: 'center', maxWidth: 440, paddingTop: 24 },
+  welcome: { paddingBottom: 8 },
+  words: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,15 @@
+import { MINUTE_MS, seoulDay } from '@wontak/rules/seoul';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function watchClock(onChange: () => void) {
+  const timer = setInterval(onChange, MINUTE_MS);
+  const foreground = AppState.addEventListener('change', onChange);
+  return () => {
+    clearInterval(timer);
+    foreground.remove();
+  };
+}
+
+/** Today in Seoul, kept current on a screen that stays open overnight. */
+export const useToday = () => useSyncExternalStore(watchClock, () => seoulDay(new Date()));
