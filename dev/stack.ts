@@ -2,6 +2,7 @@ import type { HandedIn } from '@wontak/api/services';
 import { readSettings, withoutBlanks, type Environment } from '@wontak/api/settings';
 import { startApi } from '@wontak/api/start';
 import { createMovableClock } from './clock';
+import { listLevers } from './control/levers';
 import { controlRoutes } from './control/routes';
 import { joinSampleMarket } from './join-sample-market';
 import { startStandIns, type StandInOptions } from './stand-ins';
@@ -30,7 +31,7 @@ export async function startStack({ settings, startAt, logDestination, ...standIn
   // Invented earnings must never stand beside real prices.
   const isSampleMarket = environment.KIS_BASE_URL === standIns.settings.KIS_BASE_URL;
   const sampleMarket = isSampleMarket ? await joinSampleMarket(api.services, startedAt) : undefined;
-  standIns.app.route('/', controlRoutes(standIns, api, sampleMarket));
+  standIns.app.route('/', controlRoutes(standIns, listLevers(standIns, api, sampleMarket)));
 
   return {
     clock,

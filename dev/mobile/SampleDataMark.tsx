@@ -21,7 +21,8 @@ const useStyles = themedStyles(({ tint }) => ({
   tag: {
     position: 'absolute',
     top: (initialWindowMetrics?.insets.top ?? 0) - 1,
-    alignSelf: 'center',
+    left: '50%',
+    transform: [{ translateX: '-50%' }],
     paddingHorizontal: 8,
     borderBottomLeftRadius: 8,
     borderBottomRightRadius: 8,

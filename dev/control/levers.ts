@@ -1,0 +1,67 @@
+import { runJobs } from '@wontak/api/jobs/scheduler';
+import type { RunningApi } from '@wontak/api/start';
+import { StockSymbol } from '@wontak/contracts/common';
+import { z } from 'zod';
+import type { JoinedSampleMarket } from '../join-sample-market';
+import { HUNDRED_DOLLAR_SYMBOL } from '../kis/catalog';
+import type { StandIns } from '../stand-ins';
+import { defineLever } from './lever';
+
+export function listLevers(standIns: StandIns, api: RunningApi, sampleMarket?: JoinedSampleMarket) {
+  const { clock, inbox, kis, model } = standIns;
+  const { market, log } = api.services;
+
+  const outages: Record<string, (down: boolean) => void> = {
+    model: (down) => (down ? model.intercept(() => ({ status: 503 })) : model.heal()),
+    kis: (down) => (down ? kis.fail('*') : kis.heal()),
+    smtp: inbox.setDown,
+  };
+
+  return [
+    defineLever({
+      name: 'quote',
+      title: 'Move a quote',
+      hint: `${HUNDRED_DOLLAR_SYMBOL} starts at $100, and USD/KRW at 1,400.`,
+      input: z.object({ symbol: StockSymbol, price: z.coerce.number().positive() }),
+      examples: { symbol: '035720', price: '50100' },
+      async pull({ symbol, price }) {
+        await market.requireStock(symbol);
+        kis.setQuote(symbol, price);
+        await market.expire(symbol);
+        return { symbol, price };
+      },
+    }),
+    defineLever({
+      name: 'clock',
+      title: 'Move the clock',
+      hint: 'A moved quote becomes the close of each session that then ends.',
+      input: z.object({ advanceDays: z.coerce.number() }),
+      examples: { advanceDays: '1' },
+      async pull({ advanceDays }) {
+        clock.advanceDays(advanceDays);
+        await sampleMarket?.importFilings();
+        return { now: clock.now() };
+      },
+    }),
+    defineLever({
+      name: 'jobs',
+      title: 'Run the jobs now',
+      input: z.object({}),
+      examples: {},
+      async pull() {
+        await runJobs(api.jobs, log);
+        return { ran: api.jobs.map((job) => job.name) };
+      },
+    }),
+    defineLever({
+      name: 'outage',
+      title: 'Make a service fail',
+      input: z.object({ service: z.enum(Object.keys(outages)), state: z.enum(['down', 'up']) }),
+      examples: { service: Object.keys(outages), state: ['down', 'up'] },
+      async pull({ service, state }) {
+        outages[service]?.(state === 'down');
+        return { service, state };
+      },
+    }),
+  ];
+}
