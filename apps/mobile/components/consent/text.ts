@@ -20,8 +20,8 @@ export const useConsentText = defineText('consent', {
   },
   sent: { ko: '보내는 정보', en: 'Sent' },
   sentDetail: {
-    ko: '고른 종목, 질문, 보유 종목과 현금의 비중, 수익률, 메모',
-    en: 'The stock, your questions, the weights of your holdings and cash, your returns and your notes',
+    ko: '질문, 메모, 보유 종목과 현금의 비중, 수익률',
+    en: 'Your questions and notes, the weights of your holdings and cash, and your returns',
   },
   neverSent: { ko: '보내지 않는 정보', en: 'Never sent' },
   neverSentDetail: {

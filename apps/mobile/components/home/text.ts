@@ -8,7 +8,7 @@ export const useHomeText = defineText('home', {
   recent: { ko: '최근 토론', en: 'Recent debates' },
   meetCast: { ko: '원탁에 앉는 AI를 소개해요', en: 'Meet the AI at the table' },
   risk: {
-    ko: '무엇이 잘못될 수 있는지, 내 계좌는 얼마나 흔들릴지 따져요',
+    ko: '내 계좌가 얼마나 흔들릴 수 있는지 따져요',
     en: 'Looks for what could go wrong, and how hard it would hit you',
   },
   technical: {
@@ -20,7 +20,7 @@ export const useHomeText = defineText('home', {
     en: 'Checks whether the business lives up to its price',
   },
   moderator: {
-    ko: '판단과 세 가지 이유, 그 판단이 틀리는 조건으로 정리해요',
+    ko: '판단과 이유, 판단이 틀리는 조건을 정리해요',
     en: 'Closes with a judgment, three reasons and what would prove it wrong',
   },
 });

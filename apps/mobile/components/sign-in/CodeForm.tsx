@@ -62,7 +62,7 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
         <TextField
           autoFocus
           label={t('code')}
-          placeholder={'0'.repeat(SIGN_IN_CODE_DIGITS)}
+          placeholder={'–'.repeat(SIGN_IN_CODE_DIGITS)}
           inputMode="numeric"
           autoComplete="one-time-code"
           value={code}
