@@ -9,6 +9,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const common = useCommonText();
 
   function goHome() {
+    if (router.canDismiss()) router.dismissAll();
     router.replace('/');
     void retry();
   }

@@ -58,6 +58,7 @@ export function ScreenScroll({
 
 interface ScreenListProps<Item>
   extends Refreshable, Pick<FlatListProps<Item>, 'keyExtractor' | 'onEndReached' | 'testID'> {
+  ref?: Ref<FlatList<Item>>;
   items: readonly Item[];
   renderRow(item: Item, index: number): ReactNode;
   /** Cards above and below the rows, which scroll with them. */

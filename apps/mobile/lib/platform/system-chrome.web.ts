@@ -1,3 +1,4 @@
+import './page.css';
 import type * as Native from './system-chrome';
 
 export const matchSystemChrome: typeof Native.matchSystemChrome = ({ theme, language }) => {
@@ -5,6 +6,4 @@ export const matchSystemChrome: typeof Native.matchSystemChrome = ({ theme, lang
   root.lang = language;
   root.style.colorScheme = theme.scheme;
   root.style.backgroundColor = theme.colors.page;
-  // Korean breaks between words, not inside them.
-  root.style.wordBreak = 'keep-all';
 };
