@@ -1,0 +1,1 @@
+export { PrechatScreen as default } from '@/components/prechat/PrechatScreen';

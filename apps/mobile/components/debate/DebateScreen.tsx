@@ -1,0 +1,113 @@
+import type { Conversation } from '@wontak/contracts/conversations';
+import type { Stock } from '@wontak/contracts/market';
+import { stockName } from '@wontak/rules/stock-name';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { beginDebate } from '@/lib/store/debate-calls';
+import { selectLiveDebate } from '@/lib/store/debates';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { prechatForgotten } from '@/lib/store/prechats';
+import type { Run } from '@/lib/store/runs';
+import { useCommonText } from '@/lib/text/common-text';
+import { useLanguage } from '@/lib/text/i18n';
+import { ConversationMenu } from '../conversation/ConversationMenu';
+import { ConversationPlaceholder } from '../conversation/ConversationPlaceholder';
+import { DisclaimerFooter } from '../conversation/Disclaimer';
+import { FigureSource, openEvidence } from '../conversation/FigureSheet';
+import { StartRunButton } from '../conversation/StartRunButton';
+import { StockHeader, useLiveQuote } from '../conversation/StockHeader';
+import { useConversationText } from '../conversation/text';
+import { useConversation } from '../conversation/use-conversation';
+import { ThreadSkeleton } from '../conversation/Waiting';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Flex';
+import { pageStyles, Screen } from '../ui/Screen';
+import { DebateThread } from './DebateThread';
+import { ShareDebate } from './ShareDebate';
+import { useDebateText } from './text';
+import { turnsOf } from './turns';
+
+export function DebateScreen() {
+  const t = useDebateText();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const state = useConversation(id);
+  const { shown, saved } = state;
+  return (
+    <Screen>
+      {shown?.sheet.stock && (!saved || saved.kind === 'debate') ? (
+        <Debate key={id} id={id} stock={shown.sheet.stock} shown={shown} saved={saved} />
+      ) : (
+        <ConversationPlaceholder title={t('debate')} state={state} skeleton={<ThreadSkeleton />} />
+      )}
+      <DisclaimerFooter />
+    </Screen>
+  );
+}
+
+interface DebateProps {
+  id: string;
+  stock: Stock;
+  shown: Run | Conversation;
+  saved?: Conversation;
+}
+
+function Debate({ id, stock, shown: { status, failure, sheet, messages }, saved }: DebateProps) {
+  const t = useDebateText();
+  const common = useCommonText();
+  const conversationText = useConversationText();
+  const dispatch = useAppDispatch();
+  const { symbol } = stock;
+  const quote = useLiveQuote(symbol);
+  const live = useAppSelector((state) => selectLiveDebate(state, id));
+  const [sharing, setSharing] = useState(false);
+  const share = () => setSharing(true);
+  const prechatId = (live ?? saved)?.prechatId ?? null;
+  const conclusion = saved?.conclusion ?? null;
+  const title = t('debateOn', { stock: stockName(stock, useLanguage()) });
+
+  return (
+    <FigureSource sheet={sheet} conversationId={id}>
+      <StockHeader
+        stock={stock}
+        quote={quote ?? sheet.quote}
+        actions={
+          <ConversationMenu
+            id={id}
+            title={title}
+            onShare={conclusion ? share : undefined}
+            onDeleted={() => dispatch(prechatForgotten({ symbol, id: prechatId }))}
+          />
+        }
+      />
+      <DebateThread
+        sheet={sheet}
+        turns={turnsOf(messages, failure ? [] : live?.draft)}
+        conclusion={conclusion}
+        failure={failure}
+        checking={status === 'checking'}
+        livePrice={quote?.price}
+        actions={
+          <Row gap={10} align="stretch">
+            <Button
+              kind="outline"
+              label={conversationText('evidence')}
+              onPress={() => openEvidence(id)}
+              style={pageStyles.fill}
+            />
+            <Button label={conversationText('share')} onPress={share} style={pageStyles.fill} />
+          </Row>
+        }
+        retry={
+          <StartRunButton
+            label={common('retry')}
+            start={beginDebate(symbol, prechatId)}
+            onStarted={(nextId) => router.replace(`/debate/${nextId}`)}
+          />
+        }
+      />
+      {sharing && saved && conclusion && (
+        <ShareDebate title={title} debate={saved} conclusion={conclusion} onClose={() => setSharing(false)} />
+      )}
+    </FigureSource>
+  );
+}

@@ -1,0 +1,115 @@
+import type { Conclusion, FailureCode } from '@wontak/contracts/conversations';
+import type { FactSheet } from '@wontak/contracts/facts';
+import { cast, judgmentWords } from '@wontak/rules/cast';
+import { josa } from 'es-hangul';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { space } from '@/constants/theme';
+import { lightHaptic } from '@/lib/platform/haptics';
+import { useLanguage } from '@/lib/text/i18n';
+import { Entrance } from '../conversation/Entrance';
+import { CheckingCard, FailureCard } from '../conversation/RunOutcome';
+import { Thread, type ThreadHandle } from '../conversation/Thread';
+import { WaitingRow } from '../conversation/Waiting';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Flex';
+import { ConclusionCard } from './ConclusionCard';
+import { ProgressCard } from './ProgressCard';
+import { useDebateText } from './text';
+import { Transcript } from './Transcript';
+import { seatAt, stageOf, type Turn } from './turns';
+import { useReveal } from './use-reveal';
+
+interface DebateThreadProps {
+  sheet: FactSheet;
+  turns: Turn[];
+  conclusion: Conclusion | null;
+  failure: FailureCode | null;
+  checking: boolean;
+  livePrice?: number;
+  /** Shown under the conclusion. */
+  actions: ReactNode;
+  /** Shown on the failure card. */
+  retry: ReactNode;
+}
+
+export function DebateThread({
+  sheet,
+  turns,
+  conclusion,
+  failure,
+  checking,
+  livePrice,
+  actions,
+  retry,
+}: DebateThreadProps) {
+  const t = useDebateText();
+  const language = useLanguage();
+  const thread = useRef<ThreadHandle>(null);
+  const { revealed, atOpening } = useReveal(turns.length + (conclusion || failure ? 1 : 0));
+  const shown = failure || checking ? turns : turns.slice(0, revealed);
+  const concluded = revealed > turns.length && conclusion;
+  const endedInView = atOpening <= turns.length;
+  const justConcluded = !!concluded && endedInView;
+  useEffect(() => {
+    if (justConcluded) lightHaptic();
+  }, [justConcluded]);
+
+  const speaking = shown.at(-1)?.unfinished;
+  const floor = seatAt(speaking ? shown.length - 1 : shown.length);
+  const stage = stageOf(floor.round);
+  const { name } = cast[floor.speaker][language];
+
+  const ending = concluded && (
+    <Entrance
+      isNew={endedInView}
+      announcement={`${t('conclusion')}: ${judgmentWords[concluded.judgment][language]}. ${concluded.summary}`}
+    >
+      <Column gap={space.betweenCards}>
+        <ConclusionCard conclusion={concluded} sheet={sheet} livePrice={livePrice} />
+        {actions}
+        <Button
+          kind="plain"
+          icon="arrow-up"
+          label={t('readFromStart')}
+          onPress={() => thread.current?.goToStart()}
+        />
+      </Column>
+    </Entrance>
+  );
+
+  return (
+    <>
+      {!concluded && (
+        <ProgressCard
+          title={t(failure ? 'stopped' : stage)}
+          spoken={shown.filter(({ round }) => round > 0).length}
+        />
+      )}
+      <Thread
+        ref={thread}
+        progress={failure ?? shown.length}
+        ending={ending}
+        jumpLabel={concluded ? t('jumpToConclusion') : failure ? t('stopped') : undefined}
+      >
+        <Transcript turns={shown} newFrom={atOpening} onShow={(message) => thread.current?.show(message)} />
+        {failure ? (
+          <Entrance isNew={endedInView} announcement={t('failed')}>
+            <FailureCard title={t('failed')} failure={failure}>
+              {retry}
+            </FailureCard>
+          </Entrance>
+        ) : checking ? (
+          <CheckingCard />
+        ) : (
+          !concluded &&
+          !speaking && (
+            <WaitingRow
+              persona={floor.speaker}
+              label={t(`waiting-${stage}`, { who: language === 'ko' ? josa(name, '이/가') : name })}
+            />
+          )
+        )}
+      </Thread>
+    </>
+  );
+}

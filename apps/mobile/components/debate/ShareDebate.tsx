@@ -1,0 +1,75 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { CitedText } from '@wontak/contracts/citations';
+import type { Conclusion, Conversation } from '@wontak/contracts/conversations';
+import { cast, judgmentWords } from '@wontak/rules/cast';
+import { formatMoment } from '@wontak/rules/format-date';
+import { formatMoney } from '@wontak/rules/format-number';
+import { firstSentence, personalFilter } from '@wontak/rules/personal-sentences';
+import { conversationQuery } from '@/lib/queries/conversations';
+import { useCommonText } from '@/lib/text/common-text';
+import { useLanguage } from '@/lib/text/i18n';
+import { ShareSheet, type ShareChoice } from '../conversation/ShareSheet';
+import { useDebateText } from './text';
+import { stageOf, turnsOf } from './turns';
+
+interface ShareDebateProps {
+  title: string;
+  debate: Conversation;
+  conclusion: Conclusion;
+  onClose(): void;
+}
+
+/** A heading with its lines, or nothing when every line was left out. */
+function block(heading: string, lines: string[], bullet = '') {
+  const kept = lines.filter(Boolean);
+  return kept.length ? [heading, ...kept.map((line) => bullet + line)].join('\n') : '';
+}
+
+export function ShareDebate({ title, debate, conclusion, onClose }: ShareDebateProps) {
+  const t = useDebateText();
+  const common = useCommonText();
+  const language = useLanguage();
+  const { sheet, prechatId } = debate;
+  const prechat = conversationQuery.useQuery(prechatId ? { params: { id: prechatId } } : skipToken);
+  const questions = prechat.data?.messages
+    .filter(({ speaker }) => speaker === 'user')
+    .map(({ text }) => text);
+
+  function compose({ length, withPersonal }: ShareChoice) {
+    const say = withPersonal ? ({ text }: CitedText) => text : personalFilter(debate, questions);
+    const { judgment, citations, conditions, wrongIf } = conclusion;
+    const summary = { text: conclusion.summary, citations: citations.summary };
+    // After a pre-chat, the rest of the summary answers the user's question.
+    const gist = say(prechatId && !withPersonal ? firstSentence(summary) : summary);
+    const reasons = conclusion.reasons.map((text, index) =>
+      say({ text, citations: citations.reasons[index] ?? [] }),
+    );
+    const lines = wrongIf.map((text, index) =>
+      index < conditions.length ? text : say({ text, citations: [] }),
+    );
+    const turns = length === 'full' ? turnsOf(debate.messages) : [];
+
+    return [
+      sheet.quote &&
+        `${formatMoney(sheet.quote.price, sheet.quote.currency, language)} · ${common('asOf', { time: formatMoment(sheet.quote.asOf, language) })}`,
+      ...turns.map(({ speaker, round, parts }) => {
+        const { name, role } = cast[speaker][language];
+        return block(`${name} (${role})${round ? ` · ${t(stageOf(round))}` : ''}`, parts.map(say));
+      }),
+      `${t('conclusion')}: ${judgmentWords[judgment][language]}\n${gist}`.trim(),
+      block(t('reasons'), reasons, '• '),
+      block(t('wrongIf'), lines, '• '),
+    ]
+      .filter(Boolean)
+      .join('\n\n');
+  }
+
+  return (
+    <ShareSheet
+      heading={`${title} (${debate.symbol})`}
+      fileName={`wontak-${debate.symbol}.txt`}
+      compose={compose}
+      onClose={onClose}
+    />
+  );
+}

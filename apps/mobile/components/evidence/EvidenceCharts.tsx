@@ -1,0 +1,76 @@
+import type { Currency } from '@wontak/contracts/common';
+import type { Condition } from '@wontak/contracts/conditions';
+import type { FactSheet } from '@wontak/contracts/facts';
+import { formatMoney } from '@wontak/rules/format-number';
+import { addMonths } from '@wontak/rules/seoul';
+import { useState } from 'react';
+import { useLanguage } from '@/lib/text/i18n';
+import { EarningsChart } from '../charts/EarningsChart';
+import { LineChart } from '../charts/LineChart';
+import { Card } from '../ui/Card';
+import { Segmented } from '../ui/Segmented';
+import { useEvidenceText } from './text';
+
+const monthsIn = { oneMonth: 1, threeMonths: 3, all: null };
+type Range = keyof typeof monthsIn;
+
+interface ChartCardProps {
+  sheet: FactSheet;
+  currency: Currency;
+}
+
+export function PriceCard({
+  sheet: { closes },
+  currency,
+  conditions,
+}: ChartCardProps & { conditions: Condition[] }) {
+  const t = useEvidenceText();
+  const language = useLanguage();
+  const [range, setRange] = useState<Range>('all');
+  const newest = closes.at(-1);
+  if (!newest || closes.length < 2) return null;
+  const months = monthsIn[range];
+  const from = months ? addMonths(newest.date, -months) : '';
+  const money = (value: number) => formatMoney(value, currency, language);
+  return (
+    <Card gap={6}>
+      <LineChart
+        label={t('priceChart')}
+        points={closes.filter(({ date }) => date >= from)}
+        formatValue={money}
+        levels={conditions
+          .filter(({ metric }) => metric === 'close')
+          .map(({ threshold }) => ({ value: threshold, label: t('level', { price: money(threshold) }) }))}
+      />
+      <Segmented
+        spread
+        label={t('range')}
+        options={(Object.keys(monthsIn) as Range[]).map((value) => ({ value, label: t(value) }))}
+        value={range}
+        onChange={setRange}
+      />
+    </Card>
+  );
+}
+
+export function EarningsCard({ sheet, currency }: ChartCardProps) {
+  const t = useEvidenceText();
+  const periods = { quarter: sheet.quarters, year: sheet.years };
+  const kinds = (['quarter', 'year'] as const).filter((kind) => periods[kind].length > 0);
+  const [kind, setKind] = useState(kinds[0]);
+  if (!kind) return null;
+  return (
+    <Card gap={6}>
+      <EarningsChart periods={periods[kind]} kind={kind} currency={currency} />
+      {kinds.length > 1 && (
+        <Segmented
+          spread
+          label={t('range')}
+          options={kinds.map((value) => ({ value, label: t(value) }))}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import { defineText } from '@/lib/text/define-text';
+
+export const useEvidenceText = defineText('evidence', {
+  title: { ko: '근거 자료', en: 'Evidence' },
+  intro: {
+    ko: 'AI가 본 자료를 그때 그대로 남겨 뒀어요. 항목을 누르면 뜻과 출처가 나와요.',
+    en: 'This is the data that the AI saw, kept as it was. Tap a figure for its meaning and source.',
+  },
+  gaps: { ko: '빠진 자료', en: 'Missing data' },
+  headlines: { ko: '최근 뉴스', en: 'Recent headlines' },
+  priceChart: { ko: '종가 차트', en: 'Closing prices' },
+  range: { ko: '기간', en: 'Range' },
+  oneMonth: { ko: '1개월', en: '1M' },
+  threeMonths: { ko: '3개월', en: '3M' },
+  all: { ko: '전체', en: 'All' },
+  level: { ko: '판단 기준 {{price}}', en: 'Wrong past {{price}}' },
+  quarter: { ko: '분기', en: 'Quarterly' },
+  year: { ko: '연간', en: 'Yearly' },
+  preferred: { ko: '우선주', en: 'Preferred' },
+  etf: { ko: 'ETF', en: 'ETF' },
+  etn: { ko: 'ETN', en: 'ETN' },
+  reit: { ko: '리츠', en: 'REIT' },
+  fund: { ko: '펀드', en: 'Fund' },
+  halted: { ko: '거래정지', en: 'Halted' },
+  administrative: { ko: '관리종목', en: 'Under supervision' },
+  warning: { ko: '시장경보', en: 'Market warning' },
+  delisting: { ko: '정리매매', en: 'Delisting' },
+});

@@ -1,0 +1,140 @@
+import type { Stock } from '@wontak/contracts/market';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef, useState } from 'react';
+import { stockQuery } from '@/lib/queries/market';
+import { askQuestion, beginDebateAfterPrechat } from '@/lib/store/debate-calls';
+import { useAppDispatch, useOnline } from '@/lib/store/hooks';
+import { prechatForgotten, questionTyped } from '@/lib/store/prechats';
+import { useCommonText, useFailureMessage } from '@/lib/text/common-text';
+import { DisclaimerFooter } from '../conversation/Disclaimer';
+import { FigureSource } from '../conversation/FigureSheet';
+import { StartRunButton } from '../conversation/StartRunButton';
+import { StockHeader, useLiveQuote } from '../conversation/StockHeader';
+import { useFailureReason } from '../conversation/text';
+import { Thread, type ThreadHandle } from '../conversation/Thread';
+import { ThreadSkeleton } from '../conversation/Waiting';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { StackHeader } from '../ui/Headers';
+import { IconButton } from '../ui/IconButton';
+import { Loadable } from '../ui/Loadable';
+import { Screen, ScreenSection } from '../ui/Screen';
+import { ScreenScroll } from '../ui/ScreenScroll';
+import { Composer } from './Composer';
+import { PanelCard } from './PanelCard';
+import { PrechatMessages } from './PrechatMessages';
+import { Starters } from './Starters';
+import { usePrechatText } from './text';
+import { usePrechat } from './use-prechat';
+
+export function PrechatScreen() {
+  const { symbol } = useLocalSearchParams<{ symbol: string }>();
+  const query = stockQuery.useQuery({ params: { symbol } });
+  return (
+    <Screen>
+      {query.currentData ? (
+        <Prechat key={symbol} stock={query.currentData} />
+      ) : (
+        <>
+          <StackHeader title={symbol} />
+          <ScreenScroll>
+            <Loadable query={query} skeleton={<ThreadSkeleton />}>
+              {() => null}
+            </Loadable>
+          </ScreenScroll>
+        </>
+      )}
+      <DisclaimerFooter />
+    </Screen>
+  );
+}
+
+function Prechat({ stock }: { stock: Stock }) {
+  const t = usePrechatText();
+  const common = useCommonText();
+  const failureMessage = useFailureMessage();
+  const failureReason = useFailureReason();
+  const dispatch = useAppDispatch();
+  const { symbol } = stock;
+  const { id, sheet, messages, typed, sending, answer, refusal, failure } = usePrechat(symbol);
+  const thread = useRef<ThreadHandle>(null);
+  const canAsk = useOnline() && !answer;
+  const lastQuestion = messages.at(-1)?.text;
+
+  function ask(question: string) {
+    void dispatch(askQuestion(symbol, question));
+    thread.current?.goToEnd();
+  }
+
+  return (
+    <FigureSource sheet={sheet} conversationId={id}>
+      <StockHeader
+        stock={stock}
+        quote={useLiveQuote(symbol)}
+        actions={
+          id && (
+            <NewChatButton disabled={!!answer} onConfirm={() => dispatch(prechatForgotten({ symbol, id }))} />
+          )
+        }
+      />
+      <Thread ref={thread} progress={`${messages.length}.${answer?.length}`}>
+        <PanelCard />
+        <PrechatMessages messages={messages} sending={sending} answer={answer} />
+        {!!failure && !!lastQuestion && (
+          <Banner
+            tone="danger"
+            message={t('unanswered', { reason: failureReason(failure) })}
+            action={
+              <Button
+                compact
+                kind="outline"
+                label={common('retry')}
+                disabled={!canAsk}
+                onPress={() => ask(lastQuestion)}
+              />
+            }
+          />
+        )}
+      </Thread>
+      <ScreenSection>
+        {!typed && <Starters stock={stock} messages={messages} disabled={!canAsk} onAsk={ask} />}
+        {!!refusal && !!typed && <Banner tone="danger" message={failureMessage(refusal)} />}
+        <Composer
+          value={typed}
+          onChange={(text) => dispatch(questionTyped({ symbol, typed: text }))}
+          onSend={ask}
+          canSend={canAsk}
+        />
+        <StartRunButton
+          label={t('startDebate')}
+          start={beginDebateAfterPrechat(symbol)}
+          onStarted={(debateId) => router.push(`/debate/${debateId}`)}
+        />
+      </ScreenSection>
+    </FigureSource>
+  );
+}
+
+function NewChatButton({ disabled, onConfirm }: { disabled: boolean; onConfirm(): void }) {
+  const t = usePrechatText();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="create-outline"
+        label={t('newChat')}
+        disabled={disabled}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        open={asking}
+        onClose={() => setAsking(false)}
+        title={t('newChatTitle')}
+        message={t('newChatMessage')}
+        confirmLabel={t('newChat')}
+        onConfirm={onConfirm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import type { CitedText } from '@wontak/contracts/citations';
+import type { Conversation } from '@wontak/contracts/conversations';
+import { findFact } from './facts';
+
+// Leaving out a harmless sentence costs little and letting a personal one through cannot be undone,
+// so these err on the wide side.
+const aboutTheReader = [
+  /비중|계좌|포트폴리오|평단|매입가|매수가|평가 ?(?:손|이?익)|손실 ?(?:중|구간)|수익 ?(?:중|구간)|쏠|몰빵|물[렸려린]|본전|원금/,
+  /(?<!순|총|유동|무형|유형)자산|(?<!자사주 |외국인 |기관 )보유|현금(?! ?흐름|성| ?창출| ?배당)|메모(?!리)|질문|여쭤|고객님|회원님|사용자|당신/,
+  /(?:^|\s)내 |(?:한|단일) 종목|종목 하나|(?:들고|갖고|가지고) (?:있|계)/,
+  // The honorific ending is kept for the reader: 물어보신, 적어 두셨는데, 걱정하시는.
+  /셨|[하보두으주계쓰]신|[하보두으주계쓰]시[는고면니지나다]/,
+  /\byour?\b|\bthe (?:user|reader|investor)\b/i,
+  /\b(?:portfolio|position|holdings?|weight(?:ing)?|concentrat\w+|lopsided|average cost|cost basis|cash share|unreali[sz]ed|P\/L|the account|the note|(?:one|single) stock)\b/i,
+];
+
+/** How many letters in a row make an echo of the user's own words. A Hangul syllable carries more. */
+const ECHO_LENGTH = { hangul: 4, other: 11 };
+
+const letters = (text: string) => text.toLowerCase().replace(/[^0-9a-z가-힣]/g, '');
+
+function fragmentsOf(text: string) {
+  const length = /[가-힣]/.test(text) ? ECHO_LENGTH.hangul : ECHO_LENGTH.other;
+  return Array.from({ length: text.length - length + 1 }, (_, start) => text.slice(start, start + length));
+}
+
+/** Sentences with their trailing space. A quotation is never split, as it may be the user's own question. */
+function sentencesOf({ text, citations }: CitedText) {
+  const unquoted = text.replace(/“[^]*”|"[^"]*"/g, (quotation) => '_'.repeat(quotation.length));
+  const ends = [...unquoted.matchAll(/(?<!\b(?:Inc|Corp|Co|Ltd|vs|U\.S))[.?!]\s+|\n+/g)].map(
+    (mark) => mark.index + mark[0].length,
+  );
+  return [0, ...ends].map((from, index) => {
+    const to = ends[index] ?? text.length;
+    return {
+      text: text.slice(from, to),
+      citations: citations.filter(({ start }) => start >= from && start < to),
+    };
+  });
+}
+
+export const firstSentence = (cited: CitedText): CitedText => sentencesOf(cited)[0] ?? cited;
+
+/**
+ * Returns what strips a conversation's text of every sentence that tells the user's position, notes or
+ * questions: one that cites their figures, speaks of or to them, names another holding or echoes their words.
+ */
+export function personalFilter(
+  { sheet, contextSnapshot: { positions } }: Pick<Conversation, 'sheet' | 'contextSnapshot'>,
+  questions: string[] = [],
+) {
+  const namesOf = (stock: { name: string; englishName?: string | null }) =>
+    [stock.name, stock.englishName ?? ''].map(letters).filter(Boolean);
+  const ownNames = sheet.stock ? namesOf(sheet.stock) : [];
+  const withoutOwnName = (text: string) =>
+    ownNames.reduce((rest, name) => rest.replaceAll(name, ''), letters(text));
+  const giveaways = [
+    ...positions.filter(({ symbol }) => symbol !== sheet.stock?.symbol).flatMap(namesOf),
+    ...[...(positions.find(({ symbol }) => symbol === sheet.stock?.symbol)?.notes ?? []), ...questions]
+      .map(withoutOwnName)
+      .flatMap(fragmentsOf),
+  ];
+
+  function isPersonal({ text, citations }: CitedText) {
+    const written = withoutOwnName(text);
+    return (
+      citations.some((citation) =>
+        citation.kind === 'fact'
+          ? findFact(sheet, citation.factId)?.source === 'portfolio'
+          : citation.kind === 'user',
+      ) ||
+      aboutTheReader.some((words) => words.test(text)) ||
+      giveaways.some((giveaway) => written.includes(giveaway))
+    );
+  }
+
+  return (cited: CitedText) =>
+    sentencesOf(cited)
+      .filter((sentence) => !isPersonal(sentence))
+      .map(({ text }) => text)
+      .join('')
+      .trim();
+}
