@@ -10,7 +10,7 @@ interface SegmentedProps<Value> {
   label: string;
   options: { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** Spreads the options over the whole width. */
   spread?: boolean;
 }
