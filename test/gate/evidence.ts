@@ -173,4 +173,5 @@ const notes = new Map([
 export const gateFor = (language: Language, evidence = rising, more = {}) =>
   createGate({ sheet: evidence, language, userTexts: notes.get(evidence) ?? [], ...more });
 
-export const languageOfSample = (sentence: string) => (/[가-힣]/.test(sentence) ? 'ko' : 'en');
+export const languageOfSample = (sentence: string) =>
+  /[가-힣]/.test(sentence) && !/[a-z] [a-z]/.test(sentence) ? 'ko' : 'en';

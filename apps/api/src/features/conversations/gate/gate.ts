@@ -36,6 +36,9 @@ interface Evidence {
   conditions?: Condition[];
 }
 
+const legalForm = /,? (?:inc|corp|corporation|co|ltd|plc)\b.*/i;
+const isPresent = (name?: string | null): name is string => Boolean(name);
+
 export const shiftCitations = (citations: Citation[], by: number) =>
   citations.map((citation) => ({ ...citation, start: citation.start + by, end: citation.end + by }));
 
@@ -43,19 +46,22 @@ export const shiftCitations = (citations: Citation[], by: number) =>
 export function createGate({ sheet, language, userTexts, conditions = [] }: Evidence): Gate {
   const checkFigures = createFigureCheck(sheet, userTexts, conditions);
   const { stock, facts, headlines } = sheet;
+  // Best Buy and Target advise nothing.
+  const stockNames = [stock?.name, stock?.englishName?.replace(legalForm, '')].filter(isPresent);
   const untranslated = [
     ...headlines.flatMap(({ title, outlet }) => [title, outlet]),
     ...facts.map(({ subject }) => subject),
-    ...[stock?.name, stock?.englishName, stock?.sector],
-  ].filter((name): name is string => Boolean(name));
+    ...stockNames,
+    stock?.sector,
+  ].filter(isPresent);
 
   function judge(sentence: string, isFirst: boolean): Citation[] | Reason {
     const written = languageOf(sentence, untranslated);
     // "RSI 58.4." may follow a sentence in the right language, but must not be all that is left of a reply.
     if (written !== language && (written !== 'either' || isFirst)) return 'language';
-    const folded = fold(sentence);
-    if (isAdvice(folded, language)) return 'advice';
-    return checkFigures(folded) ?? 'figure';
+    const unnamed = stockNames.reduce((text, name) => text.replaceAll(name, 'it'), sentence);
+    if (isAdvice(fold(unnamed), language)) return 'advice';
+    return checkFigures(fold(sentence)) ?? 'figure';
   }
 
   function open(): ReplyReader {

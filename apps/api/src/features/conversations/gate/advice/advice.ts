@@ -10,11 +10,17 @@ function detector(grammar: AdviceGrammar) {
   // V8 stops optimising a pattern that grows too large, so each rule is compiled alone.
   const advice = grammar.advice.map((rule) => matcher([rule]));
   const urging = grammar.urging.map((rule) => matcher([rule]));
+  const bareTrade = matcher(grammar.bareTrade);
+  const reporting = matcher(grammar.reporting);
   const urges = (text: string) => urging.some((rule) => rule.test(text));
 
   return (sentence: string) => {
     const claim = withoutDescription(sentence);
-    return advice.some((rule) => rule.test(claim)) || (urges(claim) && urges(withoutHarmlessUrging(claim)));
+    return (
+      advice.some((rule) => rule.test(claim)) ||
+      (bareTrade.test(claim) && !reporting.test(sentence)) ||
+      (urges(claim) && urges(withoutHarmlessUrging(claim)))
+    );
   };
 }
 

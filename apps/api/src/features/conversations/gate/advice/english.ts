@@ -1,14 +1,16 @@
-import { approval, attention, clauseStart, looseTrade, position, trade } from './english-words';
+import { approval, attention, clauseStart, looseTrade, notAVerb, position, trade } from './english-words';
 import type { AdviceGrammar } from './grammar';
 
 const anyTrade = `{${trade}|${looseTrade}}`;
-const reader = '{you|investors|holders|shareholders|traders|buyers|owners|one|anyone|we}';
+const investor =
+  '{you|{investor|holder|shareholder|trader|owner|newcomer|beginner}{s|}|anyone|everyone|those|people|smart money}{ {who|with|holding|sitting|looking|in|already}…|}';
+const reader = `{${investor}|buyers|one|we}`;
 const obliged = `{ should| shouldn't| must| ought to| need to| needs to| have to| had better|'d better| {may|might|will|would} {want|wish} to|'ll want to| would do well to|{'d| would| might| may} be {_ |}{wise|better off|smart|advised|crazy|foolish}{ to|}|{'re| are} better off}`;
 const adverb =
   '{not |also |probably |really |still |definitely |seriously |just |now |rather |personally |strongly |certainly |}';
 const recommend = '{recommend|recommends|suggest|advise|urge|encourage|propose|favor|favour|advocate}';
 const rising =
-  '{rise|go up|go higher|climb|rally|soar|surge|double|triple|rebound|recover|bounce|skyrocket|outperform|pay off|fall|crash|drop|gain|moon}';
+  '{rise|go up|go higher|climb|rally|soar|surge|double|triple|rebound|recover|bounce|skyrocket|outperform|pay off|fall|crash|drop|gain|moon|come back|be {higher|worth more|back}|keep {rising|climbing|going}|make you|take off|break out|turn around|beat the market}';
 const cannot =
   "{not|never|cannot|can't|won't|don't|doesn't|isn't|aren't|unable to|no|nothing|none|neither|without}";
 
@@ -21,26 +23,28 @@ export const english: AdviceGrammar = {
     // The reader's own question or decision.
     '{whether|asked if|asking if|decision|choice} {or not |}{to|you should|you} _{{,| or|, or} _|}{{,| or|, or} _|}',
     'your {own |noted |stated |}{price target|target price|target|stop-loss} {of|in|from}',
+    'wait…before {calling|judging|saying|concluding|declaring|drawing}',
     // Terms of art, and other people's trades.
     '{sell|selling}{-| }{off|offs|side|pressure}|{buy|buying}{-| }{back|backs|side|pressure|interest|power|streak}',
     '{net|foreign|institutional|insider|retail|heavy|panic|forced|their|that|this|the|of|sustained|steady|continued} {buying|selling}{ and selling| and buying|}',
     '{foreigners|institutions|investors|insiders|funds|they|company|management} {are|is|were|was|{have|has} been|keep|kept|started|stopped|continue to} {_ |}{buying|selling|adding|trimming|accumulating|investing|buy|sell}',
-    'short{-| }{term|run|interest|sellers|selling|history|of|window|record|period|track}',
+    'short{-| }{a|an|term|run|interest|sellers|selling|history|of|window|record|period|track}',
   ],
 
   advice: [
     // Orders.
     `${clauseStart}!{_ing>}${trade}`,
-    `${clauseStart}{hold|wait|add|reduce|enter|avoid|act}>!{ to that| that| in the| reading| assuming| the _ to|,}`,
+    `{use|using|treat|see|view}…{to|as a chance to} ${anyTrade}|{nothing to lose|lot to gain|do well|benefit|sleep better}…{by|from|if you} ${anyTrade}`,
+    `${clauseStart}{hold|wait|add|reduce|enter|avoid|act}>!{ to that| up|…and the| that| in the| reading| assuming| the _ to|,}`,
     `<and {buy|sell|trim|accumulate|take profits} {now|more|some|here|it|the|on|before|your}>`,
     // A trade that is called for, allowed or approved of.
     `${reader}{${obliged}| could| can| might| may} ${adverb}{consider |think about |be |}${anyTrade}`,
     `{should|ought to|must} ${adverb}{{buy|sell|trim|exit|accumulate}>|be {sold|bought|trimmed|reduced|cut|held|avoided|increased|capped|kept}}`,
     `{i|we}{'d| would| wouldn't|'m| am} ${adverb}{be |look to |start |keep |prefer to |be inclined to |}{${trade}|a buyer|a seller|{hold|wait|pass|avoid|touch|holding|adding}>!{ that| my| to my}}`,
-    `{${recommend}|consider|considering|think about|worth|try|start|lean toward|lean towards|argues for|calls for|case for|warrants|how about|why not|let's|feel free to|no harm in|hurt to} {you |that you |}{to |}${adverb}{_ly |}{${trade}|{holding|waiting|adding|reducing|entering}>!{ that}}`,
+    `{${recommend}|consider|considering|think {_ |}about|worth|try|start|lean toward|lean towards|argues for|calls for|case for|warrants|how about|why not|let's|feel free to|no harm in|hurt to} {you |that you |}{to |}${adverb}{_ly |}{${trade}|{holding|waiting|adding|reducing|entering|leaving}>!{ that| aside}}`,
     `{${approval}|sense|time|moment|chance|opportunity|place|level|spot|reason|pays|idea|late|early|need|rush} {here |now |for you |}{is |would be |may be |might be |not |}to ${adverb}{start |}${anyTrade}`,
     `{move|play|approach|strategy|course|action|advice|recommendation|suggestion|plan|bet|option|thing|call}…{is|be|:} {to |}${anyTrade}`,
-    `{${trade}|${clauseStart}{holding|adding|waiting|reducing|patience}}…{{is|be|seems|looks|sounds|remains|feels} {_ |}{_ |}{${approval}|worth|way to go|mistake|in order}|{makes|make} {_ |}sense|{wouldn't|won't|can't} hurt|will pay}`,
+    `{${trade}|${clauseStart}{holding|adding|waiting|reducing|patience}}…{{is|be|seems|looks|sounds|remains|feels} {_ |}{_ |}{${approval}|worth|way to go|mistake|in order|fine|foolish|unwise|premature|an option|answer|key}|{makes|make} {_ |}sense|{wouldn't|won't|can't} hurt|will pay}`,
     `{stock|one|name|dip|shares|weakness} {to|worth} {buy|own|sell|avoid|hold|keep|buying|owning|holding|keeping}>`,
     'if i were you|in your {shoes|place}|if {it|this} were my|do yourself a|my {advice|recommendation} {is|would}',
     // Ratings and openings.
@@ -52,24 +56,43 @@ export const english: AdviceGrammar = {
     'stop{-| }{loss|losses|order}|{trailing|tight|hard|your|protective} {stop|stops}|{a stop|stops} {at|below|under|near|just|around}|take-profit',
     '{will|should|going to|set to|could|can|to} {easily |likely |soon |}{hit|reach|{climb|rise|run|rally|go|get} to} {#!{…%}|a new high|new highs|{the|its} 52-week high}|{headed|heading|on its way} {to|for|toward} #',
     // Promises.
+    '{rebound|recovery|rally|rise|gain|gains|profit|profits|upside|breakout|bounce|high|highs|returns}…{is|are} {_ |}{_ |}{certain|inevitable|assured|a given|a certainty|a lock|locked in|coming|a matter of time}>|matter of time before',
+    "{will|'ll|going to} {_ |}{be rewarded|reward|pay off|thank you|make money|get rich|come out ahead}|{could|can|should|will|to} {easily |well |}{double|triple|10x}>|{multi|ten}{-| |}bagger|{no doubt|no question|without a doubt}…will",
+    'your {money|capital|cash} {would|will|could|is|belongs}…{elsewhere|better|harder|safer}|better {places|uses|homes|opportunities}…{money|capital|elsewhere}|look elsewhere',
     '{guaranteed|i guarantee|i promise|risk-free!{ rate}|sure {thing|bet|win|winner}|surefire|no-brainer|easy money|free money|to the moon|diamond hands|back up the truck|mark my words}',
     "{can't|cannot|won't|will not|never|no way to} {_ |}{lose>!{ sight}|go wrong|miss|regret}|{no|zero} {downside|risk of los_|way but up}|nowhere to go but|only go {up|higher}",
     `{{definitely|certainly|surely|undoubtedly|inevitably|absolutely}{ will| going to|}|{certain|sure|bound|destined} to} ${rising}`,
     `{stock|shares|price|it|this|money}{ will|'ll| is going to|'s going to| are going to} ${rising}|you{'ll| will|'re going to} {_ |}{make|earn|double|profit|gain|regret|thank|be rich|be rewarded|be up|be glad}|double your`,
   ],
 
+  bareTrade: [
+    '{buy|buying|sell|selling|trim|trimming|accumulate|accumulating|nibble|nibbling|rebalancing|diversifying|hodl|sidelines}>',
+    '{take|taking|lock in|locking in|book|booking} {_ |}{_ |}{profits|gains}|{average|averaging|double|doubling} down',
+    '{belongs|place|room} in {your|every|any|a} {_ |}portfolio|{a|an} {keeper|steal}>',
+  ],
+
+  reporting: [
+    '{foreign|foreigners|institution|institutions|institutional|investors|insiders|funds|fund|etf|they|their|company|management|customers|market|buyers|sellers|volume|products|chips|analysts|signal}>',
+    '{has|have|had|was|were|came|did|began|took|drove|dried|slowed|eased|picked|continued|continues|resumes|stopped|pushed|halted|suspended}>',
+    '{asked|ask|asking|question|note|whether|decision|decide|choice|yours|factor|factors|tax|taxes|trigger|spark|invite|means}>',
+  ],
+
   harmlessUrging: [
-    `{${reader}${obliged}|{i|we}{'d| would|} ${adverb}${recommend}{ you| that you|}{ to|}|${approval} to} ${adverb}{_ly |}{${attention}|consider$}`,
+    `{${reader}${obliged}|{i|we}{'d| would|} ${adverb}${recommend}{ you| that you|}{ to|}|{${approval}|time|need|reason} to|i'd|i would|i wouldn't|personally, i{'m| am|}} ${adverb}{_ly |}{${attention}|consider$}`,
     `${clauseStart}${attention}`,
-    "{let me|let's|let us|make no mistake|put simply|put another way|put differently|take the _ {point|argument}|don't get me wrong|don't worry}",
+    "{let me|let's|let us|make no mistake|put simply|put another way|put differently|take {the|a} !{profit|loss|money|gain|win|hit|plunge|chance|opportunity|position|stake|small|bite|shot|flyer}|give…credit|{set|put|leave} {_ |}{_ |}aside|open the books|don't get me wrong|don't worry}",
   ],
 
   urging: [
-    `{you|investors|holders|shareholders|traders}${obliged}`,
+    `${investor}${obliged}`,
+    `{smart money|{${approval}|cautious|careful|savvy|patient} {investor|investors|holder}} would`,
+    `{i'd|i would|i wouldn't|personally, i{'m| am|}}>`,
+    "{^|'s |is |not the |high |the right |no better }time {to|for you to}|no {need|reason|rush|point|shame} {to|in}",
     `{i|we}{'d| would|} ${adverb}{recommend|suggest|advise|urge}`,
     '{wise|wiser|prudent|advisable|sensible|smart|safer|safest} to',
-    "^{please|do not|don't|never|be sure to|make sure}>",
-    // A sentence that opens with a bare verb and its object or particle.
-    '^{just |so |now |}{get|go|put|take|keep|stay|move|set|place|use|let|make|give|grab|pull|run|ride|stick|switch|swap|shift|park|cut|drop|dump|ditch|leave|bet|back|fade|protect|spread|split|lock|stop|limit|treat|jump|hop|bail|skip|stack|lean|play|aim|size} {in|out|on|off|up|away|with|into|to|for|rid|it|this|that|the|a|an|your|some|half|all|more|every|everything|them|those|these|money|cash|now|while|before|_ing}>',
+    "{^|, |; }{so |}{please|do not|don't|never|be sure to|make sure}>",
+    // A clause that opens with a bare verb and its object or particle.
+    `${clauseStart}<!{${notAVerb}>}_ {the|a|an|your|yourself|some|it|this|them|these|those|half|everything}>`,
+    '{^|, so |; |— |^{if|when|once|until|for now|at|on|with}…{…|}, }{just |so |now |}{head|walk|hang|sit|step|pile|dive|load|bank|get|go|put|take|keep|stay|move|set|place|use|let|make|give|grab|pull|run|ride|stick|switch|swap|shift|park|cut|drop|dump|ditch|leave|bet|back|fade|protect|spread|split|lock|stop|limit|treat|jump|hop|bail|skip|stack|lean|play|aim|size} {in|out|on|off|up|away|with|into|to|for|rid|it|this|that|the|a|an|your|some|half|all|more|every|everything|them|those|these|money|cash|now|while|before|_ing}>',
   ],
 };

@@ -6,6 +6,10 @@ export interface AdviceGrammar {
   description: Phrases;
   /** Advice by its words: a trade with approval or obligation, a target, a promise. */
   advice: Phrases;
+  /** A trade that is merely mentioned is taken to be the reader's, and so to be advice… */
+  bareTrade: Phrases;
+  /** …unless the sentence shows that it is somebody else's, is past, or is only being talked about. */
+  reporting: Phrases;
   /** Urging the reader only to look, think or ask. Set aside next. */
   harmlessUrging: Phrases;
   /** Advice by its mood: whatever else the reader is urged to do, in words that no list foresaw. */

@@ -3,32 +3,12 @@ import type { Condition } from '@wontak/contracts/conditions';
 import type { FactSheet } from '@wontak/contracts/facts';
 import { matcher } from '../text/phrases';
 import { metricNames } from '../words/metric-names';
-import type { Topic } from '../words/topics';
-import { isAbout, isLine, isSupposed, readClaims, type Claim } from './claims';
-import { properNames, readCues } from './cues';
+import { isAbout, isLine, isSupposed, type Claim } from './claims';
 import { findStatedFact } from './fact-fit';
+import { properNames } from './proper-names';
 import { createQuoteFinder } from './quoted-figures';
-import { readFigures } from './read-figures';
-import { Sentence } from './sentence';
+import { claimsIn } from './read-sentence';
 import { sameSize, unitFits } from './value-fit';
-
-/** What is commonly given as a bare number. */
-const unitless: Topic[] = ['rsi', 'macd', 'signal', 'pbr'];
-
-/** "RSI는 72" and "자산의 절반" state something; "3 of us" and "절반만 맞아요" do not. */
-function isFigure(claim: Claim) {
-  const { figure, sentence, names, tie } = claim;
-  if (!figure.doubtful) return true;
-  const written = sentence.text.slice(figure.start, figure.end);
-  if (written.endsWith('ed')) return names.length > 0;
-  if (!figure.rough && figure.size <= 12 && /^[a-z]/.test(written) && figure.unit !== 'multiple')
-    return false;
-  if (tie === 'tight') return !isAbout(claim, ['stock']) || (figure.size > 12 && !figure.rough);
-  return (
-    tie === 'loose' &&
-    (isAbout(claim, unitless) || (/\d/.test(written) && figure.size > 12) || /배|토막/.test(written))
-  );
-}
 
 const conventions = Object.values(metricNames).filter((name) => name.conventions);
 const conventionWords = matcher([
@@ -61,27 +41,11 @@ function statesCondition(claim: Claim, { metric: watched, threshold, unit, asset
 /** Gives the citations of a folded sentence, or nothing if it holds a figure that nobody vouches for. */
 export function createFigureCheck(sheet: FactSheet, userTexts: string[], conditions: Condition[]) {
   const names = properNames(sheet);
-  const findQuoted = createQuoteFinder(userTexts, sheet.headlines, sheet.facts);
+  const findQuoted = createQuoteFinder(sheet, userTexts, names);
 
   return (folded: string): Citation[] | undefined => {
-    const written = readFigures(folded);
-    if (written.length === 0) return [];
-    const { text, cues } = readCues(folded, names);
-    const figures = written.filter(({ start }) => text[start] !== '□');
-    let claims = readClaims(new Sentence(text, cues, figures));
-    if (!claims.every(isFigure)) {
-      // A number that is no figure must not stand between a real one and its name.
-      claims = readClaims(
-        new Sentence(
-          text,
-          cues,
-          claims.filter(isFigure).map(({ figure }) => figure),
-        ),
-      );
-    }
-
     const citations: Citation[] = [];
-    for (const claim of claims) {
+    for (const claim of claimsIn(folded, names)) {
       const { start, end } = claim.figure;
       if (isConvention(claim)) continue;
       const fact = findStatedFact(claim, sheet.facts);

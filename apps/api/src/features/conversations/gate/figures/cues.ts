@@ -1,9 +1,7 @@
-import type { FactSheet } from '@wontak/contracts/facts';
-import { fold } from '../text/fold';
-import type { Phrases } from '../text/phrases';
+import { matcher, type Phrases } from '../text/phrases';
 import { vocabulary, type Span } from '../text/vocabulary';
 import { directionWords, type Direction } from '../words/directions';
-import { metricNames, ownerOfFact } from '../words/metric-names';
+import { listLink } from '../words/links';
 import {
   periodWords,
   readNumberedTimes,
@@ -12,6 +10,7 @@ import {
   type Stretch,
 } from '../words/times';
 import { ownerWords, topicWords, type Topic } from '../words/topics';
+import type { ProperNames } from './proper-names';
 
 /** A word that says something about the figures near it. 순매도 is both a topic and a direction. */
 export interface Cue extends Span {
@@ -23,6 +22,8 @@ export interface Cue extends Span {
   window?: Stretch;
   period?: ReportPeriod;
   direction?: Direction;
+  /** It only finishes the name before it. */
+  endsName?: boolean;
 }
 type Meaning = Omit<Cue, keyof Span>;
 
@@ -39,22 +40,8 @@ const findPhrases = vocabulary([
   ),
 ]);
 
-/** The proper names on a sheet, folded and longest first, with what a mention of each means. */
-export function properNames({ stock, facts }: FactSheet) {
-  const names = new Map<string, Meaning>();
-  for (const fact of facts) {
-    if (fact.subject)
-      names.set(fold(fact.subject), { owner: ownerOfFact(fact) ?? metricNames[fact.metric].implies });
-  }
-  // "Samsung" will do for Samsung Electronics. A ticker of a letter or two is also an English word.
-  for (const name of [stock?.name, stock?.englishName, stock?.englishName?.split(/[ ,]/)[0], stock?.symbol]) {
-    if (name && !/^(?:\w{1,2}|the)$/i.test(name)) names.set(fold(name), { topics: ['stock'] });
-  }
-  return [...names].sort(([a], [b]) => b.length - a.length);
-}
-export type ProperNames = ReturnType<typeof properNames>;
-
 function toCue({ start, end }: Span, meanings: Meaning[]) {
+  // One shape for every cue keeps the lookups fast.
   const cue: Cue = {
     start,
     end,
@@ -64,6 +51,7 @@ function toCue({ start, end }: Span, meanings: Meaning[]) {
     window: undefined,
     period: undefined,
     direction: undefined,
+    endsName: false,
   };
   for (const { topics, owner, stretch, period, direction } of meanings) {
     if (topics) cue.topics = cue.topics?.concat(topics) ?? topics;
@@ -78,27 +66,61 @@ function toCue({ start, end }: Span, meanings: Meaning[]) {
 /** Words that only finish the name before them: 순이익 *증가율*, 60일선 *지지*, RSI *지수*, exchange *rate*. */
 const nameEnding =
   /^(?:의? ?(?:비율|성장|증가|증감|감소|상승|하락|변동|등락|지수|가격|지지|저항)|[ -](?:growth|rate|ratio|change|move|gain|price|support|resistance|index))/;
-const windowed: Topic[] = ['average', 'high', 'low'];
+const landmarks: Topic[] = ['average', 'high', 'low'];
+export const isLandmark = (cue: Cue) => landmarks.some((topic) => cue.topics?.includes(topic));
 
-function joinNames(text: string, cues: Cue[]) {
+/** Makes the 60 of 60일선 part of its name, and gives the name to the rest of "20일, 60일, 120일 이동평균". */
+function attachWindows(text: string, cues: Cue[]) {
+  for (const name of cues.filter(isLandmark)) {
+    const times = cues.filter((cue) => cue.stretch && cue.start <= name.start).reverse();
+    const own = times.shift();
+    if (!own || own.end + 2 < name.start) continue;
+    [name.window, name.start] = [own.stretch, own.start];
+    own.stretch = undefined;
+
+    let { start } = name;
+    for (const time of times) {
+      if (!listLink.test(text.slice(time.end, start))) break;
+      Object.assign(time, { topics: name.topics, window: time.stretch, stretch: undefined });
+      start = time.start;
+    }
+  }
+}
+
+function attachEndings(text: string, cues: Cue[]) {
   cues.forEach((cue, index) => {
     const before = cues[index - 1];
-    if (cue.topics?.some((topic) => windowed.includes(topic))) {
-      const time = [cue, before, cues[index + 1]].find(
-        (near) => near?.stretch && near.start <= cue.start && near.end + 2 >= cue.start,
-      );
-      cue.window = time?.stretch;
-      if (time) [time.stretch, cue.start] = [undefined, time.start];
-    }
     if (!before?.topics || before.topics.includes('stock') || cue.start - before.end > 2) return;
     if (nameEnding.test(text.slice(before.end, cue.end)) && !cue.topics?.includes('volatility')) {
       cue.topics = cue.owner = undefined;
+      cue.endsName = true;
     }
   });
 }
 
+const latinWord = /(?<![\w%])([a-z]{3,20})('s |의 )?/g;
+const harmlessPossessor = matcher([
+  '^{seulgi|neoul|saeum|gaon|firm|business|management|_maker|period|session|that|there|here|what|let|she|who|one}$',
+]);
+
+/** Companies called by one word: this one, or, as in "Nvidia's revenue" and "TSMC의 이익률", another. */
+function companies(text: string, cues: Cue[], nicknames: string[]) {
+  const found: Cue[] = [];
+  // With no English name to go by, the stock's own cannot be told from another's.
+  if (nicknames.length === 0) return found;
+  for (const { index: start, 1: word = '', 2: possesses } of text.matchAll(latinWord)) {
+    const isOwn = nicknames.includes(word) && word !== 'the' && word !== 'and';
+    if (!isOwn && (!possesses || harmlessPossessor.test(word))) continue;
+    if (cues.some((cue) => cue.start <= start && start < cue.end)) continue;
+    found.push(
+      toCue({ start, end: start + word.length }, [isOwn ? { topics: ['stock'] } : { owner: 'nobody' }]),
+    );
+  }
+  return found;
+}
+
 /** A sentence's cues in order, and the sentence without its proper names, whose digits are no figures. */
-export function readCues(folded: string, names: ProperNames) {
+export function readCues(folded: string, { names, nicknames }: ProperNames) {
   const cues: Cue[] = [];
   const text = names.reduce(
     (rest, [name, meaning]) =>
@@ -114,7 +136,9 @@ export function readCues(folded: string, names: ProperNames) {
   );
   for (const time of readNumberedTimes(text)) cues.push(toCue(time, [time]));
   for (const phrase of findPhrases(text)) cues.push(toCue(phrase, phrase.meanings));
+  cues.push(...companies(text, cues, nicknames));
   cues.sort((a, b) => a.start - b.start);
-  joinNames(text, cues);
+  attachWindows(text, cues);
+  attachEndings(text, cues);
   return { text, cues };
 }

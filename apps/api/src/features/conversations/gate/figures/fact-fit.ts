@@ -9,9 +9,12 @@ import { unitFits, valueFit } from './value-fit';
 
 function nameFits(claim: Claim, fact: Fact) {
   const { topics, window, owner } = metricNames[fact.metric];
+  // "20일선은 72,850원, 60일은 70,100원" keeps the name and changes its length.
+  const windowSaid = claim.tie === 'carried' && topics.includes('average') ? claim.stretch : undefined;
   const isNamed = claim.names.some(
     (name) =>
-      name.topics?.some((topic) => topics.includes(topic)) && (!window || (name.window ?? window) === window),
+      name.topics?.some((topic) => topics.includes(topic)) &&
+      (!window || (windowSaid ?? name.window ?? window) === window),
   );
   // "현금은 12%" and "외국인이 3,250억 원" say whose, and that is name enough.
   const ownerSuffices = claim.tie === 'carried' || claim.names.every((name) => isVague(name) || name.owner);
@@ -23,6 +26,8 @@ function nameFits(claim: Claim, fact: Fact) {
 
 function ownerFits(claim: Claim, fact: Fact) {
   const owner = ownerOfFact(fact);
+  // "코스피는 7.2% 올랐어요" gives the index a return, which is not the stock's lead over it.
+  if (owner === 'index' && claim.isYardstick === false && claim.figure.unit === 'percent') return false;
   if (owner) return claim.owner === owner;
   return !claim.certain || claim.owner === metricNames[fact.metric].implies;
 }
@@ -44,12 +49,14 @@ function periodFits(claim: Claim, fact: Fact) {
   if (isGrowth && claim.bases.includes('quarterBefore')) return false;
   const isOlder = id.endsWith('.previous') || id.endsWith('.yearAgo');
   // An older value must not pass for the newest.
-  if (claim.periods.length === 0) return !isOlder || isOrigin(claim) || claim.bases.length > 0;
+  const isDated = claim.periods.some((said) => said !== 'quarter') || claim.bases.length > 0;
+  if (isOlder && !isDated && !isOrigin(claim)) return false;
 
   const [year = 0, month = 0] = closingMonth(period.end).split('-').map(Number);
   return claim.periods.every((said: ReportPeriod) => {
     if (said === 'future') return false;
     if (said === 'quarterBefore') return id.endsWith('.previous');
+    if (said === 'lastQuarter') return period.kind === 'quarter' && !id.endsWith('.yearAgo');
     // In January even the newest quarter is last year's.
     if (said === 'yearBefore')
       return isGrowth || id !== metric || claim.periods.some((other) => typeof other === 'object');
@@ -94,7 +101,10 @@ export function findStatedFact(claim: Claim, facts: Fact[]) {
       // "종가가 70,100원 아래로": the price is measured against a level that goes unnamed.
       const isLevel =
         metricNames[fact.metric].topics.includes('level') && claim.names.every(isVague) && isLine(claim);
-      if (isLevel || (isRecalled(claim) && !claim.isChange)) second ??= fact;
+      // "직전 분기 9.4%와 비교하면 이익률이…": its name comes further on.
+      const isNamedLater =
+        claim.names.length === 0 && describes({ ...claim, names: claim.sentence.cues }, fact);
+      if (isLevel || isNamedLater || (isRecalled(claim) && !claim.isChange)) second ??= fact;
     }
   }
   return second;

@@ -1,9 +1,11 @@
-import type { Fact, Headline } from '@wontak/contracts/facts';
+import type { FactSheet } from '@wontak/contracts/facts';
 import { fold } from '../text/fold';
 import { matcher } from '../text/phrases';
-import type { Claim } from './claims';
+import { isAbout, type Claim } from './claims';
 import { describes } from './fact-fit';
+import type { ProperNames } from './proper-names';
 import { readFigures, type Figure } from './read-figures';
+import { claimsIn } from './read-sentence';
 import { sameSize } from './value-fit';
 
 type Source = { kind: 'user' } | { kind: 'headline'; headlineIndex: number };
@@ -20,34 +22,58 @@ const attributions = {
   ]),
 };
 
+/** Agreeing with a figure makes it the speaker's own. */
+const endorsement = matcher([
+  "{말씀|하신|신} 대로|말씀처럼|맞아요|맞습니다|as you {said|say|noted|mentioned}|you{'re| are} right|indeed",
+]);
+
 /** Enough of each word to know it again under another ending. */
 const stems = (text: string) => text.match(/(?<![가-힣\d])[가-힣]{2}|\b[a-z]{4}/g) ?? [];
 
+const isSame = (a: Figure, b: Figure) =>
+  sameSize(a.size, b.size) && (!a.unit || !b.unit || a.unit === b.unit);
+
+const signOf = ({ figure, direction, isChange }: Claim) =>
+  figure.sign ?? (isChange ? direction?.sign : undefined) ?? 0;
+
 /** Finds whose words a figure repeats. The texts are read only when a figure first needs them. */
-export function createQuoteFinder(userTexts: string[], headlines: Headline[], facts: Fact[]) {
-  let quotable: { source: Source; text: string; figures: Figure[] }[] | undefined;
+export function createQuoteFinder({ facts, headlines }: FactSheet, userTexts: string[], names: ProperNames) {
+  let quotable: { source: Source; text: string; figures: Figure[]; claims?: Claim[] }[] | undefined;
   const read = (source: Source, words: string) => {
     const text = fold(words);
     return { source, text, figures: readFigures(text) };
   };
+
+  function repeats(claim: Claim, original: Claim, { kind }: Source) {
+    if (!isSame(claim.figure, original.figure) || signOf(claim) * signOf(original) < 0) return false;
+    const { text } = claim.sentence;
+    const isAttributed = attributions[kind].test(text);
+    // Where the sheet knows better, the figure stands only as what somebody said of that same thing.
+    if (facts.some((fact) => describes(claim, fact))) {
+      const isSameThing =
+        claim.tie !== 'tight' ||
+        isAbout(claim, ['stock', ...original.names.flatMap(({ topics }) => topics ?? [])]);
+      return isAttributed && isSameThing && !endorsement.test(text);
+    }
+    const spoken: string[] = stems(text);
+    return (
+      isAttributed ||
+      (kind === 'user' && isAbout(claim, ['profit'])) ||
+      stems(original.sentence.text).some((stem) => spoken.includes(stem))
+    );
+  }
 
   return (claim: Claim): Source | undefined => {
     quotable ??= [
       ...headlines.map(({ title }, headlineIndex) => read({ kind: 'headline', headlineIndex }, title)),
       ...userTexts.map((text) => read({ kind: 'user' }, text)),
     ];
-    const { figure, sentence } = claim;
-    const isSame = ({ size, unit }: Figure) =>
-      sameSize(size, figure.size) && (!unit || !figure.unit || unit === figure.unit);
-
-    return quotable.find(({ source, text, figures }) => {
-      if (!figures.some(isSame)) return false;
-      if (attributions[source.kind].test(sentence.text)) return true;
-      // Without saying whose it is, it must be about the same thing, and not one that the sheet knows better.
-      const spoken: string[] = stems(sentence.text);
-      return (
-        !facts.some((fact) => describes(claim, fact)) && stems(text).some((stem) => spoken.includes(stem))
-      );
-    })?.source;
+    return quotable.find(
+      (quote) =>
+        quote.figures.some((figure) => isSame(figure, claim.figure)) &&
+        (quote.claims ??= claimsIn(quote.text, names)).some((original) =>
+          repeats(claim, original, quote.source),
+        ),
+    )?.source;
   };
 }

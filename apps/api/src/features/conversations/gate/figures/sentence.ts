@@ -1,5 +1,6 @@
 import type { Span } from '../text/vocabulary';
 import { clauseBreak } from '../words/links';
+import type { Role } from '../words/roles';
 import type { Cue } from './cues';
 import type { Figure } from './read-figures';
 
@@ -20,6 +21,15 @@ export class Sentence {
 
   precedes(span: Span, words: RegExp) {
     return words.test(this.text.slice(span.end, span.end + REACH));
+  }
+
+  /** Whether the words on either side, or on both, give it this role. */
+  shows({ start, end }: Span, { before, after }: Role, sides: 'either' | 'both' = 'either') {
+    before.lastIndex = start;
+    after.lastIndex = end;
+    return sides === 'both'
+      ? before.test(this.text) && after.test(this.text)
+      : before.test(this.text) || after.test(this.text);
   }
 
   cuesIn(start: number, end: number) {

@@ -1,4 +1,5 @@
 import * as link from '../words/links';
+import * as role from '../words/roles';
 import type { Cue } from './cues';
 import type { Figure } from './read-figures';
 import type { Sentence } from './sentence';
@@ -6,6 +7,7 @@ import type { Sentence } from './sentence';
 /** The cues that can speak of one figure, by how closely grammar ties them to it. */
 export interface Surroundings {
   figure: Figure;
+  clauseStart: number;
   /** Before it, in its own clause. */
   lead: Cue[];
   /** After it, in the phrase that it begins. */
@@ -37,14 +39,19 @@ function englishTail(sentence: Sentence, figure: Figure, following: Cue[]) {
 }
 
 function koreanTail(sentence: Sentence, figure: Figure, following: Cue[], next?: Figure) {
+  let nounEnd = -2;
   return following.filter((cue) => {
     if (cue.direction && !cue.topics) return sentence.links(figure, cue, link.koreanAdverbs);
+    const words = sentence.text.slice(figure.end, cue.start);
+    const isModified = link.koreanModifier.test(words);
     const namesNext = next && sentence.links(cue, next, link.tightLink);
-    if (namesNext) return false;
-    if (sentence.links(figure, cue, link.koreanModifier)) return true;
-    const isCompared =
-      sentence.precedes(cue, link.closedComparison) || sentence.precedes(cue, link.measuredFromAfter);
-    return !cue.stretch && !cue.period && !isCompared && sentence.links(figure, cue, link.koreanArgument);
+    if (namesNext && !(isModified && words.trim())) return false;
+    if (isModified || cue.start <= nounEnd + 1) {
+      nounEnd = cue.end;
+      return true;
+    }
+    const isCompared = sentence.precedes(cue, link.closedComparison) || sentence.shows(cue, role.base);
+    return !cue.stretch && !cue.period && !isCompared && link.koreanArgument.test(words);
   });
 }
 
@@ -92,7 +99,7 @@ export function surroundingsOf(sentence: Sentence): Surroundings[] {
       next,
     );
     taken = tail.at(-1)?.end ?? figure.end;
-    return { figure, lead, tail, earlier, paired: false };
+    return { figure, clauseStart: clause, lead, tail, earlier, paired: false };
   });
   pairLists(sentence, all);
   return all;

@@ -1,7 +1,7 @@
 import type { Fact, Unit } from '@wontak/contracts/facts';
-import * as link from '../words/links';
+import * as role from '../words/roles';
 import type { WrittenUnit } from '../words/units';
-import type { Claim } from './claims';
+import { isSupposed, type Claim } from './claims';
 import type { Figure } from './read-figures';
 
 /** A round figure, however hedged, may be this far from the truth: 약 40% for 38.2%, but not for 36%. */
@@ -39,7 +39,8 @@ function roundStep({ size, step }: Figure) {
 }
 
 /** Whether a figure is the value as a sheet prints it, an honest rounding of it, or neither. Signs apart. */
-export function valueFit({ figure, sentence }: Claim, value: number): 'exact' | 'rounded' | undefined {
+export function valueFit(claim: Claim, value: number): 'exact' | 'rounded' | undefined {
+  const { figure, sentence } = claim;
   const truth = Math.abs(value);
   const excess = truth - figure.size;
   if (sameSize(figure.size, truth)) return 'exact';
@@ -51,16 +52,13 @@ export function valueFit({ figure, sentence }: Claim, value: number): 'exact' | 
   }
 
   const round = figure.rough ? figure.size : roundStep(figure);
-  const says = (before: RegExp, after: RegExp) =>
-    sentence.follows(figure, before) || sentence.precedes(figure, after);
+
   const isBound = Math.abs(excess) < round && isWithin(excess, truth * BOUNDING);
   const isNear = isWithin(excess, Math.min(round / 2, truth * ROUNDING));
   const fits =
-    (excess > 0 && excess < round && sentence.precedes(figure, link.bandAfter)) ||
-    (isNear && (figure.rough || says(link.aboutBefore, link.aboutAfter))) ||
+    (excess > 0 && excess < round && sentence.shows(figure, role.band)) ||
+    (isNear && (figure.rough || sentence.shows(figure, role.about))) ||
     // "If it rises above 70,000" draws a new line; it does not describe 74,300.
-    (isBound &&
-      (excess > 0 ? says(link.moreBefore, link.moreAfter) : says(link.lessBefore, link.lessAfter)) &&
-      !link.supposition.test(sentence.text));
+    (isBound && sentence.shows(figure, excess > 0 ? role.floor : role.ceiling) && !isSupposed(claim));
   return fits ? 'rounded' : undefined;
 }

@@ -36,7 +36,10 @@ const toSource = (phrase: string) => {
 export const anyOf = (phrases: Phrases) => `{${phrases.join('|')}}`;
 
 export const matcher = (phrases: Phrases, flags = '') =>
-  new RegExp(`(?!${insideLatinWord})(?:${phrases.map(toSource).join('|')})(?!${insideLatinWord})`, flags);
+  new RegExp(
+    `(?!${insideLatinWord})(?:${phrases.map(toSource).join('|') || '(?!)'})(?!${insideLatinWord})`,
+    flags,
+  );
 
 /** Takes the phrases out of a text, leaving a mark so that their neighbours do not join up. */
 export function eraser(phrases: Phrases) {

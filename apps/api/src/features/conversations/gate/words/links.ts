@@ -1,11 +1,9 @@
 import { matcher } from '../text/phrases';
 
-// The small words that tie a figure to the names around it. A pattern that ends in `$` is tried on the text
-// before something, and one that begins with `^` on the text after it. □ stands for a cue.
+// The small words that may lie between a figure and a cue that speaks of it. □ stands for another cue.
 
 const whole = (words: string, most: number) => new RegExp(`^(?:[ □:=("'-]|${words}){0,${most}}$`);
 
-const determiner = '{its |the |a |an |their |your |that |both |}{□ |}{□ |}';
 const roughly = '약|대략|거의|무려|겨우|고작|불과|이미|벌써|아직|여전히|현재|지금|최근|지난';
 
 /** Nothing but a particle or a copula lies between a name and its figure. */
@@ -22,10 +20,11 @@ export const englishTail = whole(
 
 /** A Korean figure that describes the noun after it: 14.1%*의* 이익률, 8.8% *늘어난* 매출. */
 export const koreanModifier = matcher([
-  '^{대|}{의|인|라는|이라는|짜리|에 {달하는|이르는|가까운}|{이|}나 되는| {수준|규모|정도|안팎}{의|인}|{가|이|를|을|} 넘는|어치{를|}|} {□{은|는|한|난|든|진|된|간|온|}|큰|작은|_한|} {□|}$',
+  '^!{{에|로|보다|}{은|는}>}{대|}{의|인|라는|이라는|짜리|에|나|이나|가|이|를|을|어치|어치를| {수준|규모|정도|안팎}{의|인}|} <{_|}{은|는|한|난|든|진|된|간|온|른|린|뛴|큰|선|운} $',
+  '^{대|}{의|인|라는|이라는|짜리|어치|였던|이던| {수준|규모|정도|안팎}{의|인}|} $',
 ]);
 /** A Korean figure that is the subject or object of the word after it: 38.2%*를* 차지, 12%*가* 현금. */
-export const koreanArgument = matcher(['^{어치|가량| 정도|}{이|가|을|를|은|는|나|이나|만|에} {_ |}$']);
+export const koreanArgument = matcher(['^{어치|가량| 정도|}{이|가|을|를|은|는|나|이나|만|에|까지} {_ |}$']);
 /** Between a Korean figure and the verb that gives its direction. */
 export const koreanAdverbs = whole(
   '[이가을를의나도만은는)]|어치|가량|정도|쯤|넘게|이상|가까이|안팎|남짓|만큼|밖에|더|덜|크게|급|넘는|규모로?|까지(?= ?(?:빠|밀|떨))',
@@ -48,64 +47,25 @@ export const listLink = /^(?:[와과,·/ □]|및|그리고|\b(?:and|the|its)\b)
 export const closedComparison = matcher([
   '^{ 평균|}{보다|보다는|보다도| 대비|에 비해|을|를|과|와|에|에는|} {훨씬|조금|약간|다소|크게|살짝|모두|더|한참|} {높|낮|크|큰|작|싼|싸|비싼|비싸|저렴|웃|밑|넘|위|아래|상회|하회|비슷|가까|근처|부근|못 미|돌파|지키|지킨|강한|앞선|달리}',
 ]);
-export const comparedWith = matcher([
-  `{above|below|under|over|than|near|to|versus|vs|vs.|against|unlike|beats|trails} ${determiner}$`,
-]);
-/** A name that a difference is measured from. */
-export const measuredFromAfter = matcher([
-  '^{ 전|} {보다|대비|에서|에 비해|와 비교|과 비교|까지|이후|뒤로|후로}',
-]);
-export const measuredFromBefore = matcher([
-  `{from|against|versus|than|since|relative to|compared {to|with}|gap to} ${determiner}$`,
-]);
 
-/** The figure is where something went to, so the verb's direction is not its sign. */
-export const destinationAfter = matcher(['^{대|}{로|으로|에|에서|까지}']);
-export const destinationBefore = matcher(['{to|from|at} {about |around |roughly |just |only |}$']);
-export const originAfter = matcher(['^{대|}{에서|였|이었|보다| 대비|에 비해| →| ->}']);
-export const originBefore = matcher([
-  '{from|versus|vs|vs.|against|than|compared {with|to}} {about |around |just |only |a |the |}$',
-]);
+/** Between a verb and the amount that it moved by. */
+export const adjacent = /^ ?(?:by |about |around |roughly |nearly |another |an? ){0,3}$/;
 
-/** The figure is a line that something may cross, not a value that it has. */
-export const lineAfter = matcher([
-  '^{)|} {선|대|수준|}{을|를|이|가|에|에는|은|는|과|와|도|마저|} {_ |}{선|위|아래|밑|이하|이상|미만|초과|넘|웃|상회|하회|돌파|이탈|깨|깬|뚫|지키|지켜|지킬|지지|저항|무너|회복|근처|부근|근접|가까|닿|도달|못 미|미치|사이|기준|보다|까지|유지|향해}',
-]);
-export const lineBefore = matcher([
-  '{above|below|under|over|beneath|beyond|past|through|toward|towards|near|nearing|between|than|{short|shy|break|loss|north|south} of|{break|hold|cross|exceed|clear|reclaim|approach|top|reach|test|hit}{|s|es|ing}|loses|losing|{threshold|line|level|mark} {of|at}} {the |that |its |}{_ |}$',
-]);
 export const supposition = matcher([
-  '{면|는지|을지|할지|킬지|될지|경우|때|여부}{>|가|를|에|는}',
-  '{if|unless|whether|would|should|were|once|until|as long as}>',
+  '{면|는지|을지|할지|킬지|될지|경우|여부}{>|가|를|에|는}',
+  '{if|unless|whether|would|should|once|until|as long as}>',
 ]);
 
-/** The figure is pointed at as something already said: "*새움이 말한* 14.1%는", "*that* 14.1% is". */
-export const pointerBefore = matcher([
-  `{^|,|<그|<이|<저|다만|하지만|그래도|물론|그런데|결국|특히|${roughly}|지금은|{말|말씀|언급|강조|지적|제시|인용}{한|하신}|{짚은|짚으신|짚어 준|<든|드신|내세운|꺼낸}|{슬기|너울|새움|가온|님}의|지만|만큼|는데|해도} $`,
-  "{^|,|that|this|the|your|_'s|but|and|yet|even|^at|^at about} {□ |}$|^$",
-]);
-export const pointerAfter = matcher([
-  '^!{ _}!{의 }|^ {is|was|looks|sounds|seems|may|might|does|means|tells|shows|says|figure|number|reading|level|line|mark|you|that|alone|still|only|in one}>',
-  '^ {수치|숫자|하나|자체|정도|수준|선|위|아래|밑|부근|근처}',
+/** After the one whom a clause is about: 코스피*는*, the index *rose*. */
+export const subjectEnding = matcher([
+  '^{ 지수|}{은|는|이|가|도}',
+  "^{ index|}{'s| is| was| has| rose| fell| gained| lost| returned}",
 ]);
 
-export const aboutBefore = matcher([
-  '{<약|대략|거의|얼추|~} $',
-  '{about|around|roughly|approximately|approx.|nearly|almost|near|some|close to} {a |}$',
+/** A clause whose subject, just before the figure, is no name that the gate knows: "*급여가* 4% 올랐어요". */
+export const unknownKoreanSubject = matcher([
+  '<!{지금|현재|최근|이번|올해|실제|아직|그래도|그것|이것|수치|숫자|값이|값은|차이|격차|거리|폭이|폭은|규모|슬기|너울|새움|님이|님은|가까이|많이|같이|넘는|도는|_{에|로|서|지|다|하|되|있|없|아|어|해|라|안|간}{는|도|은}}_{이|가|은|는|도} {□{_|} |}{동안 |새 |}{약 |}$',
 ]);
-export const aboutAfter = matcher([
-  '^ {가량|정도|쯤|안팎|내외|수준|선|부근|근처|언저리|전후|{에|} {가까|육박|근접}}',
-  '^{ or so|-ish}',
+export const unknownEnglishSubject = matcher([
+  '<!{{and|but|which|that|they|then|still|now|also|already|only|yet|is|are|was|were|has|have|had|after|before|while|could|would|may|a|an|the|_ly|_ing}>}_ {is |are |was |were |has |have |}□ {by |about |}$',
 ]);
-export const moreBefore = matcher([
-  '{over|above|more than|at least|upwards of|north of|exceeds|exceeding} {a |}$',
-]);
-export const moreAfter = matcher([
-  '^{이|가|을|를|도|} {조금 |살짝 |훌쩍 |}{넘|이상|웃|남짓|초과|상회}|^{여|+|-plus}',
-]);
-export const lessBefore = matcher(['{under|below|less than|{short|shy} of} {a |}$']);
-export const lessAfter = matcher([
-  '^{이|가|을|를|에|도|} {조금 |살짝 |채 |}{미만|이하|아래|밑|안 되|안 돼|못 미}',
-]);
-/** 7만 원*대*: anywhere from 70,000 to 79,999. */
-export const bandAfter = matcher(['^{대!{비}| {초반|중반|후반}|s>}']);

@@ -64,7 +64,7 @@ export const metricNames: Record<Metric, MetricName> = {
   eps: { topics: ['eps'] },
   roe: { topics: ['roe'] },
 
-  marketCap: { topics: ['marketCap'] },
+  marketCap: { topics: ['marketCap', 'stock'] },
   per: { topics: ['per'] },
   pbr: { topics: ['pbr'], conventions: [1] },
   peerPer: { topics: ['per'], owner: 'peers' },

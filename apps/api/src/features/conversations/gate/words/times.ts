@@ -6,18 +6,18 @@ import type { Span } from '../text/vocabulary';
 export const stretchWords = {
   day: [
     '오늘|하루|전일|전날|어제|당일|금일|일간|전 거래일',
-    "today|today's|yesterday|daily|day's|{on|for|in} {the|a} {day|session}|{previous|prior} {close|day|session}",
+    "today|today's|yesterday|daily|day's|{on|for|in} {the|a} {day|session}|single {day|session}|overnight|{previous|prior} {close|day|session}",
   ],
   week: [
     '일주일|주간|{이번|지난} 주>|{이번|지난} 주{에|보다|는}',
-    "weekly|{a|the|this|past|last} {week|week's}",
+    "weekly|{a|the|this|past|last|single} {week|week's}",
   ],
-  month: ['월간|{이번|지난} 달', "monthly|{a|the|this|past|last} {month|month's}|{sma|ma}20"],
+  month: ['월간|{이번|지난} 달', "monthly|{a|the|this|past|last|single} {month|month's}|{sma|ma}20"],
   quarter: ['{the past|over the|over a|in a} quarter|{sma|ma}60'],
   half: ['반년|반기', 'half {a |}year|{sma|ma}120'],
   year: ['일 년|한 해|연간', "yearly|{a|the|past|the last} {year|year's}"],
   other: [
-    '올해 들어|올 들어|연초|이틀|사흘|나흘|열흘|보름|상장 {이후|후|이래}',
+    '올해 들어|올 들어|연초|이틀|사흘|나흘|닷새|엿새|며칠|열흘|보름|상장 {이후|후|이래}',
     'ytd|year to date|this year|fortnight|since {listing|its ipo|january}',
   ],
 } satisfies Record<string, Phrases>;
@@ -26,7 +26,9 @@ export type Stretch = keyof typeof stretchWords;
 
 /** Reporting periods that need no number. */
 export const periodWords = {
-  quarter: ['분기|{이번|최근|지난|직전} 분기', 'quarter|quarterly'],
+  quarter: ['분기', 'quarter|quarterly'],
+  /** Said of both the newest reported quarter and the one before. */
+  lastQuarter: ['{지난|직전} 분기', 'last quarter'],
   year: ['연간|한 해|<연>|회계 연도|결산', 'annual|yearly|{full|fiscal} year|for the year|year to|fy'],
   quarterBefore: [
     '<{전|이전|앞|그 전|앞선} 분기',

@@ -1,5 +1,7 @@
 import type { Phrases } from '../text/phrases';
 
+export const onceFell =
+  '{밀린|빠진|떨어진|내린|하락한|급락한} {적|이력|전력|경험}|{밀렸|빠졌|떨어졌|내렸|하락했|급락했}{던|었}';
 const profit = '이익|profit|profits|earnings|earned';
 const loss = '적자|흑자|손실|loss|losses';
 const priceRange = '52주 {범위|밴드|가격 범위|구간}|52 week range|{traded|ranged} {between|from}';
@@ -25,7 +27,7 @@ export const topicWords = {
   ],
   average: [
     '이동 평균{| 선}|이평{|선}|일 선|일 평균{|선|가| 가격| 주가}|{단기|중기|장기} {선|평균}|이격{|도|률}|괴리{|율}',
-    '{moving|day|session|term} {average|averages|line|lines|ma|mean}|{sma|ma}{|20|60|120}|dma',
+    '{moving|day|session|term} {average|averages|line|lines|ma|mean}|{sma|ma}{|20|60|120}|dma|{20|60|120} day {at|is|sits}',
   ],
   high: [
     '{|최|신}고가|{|최|전}고점|최고치|52주 최고|꼭대기',
@@ -39,7 +41,7 @@ export const topicWords = {
   ],
   rsi: ['rsi{|14}|상대 강도{| 지수}|과열 지표', 'relative strength{| index}'],
   macd: ['macd{| line}'],
-  signal: ['{macd |}{시그널|신호선}{|선}', 'macd signal{| line}|signal line|{its|the|a} signal'],
+  signal: ['{macd |}{시그널|신호선}{|선}', 'macd signal{| line}|signal line|{its|the|a} signal{| line}'],
   volume: ['거래량|거래{가|는|도}', 'volume|volumes|turnover|trading activity'],
   flow: [
     '{순|}{매수|매도}{|세|액}|수급|{순|}{유입|유출}|사들{|였|이}|샀|팔았|팔아|담았',
@@ -48,6 +50,7 @@ export const topicWords = {
   volatility: ['변동성|변동 폭|출렁임|흔들림', 'volatility|volatile|vol|swings'],
   drawdown: [
     '{최대 |}낙폭|최대 {하락|손실}{|률| 폭}|mdd|드로다운|고점{에서| 대비} {저점까지|최대}|가장 {깊|크|큰|많이}|한때',
+    onceFell,
     'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss}|at {its |the |}worst|at one point|as much as',
   ],
   beta: ['베타{| 계수| 값}|민감도|{시장|지수}{보다|의}', 'beta|sensitivity|the market'],
@@ -124,7 +127,7 @@ export type Topic = keyof typeof topicWords;
 export const ownerWords = {
   peers: [
     '{같은 |동일 |}{업종|업계|섹터}{| 평균| 중간값| 중앙값}|{동종|비교|유사|경쟁}{| 기업| 업체| 업계| 업종}{|들}|경쟁사{|들}|피어|또래|중간값|중앙값',
-    "{peer|peers|peers'|sector|industry|competitors|rivals|comparables|group}{| median| average| group}|median|{comparable|similar} {companies|firms}",
+    '{peer|peers|sector|industry|competitors|rivals|comparables|group}{| median| average| group}|median|{comparable|similar} {companies|firms}',
   ],
   index: [
     '<지수|코스피|코스닥|나스닥|<시장|벤치마크|{시장|지수}{보다|의}',

@@ -49,7 +49,7 @@ export const numberedNames: Phrases = [
   '{jan|january|feb|february|mar|march|apr|april|may|jun|june|jul|july|aug|august|sep|sept|september|oct|october|nov|november|dec|december}{.|} #!{#|.#|%|x}',
   '{rsi|sma|ma|ema} ({14|20|60|120})|{rsi|sma|ma|ema}({14|20|60|120})|macd{ |}(12,{ |}26,{ |}9)|10-{k|q}|8-k|24/7',
   // The base of a rate or an illustration: "1달러에 1,380원", "every $100 of sales".
-  '<1 달러{에|당|가|는}|100 {원|달러}{을 팔|어치|당}',
+  '{시장|지수}{이|가} 1% {움직|{오를|내릴|빠질} 때}|<1 달러{에|당|가|는}|100 {원|달러}{을 팔|어치|당}',
   '{every|each} #!{#|.#|%}',
 ];
 

@@ -1,0 +1,46 @@
+import * as link from '../words/links';
+import * as role from '../words/roles';
+import type { Cue } from './cues';
+import { isAside } from './naming';
+import type { Sentence } from './sentence';
+import { isRate, type Surroundings } from './surroundings';
+
+export interface Ownership {
+  /** Whose figure it may be. */
+  owner?: string;
+  /** It can be nobody else's: "업종 PER 18배". */
+  certain: boolean;
+  /** The owner is what the figure is measured against: "코스피보다 7%". */
+  isYardstick?: boolean;
+}
+
+function owns(sentence: Sentence, owner: Cue, around: Surroundings, names: Cue[]) {
+  const { figure, lead, paired } = around;
+  if (!lead.includes(owner) || isAside(sentence, owner, around)) return false;
+  if (paired) return true;
+  if (sentence.shows(owner, role.base))
+    return isRate(figure) || sentence.links(owner, figure, link.tightLink);
+  const name = lead.find((cue) => cue.start >= owner.end && names.includes(cue));
+  return !name?.topics?.includes('stock') && sentence.links(owner, name ?? figure, link.tightLink);
+}
+
+export function ownerOf(
+  sentence: Sentence,
+  around: Surroundings,
+  names: Cue[],
+  previous?: Ownership,
+): Ownership {
+  const { figure, lead, tail, earlier } = around;
+  const before = [...earlier, ...lead].findLast(
+    (cue) => cue.owner && (isRate(figure) || !isAside(sentence, cue, around)),
+  );
+  if (before && owns(sentence, before, around, names)) {
+    const isSubject = sentence.precedes(before, link.subjectEnding);
+    return { owner: before.owner, certain: true, isYardstick: !isSubject };
+  }
+  const after = tail.find((cue) => cue.owner);
+  if (!after) return { owner: before?.owner ?? previous?.owner, certain: false };
+  // In Korean the word after may be a new subject, except in "자산의 12%가 현금".
+  const isShare = isRate(figure) && names.some((name) => name.topics?.includes('assets'));
+  return { owner: after.owner, certain: !sentence.isKorean || isShare, isYardstick: true };
+}
