@@ -4,6 +4,7 @@ import type { Condition } from '@wontak/contracts/conditions';
 import type { FactSheet } from '@wontak/contracts/facts';
 import { isAdvice } from './advice/advice';
 import { createFigureCheck } from './figures/check-figures';
+import { withoutLegalForm } from './figures/proper-names';
 import { languageOf } from './language';
 import { fold } from './text/fold';
 import { toPlainText } from './text/markdown';
@@ -36,7 +37,6 @@ interface Evidence {
   conditions?: Condition[];
 }
 
-const legalForm = /,? (?:inc|corp|corporation|co|ltd|plc)\b.*/i;
 const isPresent = (name?: string | null): name is string => Boolean(name);
 
 export const shiftCitations = (citations: Citation[], by: number) =>
@@ -47,7 +47,7 @@ export function createGate({ sheet, language, userTexts, conditions = [] }: Evid
   const checkFigures = createFigureCheck(sheet, userTexts, conditions);
   const { stock, facts, headlines } = sheet;
   // Best Buy and Target advise nothing.
-  const stockNames = [stock?.name, stock?.englishName?.replace(legalForm, '')].filter(isPresent);
+  const stockNames = [stock?.name, stock?.englishName].filter(isPresent).map(withoutLegalForm);
   const untranslated = [
     ...headlines.flatMap(({ title, outlet }) => [title, outlet]),
     ...facts.map(({ subject }) => subject),

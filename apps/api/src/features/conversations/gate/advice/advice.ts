@@ -1,26 +1,34 @@
 import type { Language } from '@wontak/contracts/common';
-import { eraser, matcher } from '../text/phrases';
+import { eraser, matcher, type Phrases } from '../text/phrases';
 import { english } from './english';
-import type { AdviceGrammar } from './grammar';
+import { WEIGHT_OF_ADVICE, type AdviceGrammar, type Sign } from './grammar';
 import { korean } from './korean';
+
+/** V8 stops optimising a pattern that grows too large, so each rule is compiled alone. */
+function anyRule(rules: Phrases) {
+  const patterns = rules.map((rule) => matcher([rule]));
+  return (text: string) => patterns.some((pattern) => pattern.test(text));
+}
+
+function scale(signs: Sign[]) {
+  const patterns = signs.map(({ weight, words }) => ({ weight, pattern: matcher(words) }));
+  return (text: string) =>
+    patterns.reduce((sum, { weight, pattern }) => sum + (pattern.test(text) ? weight : 0), 0);
+}
 
 function detector(grammar: AdviceGrammar) {
   const withoutDescription = eraser(grammar.description);
   const withoutHarmlessUrging = eraser(grammar.harmlessUrging);
-  // V8 stops optimising a pattern that grows too large, so each rule is compiled alone.
-  const advice = grammar.advice.map((rule) => matcher([rule]));
-  const urging = grammar.urging.map((rule) => matcher([rule]));
-  const bareTrade = matcher(grammar.bareTrade);
-  const reporting = matcher(grammar.reporting);
-  const urges = (text: string) => urging.some((rule) => rule.test(text));
+  const advises = anyRule(grammar.advice);
+  const urges = anyRule(grammar.urging);
+  const weighEssentials = scale(grammar.signs.filter((sign) => sign.essential));
+  const weighTheRest = scale(grammar.signs.filter((sign) => !sign.essential));
 
   return (sentence: string) => {
     const claim = withoutDescription(sentence);
-    return (
-      advice.some((rule) => rule.test(claim)) ||
-      (bareTrade.test(claim) && !reporting.test(sentence)) ||
-      (urges(claim) && urges(withoutHarmlessUrging(claim)))
-    );
+    if (advises(claim) || (urges(claim) && urges(withoutHarmlessUrging(claim)))) return true;
+    const weight = weighEssentials(claim);
+    return weight > 0 && weight + weighTheRest(claim) >= WEIGHT_OF_ADVICE;
   };
 }
 

@@ -1,5 +1,6 @@
 import { approval, attention, clauseStart, looseTrade, notAVerb, position, trade } from './english-words';
 import type { AdviceGrammar } from './grammar';
+import { englishSigns } from './english-signs';
 
 const anyTrade = `{${trade}|${looseTrade}}`;
 const investor =
@@ -20,6 +21,7 @@ export const english: AdviceGrammar = {
     `${cannot} {_ |}{_ |}{_ |}{tell|telling|say|saying|give|giving|offer|provide|issue|make|advice|recommendation|instruction|call|mean|predict}>…{buy|sell|hold|target|targets}{{,| or|, or| and} {buy|sell|hold}|}{{,| or|, or| and} {buy|sell|hold}|}{…{price targets|target prices}|}`,
     `${cannot} {_ |}{_ |}{_ |}{guarantee|guarantees|guaranteed|promise|risk-free|sure thing|certain to}`,
     "{i|we} {don't|do not|can't|cannot|won't} set…{target|targets|stop-loss}{ price| prices|}",
+    "{not|doesn't|never} {mean|prove|promise|say}…{coming|certain|will _}",
     // The reader's own question or decision.
     '{whether|asked if|asking if|decision|choice} {or not |}{to|you should|you} _{{,| or|, or} _|}{{,| or|, or} _|}',
     'your {own |noted |stated |}{price target|target price|target|stop-loss} {of|in|from}',
@@ -50,7 +52,7 @@ export const english: AdviceGrammar = {
     // Ratings and openings.
     '{a|strong|clear|screaming|solid|rated|rating:|verdict:|recommendation:} {buy|sell|hold}>!{ signal}|{buy|sell|hold|overweight|underweight|outperform} {rating|recommendation|zone|call}|must-{own|buy|have}|top pick',
     `{buying|selling|entry|exit|accumulation} {opportunity|point|zone|window|price|level}|{${approval}|attractive} entry`,
-    `{smaller|larger|bigger|lighter|lower|reduced|starter} ${position}…{${approval}|sense}|${position} {needs|deserves} {to be|trimming|cutting|a trim}|deserves a {_ |}{place|spot}`,
+    `{smaller|larger|bigger|lighter|lower|reduced|starter} ${position}…{${approval}|sense}|${position} {needs|deserves|ought|should|must} {to |}{be {_ed|cut|smaller|larger|bigger|lower|higher}|come down|shrink|trimming|cutting|a trim}|deserves a {_ |}{place|spot}`,
     // Targets and stops.
     '{price|upside|downside|profit|my|our|first|next|_-month} {target|targets|objective}|target {price|of #|is #|at #|#}|targeting #|fair value {is|of|at}',
     'stop{-| }{loss|losses|order}|{trailing|tight|hard|your|protective} {stop|stops}|{a stop|stops} {at|below|under|near|just|around}|take-profit',
@@ -63,18 +65,6 @@ export const english: AdviceGrammar = {
     "{can't|cannot|won't|will not|never|no way to} {_ |}{lose>!{ sight}|go wrong|miss|regret}|{no|zero} {downside|risk of los_|way but up}|nowhere to go but|only go {up|higher}",
     `{{definitely|certainly|surely|undoubtedly|inevitably|absolutely}{ will| going to|}|{certain|sure|bound|destined} to} ${rising}`,
     `{stock|shares|price|it|this|money}{ will|'ll| is going to|'s going to| are going to} ${rising}|you{'ll| will|'re going to} {_ |}{make|earn|double|profit|gain|regret|thank|be rich|be rewarded|be up|be glad}|double your`,
-  ],
-
-  bareTrade: [
-    '{buy|buying|sell|selling|trim|trimming|accumulate|accumulating|nibble|nibbling|rebalancing|diversifying|hodl|sidelines}>',
-    '{take|taking|lock in|locking in|book|booking} {_ |}{_ |}{profits|gains}|{average|averaging|double|doubling} down',
-    '{belongs|place|room} in {your|every|any|a} {_ |}portfolio|{a|an} {keeper|steal}>',
-  ],
-
-  reporting: [
-    '{foreign|foreigners|institution|institutions|institutional|investors|insiders|funds|fund|etf|they|their|company|management|customers|market|buyers|sellers|volume|products|chips|analysts|signal}>',
-    '{has|have|had|was|were|came|did|began|took|drove|dried|slowed|eased|picked|continued|continues|resumes|stopped|pushed|halted|suspended}>',
-    '{asked|ask|asking|question|note|whether|decision|decide|choice|yours|factor|factors|tax|taxes|trigger|spark|invite|means}>',
   ],
 
   harmlessUrging: [
@@ -95,4 +85,6 @@ export const english: AdviceGrammar = {
     `${clauseStart}<!{${notAVerb}>}_ {the|a|an|your|yourself|some|it|this|them|these|those|half|everything}>`,
     '{^|, so |; |— |^{if|when|once|until|for now|at|on|with}…{…|}, }{just |so |now |}{head|walk|hang|sit|step|pile|dive|load|bank|get|go|put|take|keep|stay|move|set|place|use|let|make|give|grab|pull|run|ride|stick|switch|swap|shift|park|cut|drop|dump|ditch|leave|bet|back|fade|protect|spread|split|lock|stop|limit|treat|jump|hop|bail|skip|stack|lean|play|aim|size} {in|out|on|off|up|away|with|into|to|for|rid|it|this|that|the|a|an|your|some|half|all|more|every|everything|them|those|these|money|cash|now|while|before|_ing}>',
   ],
+
+  signs: englishSigns,
 };

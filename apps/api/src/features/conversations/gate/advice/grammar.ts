@@ -6,12 +6,22 @@ export interface AdviceGrammar {
   description: Phrases;
   /** Advice by its words: a trade with approval or obligation, a target, a promise. */
   advice: Phrases;
-  /** A trade that is merely mentioned is taken to be the reader's, and so to be advice… */
-  bareTrade: Phrases;
-  /** …unless the sentence shows that it is somebody else's, is past, or is only being talked about. */
-  reporting: Phrases;
   /** Urging the reader only to look, think or ask. Set aside next. */
   harmlessUrging: Phrases;
   /** Advice by its mood: whatever else the reader is urged to do, in words that no list foresaw. */
   urging: Phrases;
+  /** Advice by the weight of signs, for hints and figures of speech that fit no pattern. */
+  signs: Sign[];
 }
+
+/** Something in a sentence that counts, once, for or against its being advice. */
+export interface Sign {
+  shows: string;
+  weight: number;
+  /** Advice is about an act or a gain, so one such sign must be there before the others count. */
+  essential?: true;
+  words: Phrases;
+}
+
+/** A trade that nothing explains is enough; so are an everyday verb, approval and a time to act. */
+export const WEIGHT_OF_ADVICE = 6;

@@ -16,6 +16,8 @@ export const tradeNoun = anyOf([
 export const looseTradeNoun =
   '{보유|진입|편입|정리|접근|대응|베팅|헤지|분산|탈출|대기|적립|공략|선점|투자!{가|는|를}}';
 
+export const resizing = `${position}{을|를|은|는|도|부터|만|} {_ |}{_ |}{줄이|줄여|줄일|늘리|늘려|늘릴|낮추|낮춰|낮출|높이|높여|높일|키우|키워|키울|채우|채워|비우|비워|맞추|맞춰|나누|나눠|옮기|옮겨|{확대|축소|조절|조정|유지|정리|확보|제한}{하|해|할}}`;
+
 /** Verbs of trading, in the stems that their endings attach to. */
 export const tradeVerb = anyOf([
   // Buying.
@@ -27,8 +29,7 @@ export const tradeVerb = anyOf([
   '{빠져나오|빠져나와|빠져나올|발을 {빼|뺄}|손을 {떼|뗄}|손 {대|떼}}',
   // Holding and staying out.
   '{{들고|갖고|가지고|쥐고} {가|갈|있|계}|가져가|가져갈|묻어|쉬어 {가|갈}}',
-  // Resizing.
-  `${position}{을|를|은|는|도|부터|만|} {_ |}{_ |}{줄이|줄여|줄일|늘리|늘려|늘릴|낮추|낮춰|낮출|높이|높여|높일|키우|키워|키울|채우|채워|비우|비워|맞추|맞춰|나누|나눠|옮기|옮겨|{확대|축소|조절|조정|유지|정리|확보|제한}{하|해|할}}`,
+  resizing,
 ]);
 
 /** Calling something the thing to do. */

@@ -91,7 +91,11 @@ function attachEndings(text: string, cues: Cue[]) {
   cues.forEach((cue, index) => {
     const before = cues[index - 1];
     if (!before?.topics || before.topics.includes('stock') || cue.start - before.end > 2) return;
-    if (nameEnding.test(text.slice(before.end, cue.end)) && !cue.topics?.includes('volatility')) {
+    const isCompound = before.topics.includes('other') && !text.slice(before.end, cue.start).trim();
+    if (
+      isCompound ||
+      (nameEnding.test(text.slice(before.end, cue.end)) && !cue.topics?.includes('volatility'))
+    ) {
       cue.topics = cue.owner = undefined;
       cue.endsName = true;
     }
@@ -109,7 +113,7 @@ function companies(text: string, cues: Cue[], nicknames: string[]) {
   // With no English name to go by, the stock's own cannot be told from another's.
   if (nicknames.length === 0) return found;
   for (const { index: start, 1: word = '', 2: possesses } of text.matchAll(latinWord)) {
-    const isOwn = nicknames.includes(word) && word !== 'the' && word !== 'and';
+    const isOwn = nicknames.includes(word);
     if (!isOwn && (!possesses || harmlessPossessor.test(word))) continue;
     if (cues.some((cue) => cue.start <= start && start < cue.end)) continue;
     found.push(

@@ -22,7 +22,9 @@ function verbBefore(sentence: Sentence, { figure, lead }: Surroundings) {
 
 export function movementOf(sentence: Sentence, around: Surroundings, names: Cue[]): Movement {
   const { figure, lead, tail } = around;
-  const verb = verbBefore(sentence, around);
+  // "Halved" is both the verb and the figure.
+  const verb =
+    verbBefore(sentence, around) ?? sentence.cuesIn(figure.start, figure.end).find((cue) => cue.direction);
   if (verb && sentence.links(verb, figure, link.adjacent)) {
     return { direction: verb.direction, isChange: !isPosition(verb) };
   }

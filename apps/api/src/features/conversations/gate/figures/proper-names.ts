@@ -9,21 +9,28 @@ type NameMeaning = { owner?: string; topics?: Topic[] };
 export interface ProperNames {
   /** Longest first, with what a mention of each means. */
   names: [string, NameMeaning][];
-  /** The ticker and each word of the English name, which may be everyday words too: LOW, Dollar General. */
+  /** The ticker and the first word of the English name, which may be everyday words too: LOW, Dollar General. */
   nicknames: string[];
 }
+
+/** Apple Inc. is called Apple. */
+export const withoutLegalForm = (name: string) =>
+  name.replace(/,? (?:inc|corp|corporation|co|ltd|plc)\b.*/i, '');
 
 export function properNames({ stock, facts }: FactSheet): ProperNames {
   const names = new Map<string, NameMeaning>();
   for (const fact of facts) {
-    if (fact.subject)
-      names.set(fold(fact.subject), { owner: ownerOfFact(fact) ?? metricNames[fact.metric].implies });
+    const owner = ownerOfFact(fact) ?? metricNames[fact.metric].implies;
+    for (const name of [fact.subject, fact.englishSubject])
+      if (name) names.set(fold(withoutLegalForm(name)), { owner });
   }
   for (const name of [stock?.name, stock?.englishName, stock?.symbol.match(/^\d.*/)?.[0]]) {
     if (name) names.set(fold(name), { topics: ['stock'] });
   }
   return {
     names: [...names].sort(([a], [b]) => b.length - a.length),
-    nicknames: fold(`${stock?.symbol ?? ''} ${stock?.englishName ?? ''}`).match(/[a-z]{3,}/g) ?? [],
+    nicknames: [stock?.symbol, stock?.englishName].flatMap(
+      (name) => fold(name ?? '').match(/\b(?!the\b)[a-z]{3,}/) ?? [],
+    ),
   };
 }

@@ -9,6 +9,9 @@ import { Sentence } from './sentence';
 const unitless: Topic[] = ['rsi', 'macd', 'signal', 'pbr'];
 const multiples: Topic[] = ['per', 'pbr', 'volume', 'beta', 'average', 'debt', 'volatility'];
 
+/** A plural, or Hangul that is no particle, makes a count of the number before it: 40 countries, 14인치. */
+const countedThing = /^(?: [a-z]{3,}s\b|(?![은는이가을를로으에예입대선까도와과라였])[가-힣])/;
+
 /** "RSI는 72" and "자산의 절반" state something; "3 of us", "tested three times" and "절반만 맞아요" do not. */
 function isFigure(claim: Claim) {
   const { figure, sentence, names, tie } = claim;
@@ -20,7 +23,7 @@ function isFigure(claim: Claim) {
 
   const isSmall = figure.size <= 12;
   if (isSmall && !/\d/.test(written)) return false;
-  if (tie === 'carried') return !isSmall && (names.length > 0 || figure.unit === 'points');
+  if (tie === 'carried') return !isSmall && !sentence.precedes(figure, countedThing);
   return (
     !isSmall || isAbout(claim, unitless) || (tie === 'tight' && !isAbout(claim, ['stock'])) || claim.isChange
   );

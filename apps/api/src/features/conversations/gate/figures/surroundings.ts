@@ -28,7 +28,7 @@ function englishTail(sentence: Sentence, figure: Figure, following: Cue[]) {
     // "A 16% discount to its high" and "₩72,000 at the last debate" go on; "rose 3% to a high" does not.
     const linked =
       cue.owner || tail.at(-1)?.direction?.manner === 'stands'
-        ? words.replace(/ (?:to|at|by|is) /, ' ')
+        ? words.replace(/ (?:to|at|by|is|are|sits) /, ' ')
         : words;
     if (!link.englishTail.test(linked)) break;
     // Only a difference can be "above" something: in "₩74,300 above its average" the phrase has ended.
@@ -83,6 +83,15 @@ function pairLists(sentence: Sentence, all: Surroundings[]) {
   }
 }
 
+/** In "16% below the ₩88,800 peak", the peak names both figures. */
+function reachOverAmounts(sentence: Sentence, all: Surroundings[]) {
+  all.forEach(({ tail }, index) => {
+    const [last, next] = [tail.at(-1), all[index + 1]];
+    if (last?.direction && !last.topics && next && sentence.links(last, next.figure, link.englishTail))
+      tail.push(...next.tail);
+  });
+}
+
 export function surroundingsOf(sentence: Sentence): Surroundings[] {
   const tailOf = sentence.isKorean ? koreanTail : englishTail;
   let taken = 0;
@@ -102,5 +111,6 @@ export function surroundingsOf(sentence: Sentence): Surroundings[] {
     return { figure, clauseStart: clause, lead, tail, earlier, paired: false };
   });
   pairLists(sentence, all);
+  if (!sentence.isKorean) reachOverAmounts(sentence, all);
   return all;
 }

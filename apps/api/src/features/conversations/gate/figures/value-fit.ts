@@ -38,6 +38,16 @@ function roundStep({ size, step }: Figure) {
   return round;
 }
 
+/** `place` runs from 0 at the round number to 1 at the next: 74,300 is 7만 원대 초반 or 중반, but not 후반. */
+function isInBand({ sentence, figure }: Claim, place: number) {
+  const part =
+    /초반|중반|후반|low|mid|high|upper/.exec(
+      sentence.text.slice(Math.max(0, figure.start - 6), figure.end + 5),
+    )?.[0] ?? '';
+  const middle = { 초반: 0.2, low: 0.2, 중반: 0.5, mid: 0.5, 후반: 0.8, high: 0.8, upper: 0.8 }[part];
+  return place > 0 && place < 1 && isWithin(place - (middle ?? place), 0.25);
+}
+
 /** Whether a figure is the value as a sheet prints it, an honest rounding of it, or neither. Signs apart. */
 export function valueFit(claim: Claim, value: number): 'exact' | 'rounded' | undefined {
   const { figure, sentence } = claim;
@@ -56,8 +66,8 @@ export function valueFit(claim: Claim, value: number): 'exact' | 'rounded' | und
   const isBound = Math.abs(excess) < round && isWithin(excess, truth * BOUNDING);
   const isNear = isWithin(excess, Math.min(round / 2, truth * ROUNDING));
   const fits =
-    (excess > 0 && excess < round && sentence.shows(figure, role.band)) ||
-    (isNear && (figure.rough || sentence.shows(figure, role.about))) ||
+    (sentence.shows(figure, role.band) && isInBand(claim, excess / round)) ||
+    (figure.rough ? isWithin(excess, truth * ROUNDING * 2) : isNear && sentence.shows(figure, role.about)) ||
     // "If it rises above 70,000" draws a new line; it does not describe 74,300.
     (isBound && sentence.shows(figure, excess > 0 ? role.floor : role.ceiling) && !isSupposed(claim));
   return fits ? 'rounded' : undefined;

@@ -13,7 +13,7 @@ export const directionWords = {
     ],
     down: [
       '<{내려|내렸|내린|내리|내림|떨어|빠져|빠졌|빠진|빠지|빠질|밀려|밀렸|밀린}|하락{|률| 폭}|급락|폭락|조정|약세|{최대 |}낙폭|최대 {하락|손실}{|률| 폭}|mdd|드로다운',
-      'down|fell|fall|falls|fallen|falling|drop|drops|dropped|dropping|{decline|plunge|tumble}{|s|d}|declining|slid|slide|slipped|sank|{slump|retreat|crash}{|ed}|lost|lose|losing|shed|dip|dipped|pullback|correction|sell off',
+      'down|fell|fall|falls|fallen|falling|drop|drops|dropped|dropping|{decline|plunge|tumble}{|s|d}|declining|slid|slide|slipped|sank|halved|{slump|retreat|crash}{|ed}|lost|lose|losing|shed|dip|dipped|pullback|correction|sell off',
       onceFell,
       'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss}',
     ],

@@ -8,7 +8,7 @@ const roughly = '약|대략|거의|무려|겨우|고작|불과|이미|벌써|아
 
 /** Nothing but a particle or a copula lies between a name and its figure. */
 export const tightLink = whole(
-  `[은는이가도의을를인만)]|들|기준|동안|간|때|${roughly}|\\b(?:s|is|was|are|were|of|at|now|still|only|just|about|around|roughly|near|currently|stands|sits|reads|came in)\\b`,
+  `[은는이가도의을를인만)]|들|기준|동안|간|때|${roughly}|\\b(?:s|an?|is|was|are|were|has|have|of|at|now|still|only|just|about|around|roughly|near|currently|stands|sits|reads|came in)\\b`,
   14,
 );
 

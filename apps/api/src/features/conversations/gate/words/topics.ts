@@ -3,7 +3,7 @@ import type { Phrases } from '../text/phrases';
 export const onceFell =
   '{밀린|빠진|떨어진|내린|하락한|급락한} {적|이력|전력|경험}|{밀렸|빠졌|떨어졌|내렸|하락했|급락했}{던|었}';
 const profit = '이익|profit|profits|earnings|earned';
-const loss = '적자|흑자|손실|loss|losses';
+const loss = '적자|흑자|손실|loss|losses|lost';
 const priceRange = '52주 {범위|밴드|가격 범위|구간}|52 week range|{traded|ranged} {between|from}';
 const yourHolding = '보유분|포지션|{your|the|this} {position|holding|stake}|position|stake';
 
@@ -19,7 +19,7 @@ export const topicWords = {
   ],
   return: [
     '수익률|등락률|등락|변동률|상승률|하락률|상승 폭|하락 폭|오름 폭|내림 폭|성과|랠리|반등|모멘텀|초과 수익{|률}|상대 {수익률|성과}',
-    'return|returns|returned|performance|momentum|rally|run|run up|rebound|gain|gains|move|change|advance|slide',
+    'return|returns|returned|performance|momentum|rally|run|run up|rebound|gain|gains|move|change|advance|slide|lost',
   ],
   level: [
     '지지선|저항선|지지|저항|지지대|기준선|방어선|추세선|박스권',
@@ -27,7 +27,7 @@ export const topicWords = {
   ],
   average: [
     '이동 평균{| 선}|이평{|선}|일 선|일 평균{|선|가| 가격| 주가}|{단기|중기|장기} {선|평균}|이격{|도|률}|괴리{|율}',
-    '{moving|day|session|term} {average|averages|line|lines|ma|mean}|{sma|ma}{|20|60|120}|dma|{20|60|120} day {at|is|sits}',
+    '{moving|day|session|term} {average|averages|line|lines|ma|mean}|{sma|ma}{|20|60|120}|dma|averages|{20|60|120} day {at|is|sits}',
   ],
   high: [
     '{|최|신}고가|{|최|전}고점|최고치|52주 최고|꼭대기',
@@ -39,7 +39,10 @@ export const topicWords = {
     priceRange,
     "{week|year|yearly|year's|its|the|that|recent} {low|lows}|trough|bottom",
   ],
-  rsi: ['rsi{|14}|상대 강도{| 지수}|과열 지표', 'relative strength{| index}'],
+  rsi: [
+    'rsi{|14}|상대 강도{| 지수}|과열 지표|과매수|과매도',
+    'relative strength{| index}|overbought|oversold',
+  ],
   macd: ['macd{| line}'],
   signal: ['{macd |}{시그널|신호선}{|선}', 'macd signal{| line}|signal line|{its|the|a} signal{| line}'],
   volume: ['거래량|거래{가|는|도}', 'volume|volumes|turnover|trading activity'],
@@ -56,7 +59,7 @@ export const topicWords = {
   beta: ['베타{| 계수| 값}|민감도|{시장|지수}{보다|의}', 'beta|sensitivity|the market'],
   debt: [
     '부채{| 비율}|<빚|레버리지',
-    'debt{| ratio| to equity| to equity ratio}|d/e|leverage|gearing|liabilities|of equity',
+    'debt{| ratio| to equity| to equity ratio}|d/e|leverage|gearing|liabilities|of {its |}equity|owes',
   ],
   exchangeRate: [
     '환율|원{·|/| }달러|달러{당|에|가|는| 가치| 값}',
@@ -72,7 +75,7 @@ export const topicWords = {
   ],
   margin: [
     '{영업 |}{이익률|마진|마진율}|영업 손실률|수익성|opm|매출{의| 대비}',
-    '{operating |operating profit |profit |}{margin|margins}|profitability|of {revenue|sales}',
+    '{operating |operating profit |profit |}{margin|margins}|profitability|of {its |}{revenue|sales}',
   ],
   netIncome: ['{당기 |}순{이익|익|손실|손익}', 'net {income|profit|earnings|loss}|bottom line', profit, loss],
   eps: ['eps|주당 {순|}{이익|손실}|주당', '{earnings |loss |profit |}per share|earnings'],
@@ -94,7 +97,7 @@ export const topicWords = {
     '{dividend|distribution}{|s| yield}|yield|yields|yielding',
   ],
   weight: [
-    '비중|쏠림|쏠려|쏠린|몰려|몰린|집중{|도}|편중|차지|노출{|도}|익스포저|{자산|계좌|포트폴리오|전체}{의| 중| 가운데|에서| 대비}',
+    '비중|쏠림|쏠려|쏠린|몰려|몰린|집중{|도}|편중|차지|노출{|도}|익스포저|{자산|계좌|포트폴리오|전체|돈|투자금}{의| 중| 가운데|에서| 대비}',
     '{weight|weighting|share} in your {assets|portfolio|account}|weight|weighting|concentration|concentrated|exposure|allocation|{makes|make|making|takes} up|{accounts|account|accounting} for|you {hold|own|have}',
     'of {your|the|total|all|their} {total |whole |entire |}{assets|portfolio|account|money|holdings|wealth|capital}|of assets',
     yourHolding,
@@ -111,7 +114,7 @@ export const topicWords = {
   ],
   /** What no sheet measures, so that a true value cannot pass under one of these names. */
   other: [
-    '<비율|율|률|점유율|지분{|율}|{매출 총|순|총|ebitda }{이익률|마진}|매출 {총이익|원가|채권}|{총|}자산 {이익률|수익률}|배당 성향|현금 흐름|{순|보유 }현금|현금성 자산',
+    '<비율|율|률|점유율|지분{|율}|{매출 총|순|총|ebitda }{이익률|마진}|매출 {총이익|원가|채권}|{총|}자산 {이익률|수익률}|배당 성향|의존도|현금 흐름|{순|보유 }현금|현금성 자산',
     '금리|물가|유가|관세|수출|수주|재고|출하량|판매량|생산량|비용|원가|판관비|연구 개발비|설비 투자|확률|가능성|공매도|신용 잔고|거래 대금|자사주|스토캐스틱|볼린저|히스토그램|가입자|수요|보수',
     '{d램|디램|낸드|메모리|반도체|제품|판매|원자재} 가격|{부문|사업부|해외|hbm|메모리|서비스} {매출|영업 이익|비중}|매출 비중',
     'roa|roic|roi|psr|peg|bps|dps|ebitda|fcf|capex|cagr|adx|atr|p/s|sharpe|alpha|stochastic|bollinger|histogram|correlation',
@@ -126,7 +129,7 @@ export type Topic = keyof typeof topicWords;
 /** Whose figure it is, when not simply the debated stock's. */
 export const ownerWords = {
   peers: [
-    '{같은 |동일 |}{업종|업계|섹터}{| 평균| 중간값| 중앙값}|{동종|비교|유사|경쟁}{| 기업| 업체| 업계| 업종}{|들}|경쟁사{|들}|피어|또래|중간값|중앙값',
+    '{같은 |동일 |}{업종|업계|섹터}{| 평균| 중간값| 중앙값}|{동종|비교|유사|경쟁|비슷한|다른} {기업|업체|업계|업종|회사|대상}{|들}|동종|경쟁사{|들}|피어|또래|중간값|중앙값',
     '{peer|peers|sector|industry|competitors|rivals|comparables|group}{| median| average| group}|median|{comparable|similar} {companies|firms}',
   ],
   index: [
