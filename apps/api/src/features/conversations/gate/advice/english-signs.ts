@@ -78,7 +78,7 @@ export const englishSigns: Sign[] = [
     shows: "somebody else's trade",
     weight: -6,
     words: [
-      '{foreign|foreigners|institution|institutions|institutional|insiders|funds|company|management|customers|buyers|sellers|analysts|{investors|they|people|traders} {are|were|have|keep}}>',
+      '{foreign|foreigners|institution|institutions|institutional|insiders|funds|company|management|customers|buyers|sellers|analysts|people|{investors|they|traders} {are|were|have|keep}}>',
     ],
   },
   {

@@ -1,10 +1,9 @@
 import type { Fact } from '@wontak/contracts/facts';
-import { closingMonth } from '@wontak/rules/earnings';
 import { metrics } from '@wontak/rules/facts';
 import { metricNames, ownerOfFact } from '../words/metric-names';
-import type { ReportPeriod } from '../words/times';
-import { isAbout, isLine, isOrigin, isRecalled, isSupposed, type Claim } from './claims';
+import { isAbout, isLine, isRecalled, type Claim } from './claims';
 import { isVague } from './naming';
+import { periodFits, stretchFits } from './period-fit';
 import { unitFits, valueFit } from './value-fit';
 
 function nameFits(claim: Claim, fact: Fact) {
@@ -32,56 +31,22 @@ function ownerFits(claim: Claim, fact: Fact) {
   return !claim.certain || claim.owner === metricNames[fact.metric].implies;
 }
 
-function stretchFits({ stretch }: Claim, fact: Fact) {
-  const { over, topics } = metricNames[fact.metric];
-  // Any level can be "today's", but today's return is one fact only.
-  const isTodays = over === 'none' && stretch === 'day' && !topics.includes('return');
-  return !over || !stretch || stretch === over || isTodays;
-}
+const profits = ['operatingProfit', 'netIncome', 'eps'] as const;
 
-function periodFits(claim: Claim, fact: Fact) {
-  const { period, id, metric } = fact;
-  if (!metricNames[metric].reported || period.kind === 'instant') return true;
-  // "If next quarter's margin falls below 9.4%" borrows a past value as a line.
-  if (isLine(claim) && (isSupposed(claim) || claim.periods.includes('future'))) return true;
-
-  const isGrowth = metrics[metric].signed;
-  if (isGrowth && claim.bases.includes('quarterBefore')) return false;
-  const isOlder = id.endsWith('.previous') || id.endsWith('.yearAgo');
-  // An older value must not pass for the newest.
-  const isDated = claim.periods.some((said) => said !== 'quarter') || claim.bases.length > 0;
-  if (isOlder && !isDated && !isOrigin(claim)) return false;
-
-  const [year = 0, month = 0] = closingMonth(period.end).split('-').map(Number);
-  return claim.periods.every((said: ReportPeriod) => {
-    if (said === 'future') return false;
-    if (said === 'quarterBefore') return id.endsWith('.previous');
-    if (said === 'lastQuarter') return period.kind === 'quarter' && !id.endsWith('.yearAgo');
-    // In January even the newest quarter is last year's.
-    if (said === 'yearBefore')
-      return isGrowth || id !== metric || claim.periods.some((other) => typeof other === 'object');
-    if (typeof said === 'string') return said === period.kind;
-    if ('year' in said) return said.year === year;
-    return period.kind === 'quarter' && (month % 3 !== 0 || said.quarter === month / 3);
-  });
-}
-
-function signFits({ figure, direction, isChange }: Claim, { metric, value }: Fact) {
+function signFits(claim: Claim, { metric, value }: Fact) {
+  const { figure, direction, isChange } = claim;
   const { signed } = metrics[metric];
-  if (isChange && !signed) return false;
+  // A margin of 14% is not a rise of 14%, though a loss of $148M is what was lost.
+  if (isChange && !signed && !(value < 0 && claim.sentence.follows(figure, /lost $/))) return false;
   if (value === 0) return true;
   const sign = Math.sign(value);
   if (figure.sign) return figure.sign === sign && !(isChange && direction?.sign !== sign);
   // A loss told without any word for it reads as a gain, but a price is never over its high.
-  if (value < 0) return direction ? direction.sign < 0 : metric === 'high52wGap' || metric === 'maxDrawdown';
-  return (
-    !direction ||
-    direction.sign > 0 ||
-    !(
-      signed ||
-      (metricNames[metric].reported && direction.manner === 'stands' && !figure.unit?.startsWith('percent'))
-    )
-  );
+  if (!direction) return value > 0 || metric === 'high52wGap' || metric === 'maxDrawdown';
+  // A positive level may be called low or falling, but a profit may not be called a loss.
+  const takesSign =
+    signed || value < 0 || (direction.manner === 'stands' && isAbout(claim, profits) && !isLine(claim));
+  return !takesSign || direction.sign === sign;
 }
 
 /** Whether the words around a figure speak of this fact, whatever the figure's value. */
@@ -93,7 +58,7 @@ export function findStatedFact(claim: Claim, facts: Fact[]) {
   let second: Fact | undefined;
   for (const fact of facts) {
     const fit = unitFits(claim.figure, fact) && valueFit(claim, fact.value);
-    if (!fit || !signFits(claim, fact) || !periodFits(claim, fact)) continue;
+    if (!fit || !signFits(claim, fact) || !periodFits(claim, fact, facts)) continue;
     if (describes(claim, fact)) {
       if (fit === 'exact') return fact;
       second ??= fact;

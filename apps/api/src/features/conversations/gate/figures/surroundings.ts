@@ -21,7 +21,7 @@ export interface Surroundings {
 export const isRate = ({ unit }: Figure) =>
   unit === 'percent' || unit === 'percentPoint' || unit === 'points';
 
-function englishTail(sentence: Sentence, figure: Figure, following: Cue[]) {
+function englishTail(sentence: Sentence, figure: Figure, following: Cue[], next?: Figure) {
   const tail: Cue[] = [];
   for (const cue of following) {
     const words = sentence.between(figure.end, cue.start);
@@ -33,6 +33,7 @@ function englishTail(sentence: Sentence, figure: Figure, following: Cue[]) {
     if (!link.englishTail.test(linked)) break;
     // Only a difference can be "above" something: in "₩74,300 above its average" the phrase has ended.
     if (cue.direction && !cue.topics && !isRate(figure)) break;
+    if (cue.owner && next && sentence.links(cue, next, link.tightLink)) break;
     tail.push(cue);
   }
   return tail;

@@ -17,8 +17,8 @@ export const stretchWords = {
   half: ['반년|반기', 'half {a |}year|{sma|ma}120'],
   year: ['일 년|한 해|연간', "yearly|{a|the|past|the last} {year|year's}"],
   other: [
-    '올해 들어|올 들어|연초|이틀|사흘|나흘|닷새|엿새|며칠|열흘|보름|상장 {이후|후|이래}',
-    'ytd|year to date|this year|fortnight|since {listing|its ipo|january}',
+    '올해 들어|올 들어|연초|이틀|사흘|나흘|닷새|엿새|며칠|열흘|보름',
+    'ytd|year to date|this year|fortnight|since january',
   ],
 } satisfies Record<string, Phrases>;
 
@@ -35,9 +35,10 @@ export const periodWords = {
     '{previous|prior|preceding} quarter|quarter {before|earlier|ago}|quarter {on|over} quarter|qoq|sequentially',
   ],
   yearBefore: [
-    '{전년|작년|지난해}{| 동기| 같은 분기| 같은 기간}',
-    '{a |one |the |}year {ago|earlier|before}|{last|prior|previous} year|year {on|over} year|yoy',
+    '{전년|작년|지난해} {동기|같은 분기|같은 기간}',
+    '{a |one |the |}year {ago|earlier|before}|year {on|over} year|yoy',
   ],
+  lastYear: ['전년|작년|지난해', "{last|prior|previous} {year|year's}"],
   future: ['{다음|차기} {분기|실적}|내년', '{next|coming} {quarter|year|report}'],
 } satisfies Record<string, Phrases>;
 

@@ -1,0 +1,53 @@
+import type { Fact } from '@wontak/contracts/facts';
+import { closingMonth } from '@wontak/rules/earnings';
+import { metrics } from '@wontak/rules/facts';
+import { metricNames } from '../words/metric-names';
+import { isLine, isOrigin, isSupposed, type Claim } from './claims';
+
+/** A month's return is not three months'. */
+export function stretchFits({ stretch }: Claim, fact: Fact) {
+  const { over, topics } = metricNames[fact.metric];
+  // Any level can be "today's", but today's return is one fact only.
+  const isTodays = over === 'none' && stretch === 'day' && !topics.includes('return');
+  return !over || !stretch || stretch === over || isTodays;
+}
+
+/** Whether the quarter or year that a sentence gives, or leaves unsaid, is the fact's. */
+export function periodFits(claim: Claim, { period, id, metric }: Fact, facts: Fact[]) {
+  if (!metricNames[metric].reported || period.kind === 'instant') return true;
+  const { periods, bases } = claim;
+  // "If next quarter's margin falls below 9.4%" borrows a past value as a line.
+  if (isLine(claim) && (isSupposed(claim) || periods.includes('future'))) return true;
+
+  const isGrowth = metrics[metric].signed;
+  if (isGrowth && bases.includes('quarterBefore')) return false;
+  const variant = /\.(previous|yearAgo|year)$/.exec(id)?.[1];
+  const isDated =
+    periods.some((said) => said !== 'quarter') || (!isGrowth && bases.length > 0) || isOrigin(claim);
+  // An older value must not pass for the newest.
+  if (variant && !isDated && facts.some((fact) => fact.id === metric)) return false;
+
+  const [year = 0, month = 0] = closingMonth(period.end).split('-').map(Number);
+  return periods.every((said) => {
+    switch (said) {
+      case 'future':
+        return false;
+      case 'quarter':
+      case 'year':
+        return said === period.kind;
+      case 'quarterBefore':
+        return variant === 'previous';
+      case 'lastQuarter':
+        return period.kind === 'quarter' && variant !== 'yearAgo';
+      case 'yearBefore':
+        return isGrowth || variant === 'yearAgo';
+      case 'lastYear':
+        // In January even the newest quarter is "작년 3분기".
+        return isGrowth || variant === 'yearAgo' || period.kind === 'year' || periods.length > 1;
+      default:
+        if ('year' in said) return said.year === year;
+        // A company whose quarters are not the calendar's numbers them as it likes.
+        return period.kind === 'quarter' && (month % 3 !== 0 || said.quarter === month / 3);
+    }
+  });
+}
