@@ -9,6 +9,8 @@ test('a wrong code is refused, and a resent one signs in', async ({ page, stack 
   await codeField(page).fill(otherThan(mailedCode(stack, email)));
   await expect(page.getByRole('alert')).toHaveText('That code is not right. 4 tries left.');
   await expectAccessible(page);
+  await page.keyboard.type(otherThan(mailedCode(stack, email)));
+  await expect(page.getByRole('alert')).toContainText('3 tries left');
 
   await button(page, 'Resend code').click();
   await expect(shown(page, /A new code is on its way/)).toBeVisible();

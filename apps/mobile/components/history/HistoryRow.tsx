@@ -4,6 +4,8 @@ import { daysBetween, seoulDay, seoulTime } from '@wontak/rules/seoul';
 import { stockName } from '@wontak/rules/stock-name';
 import { router } from 'expo-router';
 import { memo } from 'react';
+import { useAppSelector } from '@/lib/store/hooks';
+import { selectRun } from '@/lib/store/runs';
 import { useLanguage } from '@/lib/text/i18n';
 import { useToday } from '@/lib/use-today';
 import { Badge } from '../ui/Badge';
@@ -25,13 +27,17 @@ export const HistoryRow = memo(function HistoryRow({ conversation }: { conversat
   const { id, stock, symbol, status, judgment, createdAt } = conversation;
   const language = useLanguage();
   const when = useWhen(new Date(createdAt));
+  // The phone knows of a dropped connection before the server does.
+  const failedHere = useAppSelector((state) => selectRun(state, id)?.status === 'failed');
   const name = stock ? stockName(stock, language) : (symbol ?? '');
   return (
     <ListRow
       leading={<Badge initialOf={name} />}
       title={name}
       subtitle={when}
-      trailing={<StatusPill status={status} judgment={judgment} />}
+      trailing={
+        <StatusPill status={status === 'running' && failedHere ? 'failed' : status} judgment={judgment} />
+      }
       onPress={() => router.navigate(`/debate/${id}`)}
     />
   );

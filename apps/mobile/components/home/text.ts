@@ -1,7 +1,7 @@
 import { defineText } from '@/lib/text/define-text';
 
 export const useHomeText = defineText('home', {
-  prompt: { ko: '어떤 종목을\n원탁에 올릴까요?', en: 'Which stock goes\non the table?' },
+  prompt: { ko: '어떤 종목을\n원탁에 올릴까요?', en: 'Bring a stock\nto the table' },
   thisMonth: { ko: '이번 달 토론', en: 'Debates this month' },
   left: { ko: '{{n}}회 남음', en: '{{n}} left' },
   newDebate: { ko: '새 토론', en: 'New debate' },

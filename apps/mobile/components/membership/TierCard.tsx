@@ -41,7 +41,7 @@ export function TierCard({ user }: { user: User }) {
 }
 
 function UsageMeter({ user, allowance, label }: { user: User; allowance: Allowance; label: string }) {
-  const { used, limit } = allowanceOf(user, allowance);
+  const { used, limit, left } = allowanceOf(user, allowance);
   return (
     <Column gap={6} style={styles.meter}>
       <Row justify="space-between" wrap>
@@ -52,7 +52,7 @@ function UsageMeter({ user, allowance, label }: { user: User; allowance: Allowan
           {`${used}/${limit}`}
         </Text>
       </Row>
-      <ProgressBar label={label} share={used / limit} />
+      <ProgressBar label={label} share={used / limit} tone={left ? 'primary' : 'caution'} />
     </Column>
   );
 }

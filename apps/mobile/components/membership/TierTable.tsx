@@ -11,7 +11,8 @@ export function TierTable({ current }: { current?: Tier }) {
   const t = useMembershipText();
   const styles = useStyles();
   const cellOf = (tier: Tier) => [styles.cell, tier === current && styles.current];
-  const inWords = (limit: number) => (limit === Infinity ? t('unlimited') : limit || t('notIncluded'));
+  const inWords = (limit: number) =>
+    limit === Infinity ? t('unlimited') : limit ? t('times', { n: limit }) : t('notIncluded');
   return (
     <View role="table" aria-label={t('plans')} style={styles.table}>
       <View role="row" style={styles.row}>
@@ -22,7 +23,13 @@ export function TierTable({ current }: { current?: Tier }) {
         </View>
         {Tier.options.map((tier) => (
           <View key={tier} role="columnheader" style={cellOf(tier)}>
-            <Text variant="small" weight="bold" color={tier === current ? 'heading' : 'primary'}>
+            <Text
+              variant="small"
+              weight="bold"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              color={tier === current ? 'heading' : 'primary'}
+            >
               {tierNames[tier]}
             </Text>
             {tier === current && (
@@ -45,7 +52,13 @@ export function TierTable({ current }: { current?: Tier }) {
           </View>
           {Tier.options.map((tier) => (
             <View key={tier} role="cell" style={cellOf(tier)}>
-              <Text variant="small" weight="semibold" tabular color={tier === current ? 'muted' : 'heading'}>
+              <Text
+                variant="small"
+                weight="semibold"
+                align="center"
+                tabular
+                color={tier === current ? 'muted' : 'heading'}
+              >
                 {inWords(quotas[tier][allowance])}
               </Text>
             </View>
@@ -60,7 +73,7 @@ const useStyles = themedStyles(({ colors }) => ({
   table: { overflow: 'hidden', borderRadius: radius.field, borderWidth: 1, borderColor: colors.hairline },
   row: { flexDirection: 'row', minHeight: 52 },
   ruled: { borderTopWidth: 1, borderColor: colors.hairline },
-  name: { width: '32%', justifyContent: 'center', paddingLeft: 12, paddingVertical: 6 },
+  name: { width: '29%', justifyContent: 'center', paddingLeft: 12, paddingVertical: 6 },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  current: { backgroundColor: colors.page },
+  current: { backgroundColor: colors.well },
 }));

@@ -1,23 +1,35 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
+import { api } from '@/lib/store/api';
+import { useAppDispatch } from '@/lib/store/hooks';
 import { useCommonText } from '@/lib/text/common-text';
 import { Button } from '../ui/Button';
-import { DeadEnd } from './DeadEnd';
+import { EmptyState } from '../ui/EmptyState';
+import { CentredPage } from './CentredPage';
 import { useShellText } from './text';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const t = useShellText();
   const common = useCommonText();
+  const dispatch = useAppDispatch();
+
+  function startOver() {
+    // A cached reply may be what the screen choked on.
+    dispatch(api.util.resetApiState());
+    void retry();
+  }
 
   function goHome() {
     if (router.canDismiss()) router.dismissAll();
     router.replace('/');
-    void retry();
+    startOver();
   }
 
   return (
-    <DeadEnd icon="construct-outline" tone="caution" title={t('crashed')} message={t('crashedHelp')}>
-      <Button label={common('retry')} onPress={retry} />
-      <Button kind="outline" label={t('goHome')} onPress={goHome} />
-    </DeadEnd>
+    <CentredPage>
+      <EmptyState icon="construct-outline" tone="caution" title={t('crashed')} message={t('crashedHelp')}>
+        <Button label={common('retry')} onPress={startOver} />
+        <Button kind="outline" label={t('goHome')} onPress={goHome} />
+      </EmptyState>
+    </CentredPage>
   );
 }

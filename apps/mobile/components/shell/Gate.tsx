@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, useLocalSearchParams, useSegments, useUnstableGlobalHref } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { meQuery } from '@/lib/queries/account';
 import { useAppSelector } from '@/lib/store/hooks';
@@ -17,18 +17,22 @@ function useEntryStep(): EntryStep | 'none' | 'unknown' {
 }
 
 function RedirectToStep({ step, next }: { step: EntryStep; next: string }) {
-  return <Redirect href={next === '/' ? step : { pathname: step, params: { next } }} />;
+  // Held, because the router's address falls back to Home as soon as the screens behind the gate unmount.
+  const [params] = useState({ next });
+  return <Redirect href={params.next === '/' ? step : { pathname: step, params }} />;
 }
 
 /** Sends a visitor through sign-in and consent, carrying the address that they asked for. */
 export function MemberGate({ children }: { children: ReactNode }) {
   const step = useEntryStep();
   const address = useUnstableGlobalHref();
+  // For a link that arrives while the app is open, the address follows one render later.
+  const addressIsCurrent = useSegments()[0] === '(member)';
   const status = useAppSelector(selectSessionStatus);
   const [statusOnArrival] = useState(status);
   if (step === 'none' || step === 'unknown') return children;
   const choseToLeave = statusOnArrival === 'signedIn' && status === 'signedOut';
-  return <RedirectToStep step={step} next={choseToLeave ? '/' : address} />;
+  return addressIsCurrent && <RedirectToStep step={step} next={choseToLeave ? '/' : address} />;
 }
 
 // `next` arrives in a link, and must never lead out of the app.

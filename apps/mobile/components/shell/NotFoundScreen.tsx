@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import { Button } from '../ui/Button';
-import { DeadEnd } from './DeadEnd';
+import { EmptyState } from '../ui/EmptyState';
+import { CentredPage } from './CentredPage';
 import { useShellText } from './text';
 
 export function NotFoundScreen() {
   const t = useShellText();
   return (
-    <DeadEnd icon="compass-outline" title={t('notFound')} message={t('notFoundHelp')}>
-      <Button label={t('goHome')} onPress={() => router.dismissTo('/')} />
-    </DeadEnd>
+    <CentredPage>
+      <EmptyState icon="compass-outline" title={t('notFound')} message={t('notFoundHelp')}>
+        <Button label={t('goHome')} onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    </CentredPage>
   );
 }

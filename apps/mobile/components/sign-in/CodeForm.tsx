@@ -35,18 +35,23 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
     else setProblem(failureMessage(error));
   }
 
-  function enter(text: string) {
-    const entered = codeIn(text);
-    // A seventh digit changes nothing, and must not cost one of the few tries.
-    if (entered === code) return;
+  function accept(entered: string) {
     setCode(entered);
     setProblem(undefined);
     if (isComplete(entered)) void submit(entered);
   }
 
+  function enter(text: string) {
+    // Typing on after a refused code starts a new one.
+    const startsOver = verifying.isError && isComplete(code) && text.startsWith(code);
+    const entered = codeIn(startsOver ? text.slice(code.length) : text);
+    // A seventh digit changes nothing, and must not cost one of the few tries.
+    if (entered !== code) accept(entered);
+  }
+
   async function paste() {
     const copied = codeIn(await getStringAsync().catch(() => ''));
-    if (isComplete(copied)) enter(copied);
+    if (isComplete(copied)) accept(copied);
     else setProblem(t('nothingToPaste'));
   }
 

@@ -2,11 +2,10 @@ import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
 import { useAppSelector } from '@/lib/store/hooks';
 import { selectSessionStatus } from '@/lib/store/session';
+import { CentredPage } from '../shell/CentredPage';
 import { EntryGate } from '../shell/Gate';
 import { Banner } from '../ui/Banner';
 import { Column } from '../ui/Flex';
-import { Screen } from '../ui/Screen';
-import { ScreenScroll } from '../ui/ScreenScroll';
 import { Text } from '../ui/Text';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
@@ -28,33 +27,30 @@ export function SignInScreen() {
 
   return (
     <EntryGate step="/sign-in">
-      <Screen>
-        <ScreenScroll ref={scroll} contentContainerStyle={styles.page}>
-          <Column align="center" gap={14} style={styles.welcome}>
-            <RoundTable small={width < 350 || height < 720} />
-            <Column gap={4} style={styles.words}>
-              <Text role="heading" variant="title" align="center">
-                {t(codeSent ? 'checkMail' : 'tagline')}
-              </Text>
-              <Text color="muted" align="center">
-                {codeSent ? email : t('pitch')}
-              </Text>
-            </Column>
+      <CentredPage ref={scroll}>
+        <Column align="center" gap={14} style={styles.welcome}>
+          <RoundTable small={width < 350 || height < 720} />
+          <Column gap={4} style={styles.words}>
+            <Text role="heading" variant="title" align="center">
+              {t(codeSent ? 'checkMail' : 'tagline')}
+            </Text>
+            <Text color="muted" align="center">
+              {codeSent ? email : t('pitch')}
+            </Text>
           </Column>
-          {expired && !codeSent && <Banner icon="time-outline" message={t('expired')} />}
-          {codeSent ? (
-            <CodeForm email={email} onChangeEmail={() => setProgress({ email, codeSent: false })} />
-          ) : (
-            <EmailForm initialEmail={email} onSent={(to) => setProgress({ email: to, codeSent: true })} />
-          )}
-        </ScreenScroll>
-      </Screen>
+        </Column>
+        {expired && !codeSent && <Banner icon="time-outline" message={t('expired')} />}
+        {codeSent ? (
+          <CodeForm email={email} onChangeEmail={() => setProgress({ email, codeSent: false })} />
+        ) : (
+          <EmailForm initialEmail={email} onSent={(to) => setProgress({ email: to, codeSent: true })} />
+        )}
+      </CentredPage>
     </EntryGate>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, justifyContent: 'center', maxWidth: 440, paddingTop: 24 },
-  welcome: { paddingBottom: 8 },
+  welcome: { paddingTop: 24, paddingBottom: 8 },
   words: { alignSelf: 'stretch' },
 });
