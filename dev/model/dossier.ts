@@ -27,6 +27,7 @@ export function readDossier(prompt: string) {
     gaps,
     isNew: gaps.includes('shortHistory'),
     headlines: readSection(prompt, 'headlines').map(quotedIn),
+    lastDebate: detail('Last debate:') ?? '',
     lastJudgment: Judgment.safeParse(keyword('Last debate:')).data,
     position: keyword('Position:'),
     note: quotedIn(detail('Note on this stock:')),

@@ -16,7 +16,7 @@ export function linkSentences(
 ) {
   let previous = leanBefore;
   return claims.map(({ sentence, lean }) => {
-    const turns = lean * previous < 0;
+    const turns = lean * previous < -0.1;
     previous = lean || previous;
     return turns ? linked(lean > 0 ? turningUp : turningDown, sentence, dossier) : sentence;
   });

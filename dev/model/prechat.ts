@@ -6,7 +6,7 @@ import { intentOf } from './intent';
 import { linkSentences } from './link';
 import type { Topic } from './points/point';
 import { answerOn, topics } from './topics';
-import { inBrief, signs, type Table } from './views';
+import { inBrief, signs, type Claim, type Table } from './views';
 import { holds, write, type Wording } from './wording';
 
 const terms: [RegExp, Metric][] = [
@@ -51,19 +51,17 @@ const lines = {
     '가장 최근 기사 제목은 {headline:예요}. 저는 제목만 볼 수 있어서, 그 내용이 실적으로 이어지는지가 살펴볼 요인이에요.',
     'The latest headline reads {headline}. I see only the title, so the factor to consider is whether it shows up in earnings.',
   ],
-  meaning: ['{label:는} {meaning}', '{label}, in plain words: {meaning}'],
-  figure: ['이 종목의 {label:는} {figure:예요}.', '{label} for this stock is {figure}.'],
+  worst: ['가장 신경 쓰이는 것을 꼽자면 {gist:예요}.', 'The main one is {gist}.'],
+  term: ['{label:는}', '{label}, in plain words:'],
+  figure: ['이 종목의 {label:는} {figure:예요}.', '{label} is {figure} for this stock.'],
   noFigure: ['이 종목 자료에는 그 수치가 없어요.', 'The evidence for this stock does not include it.'],
 } satisfies Record<string, Wording>;
 
 function explainTerm(metric: Metric, dossier: Dossier) {
-  const { label, meaning } = metrics[metric];
-  const figure = dossier.printed[metric];
+  const words = { label: metrics[metric].label[dossier.language], figure: dossier.printed[metric] ?? '' };
   return [
-    write(lines.meaning, dossier, { label: label[dossier.language], meaning: meaning[dossier.language] }),
-    figure
-      ? write(lines.figure, dossier, { label: label[dossier.language], figure })
-      : write(lines.noFigure, dossier),
+    leadInto(write(lines.term, dossier, words), metrics[metric].meaning[dossier.language]),
+    write(words.figure ? lines.figure : lines.noFigure, dossier, words),
   ];
 }
 
@@ -78,23 +76,29 @@ function bothSides({ dossier, views }: Table, opening: Wording) {
   return [write(opening, dossier), ...linkSentences(extremes, dossier)];
 }
 
+/** Whoever asks about risk wants the worst of it, however mild that is. */
+function worstRisk(evidence: Claim[], dossier: Dossier) {
+  const worst = evidence.find(({ lean, exchange }) => lean < 0 && exchange);
+  return (
+    worst?.exchange && [
+      write(lines.worst, dossier, { gist: write(worst.exchange.gist, dossier) }),
+      worst.sentence,
+    ]
+  );
+}
+
 function answerTopic(topic: Topic, table: Table) {
   const { dossier } = table;
   const { side, claims, verdict } = answerOn(topic, table);
-  // Whoever asks about risk wants the worst of it, however mild that is.
-  const direction = topic === 'risk' ? -1 : signs[side];
-  const relevance = ({ urgent, lean }: { urgent?: boolean; lean: number }) =>
-    urgent ? 10 : lean * direction;
-  const evidence = inBrief(claims, dossier).sort((a, b) => relevance(b) - relevance(a));
-  const fresh = evidence.filter(({ sentence }) => !holds(dossier.chat, sentence));
-  const shown = (fresh.length ? fresh : evidence).slice(0, 2);
-  return [
-    write(verdict, dossier),
-    ...linkSentences(shown, dossier, signs[side]),
-    ...(shown.some(({ sentence }) => namesFactor.test(sentence))
-      ? []
-      : [write(topics[topic].factor, dossier)]),
-  ];
+  const known = inBrief(claims, dossier);
+  const fresh = known.filter(({ sentence }) => !holds(dossier.chat, sentence));
+  const evidence = fresh.length ? fresh : known;
+  const relevance = ({ urgent, lean }: Claim) => (urgent ? 10 : lean * signs[side]);
+  const strongest = evidence.toSorted((a, b) => relevance(b) - relevance(a)).slice(0, 2);
+  const body =
+    (topic === 'risk' && worstRisk(known, dossier)) || linkSentences(strongest, dossier, signs[side]);
+  const closing = namesFactor.test(body.join()) ? [] : [write(topics[topic].factor, dossier)];
+  return [write(verdict, dossier), ...body, ...closing];
 }
 
 function answer(table: Table) {

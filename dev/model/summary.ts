@@ -51,7 +51,7 @@ const lines = {
     'The price has run ahead of the evidence for it.',
   ],
   priceBehind: [
-    '실적은 괜찮은데 주가가 아직 응답하지 않았어요.',
+    '사업은 탄탄한데 주가가 아직 따라오지 않았어요.',
     'The business is sound, but the price has yet to respond.',
   ],
   softPrice: [

@@ -7,7 +7,7 @@ import { linked, linkSentences } from './link';
 import { readSpeech, type TurnTask } from './read-prompt';
 import { signs, type Claim, type Table, type View } from './views';
 import { voices } from './voices';
-import { holds, write } from './wording';
+import { chance, holds, write } from './wording';
 
 const leaning = (claims: Claim[], sign: number) => claims.filter(({ lean }) => Math.sign(lean) === sign);
 
@@ -52,12 +52,19 @@ function rebut(table: Table, speaker: Analyst, colleague: Analyst, prompt: strin
   const { dossier } = table;
   const made = claimsMade(table, colleague, prompt);
   const ownSide = signs[table.views[speaker].stance];
-  const target = made.find(({ urgent, lean }) => urgent || lean * ownSide < 0) ?? made[0] ?? anyClaim;
+  const target =
+    made.find(({ urgent, lean }) => urgent || lean * ownSide < 0) ??
+    made[Math.floor(chance(speaker, dossier) * made.length)] ??
+    anyClaim;
   const words = { who: address(colleague, dossier), gist: write(target.gist, dossier) };
   const question = write(target.question, dossier);
 
   const side = Math.sign(target.lean);
-  const contrary = (side ? leaning(unsaid, -side) : unsaid).slice(0, 1);
+  // Only the risk analyst argues against an ally on slight evidence.
+  const worthRaising = side === ownSide && speaker !== 'risk' ? 0.6 : 0;
+  const contrary = (
+    side ? leaning(unsaid, -side).filter(({ lean }) => Math.abs(lean) >= worthRaising) : unsaid
+  ).slice(0, 1);
   const [concurring] = leaning(unsaid, side);
   if (!contrary.length && concurring) {
     const { agrees, presses } = voices[speaker];

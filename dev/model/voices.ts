@@ -29,7 +29,7 @@ const risk: Voice = {
     ],
     negative: [
       '[솔직히 마음이 편한 종목은 아니에요|수익을 말하기 전에 잃을 수 있는 크기부터 볼게요|저는 걱정부터 꺼내야겠어요].',
-      "[Frankly, this one makes me uneasy|Before anyone talks about gains, let's size up the possible loss|I have to begin with a worry].",
+      '[Frankly, this one makes me uneasy|Before anyone talks about gains, I want to measure the possible loss|I have to begin with a worry].',
     ],
     unsure: ['오늘은 모르는 것부터 말씀드릴게요.', "Let me begin with what we don't know."],
   },
@@ -46,7 +46,7 @@ const risk: Voice = {
       '[The risks look bearable, so I am positive|On risk alone I am positive], and the factor to consider is any sudden rise in its swings.',
     ],
     neutral: [
-      '[제 의견은 중립이고|저는 중립이고], 조정이 왔을 때 [흔들리지 않고 견딜 수 있는지가|어디까지 감당할 수 있는지가] 살펴볼 요인이에요.',
+      '[제 의견은 중립이고|저는 중립이고], 조정이 왔을 때 [견딜 만한 폭인지가|어디까지 감당할 수 있는지가] 살펴볼 요인이에요.',
       '[I end up neutral|I stay neutral], and the factor to consider is how deep a dip you could live with.',
     ],
     negative: [
@@ -77,8 +77,8 @@ const technical: Voice = {
     unsure: ['오늘은 읽을 차트가 마땅치 않아요.', "There isn't much of a chart to read today."],
   },
   agrees: [
-    '{who}, [방향은 같은데 저는 {gist}보다 지금 흐름을 봐요|{gist}보다 더 빠른 신호가 있어요].',
-    "{who}, [same direction, but I'd put today's trading ahead of|there's a quicker signal than] {gist}.",
+    '{who}, {gist} 얘기는 [시장 분위기와도 맞아떨어져요|제가 보는 신호와도 통해요].',
+    '{who}, I hear you on {gist}, and [the market is saying the same|my signals agree].',
   ],
   presses: ['그런데', 'But'],
   insists: ['그래도', 'Still,'],
@@ -94,7 +94,7 @@ const technical: Voice = {
     ],
     negative: [
       '[저는 부정이에요|돌아섰다는 신호가 없으니 부정이에요].',
-      "[I'm negative|No turn yet, so I'm negative].",
+      "[I'm negative|The trend is against it, so I'm negative].",
     ],
     unsure: [
       '읽을 수 있는 신호가 나올 때까지 저는 중립이에요.',
@@ -126,7 +126,7 @@ const fundamental: Voice = {
     '{who}이 본 {gist}에는 [장부에서도 찾을 수 있는 이유가 있어요|그럴 만한 까닭이 있어요].',
     '{who}, [the books offer a reason for|there is a cause behind] {gist}.',
   ],
-  presses: ['한 가지 궁금한 건,', 'One thing I do wonder:'],
+  presses: ['그래도 여쭙자면,', 'May I ask, though:'],
   insists: ['하지만', 'All the same,'],
   adds: ['한편', 'Meanwhile,'],
   closes: {

@@ -1,5 +1,5 @@
 import { withParticle, type Particle } from '@wontak/api/features/conversations/prompts/particles';
-import { crc32 } from 'node:zlib';
+import { hash } from 'node:crypto';
 import type { Dossier } from './dossier';
 
 /**
@@ -23,13 +23,15 @@ const blank = /\{(~?)(\w+)(?::(.+?))?\}/g;
 export const canWrite = (wording: Wording, { printed }: Dossier) =>
   [...wording.join().matchAll(blank)].every(([, , name = '']) => name in printed);
 
+/** From 0 up to 1, and always the same for one matter in one debate. A repeat debate draws afresh. */
+export const chance = (matter: string, { name, lastDebate }: Dossier) =>
+  hash('sha1', name + lastDebate + matter, 'buffer').readUInt8() / 256;
+
 export function write(wording: Wording, dossier: Dossier, words: Record<string, string> = {}) {
-  const seed = dossier.name + dossier.printed.previousPrice;
   return wording[dossier.language === 'ko' ? 0 : 1]
     .replace(/\[(.+?)\]/g, (_, choice: string) => {
       const options = choice.split('|');
-      // The prime breaks up the checksum's linearity, which would make every two-way choice fall alike.
-      return options[(crc32(seed + choice) % 1009) % options.length] ?? '';
+      return options[Math.floor(chance(choice, dossier) * options.length)] ?? '';
     })
     .replace(blank, (_, unsigned: string, name: string, ending = '') => {
       const printed = words[name] ?? dossier.printed[name] ?? '';

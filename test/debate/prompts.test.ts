@@ -118,6 +118,6 @@ test("the opening quotes the reader's latest question", () => {
     { speaker: 'moderator', text: '위험은 보통 수준이에요.' },
   ];
   expect(openingText(briefingOf('us', { prechat }))).toBe(
-    '애플 토론을 시작할게요. 현재가는 $254.63예요. “가장 큰 위험은?”이라는 질문에는 결론에서 답할게요.',
+    '애플 토론을 시작할게요. 현재가는 $254.63예요. “가장 큰 위험은?”이라는 질문은 결론에서 다룰게요.',
   );
 });

@@ -4,7 +4,7 @@ export const earningsExchanges = {
   betterProfit: {
     gist: ['이익 개선', 'the better profits'],
     objection: [
-      '{who}, 이익이 좋아진 건 맞지만 [이미 발표된 숫자는 시장도 다 알아요|좋은 실적이 주가까지 지켜 주지는 않아요].',
+      '{who}, [이익이 좋아진 건 맞지만|나아진 이익은 반갑지만] [이미 발표된 숫자는 시장도 다 알아요|좋은 실적이 주가까지 지켜 주지는 않아요|그건 지난 분기의 성적표예요].',
       "{who}, profits have improved, but [the market has already read that report|good results don't shield a price].",
     ],
     question: [

@@ -16,8 +16,23 @@ export const riskExchanges = {
       "{who}, you're right that swings say nothing about direction.",
     ],
   },
+  market: {
+    gist: ['시장 충격', 'a market shock'],
+    objection: [
+      '{who}, [시장을 따라 내린다면 오를 때도 따라 올라요|베타는 시장이 오를 때도 똑같이 작동해요].',
+      '{who}, [what follows the market down follows it up too|beta works the same way when the market rises].',
+    ],
+    question: [
+      '[시장이 밀린다는 전제부터가 가정 아닌가요|그건 이 종목보다 시장 걱정 아닌가요]?',
+      "[Isn't a falling market itself just an assumption|Isn't that a worry about the market more than this stock]?",
+    ],
+    concession: [
+      '{who}, 시장이 밀릴지는 [저도 모른다는 걸 먼저 말씀드릴게요|저도 알 수 없어요].',
+      "{who}, you're right, I don't know that the market will fall.",
+    ],
+  },
   fall: {
-    gist: ['낙폭', 'that fall'],
+    gist: ['낙폭', 'the depth of its falls'],
     objection: [
       '{who}, 그 낙폭은 [백미러에 비친 풍경이에요|가장 나빴던 구간만 잘라 낸 숫자예요].',
       '{who}, that fall is [the view in the rear mirror|the single worst stretch of the year].',
@@ -32,12 +47,15 @@ export const riskExchanges = {
     ],
   },
   calm: {
-    gist: ['차분한 움직임', 'the calm'],
+    gist: ['차분한 움직임', 'its steadiness'],
     objection: [
       '{who}, [조용하다고 안전한 건 아니에요|덜 흔들리면서 천천히 밀리는 종목도 있어요].',
       '{who}, [quiet is not the same as safe|a stock can sink slowly without ever shaking].',
     ],
-    question: ['덜 흔들린다는 게 오를 이유가 되나요?', 'Is being calm any reason for it to rise?'],
+    question: [
+      '[덜 흔들린다는 게 오를 이유가 되나요|차분하다는 것만으로 주가가 위로 가나요|안 다치는 것과 오르는 것은 다른 얘기 아닌가요]?',
+      '[Is being calm any reason for it to rise|Does a smooth ride mean it is going anywhere]?',
+    ],
     concession: [
       '{who}, 덜 흔들린다고 오르는 건 아니라는 [말은 맞아요|점은 받아들일게요].',
       "{who}, you're right that calm alone lifts nothing.",

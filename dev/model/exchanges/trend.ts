@@ -8,7 +8,7 @@ export const trendExchanges = {
       '{who}, a price that stands high is [a result, not a reason|only a record of where it has been].',
     ],
     question: [
-      '[나쁜 소식이 나오는 날에도 그 흐름이 버텨 줄까요|악재 하나에도 흐름은 뒤집히지 않나요|뜻밖의 악재 앞에서도 이동평균선이 힘을 쓸까요]?',
+      '[나쁜 소식이 나오는 날에도 그 흐름이 버텨 줄까요|악재가 하나 나와도 그 흐름이 이어질까요|뜻밖의 악재 앞에서도 이동평균선이 힘을 쓸까요]?',
       "[Would that trend survive a day of bad news|Can't one bad headline reverse a trend]?",
     ],
     concession: [
@@ -42,7 +42,7 @@ export const trendExchanges = {
       'Can you tell how much of that rise is earnings and how much is hope?',
     ],
     concession: [
-      '{who}, 상승이 실적 덕인지 기대 덕인지는 [차트로 못 가려요, 인정해요|차트가 말해 주지 않는 게 맞아요].',
+      '{who}, 상승이 실적 덕인지 기대 덕인지는 [솔직히 차트로 못 가려요|차트가 말해 주지 않죠, 인정해요].',
       "{who}, granted, the chart can't separate earnings from hope.",
     ],
   },
@@ -57,7 +57,7 @@ export const trendExchanges = {
       'Can the chart tell whether the business or the mood is to blame?',
     ],
     concession: [
-      '{who}, 왜 내렸는지까지는 [차트가 말해 주지 않아요, 인정해요|차트로 알 수 없는 게 맞아요].',
+      '{who}, 왜 내렸는지까지는 [차트가 말해 주지 않죠, 인정해요|솔직히 차트로 알 수 없어요].',
       '{who}, granted, the chart shows the fall and not its cause.',
     ],
   },

@@ -118,8 +118,8 @@ export const earningsPoints = about('earnings', [
     when: (f) => f.revenueGrowth >= 3 && f.revenueGrowth < 15,
     lean: 0.8,
     says: [
-      '분기 매출은 1년 전보다 {~revenueGrowth} 늘어 [화려하진 않아도 앞으로 가고 있어요|수요가 받쳐 주고 있어요].',
-      'Quarterly revenue grew {~revenueGrowth} on the year, [unspectacular but real progress|so demand is holding up].',
+      '분기 매출은 1년 전보다 {~revenueGrowth} 늘어 [꾸준히 앞으로 가고 있어요|수요가 받쳐 주고 있어요].',
+      'Quarterly revenue grew {~revenueGrowth} on the year, [which is real progress|so demand is holding up].',
     ],
     brief: [
       '분기 매출이 1년 전보다 {~revenueGrowth} 늘었어요.',

@@ -43,8 +43,8 @@ export const riskPoints = about('risk', [
       'Even in that short time, its deepest fall is already {maxDrawdown}.',
     ],
     brief: [
-      '상장한 지 얼마 안 됐는데 최대 낙폭이 {maxDrawdown:예요}.',
-      'Though newly listed, its deepest fall is already {maxDrawdown}.',
+      '상장 후 최대 낙폭이 벌써 {maxDrawdown:예요}.',
+      'Its deepest fall since listing is already {maxDrawdown}.',
     ],
     exchange: over.fall,
   },
@@ -98,7 +98,7 @@ export const riskPoints = about('risk', [
       '베타가 {beta:로} 시장보다 크게 움직여요.',
       "A beta of {beta} means bigger moves than the market's.",
     ],
-    exchange: over.swings,
+    exchange: over.market,
   },
   {
     when: (f) => f.beta > 0.8 && f.beta < 1.2,
@@ -111,7 +111,7 @@ export const riskPoints = about('risk', [
       '베타가 {beta:로} 시장과 비슷하게 움직여요.',
       'A beta of {beta} means it moves much like the market.',
     ],
-    exchange: over.swings,
+    exchange: over.market,
   },
   {
     when: (f) => f.beta >= 0 && f.beta <= 0.8,
@@ -186,7 +186,15 @@ export const riskPoints = about('risk', [
     exchange: over.debt,
   },
   {
-    when: (f) => Math.abs(f.usdKrwChange3m) > 0,
+    when: (f) => !(Math.abs(f.usdKrwChange3m) >= 2),
+    lean: -0.2,
+    says: [
+      '원·달러 환율이 지금의 {usdKrw}보다 내리면 주가가 그대로여도 원화 가치는 줄어요.',
+      "If the USD/KRW rate slips from today's {usdKrw}, it is worth less in won even at the same price.",
+    ],
+  },
+  {
+    when: (f) => Math.abs(f.usdKrwChange3m) >= 2,
     lean: -0.35,
     says: [
       '3개월 환율 변동이 {usdKrwChange3m}였는데, 달러 자산은 주가가 그대로여도 원화 가치가 달라져요.',

@@ -6,7 +6,7 @@ export const trendPoints = about('trend', [
     when: (f) => f.sma60Gap >= 1.5 && f.sma20Gap >= 0,
     lean: (f) => (f.sma60Gap >= 4 ? 1.6 : 0.9),
     says: [
-      '주가가 60일선보다 {~sma60Gap} 위에 있고 [20일선도 지키고 있어요|20일선도 발밑에 두고 있어요].',
+      '주가가 60일선보다 {~sma60Gap} 위에 있고 [20일선도 지키고 있어요|20일선까지 타고 가는 중이에요].',
       'The price is {~sma60Gap} above its 60-day average [and holding the 20-day line too|with the 20-day line under it as well].',
     ],
     brief: [
@@ -57,7 +57,6 @@ export const trendPoints = about('trend', [
   {
     when: (f) => Math.abs(f.sma60Gap) < 1.5,
     lean: 0,
-    urgent: true,
     says: [
       '주가가 60일선 대비 {sma60Gap:로} [선에 딱 붙어 있어요|딱 갈림길에 서 있어요].',
       'The gap to the 60-day average is just {sma60Gap}, so the price is [sitting right on the line|at a crossroads].',

@@ -162,16 +162,16 @@ export const unusualEarningsPoints = about('earnings', [
     when: (_, stock) => stock.isBasket,
     lean: 0,
     says: [
-      '이 상품의 값은 결국 따라가는 자산의 형편이 정해요.',
-      'In the end, its price is set by how the assets it follows are doing.',
+      '대신 규모를 보면 시가총액이 {marketCap:예요}.',
+      'What I can see is its size, a market cap of {marketCap}.',
     ],
   },
   {
     when: (_, stock) => stock.isBasket,
     lean: 0,
     says: [
-      '시가총액은 {marketCap}이고, 운용 보수처럼 오늘 자료에 없는 비용도 성과에 쌓여요.',
-      "Its market cap is {marketCap}, and fees, which today's evidence leaves out, add up over time.",
+      '이 상품의 값을 정하는 건 결국 기초자산의 형편이에요.',
+      'In the end, its price is set by how the assets it follows are doing.',
     ],
   },
   {

@@ -10,8 +10,8 @@ export const valuationPoints = about('valuation', [
     when: (f) => againstPeers(f) <= 0.85,
     lean: 0.75,
     says: [
-      'PER이 {per:로} 동종 기업 {peerPer}보다 낮아서, [주가에 담긴 기대가 크지 않아요|버는 돈에 비해 값이 무겁지 않아요].',
-      "Its PER is {per} against peers' {peerPer}, so [the price assumes rather little|it is priced lightly for what it earns].",
+      'PER이 {per:로} 동종 기업 {peerPer}보다 낮아서, [업종 안에서는 값이 가벼운 편이에요|같은 이익에 더 낮은 값이 매겨져 있어요].',
+      "Its PER is {per} against peers' {peerPer}, so [it is one of the cheaper names in its field|the same profit carries a lower price here].",
     ],
     brief: ['PER이 {per:로} 동종 기업 {peerPer}보다 낮아요.', "Its PER of {per} is under peers' {peerPer}."],
     exchange: over.cheap,
@@ -20,8 +20,8 @@ export const valuationPoints = about('valuation', [
     when: (f) => againstPeers(f) >= 1.2,
     lean: -0.75,
     says: [
-      'PER이 {per:로} 동종 기업 {peerPer}보다 높아서, [버는 돈에 비해 값이 무거워요|주가가 앞날의 성장을 미리 당겨 쓰고 있어요].',
-      "Its PER is {per} against peers' {peerPer}, so [it is priced heavily for what it earns|the price has borrowed from future growth].",
+      'PER이 {per:로} 동종 기업 {peerPer}보다 높아서, [업종 안에서는 값이 무거운 편이에요|남들보다 더 잘해야 설명되는 값이에요].',
+      "Its PER is {per} against peers' {peerPer}, so [it is one of the dearer names in its field|it has to outdo them to justify the price].",
     ],
     brief: ['PER이 {per:로} 동종 기업 {peerPer}보다 높아요.', "Its PER of {per} is over peers' {peerPer}."],
     exchange: over.dear,

@@ -22,7 +22,7 @@ const sentences: Record<Language, (opening: Opening) => (string | undefined)[]> 
     `${halted ? '거래정지 중이고, 마지막 주가는' : '현재가는'} ${withParticle(price, '이에요/예요')}.`,
     lastJudgment && `지난번 결론은 ‘${lastJudgment}’이었는데, 지금도 그런지 따져 볼게요.`,
     question
-      ? `${withParticle(`“${question}”`, '이라/라')}는 질문에는 결론에서 답할게요.`
+      ? `${withParticle(`“${question}”`, '이라/라')}는 질문은 결론에서 다룰게요.`
       : '위험, 추세, 실적 순서로 들어 볼게요.',
   ],
   en: ({ name, price, halted, lastJudgment, question }) => [
@@ -31,7 +31,7 @@ const sentences: Record<Language, (opening: Opening) => (string | undefined)[]> 
       : `On the table today is ${name}, at a price of ${price}.`,
     lastJudgment && `Last time we concluded ${lastJudgment}, so let's see if that still stands.`,
     question
-      ? `You asked, “${question}” and I'll answer that in the conclusion.`
+      ? `You asked, “${question}” and I'll come back to that in the conclusion.`
       : "We'll hear risk first, then trend, then earnings.",
   ],
 };
