@@ -1,7 +1,7 @@
 import type { Dossier } from './dossier';
 import { leadInto, write, type Wording } from './wording';
 
-const turningDown: Wording = ['다만', '[That said,|Then again,]'];
+const turningDown: Wording = ['다만', '[That said,|However,]'];
 const turningUp: Wording = ['그래도', '[Still,|Even so,]'];
 
 /** A sentence that already turns on a "but" reads badly behind another linking word. */

@@ -7,7 +7,7 @@ import { linkSentences } from './link';
 import type { Topic } from './points/point';
 import { answerOn, topics } from './topics';
 import { inBrief, signs, type Claim, type Table } from './views';
-import { holds, write, type Wording } from './wording';
+import { holds, leadInto, write, type Wording } from './wording';
 
 const terms: [RegExp, Metric][] = [
   [/\bper\b|p\/e/i, 'per'],
@@ -38,6 +38,14 @@ const lines = {
   offerDebate: [
     '어느 쪽이 더 무거운지는 토론에서 세 분석가와 따져 볼게요.',
     'In the debate, the three analysts will weigh these against the rest.',
+  ],
+  offerOthers: [
+    '토론에서는 있는 자료만으로 따져 볼게요.',
+    'The debate will work from the evidence that there is.',
+  ],
+  offerHoldings: [
+    '포트폴리오에 등록해 두시면 비중까지 함께 볼게요.',
+    'Once it is registered in your portfolio, I can take its weight into account.',
   ],
   cannotAnswer: [
     '저는 이 종목의 시세와 실적 자료에 있는 것만 답할 수 있어요. 위험, 실적, 가격 수준, 주가 흐름, 배당 가운데 어떤 게 궁금하세요?',
@@ -89,15 +97,18 @@ function worstRisk(evidence: Claim[], dossier: Dossier) {
 
 function answerTopic(topic: Topic, table: Table) {
   const { dossier } = table;
-  const { side, claims, verdict } = answerOn(topic, table);
+  const { side, claims, isKnown, verdict } = answerOn(topic, table);
   const known = inBrief(claims, dossier);
   const fresh = known.filter(({ sentence }) => !holds(dossier.chat, sentence));
   const evidence = fresh.length ? fresh : known;
-  const relevance = ({ urgent, lean }: Claim) => (urgent ? 10 : lean * signs[side]);
+  const relevance = ({ urgent, lean }: Claim) => (urgent ? 10 : lean * signs[side] || -Math.abs(lean));
   const strongest = evidence.toSorted((a, b) => relevance(b) - relevance(a)).slice(0, 2);
   const body =
     (topic === 'risk' && worstRisk(known, dossier)) || linkSentences(strongest, dossier, signs[side]);
-  const closing = namesFactor.test(body.join()) ? [] : [write(topics[topic].factor, dossier)];
+  const wayOn = topic === 'account' ? lines.offerHoldings : lines.offerOthers;
+  const closing = namesFactor.test(body.join())
+    ? []
+    : [write(isKnown ? topics[topic].factor : wayOn, dossier)];
   return [write(verdict, dossier), ...body, ...closing];
 }
 

@@ -6,7 +6,7 @@ import { serveModelStandIn } from './alone';
 
 const standIn = await serveModelStandIn();
 afterEach(standIn.heal);
-afterAll(standIn.stop);
+afterAll(() => standIn.stop());
 
 const { MODEL_BASE_URL: baseURL, MODEL_API_KEY, MODEL_NAME: model } = standIn.settings;
 const { messages } = prechatPrompt({

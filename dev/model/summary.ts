@@ -18,8 +18,8 @@ const deciders: Record<Side, Record<Analyst | 'both', Wording>> = {
   },
   negative: {
     both: [
-      '[실적과 주가 흐름이 함께 약해요|약한 실적이 내림세로 이어지고 있어요].',
-      '[Earnings and the trend are both weak|Weak earnings are feeding the downtrend].',
+      '[실적과 주가 흐름이 함께 약해요|실적도 주가 흐름도 아래를 가리켜요].',
+      '[Earnings and the trend are both weak|Earnings and the trend both point down].',
     ],
     technical: ['내림세가 멈췄다는 신호가 아직 없어요.', 'Nothing yet shows that the slide has ended.'],
     fundamental: ['실적이 지금 주가를 받쳐 주지 못해요.', 'Earnings do not support the price.'],

@@ -112,6 +112,8 @@ export function answerOn(topic: Topic, { dossier, views }: Table) {
     trend: views.technical.stance,
   };
   const side = sides[topic] ?? sideOf(totalLean(claims), 0.5);
-  const isKnown = topic === 'account' ? dossier.position !== 'none' : claims.length > 0;
-  return { side, claims, verdict: topics[topic][isKnown ? side : 'unknown'] };
+  // An urgent claim that leans neither way only says that evidence is missing.
+  const isKnown =
+    topic === 'account' ? dossier.position !== 'none' : claims.some(({ lean, urgent }) => lean || !urgent);
+  return { side, claims, isKnown, verdict: topics[topic][isKnown ? side : 'unknown'] };
 }

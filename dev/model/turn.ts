@@ -33,7 +33,7 @@ function stateView(table: Table, speaker: Analyst) {
   const others = view.claims.filter((claim) => !claim.urgent && claim.topic !== 'account');
   const supporting =
     view.stance === 'neutral'
-      ? [1, -1].flatMap((sign) => leaning(others, sign).slice(0, 1))
+      ? (speaker === 'risk' ? [-1, 1] : [1, -1]).flatMap((sign) => leaning(others, sign).slice(0, 1))
       : leaning(others, signs[view.stance]);
   // An analyst with little evidence keeps some for the later rounds.
   const room = urgent.length && !aside.length && others.length > 3 ? 3 : 2;

@@ -24,8 +24,8 @@ const risk: Voice = {
       '[I went looking for trouble and found less than I expected|My job is to find what can go wrong, and today the list is short].',
     ],
     neutral: [
-      '[저는 얼마나 벌지보다 틀렸을 때 얼마나 아플지부터 볼게요|경보를 울릴 정도는 아니지만 짚고 갈 곳은 있어요|좋은 얘기는 두 분께 맡기고, 저는 잘못될 경우를 볼게요].',
-      "[I'll start with how much it hurts if we are wrong|Nothing here sets off an alarm, but a few things need saying|I'll leave the hopes to my colleagues and look at what can go wrong].",
+      '[저는 얼마나 벌지보다 틀렸을 때 얼마나 아플지부터 볼게요|기대를 말하기 전에 짚고 갈 곳이 있어요|좋은 얘기는 두 분께 맡기고, 저는 잘못될 경우를 볼게요].',
+      "[I'll start with how much it hurts if we are wrong|A few things need saying before we get to the hopes|I'll leave the hopes to my colleagues and look at what can go wrong].",
     ],
     negative: [
       '[솔직히 마음이 편한 종목은 아니에요|수익을 말하기 전에 잃을 수 있는 크기부터 볼게요|저는 걱정부터 꺼내야겠어요].',

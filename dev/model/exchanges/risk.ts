@@ -27,7 +27,7 @@ export const riskExchanges = {
       "[Isn't a falling market itself just an assumption|Isn't that a worry about the market more than this stock]?",
     ],
     concession: [
-      '{who}, 시장이 밀릴지는 [저도 모른다는 걸 먼저 말씀드릴게요|저도 알 수 없어요].',
+      '{who} 말대로 시장이 밀릴지는 [저도 장담할 수 없어요|저도 알 수 없어요].',
       "{who}, you're right, I don't know that the market will fall.",
     ],
   },

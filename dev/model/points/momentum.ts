@@ -39,8 +39,8 @@ export const momentumPoints = about('trend', [
     when: (f) => f.rsi14 > 30 && f.rsi14 <= 45,
     lean: -0.6,
     says: [
-      'RSI는 {rsi14:로} [힘은 빠졌는데 바닥 신호는 아직이에요|단기적으로는 힘이 빠져 있어요].',
-      'RSI is {rsi14}: [weak, but not washed out|short of energy for now].',
+      'RSI는 {rsi14:로} [기운이 한풀 꺾여 있어요|당장은 힘이 빠져 있어요].',
+      'RSI is {rsi14}: [on the soft side|short of energy for now].',
     ],
     brief: ['RSI가 {rsi14:로} 힘이 약해요.', 'RSI is soft at {rsi14}.'],
     exchange: over.momentum,

@@ -43,8 +43,8 @@ export const riskPoints = about('risk', [
       'Even in that short time, its deepest fall is already {maxDrawdown}.',
     ],
     brief: [
-      '상장 후 최대 낙폭이 벌써 {maxDrawdown:예요}.',
-      'Its deepest fall since listing is already {maxDrawdown}.',
+      '신규 상장 종목인데 최대 낙폭이 벌써 {maxDrawdown:예요}.',
+      'Though newly listed, its deepest fall is already {maxDrawdown}.',
     ],
     exchange: over.fall,
   },

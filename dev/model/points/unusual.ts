@@ -193,7 +193,7 @@ export const unusualEarningsPoints = about('earnings', [
     lean: 0,
     urgent: true,
     says: [
-      '우선주라 의결권은 없지만, 기대는 실적은 보통주와 같은 회사의 것이에요.',
+      '우선주라 의결권은 없지만, 실적은 보통주와 같은 장부를 보면 돼요.',
       'These preferred shares carry no vote, but they rest on the same earnings as the common stock.',
     ],
   },

@@ -13,7 +13,10 @@ export const valuationPoints = about('valuation', [
       'PER이 {per:로} 동종 기업 {peerPer}보다 낮아서, [업종 안에서는 값이 가벼운 편이에요|같은 이익에 더 낮은 값이 매겨져 있어요].',
       "Its PER is {per} against peers' {peerPer}, so [it is one of the cheaper names in its field|the same profit carries a lower price here].",
     ],
-    brief: ['PER이 {per:로} 동종 기업 {peerPer}보다 낮아요.', "Its PER of {per} is under peers' {peerPer}."],
+    brief: [
+      'PER이 {per:로} 동종 기업 {peerPer}보다 낮아요.',
+      "Its PER of {per} is lower than peers' {peerPer}.",
+    ],
     exchange: over.cheap,
   },
   {
@@ -23,7 +26,10 @@ export const valuationPoints = about('valuation', [
       'PER이 {per:로} 동종 기업 {peerPer}보다 높아서, [업종 안에서는 값이 무거운 편이에요|남들보다 더 잘해야 설명되는 값이에요].',
       "Its PER is {per} against peers' {peerPer}, so [it is one of the dearer names in its field|it has to outdo them to justify the price].",
     ],
-    brief: ['PER이 {per:로} 동종 기업 {peerPer}보다 높아요.', "Its PER of {per} is over peers' {peerPer}."],
+    brief: [
+      'PER이 {per:로} 동종 기업 {peerPer}보다 높아요.',
+      "Its PER of {per} is higher than peers' {peerPer}.",
+    ],
     exchange: over.dear,
   },
   {
@@ -65,6 +71,15 @@ export const valuationPoints = about('valuation', [
     says: ['PER {per:는} 성장을 거의 기대하지 않는 값이에요.', 'A PER of {per} assumes almost no growth.'],
     brief: ['PER이 {per:로} 낮은 편이에요.', 'A PER of {per} is on the low side.'],
     exchange: over.cheap,
+  },
+  {
+    when: (f) => Number.isNaN(f.per) && (f.eps < 0 || f.netIncomeYear < 0),
+    lean: -0.35,
+    says: [
+      '적자라 PER을 계산할 수 없어서, 지금 주가를 받치는 건 앞날에 대한 기대예요.',
+      'With no profit there is no PER, so the price rests on hopes for later years.',
+    ],
+    brief: ['적자라 PER로는 값을 잴 수 없어요.', 'With no profit, there is no PER to measure it by.'],
   },
   {
     when: (f) => f.pbr > 0 && f.pbr < 1,
