@@ -1,8 +1,9 @@
 import { cast } from '@wontak/rules/cast';
+import { stockName } from '@wontak/rules/stock-name';
 import type { Prompt } from '../../../integrations/model/model';
 import { latestQuestion, type Briefing, type Turn } from './briefing';
 import { personaLines } from './personas';
-import { section } from './quote';
+import { quote, section } from './quote';
 import { isConcentrated } from './reader-part';
 import { secondTry } from './rules';
 import { promptMessages } from './shared';
@@ -34,6 +35,29 @@ const close = (colleague: string) => [
     'factor to consider that would change your mind.',
 ];
 
+/** A model that is spoken to answers; one that has only been instructed may recite its instructions. */
+function handOver({ sheet, language }: Briefing, { speaker, round, answers }: TurnRequest) {
+  const { name } = cast[speaker][language];
+  const stock = quote(stockName(sheet.stock, language), 80);
+  if (!answers)
+    return {
+      ko: `${name} 님, ${stock}의 앞으로 석 달을 어떻게 보세요?`,
+      en: `${name}, what do your figures say about the next three months for ${stock}?`,
+    }[language];
+  const colleague = cast[answers][language].name;
+  const cues =
+    round === 2
+      ? {
+          ko: `${name} 님, ${colleague} 님이 놓친 게 있나요?`,
+          en: `${name}, what has ${colleague} missed about ${stock}?`,
+        }
+      : {
+          ko: `${name} 님, ${colleague} 님의 반론을 듣고 난 결론은요?`,
+          en: `${name}, having heard ${colleague}, where do you come down on ${stock}?`,
+        };
+  return cues[language];
+}
+
 export function turnPrompt(briefing: Briefing, request: TurnRequest): Prompt {
   const { language } = briefing;
   const { speaker, round, answers, earlier, retry } = request;
@@ -51,6 +75,7 @@ export function turnPrompt(briefing: Briefing, request: TurnRequest): Prompt {
       briefing,
       transcriptPart(earlier, language),
       section('task', task, { kind: 'turn', speaker, round, answers }),
+      handOver(briefing, request),
     ),
     maxTokens: 600,
   };
