@@ -19,16 +19,21 @@ export function cutIntoChunks(text: string, count = 20) {
 
 /** Each event is due at a fixed time from the start, so a busy process does not stretch the reply. */
 export function writePaced(response: ServerResponse, events: string[], delayMs: number, onEnd: () => void) {
-  const startedAt = performance.now();
   let sent = 0;
-  function writeDue() {
-    if (response.destroyed) return;
-    const elapsed = performance.now() - startedAt;
-    const due = delayMs ? Math.floor(elapsed / delayMs) : events.length;
+  function writeUpTo(due: number) {
     if (due > sent) response.write(events.slice(sent, due).join(''));
     sent = due;
-    if (sent >= events.length) onEnd();
-    else setTimeout(writeDue, Math.ceil((sent + 1) * delayMs - elapsed));
   }
-  writeDue();
+  function finish() {
+    writeUpTo(events.length);
+    onEnd();
+  }
+  if (!delayMs) return finish();
+
+  const startedAt = performance.now();
+  const ticker = setInterval(() => writeUpTo(Math.round((performance.now() - startedAt) / delayMs)), delayMs);
+  setTimeout(() => {
+    clearInterval(ticker);
+    finish();
+  }, delayMs * events.length);
 }

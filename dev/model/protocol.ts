@@ -44,9 +44,11 @@ export function streamEvents(request: ChatRequest) {
   const event = (fields: object) => `data: ${opening},${JSON.stringify(fields).slice(1)}\n\n`;
   const choice = (delta: object, finishReason: string | null = null) =>
     event({ choices: [{ index: 0, delta, finish_reason: finishReason }] });
+  // Serialised once, since a reply has up to a hundred of these.
+  const [beforeText, afterText] = choice({ content: '\0' }).split(JSON.stringify('\0'));
   return {
     start: choice({ role: 'assistant', content: '' }),
-    text: (content: string) => choice({ content }),
+    text: (content: string) => beforeText + JSON.stringify(content) + afterText,
     end: (reply: string, finishReason: string) =>
       choice({}, finishReason) +
       (request.stream_options?.include_usage ? event({ choices: [], usage: usage(request, reply) }) : '') +
