@@ -1,5 +1,5 @@
 import { conversationsFeature } from '@wontak/api/features/conversations/feature';
-import { newMessage, storeMessage } from '@wontak/api/features/conversations/messages';
+import { newMessage, storeMessages } from '@wontak/api/features/conversations/messages';
 import { debatesFeature } from '@wontak/api/features/debates/feature';
 import { createApp } from '@wontak/api/http/app';
 import { listen } from '@wontak/api/http/listen';
@@ -149,15 +149,15 @@ test('300 pre-chat messages and 100 long notes leave the facts, this holding and
     holdings: [...others, { symbol: SAMSUNG, quantity: '1', note: note('배당 보고 샀음') }],
   });
   const prechatId = idOf(await ask(user, '첫 질문이에요'));
-  for (let position = 2; position < 300; position++) {
-    const draft = { speaker: position % 2 ? 'moderator' : 'user', round: 0, answers: null, citations: [] };
-    await storeMessage(
-      stack.db,
-      prechatId,
-      position,
-      newMessage({ ...draft, text: '긴 이야기 '.repeat(300) }, stack.clock.now()),
-    );
-  }
+  const draft = { round: 0, answers: null, citations: [], text: '긴 이야기 '.repeat(300) };
+  await storeMessages(
+    stack.db,
+    Array.from({ length: 298 }, (_, index) => ({
+      ...newMessage({ ...draft, speaker: index % 2 ? 'moderator' : 'user' }, stack.clock.now()),
+      conversationId: prechatId,
+      position: index + 2,
+    })),
+  );
   await ask(user, '환율이 오르면 어떻게 되나요?', { prechatId });
   const stream = await debate(user, { prechatId });
 

@@ -11,6 +11,7 @@ import {
   endOfRoundOne,
   eventually,
   freshModel,
+  idOf,
   ofType,
   receipt,
   saved,
@@ -42,7 +43,7 @@ test('a receipt, a replacement and a deletion each reach a stream on another pro
   const deleted = await debateUntil(user, endOfRoundOne);
   expect(ending(await replaced.finished)).toBe('replaced');
 
-  await other.as(user).delete(`/conversations/${deleted.events[0].conversationId}`);
+  await other.as(user).delete(`/conversations/${idOf(deleted)}`);
   expect(ending(await deleted.finished)).toBe('deleted');
 });
 
@@ -101,10 +102,10 @@ test('signalling survives a dropped database connection, and catches up on what 
     sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and application_name like 'wontak runner %'`,
   );
 
-  await receipt(user, missed);
-  expect(ending(await missed.finished)).toBe('done');
-  await receipt(bystander, later);
-  expect(ending(await later.finished)).toBe('done');
+  await user.delete(`/conversations/${idOf(missed)}`);
+  expect(ending(await missed.finished)).toBe('deleted');
+  await debate(bystander);
+  expect(ending(await later.finished)).toBe('replaced');
 });
 
 test('the sweep leaves a live debate alone, however long it has run', async () => {

@@ -2,8 +2,9 @@ import type { Language } from '@wontak/contracts/common';
 import type { WatchedCondition } from '@wontak/contracts/conditions';
 import type { Conclusion } from '@wontak/contracts/conversations';
 import { conditionInWords } from '@wontak/rules/conditions';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
+import { preparedOnce } from '../../db/prepared';
 import { conclusions, conditions, conversations } from '../../db/schema/conversations';
 
 /** A conclusion as it is stored: its conditions are put into words when it is read. */
@@ -33,16 +34,19 @@ export const toConclusion = (verdict: Verdict, language: Language): Conclusion =
 });
 
 export async function storeVerdict(db: Queryable, conversationId: string, symbol: string, verdict: Verdict) {
-  await db.insert(conclusions).values({ ...verdict, conversationId });
-  await db.insert(conditions).values(
-    verdict.conditions.map((condition, position) => ({
-      ...condition,
-      conversationId,
-      position,
-      symbol,
-      settledAt: null,
-    })),
-  );
+  const conclusion = db.$with('conclusion').as(db.insert(conclusions).values({ ...verdict, conversationId }));
+  await db
+    .with(conclusion)
+    .insert(conditions)
+    .values(
+      verdict.conditions.map((condition, position) => ({
+        ...condition,
+        conversationId,
+        position,
+        symbol,
+        settledAt: null,
+      })),
+    );
 }
 
 export const toWatchedCondition = ({
@@ -56,21 +60,25 @@ export const toWatchedCondition = ({
   settledAt: settledAt?.toISOString() ?? null,
 });
 
-export async function readVerdict(db: Queryable, id: string): Promise<Verdict | undefined> {
-  const rows = await db
+const selectVerdict = preparedOnce((db) =>
+  db
     .select()
     .from(conclusions)
     .innerJoin(conditions, eq(conditions.conversationId, conclusions.conversationId))
-    .where(eq(conclusions.conversationId, id))
-    .orderBy(conditions.position);
+    .where(eq(conclusions.conversationId, sql.placeholder('id')))
+    .orderBy(conditions.position)
+    .prepare('verdict'),
+);
+
+export async function readVerdict(db: Queryable, id: string): Promise<Verdict | undefined> {
+  const rows = await selectVerdict(db).execute({ id });
   return (
     rows[0] && { ...rows[0].conclusions, conditions: rows.map((row) => toWatchedCondition(row.conditions)) }
   );
 }
 
-/** The user's latest finished debate on a stock. */
-export async function readLastDebate(db: Queryable, userId: string, symbol: string) {
-  const [last] = await db
+const selectLastDebate = preparedOnce((db) =>
+  db
     .select({
       conversationId: conversations.id,
       judgment: conclusions.judgment,
@@ -79,8 +87,19 @@ export async function readLastDebate(db: Queryable, userId: string, symbol: stri
     })
     .from(conversations)
     .innerJoin(conclusions, revealedConclusion)
-    .where(and(eq(conversations.userId, userId), eq(conversations.symbol, symbol)))
+    .where(
+      and(
+        eq(conversations.userId, sql.placeholder('userId')),
+        eq(conversations.symbol, sql.placeholder('symbol')),
+      ),
+    )
     .orderBy(desc(conversations.createdAt))
-    .limit(1);
+    .limit(1)
+    .prepare('last_debate'),
+);
+
+/** The user's latest finished debate on a stock. */
+export async function readLastDebate(db: Queryable, userId: string, symbol: string) {
+  const [last] = await selectLastDebate(db).execute({ userId, symbol });
   return last && { ...last, at: last.at.toISOString() };
 }

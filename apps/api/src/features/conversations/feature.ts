@@ -12,9 +12,9 @@ import type { Feature } from '../feature';
 import { listHistory, ownConversation, readConversation, removeConversation } from './history';
 import { forgetOldAbandonments } from './runs/abandonment';
 import { failOrphans } from './runs/fail-runs';
-import { takeReceipt } from './runs/receipt';
+import type { Runs } from './runs/runs';
 
-export const conversationsFeature = (core: Core): Feature => ({
+export const conversationsFeature = (core: Core & { runs: Runs }): Feature => ({
   // Reads sweep their own records first, so that nobody is shown a dead process's run as still going.
   endpoints: [
     endpoint(listConversations, async ({ userId, query }) => {
@@ -26,7 +26,7 @@ export const conversationsFeature = (core: Core): Feature => ({
       return readConversation(core.db, userId, params.id);
     }),
     endpoint(deleteConversation, ({ userId, params }) => removeConversation(core, userId, params.id)),
-    endpoint(sendReceipt, ({ userId, params }) => takeReceipt(core, userId, params.id)),
+    endpoint(sendReceipt, ({ userId, params }) => core.runs.takeReceipt(userId, params.id)),
   ],
   jobs: [
     { name: 'fail-orphaned-conversations', cron: '* * * * *', atStart: true, run: () => failOrphans(core) },

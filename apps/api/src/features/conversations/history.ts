@@ -1,10 +1,11 @@
 import { Id, Instant } from '@wontak/contracts/common';
 import type { Conversation, ConversationSummary } from '@wontak/contracts/conversations';
-import { and, desc, eq, ne, notExists, sql } from 'drizzle-orm';
+import { and, desc, eq, ne, notExists, sql, type Placeholder } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
+import { preparedOnce } from '../../db/prepared';
 import { conclusions, conversations } from '../../db/schema/conversations';
 import { notFound } from '../../http/common-refusals';
 import { defineRefusal } from '../../http/refusal';
@@ -30,7 +31,7 @@ const summaryColumns = {
   createdAt: conversations.createdAt,
 };
 
-export const ownConversation = (userId: string, id: string) =>
+export const ownConversation = (userId: string | Placeholder, id: string | Placeholder) =>
   and(eq(conversations.id, id), eq(conversations.userId, userId));
 
 function olderThan(cursor: string) {
@@ -63,8 +64,8 @@ export async function listHistory(
   return { items, next: last ? `${last.createdAt}_${last.id}` : null };
 }
 
-export async function readConversation(db: Queryable, userId: string, id: string): Promise<Conversation> {
-  const [row] = await db
+const selectConversation = preparedOnce((db) =>
+  db
     .select({
       ...summaryColumns,
       language: conversations.language,
@@ -76,7 +77,12 @@ export async function readConversation(db: Queryable, userId: string, id: string
     })
     .from(conversations)
     .leftJoin(conclusions, revealedConclusion)
-    .where(ownConversation(userId, id));
+    .where(ownConversation(sql.placeholder('userId'), sql.placeholder('id')))
+    .prepare('conversation'),
+);
+
+export async function readConversation(db: Queryable, userId: string, id: string): Promise<Conversation> {
+  const [row] = await selectConversation(db).execute({ userId, id });
   if (!row) throw notFound();
   const [messages, verdict] = await Promise.all([readMessages(db, id), row.judgment && readVerdict(db, id)]);
   return {

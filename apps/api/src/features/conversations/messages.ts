@@ -1,7 +1,8 @@
 import type { Message } from '@wontak/contracts/conversations';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../db/connect';
+import { preparedOnce } from '../../db/prepared';
 import { messages } from '../../db/schema/conversations';
 
 export type MessageDraft = Omit<Message, 'id' | 'createdAt'>;
@@ -12,23 +13,31 @@ export const newMessage = (draft: MessageDraft, now: Date): Message => ({
   createdAt: now.toISOString(),
 });
 
-export async function storeMessage(
-  db: Queryable,
-  conversationId: string,
-  position: number,
-  message: Message,
-) {
-  await db
-    .insert(messages)
-    .values({ ...message, conversationId, position, createdAt: new Date(message.createdAt) });
+export type PlacedMessage = Message & { conversationId: string; position: number };
+
+export async function storeMessages(db: Queryable, placed: PlacedMessage[]) {
+  // One JSON parameter costs a fraction of what a row of parameters for each message does.
+  const rows = placed.map(({ conversationId, createdAt, ...row }) => ({
+    ...row,
+    conversation_id: conversationId,
+    created_at: createdAt,
+  }));
+  await db.execute(
+    sql`insert into ${messages} select * from json_populate_recordset(null::${messages}, ${JSON.stringify(rows)})`,
+  );
 }
 
-export async function readMessages(db: Queryable, id: string): Promise<Message[]> {
-  const rows = await db
+const selectMessages = preparedOnce((db) =>
+  db
     .select()
     .from(messages)
-    .where(eq(messages.conversationId, id))
-    .orderBy(messages.position, messages.createdAt);
+    .where(eq(messages.conversationId, sql.placeholder('id')))
+    .orderBy(messages.position, messages.createdAt)
+    .prepare('messages'),
+);
+
+export async function readMessages(db: Queryable, id: string): Promise<Message[]> {
+  const rows = await selectMessages(db).execute({ id });
   return rows.map(({ conversationId, position, createdAt, ...message }) => ({
     ...message,
     createdAt: createdAt.toISOString(),

@@ -14,7 +14,7 @@ async function beginDebate(deps: DebateDeps, request: StockRequest) {
     async (run) => {
       const verdict = await holdDebate(deps.model, briefing, run);
       return {
-        store: (transaction, id) => storeVerdict(transaction, id, symbol, verdict),
+        store: (id) => storeVerdict(deps.db, id, symbol, verdict),
         reveal: { type: 'conclusion', ...toConclusion(verdict, language) },
       };
     },

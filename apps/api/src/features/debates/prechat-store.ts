@@ -4,7 +4,7 @@ import { onlyRow } from '../../db/only-row';
 import { conversations } from '../../db/schema/conversations';
 import { defineRefusal } from '../../http/refusal';
 import { ownConversation } from '../conversations/history';
-import { newMessage, readMessages, storeMessage } from '../conversations/messages';
+import { newMessage, readMessages, storeMessages } from '../conversations/messages';
 import type { Tally } from '../conversations/speech';
 import { subjectColumns, type Subject } from '../conversations/subject';
 import { spendAllowance } from '../membership/usage';
@@ -50,7 +50,7 @@ export const storeQuestion = (db: Database, { userId, prechat, subject, text }: 
     const last = earlier.at(-1);
     if (last?.speaker === 'user' && last.text === text) return { id, question: last, thread: earlier };
     const question = newMessage({ speaker: 'user', round: 0, answers: null, text, citations: [] }, now);
-    await storeMessage(transaction, id, earlier.length, question);
+    await storeMessages(transaction, [{ ...question, conversationId: id, position: earlier.length }]);
     return { id, question, thread: [...earlier, question] };
   });
 

@@ -3,7 +3,7 @@ import type { PrechatEvent } from '@wontak/contracts/debates';
 import type { EventSink } from '../../http/event-stream';
 import { createBubble } from '../conversations/bubble';
 import type { GatedText } from '../conversations/gate/gate';
-import { newMessage, storeMessage } from '../conversations/messages';
+import { newMessage, storeMessages } from '../conversations/messages';
 import type { Briefing } from '../conversations/prompts/briefing';
 import { noOrdersReply, prechatPrompt } from '../conversations/prompts/prechat';
 import { emptyTally, failureCodeOf, speak, type Voice } from '../conversations/speech';
@@ -65,7 +65,7 @@ export async function beginAnswer(deps: DebateDeps, request: StockRequest & { te
         send({ type: 'delta', ...moderator, ...recite(delta) });
       });
       const message = newMessage({ ...moderator, answers: null, ...recite(said) }, clock.now());
-      await storeMessage(db, id, thread.length, message);
+      await storeMessages(db, [{ ...message, conversationId: id, position: thread.length }]);
       send({ type: 'message', ...message });
     } catch (error) {
       if (!signal.aborted) report(error);

@@ -6,6 +6,7 @@ import { createReplyReader } from './reply-reader';
 import { createRequestWriter } from './request';
 import { retryDelayMs, Stall } from './retry';
 import { createTransport, type StreamingResponse } from './transport';
+import { createTurnstile } from './turnstile';
 
 type ModelSettings = Pick<Settings, Extract<keyof Settings, `MODEL_${string}`>>;
 type CallOptions = Parameters<Model['stream']>[1];
@@ -20,6 +21,7 @@ export function createOpenAiModel(settings: ModelSettings): Model {
     logLevel: 'off',
   });
   const requests = createRequestWriter(settings.MODEL_NAME, settings.MODEL_REASONING_TOKENS);
+  const waitForTurn = createTurnstile();
 
   async function* callOnce(prompt: Prompt, { signal, onTokens }: CallOptions) {
     const call = new AbortController();
@@ -36,6 +38,7 @@ export function createOpenAiModel(settings: ModelSettings): Model {
         // A gateway's keep-alive comments say nothing about the model behind it.
         if (text !== undefined) stallTimer.refresh();
         if (text) yield text;
+        if (!reply.finishReason) await waitForTurn();
       }
       if (!reply.finishReason) throw new Error('The stream ended before the reply did');
       if (reply.finishReason !== 'stop') throw new ModelError('cutOff', reply.finishReason);

@@ -3,6 +3,15 @@ import { Agent as HttpsAgent } from 'node:https';
 import { Readable } from 'node:stream';
 import type { ClientOptions } from 'openai';
 
+const socketOptions = {
+  // Idle sockets carry the next round's calls, and are let go before most servers would close them.
+  keepAlive: true,
+  maxFreeSockets: Infinity,
+  timeout: 4000,
+  // While a reply waits to be read, its bytes gather in the kernel and cost this process nothing.
+  highWaterMark: 1,
+};
+
 /** A successful response, whose body is left as Node's own stream. */
 export class StreamingResponse extends Response {
   constructor(readonly incoming: IncomingMessage) {
@@ -16,8 +25,7 @@ export class StreamingResponse extends Response {
  */
 export function createTransport(baseUrl: string): ClientOptions['fetch'] {
   const Agent = new URL(baseUrl).protocol === 'https:' ? HttpsAgent : HttpAgent;
-  // Idle sockets carry the next round's calls, and are let go before most servers would close them.
-  const agent = new Agent({ keepAlive: true, maxFreeSockets: Infinity, timeout: 4000 });
+  const agent = new Agent(socketOptions);
 
   return async (url, { method, headers, body, signal } = {}) => {
     const incoming = await new Promise<IncomingMessage>((resolve, reject) => {

@@ -10,6 +10,10 @@ import { announceOutcome, RECONNECT_MS, runnerIsAlive } from './signals';
 // A literal, so that a prepared statement can still use the index of running conversations.
 export const isRunning = sql`${conversations.status} = 'running'`;
 
+/** Conditions that were never revealed must not be watched. */
+export const discardConditions = (db: Queryable, id: string) =>
+  db.delete(conditions).where(eq(conditions.conversationId, id));
+
 /** Fails those that are still running, so that of a receipt and any failure exactly one wins. Call it in a transaction. */
 export async function failRuns(transaction: Queryable, which: SQL | undefined, code: FailureCode, now: Date) {
   const failed = await transaction
@@ -29,8 +33,7 @@ export async function failRuns(transaction: Queryable, which: SQL | undefined, c
       announceOutcome,
     });
   for (const { conversationId, userId, failure } of failed) {
-    // Conditions that were never revealed must not be watched.
-    await transaction.delete(conditions).where(eq(conditions.conversationId, conversationId));
+    await discardConditions(transaction, conversationId);
     if (isAbandonment(failure)) {
       await transaction.insert(abandonedRuns).values({ conversationId, userId, abandonedAt: now });
     }

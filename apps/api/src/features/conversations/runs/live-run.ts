@@ -2,10 +2,10 @@ import type { FailureCode, RunEvent } from '@wontak/contracts/conversations';
 import type { FactSheet } from '@wontak/contracts/facts';
 import { once } from 'node:events';
 import type { Core } from '../../../core';
-import type { Queryable } from '../../../db/connect';
 import type { EventSink } from '../../../http/event-stream';
-import { newMessage, storeMessage, type MessageDraft } from '../messages';
+import { newMessage, type MessageDraft } from '../messages';
 import { emptyTally, failureCodeOf, type Tally } from '../speech';
+import type { MessageWriter } from './message-writer';
 import { openForReceipt, settleAsFailed } from './run-rows';
 import type { Outcome } from './signals';
 
@@ -21,7 +21,7 @@ export interface Run<Event> {
 
 /** What the reader pays for. It is stored before `closing`, and `reveal` is sent only after the receipt. */
 export interface RunResult<Event> {
-  store(transaction: Queryable, conversationId: string): Promise<void>;
+  store(conversationId: string): Promise<void>;
   reveal: Event;
 }
 
@@ -36,12 +36,12 @@ export interface LiveRun {
 
 /** Takes a stored run from `started` to `done` or `failed`. It never rejects. */
 export async function streamRun<Event>(
-  core: Core,
+  core: Core & { storeMessage: MessageWriter },
   { id, sheet, ending }: LiveRun,
   work: Work<Event>,
   sink: EventSink<Event | RunEvent>,
 ) {
-  const { db, clock, log, settings } = core;
+  const { clock, log, settings, storeMessage } = core;
   const { signal } = ending;
   const ended = signal.aborted || once(signal, 'abort');
   const tally = emptyTally();
@@ -64,7 +64,7 @@ export async function streamRun<Event>(
   function say(draft: MessageDraft) {
     signal.throwIfAborted();
     const message = newMessage(draft, clock.now());
-    enqueue(() => storeMessage(db, id, position++, message));
+    enqueue(() => storeMessage({ ...message, conversationId: id, position: position++ }));
     send({ type: 'message', ...message });
   }
 
@@ -75,10 +75,10 @@ export async function streamRun<Event>(
   try {
     send({ type: 'started', conversationId: id, ...sheet });
     result = await work({ signal, tally, send, say });
-    const { store } = result;
     await outbox;
     signal.throwIfAborted();
-    if (!(await openForReceipt(core, id, tally, (transaction) => store(transaction, id)))) end('interrupted');
+    await result.store(id);
+    if (!(await openForReceipt(core, id, tally))) end('interrupted');
     signal.throwIfAborted();
     // The receipt comes on a connection of its own, so from here the stream may drop without harm.
     sink.signal.removeEventListener('abort', onDisconnect);

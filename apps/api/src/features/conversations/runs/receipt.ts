@@ -1,6 +1,6 @@
 import type { Conversation, ConversationKind } from '@wontak/contracts/conversations';
 import type { Allowance } from '@wontak/contracts/membership';
-import { and, gte, lt } from 'drizzle-orm';
+import { and, gte, lt, sql } from 'drizzle-orm';
 import type { Core } from '../../../core';
 import { conversations } from '../../../db/schema/conversations';
 import { defineRefusal, Refusal } from '../../../http/refusal';
@@ -21,8 +21,19 @@ const notClosing = defineRefusal(409, 'not_closing', {
   en: 'There is no result to receive yet.',
 });
 
+interface Receipt {
+  userId: string;
+  id: string;
+  /** This process. It needs no announcement, which would make all receipts commit one at a time. */
+  runner: string;
+  onDone(): void;
+}
+
 /** Reveals and charges for a closing run. For one that has ended, it only tells how: `done` or `failed`. */
-export async function takeReceipt(core: Core, userId: string, id: string): Promise<Conversation> {
+export async function takeReceipt(
+  core: Core,
+  { userId, id, runner, onDone }: Receipt,
+): Promise<Conversation> {
   const now = core.clock.now();
   const own = ownConversation(userId, id);
   try {
@@ -31,11 +42,15 @@ export async function takeReceipt(core: Core, userId: string, id: string): Promi
         .update(conversations)
         .set({ status: 'done' })
         .where(and(own, isRunning, gte(conversations.receiptDueAt, now)))
-        .returning({ kind: conversations.kind, announceOutcome });
+        .returning({
+          kind: conversations.kind,
+          announced: sql`case when ${conversations.runner} <> ${runner} then ${announceOutcome} end`,
+        });
       if (run) await spendAllowance(transaction, userId, allowanceFor[run.kind], now);
       return run;
     });
-    if (!taken) await failRunsNow(core, and(own, lt(conversations.receiptDueAt, now)), 'no_receipt');
+    if (taken) onDone();
+    else await failRunsNow(core, and(own, lt(conversations.receiptDueAt, now)), 'no_receipt');
   } catch (error) {
     if (error instanceof Refusal) await failRunsNow(core, own, 'quota_exceeded');
     throw error;

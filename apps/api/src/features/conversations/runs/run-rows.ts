@@ -1,12 +1,12 @@
 import type { ConversationKind } from '@wontak/contracts/conversations';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Core } from '../../../core';
 import type { Queryable } from '../../../db/connect';
 import { conversations } from '../../../db/schema/conversations';
 import type { Tally } from '../speech';
 import { subjectColumns, type Subject } from '../subject';
 import { enforceAbandonmentLimits } from './abandonment';
-import { failRuns, isRunning } from './fail-runs';
+import { discardConditions, failRuns, isRunning } from './fail-runs';
 import type { Outcome } from './signals';
 
 export interface RunRequest {
@@ -17,44 +17,41 @@ export interface RunRequest {
 }
 
 /** Stores a new run in place of the user's running one. A refusal rolls back, and leaves that one going. */
-export const insertRun = (
+export async function insertRun(
   { db, clock }: Core,
   id: string,
   runner: string,
   { subject, ...request }: RunRequest,
-) =>
-  db.transaction(async (transaction) => {
-    const { userId, kind } = request;
-    // One user's starts take turns, so that each sees the one before it.
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('runs'), hashtext(${userId}))`);
-    const now = clock.now();
-    await failRuns(
-      transaction,
-      and(eq(conversations.userId, userId), eq(conversations.kind, kind)),
-      'replaced',
-      now,
-    );
-    await enforceAbandonmentLimits(transaction, userId, now);
-    await transaction
-      .insert(conversations)
-      .values({ ...request, ...subjectColumns(subject), id, runner, status: 'running', createdAt: now });
-  });
+) {
+  const { userId, kind } = request;
+  const now = clock.now();
 
-/** Stores the result, hidden, and starts the time for its receipt. False when the run has already ended. */
-export const openForReceipt = (
-  { db, clock, settings }: Core,
-  id: string,
-  tally: Tally,
-  storeResult: (transaction: Queryable) => Promise<void>,
-) =>
-  db.transaction(async (transaction) => {
-    const { rowCount } = await transaction
-      .update(conversations)
-      .set({ ...tally, receiptDueAt: new Date(clock.now().getTime() + settings.RECEIPT_WAIT_MS) })
-      .where(and(eq(conversations.id, id), isRunning));
-    if (rowCount) await storeResult(transaction);
+  async function insertUnlessRunning(on: Queryable) {
+    await enforceAbandonmentLimits(on, userId, now);
+    const { rowCount } = await on
+      .insert(conversations)
+      .values({ ...request, ...subjectColumns(subject), id, runner, status: 'running', createdAt: now })
+      .onConflictDoNothing();
     return Boolean(rowCount);
+  }
+
+  if (await insertUnlessRunning(db)) return;
+  const rivals = and(eq(conversations.userId, userId), eq(conversations.kind, kind));
+  await db.transaction(async (transaction) => {
+    // A parallel start may take the freed place first, and is then replaced in its turn.
+    do await failRuns(transaction, rivals, 'replaced', now);
+    while (!(await insertUnlessRunning(transaction)));
   });
+}
+
+/** Starts the time for the receipt. False when the run has already ended. */
+export async function openForReceipt({ db, clock, settings }: Core, id: string, tally: Tally) {
+  const { rowCount } = await db
+    .update(conversations)
+    .set({ ...tally, receiptDueAt: new Date(clock.now().getTime() + settings.RECEIPT_WAIT_MS) })
+    .where(and(eq(conversations.id, id), isRunning));
+  return Boolean(rowCount);
+}
 
 /** How each of these ended, or undefined for one that is still running. */
 export async function readOutcomes(db: Queryable, ids: string[]): Promise<(Outcome | undefined)[]> {
@@ -80,5 +77,7 @@ export const settleAsFailed = (
     await transaction.update(conversations).set(tally).where(eq(conversations.id, id));
     await failRuns(transaction, eq(conversations.id, id), code, clock.now());
     const [outcome = code] = await readOutcomes(transaction, [id]);
+    // They may have been stored just after something else failed the run.
+    if (outcome !== 'done') await discardConditions(transaction, id);
     return outcome;
   });

@@ -9,6 +9,8 @@ import type { EventSink } from '../../../http/event-stream';
 import { defineRefusal } from '../../../http/refusal';
 import { failRunsNow } from './fail-runs';
 import { streamRun, type LiveRun, type Work } from './live-run';
+import { createMessageWriter } from './message-writer';
+import { takeReceipt } from './receipt';
 import { insertRun, readOutcomes, type RunRequest } from './run-rows';
 import { listenForOutcomes, type Outcome } from './signals';
 
@@ -22,6 +24,7 @@ export async function openRuns(core: Core) {
   const live = new Map<string, LiveRun & { stored: boolean }>();
   const changes = new EventEmitter();
   const closed = new AbortController();
+  const storeMessage = createMessageWriter(core.db);
   let draining = false;
 
   const end = (id: string, outcome: Outcome | undefined) => outcome && live.get(id)?.ending.abort(outcome);
@@ -66,11 +69,14 @@ export async function openRuns(core: Core) {
       });
       run.stored = true;
       return async (sink: EventSink<Event | RunEvent>) => {
-        const { settled } = await streamRun(core, run, work, sink);
+        const { settled } = await streamRun({ ...core, storeMessage }, run, work, sink);
         if (!settled) void failWhenPossible(run.id);
         forget(run.id);
       };
     },
+
+    takeReceipt: (userId: string, id: string) =>
+      takeReceipt(core, { userId, id, runner: listener.runner, onDone: () => end(id, 'done') }),
 
     /** Refuses new runs and waits for those under way. Any left after `graceMs` fail as `interrupted`, free. */
     async drain(graceMs: number) {
