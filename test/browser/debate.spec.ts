@@ -45,7 +45,10 @@ test('a debate has nine analyst messages and a whole conclusion, and counts once
   await expect(card).toContainText('Not investment advice');
   await expectAccessible(page);
 
-  while (new URL(page.url()).pathname !== '/') await page.goBack();
+  for (const address of ['/prechat/005930', '/pick', '/']) {
+    await button(page, 'Back').click();
+    await expect(page).toHaveURL(address);
+  }
   await expect(shown(page, '1/3')).toBeVisible();
   await expect(button(page, /Samsung Electronics.*Today/)).toBeVisible();
 });

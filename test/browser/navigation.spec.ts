@@ -13,6 +13,16 @@ test('a deep link opens after sign-in and consent, and Back leads Home', async (
   await expect(heading(page, 'Home')).toBeVisible();
 });
 
+test('a link to a saved debate opens it after sign-in', async ({ page, stack }) => {
+  const owner = await stack.signIn({ language: 'en' });
+  const { events } = await owner.stream('/debates', { symbol: 'BRK.B' });
+  const address = `/debate/${events[0].conversationId}`;
+  await page.goto(address);
+  await signInOnScreen(page, stack, owner.email);
+  await expect(page.getByTestId('conclusion-card')).toBeVisible();
+  await expect(page).toHaveURL(address);
+});
+
 test('a member who opens Sign-in goes Home, unless the link names a screen', async ({ page, user: _ }) => {
   await page.goto('/sign-in?next=elsewhere');
   await expect(heading(page, 'Home')).toBeVisible();

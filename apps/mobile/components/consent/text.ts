@@ -25,8 +25,8 @@ export const useConsentText = defineText('consent', {
   },
   neverSent: { ko: '보내지 않는 정보', en: 'Never sent' },
   neverSentDetail: {
-    ko: '이름, 이메일, 계좌번호, 증권사 키, 보유 수량과 금액',
-    en: 'Your name, e-mail, account numbers, broker keys, quantities and balances',
+    ko: '이름, 이메일, 계좌번호, 증권사 키',
+    en: 'Your name, e-mail, account numbers and broker keys',
   },
   independent: { ko: 'AI 제공사와 무관해요', en: 'No tie to any AI provider' },
   independentDetail: {

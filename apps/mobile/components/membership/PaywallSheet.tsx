@@ -3,7 +3,7 @@ import type { Allowance } from '@wontak/contracts/membership';
 import { allowanceOf } from '@wontak/rules/allowance';
 import { formatDay } from '@wontak/rules/format-date';
 import { nextSeoulDayStart, seoulDay } from '@wontak/rules/seoul';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { meQuery } from '@/lib/queries/account';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { paywallClosed, type PaywallCause } from '@/lib/store/paywall';
@@ -30,11 +30,12 @@ function OpenPaywall({ allowance, symbol }: PaywallCause) {
   const { data: user } = meQuery.useQuery({}, { refetchOnMountOrArgChange: true });
   const standing = user && allowanceOf(user, allowance);
   const questionsLeft = user && allowance === 'debates' ? allowanceOf(user, 'prechat').left : 0;
+  const inPrechat = usePathname().startsWith('/prechat/');
   const close = () => dispatch(paywallClosed());
 
   function askModerator() {
     close();
-    router.navigate(symbol ? `/prechat/${symbol}` : '/pick');
+    if (!inPrechat) router.navigate(symbol ? `/prechat/${symbol}` : '/pick');
   }
 
   return (
