@@ -1,4 +1,6 @@
 import { conversations, messages } from '@wontak/api/db/schema/conversations';
+import { newMessage } from '@wontak/api/features/conversations/messages';
+import { createMessageWriter } from '@wontak/api/features/conversations/runs/message-writer';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -82,6 +84,20 @@ test('deleting a running debate stops it', async () => {
   await user.delete(pathOf(run));
   expect(ending(await run.finished)).toBe('deleted');
   await eventually(() => model.calls.filter(({ aborted }) => aborted)).toHaveLength(3);
+});
+
+test("a deleted debate's message does not fail those that share its insert", async () => {
+  const user = await stack.signIn();
+  const kept = await debate(user);
+  const store = createMessageWriter(stack.db);
+  const draft = { speaker: 'risk', round: 3, answers: null, text: `It's "quoted" \\ text`, citations: [] };
+  const writes = await Promise.allSettled(
+    [randomUUID(), idOf(kept)].map((conversationId) =>
+      store({ ...newMessage(draft, stack.clock.now()), conversationId, position: 10 }),
+    ),
+  );
+  expect(writes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+  expect((await saved(user, kept)).messages.slice(10)).toMatchObject([draft]);
 });
 
 test("nobody else can read, receive or delete a user's debate", async () => {

@@ -113,6 +113,20 @@ describe('a turn', () => {
   );
 
   test.for([
+    ['변동이 커요. 낙폭도 깊어요. 부채는 적어요. 환율도 봐야 해요.', 1],
+    ['변동이 커요. 낙폭도 깊어요.', 2],
+  ])('that runs into the token limit after "%s" keeps its whole sentences', async ([whole, calls]) => {
+    const stream = await debateWith(
+      firstTurn,
+      { chunks: [whole, ' 그리고 또'], finishReason: 'length' },
+      Infinity,
+    );
+    expect(turnsOf(stream)[0].text).toBe(whole);
+    expect(callsFor(firstTurn)).toHaveLength(calls);
+  });
+
+  test.for([
+    ['is always cut off early', { chunks: ['실적을 보면'], finishReason: 'length' }, 'model_unusable', 2],
     ['stays empty', { chunks: [] }, 'model_unusable', 2],
     ['is only ever advice', { chunks: ['지금 매수하세요.'] }, 'model_unusable', 2],
     ['keeps breaking off', { chunks: ['실적을 보면'], finishReason: null }, 'model_unavailable', 2],

@@ -3,6 +3,10 @@ import type { FailureCode } from '@wontak/contracts/conversations';
 import { ModelError, type Model, type Prompt } from '../../integrations/model/model';
 import type { Gate, GatedText } from './gate/gate';
 
+/** In sentences. */
+const SHORTEST_TURN = 2;
+const FULL_TURN = 4;
+
 export const emptyTally = () => ({ inputTokens: 0, outputTokens: 0, withheldSentences: 0 });
 export type Tally = ReturnType<typeof emptyTally>;
 
@@ -50,11 +54,19 @@ export async function speak(
   for (const retry of [false, true]) {
     if (retry) onRestart();
     const reader = voice.gate.open();
+    let sentences = 0;
+    const pass = (sentence: CitedText) => {
+      sentences++;
+      onSentence(sentence);
+    };
     try {
-      for await (const chunk of callModel(voice, promptFor(retry))) reader.push(chunk).forEach(onSentence);
-      reader.end().forEach(onSentence);
+      for await (const chunk of callModel(voice, promptFor(retry))) reader.push(chunk).forEach(pass);
+      reader.end().forEach(pass);
       if (usable(reader.result())) return reader.result();
     } catch (error) {
+      // A model that rambles into its token limit has had its say. The half sentence at the end is never read.
+      const rambled = error instanceof ModelError && error.cause === 'length';
+      if (rambled && sentences >= (retry ? SHORTEST_TURN : FULL_TURN)) return reader.result();
       if (retry || !isUnfinished(error)) throw error;
     } finally {
       voice.tally.withheldSentences += reader.result().withheld.length;
