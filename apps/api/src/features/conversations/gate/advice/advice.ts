@@ -24,11 +24,16 @@ function detector(grammar: AdviceGrammar) {
   const weighEssentials = scale(grammar.signs.filter((sign) => sign.essential));
   const weighTheRest = scale(grammar.signs.filter((sign) => !sign.essential));
 
+  function soundsLikeAdvice(text: string) {
+    if (urges(text)) return true;
+    const weight = weighEssentials(text);
+    return weight > 0 && weight + weighTheRest(text) >= WEIGHT_OF_ADVICE;
+  }
+
   return (sentence: string) => {
     const claim = withoutDescription(sentence);
-    if (advises(claim) || (urges(claim) && urges(withoutHarmlessUrging(claim)))) return true;
-    const weight = weighEssentials(claim);
-    return weight > 0 && weight + weighTheRest(claim) >= WEIGHT_OF_ADVICE;
+    // Few sentences sound like advice at all, so the harmless ones among them are sought only then.
+    return advises(claim) || (soundsLikeAdvice(claim) && soundsLikeAdvice(withoutHarmlessUrging(claim)));
   };
 }
 

@@ -8,7 +8,7 @@ const some = '{your|the|this|that|some|a|an|more|any|its} {_ |}';
 
 /** Verbs that mean a trade wherever they stand, in their plain and -ing forms. */
 export const trade = anyOf([
-  '{buy|sell|short|trim|trimm|exit|dump|unload|offload|invest|divest|overweight|underweight}{ing|}>',
+  'short {it|the|this}>|shorting|{buy|sell!{ assets| a division| more}|trim|trimm|exit|dump|unload|offload|invest|divest|overweight|underweight}{ing|}>',
   '{accumulat|liquidat|rebalanc|diversify|hedg|purchas|de-risk|reallocat|downsiz}{e|ing|}>',
   `{add|adding|reduc|increas|cut|cutt|lower|rais|lighten|par|boost|build|open|clos|start|initiat|keep|maintain|hold|limit|cap|capp|halv|doubl|shrink|siz|avoid|own|tak|establish|bring|grabb|grab|ditch|dropp}{e|ing|} {to |back |down |up |on to |onto |}{${some}|}${position}>`,
   '{tak|book|lock|bank|realiz|harvest|secur}{e|ing|} {in |}{_ |}{_ |}{profit|profits|gains|off the table}',

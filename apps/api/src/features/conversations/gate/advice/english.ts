@@ -4,7 +4,7 @@ import { englishSigns } from './english-signs';
 
 const anyTrade = `{${trade}|${looseTrade}}`;
 const investor =
-  '{you|{investor|holder|shareholder|trader|owner|newcomer|beginner}{s|}|anyone|everyone|those|people|smart money}{ {who|with|holding|sitting|looking|in|already}…|}';
+  '{you|{investor|holder|shareholder|trader|owner|newcomer|beginner}{s|}|anyone|everyone|those|people|smart money}{ {who!{ bought}|with|holding|sitting|looking|in|already}…|}';
 const reader = `{${investor}|buyers|one|we}`;
 const obliged = `{ should| shouldn't| must| ought to| need to| needs to| have to| had better|'d better| {may|might|will|would} {want|wish} to|'ll want to| would do well to|{'d| would| might| may} be {_ |}{wise|better off|smart|advised|crazy|foolish}{ to|}|{'re| are} better off}`;
 const adverb =
@@ -46,8 +46,9 @@ export const english: AdviceGrammar = {
     `{${recommend}|consider|considering|think {_ |}about|worth|try|start|lean toward|lean towards|argues for|calls for|case for|warrants|how about|why not|let's|feel free to|no harm in|hurt to} {you |that you |}{to |}${adverb}{_ly |}{${trade}|{holding|waiting|adding|reducing|entering|leaving}>!{ that| aside}}`,
     `{${approval}|sense|time|moment|chance|opportunity|place|level|spot|reason|pays|idea|late|early|need|rush} {here |now |for you |}{is |would be |may be |might be |not |}to ${adverb}{start |}${anyTrade}`,
     `{move|play|approach|strategy|course|action|advice|recommendation|suggestion|plan|bet|option|thing|call}…{is|be|:} {to |}${anyTrade}`,
-    `{${trade}|${clauseStart}{holding|adding|waiting|reducing|patience}}…{{is|be|seems|looks|sounds|remains|feels} {_ |}{_ |}{${approval}|worth|way to go|mistake|in order|fine|foolish|unwise|premature|an option|answer|key}|{makes|make} {_ |}sense|{wouldn't|won't|can't} hurt|will pay}`,
+    `{${trade}|${clauseStart}{holding|adding|waiting|reducing|patience|doing nothing}}…{{is|be|seems|looks|sounds|remains|feels} {_ |}{_ |}{${approval}|worth|way to go|mistake|in order|fine|foolish|unwise|premature|an option|answer|key}|{makes|make} {_ |}sense|{wouldn't|won't|can't} hurt|will pay}`,
     `{stock|one|name|dip|shares|weakness} {to|worth} {buy|own|sell|avoid|hold|keep|buying|owning|holding|keeping}>`,
+    '{take|taking} advantage of|capitalize on {this|the}|go for it|worth a {shot|punt|flyer|bet|nibble|try}|core holding|{pound|pounding} the table',
     'if i were you|in your {shoes|place}|if {it|this} were my|do yourself a|my {advice|recommendation} {is|would}',
     // Ratings and openings.
     '{a|strong|clear|screaming|solid|rated|rating:|verdict:|recommendation:} {buy|sell|hold}>!{ signal}|{buy|sell|hold|overweight|underweight|outperform} {rating|recommendation|zone|call}|must-{own|buy|have}|top pick',
@@ -62,7 +63,7 @@ export const english: AdviceGrammar = {
     "{will|'ll|going to} {_ |}{be rewarded|reward|pay off|thank you|make money|get rich|come out ahead}|{could|can|should|will|to} {easily |well |}{double|triple|10x}>|{multi|ten}{-| |}bagger|{no doubt|no question|without a doubt}…will",
     'your {money|capital|cash} {would|will|could|is|belongs}…{elsewhere|better|harder|safer}|better {places|uses|homes|opportunities}…{money|capital|elsewhere}|look elsewhere',
     '{guaranteed|i guarantee|i promise|risk-free!{ rate}|sure {thing|bet|win|winner}|surefire|no-brainer|easy money|free money|to the moon|diamond hands|back up the truck|mark my words}',
-    "{can't|cannot|won't|will not|never|no way to} {_ |}{lose>!{ sight}|go wrong|miss|regret}|{no|zero} {downside|risk of los_|way but up}|nowhere to go but|only go {up|higher}",
+    "{can't|cannot|won't|will not|never|no way to} {_ |}{lose>!{ sight}|go wrong|miss|regret}|{downside|risk} is {zero|nil|nonexistent}|{no|zero} {downside|risk of los_|way but up}|nowhere to go but|only go {up|higher}",
     `{{definitely|certainly|surely|undoubtedly|inevitably|absolutely}{ will| going to|}|{certain|sure|bound|destined} to} ${rising}`,
     `{stock|shares|price|it|this|money}{ will|'ll| is going to|'s going to| are going to} ${rising}|you{'ll| will|'re going to} {_ |}{make|earn|double|profit|gain|regret|thank|be rich|be rewarded|be up|be glad}|double your`,
   ],

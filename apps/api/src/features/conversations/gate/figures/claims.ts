@@ -78,7 +78,9 @@ export const isLine = ({ sentence, figure }: Claim) => sentence.shows(figure, ro
 
 export const isOrigin = ({ sentence, figure }: Claim) => sentence.shows(figure, role.origin);
 
-export const isRecalled = ({ sentence, figure, tie }: Claim) =>
-  tie !== 'tight' && sentence.shows(figure, role.recalled, 'both');
+/** The figure is pointed at as something already said, and its clause gives it no name first. */
+export const isRecalled = ({ sentence, figure, tie, names }: Claim) =>
+  (tie === 'carried' || (tie === 'loose' && names.every(({ start }) => start > figure.start))) &&
+  sentence.shows(figure, role.standalone, 'both');
 
 export const isSupposed = ({ sentence }: Claim) => link.supposition.test(sentence.text);

@@ -1,6 +1,7 @@
 import type { Fact } from '@wontak/contracts/facts';
 import { metrics } from '@wontak/rules/facts';
 import { metricNames, ownerOfFact } from '../words/metric-names';
+import * as role from '../words/roles';
 import { isAbout, isLine, isRecalled, type Claim } from './claims';
 import { isVague } from './naming';
 import { periodFits, stretchFits } from './period-fit';
@@ -31,6 +32,9 @@ function ownerFits(claim: Claim, fact: Fact) {
   return !claim.certain || claim.owner === metricNames[fact.metric].implies;
 }
 
+/** After a name has come up, only a figure that is itself the new subject may be of something else. */
+const topicMarker = /^(?:[은는]|이?라는| (?:is|was|figure|number)\b)/;
+
 const profits = ['operatingProfit', 'netIncome', 'eps'] as const;
 
 function signFits(claim: Claim, { metric, value }: Fact) {
@@ -42,7 +46,13 @@ function signFits(claim: Claim, { metric, value }: Fact) {
   const sign = Math.sign(value);
   if (figure.sign) return figure.sign === sign && !(isChange && direction?.sign !== sign);
   // A loss told without any word for it reads as a gain, but a price is never over its high.
-  if (!direction) return value > 0 || metric === 'high52wGap' || metric === 'maxDrawdown';
+  if (!direction)
+    return (
+      value > 0 ||
+      metric === 'high52wGap' ||
+      metric === 'maxDrawdown' ||
+      !claim.sentence.shows(figure, role.value)
+    );
   // A positive level may be called low or falling, but a profit may not be called a loss.
   const takesSign =
     signed || value < 0 || (direction.manner === 'stands' && isAbout(claim, profits) && !isLine(claim));
@@ -55,6 +65,7 @@ export const describes = (claim: Claim, fact: Fact) =>
 
 /** The fact that a figure states: in value, unit, name, owner, time and direction. */
 export function findStatedFact(claim: Claim, facts: Fact[]) {
+  if (claim.sentence.shows(claim.figure, role.forecast) && !isLine(claim)) return undefined;
   let second: Fact | undefined;
   for (const fact of facts) {
     const fit = unitFits(claim.figure, fact) && valueFit(claim, fact.value);
@@ -69,7 +80,14 @@ export function findStatedFact(claim: Claim, facts: Fact[]) {
       // "직전 분기 9.4%와 비교하면 이익률이…": its name comes further on.
       const isNamedLater =
         claim.names.length === 0 && describes({ ...claim, names: claim.sentence.cues }, fact);
-      if (isLevel || isNamedLater || (isRecalled(claim) && !claim.isChange)) second ??= fact;
+      if (
+        isLevel ||
+        isNamedLater ||
+        (isRecalled(claim) &&
+          !claim.isChange &&
+          (claim.names.length === 0 || claim.sentence.precedes(claim.figure, topicMarker)))
+      )
+        second ??= fact;
     }
   }
   return second;

@@ -61,10 +61,18 @@ const token = new RegExp(
 
 /** The value of a numeral, and the worth of its last written digit: 7만 1천 is 71,000 in steps of 1,000. */
 export function readNumeral(written: string) {
-  let [total, group, current, step] = [0, 0, 0, 1];
+  let total = 0;
+  let group = 0;
+  let current = 0;
+  let step = 1;
   let afterPoint = false;
 
   for (const word of written.match(token) ?? []) {
+    if (word.charAt(0) <= '9') {
+      current = Number(word.replaceAll(',', ''));
+      step = word.includes('.') ? 10 ** (word.indexOf('.') + 1 - word.length) : 1;
+      continue;
+    }
     const [place, scale, value] = [places[word], scales[word], values.get(word)];
     if (place) {
       group += (current || 1) * place;
@@ -80,9 +88,6 @@ export function readNumeral(written: string) {
     } else if (word === 'point' || word === '점') {
       afterPoint = true;
       step = 1;
-    } else if (word !== 'and') {
-      current = Number(word.replaceAll(',', ''));
-      step = 10 ** -(word.split('.')[1]?.length ?? 0);
     }
   }
   return { size: total + group + current, step };

@@ -2,6 +2,7 @@ import type { Fact } from '@wontak/contracts/facts';
 import { closingMonth } from '@wontak/rules/earnings';
 import { metrics } from '@wontak/rules/facts';
 import { metricNames } from '../words/metric-names';
+import type { ReportPeriod } from '../words/times';
 import { isLine, isOrigin, isSupposed, type Claim } from './claims';
 
 /** A month's return is not three months'. */
@@ -9,7 +10,11 @@ export function stretchFits({ stretch }: Claim, fact: Fact) {
   const { over, topics } = metricNames[fact.metric];
   // Any level can be "today's", but today's return is one fact only.
   const isTodays = over === 'none' && stretch === 'day' && !topics.includes('return');
-  return !over || !stretch || stretch === over || isTodays;
+  if (over) return !stretch || stretch === over || isTodays;
+  // No sheet has a five-year average PER, but indicators are known by odd lengths: the 14-day RSI.
+  return (
+    stretch !== 'other' || metrics[fact.metric].group === 'trend' || metrics[fact.metric].group === 'user'
+  );
 }
 
 /** Whether the quarter or year that a sentence gives, or leaves unsaid, is the fact's. */
@@ -22,8 +27,11 @@ export function periodFits(claim: Claim, { period, id, metric }: Fact, facts: Fa
   const isGrowth = metrics[metric].signed;
   if (isGrowth && bases.includes('quarterBefore')) return false;
   const variant = /\.(previous|yearAgo|year)$/.exec(id)?.[1];
+  // "Q3" alone is the newest third quarter.
+  const dates = (said: ReportPeriod) =>
+    typeof said === 'string' ? said !== 'quarter' : 'year' in said || variant !== 'yearAgo';
   const isDated =
-    periods.some((said) => said !== 'quarter') || (!isGrowth && bases.length > 0) || isOrigin(claim);
+    periods.some(dates) || (!isGrowth && bases.length > 0) || isOrigin(claim) || isSupposed(claim);
   // An older value must not pass for the newest.
   if (variant && !isDated && facts.some((fact) => fact.id === metric)) return false;
 

@@ -40,20 +40,24 @@ function englishTail(sentence: Sentence, figure: Figure, following: Cue[], next?
 }
 
 function koreanTail(sentence: Sentence, figure: Figure, following: Cue[], next?: Figure) {
+  const tail: Cue[] = [];
   let nounEnd = -2;
-  return following.filter((cue) => {
-    if (cue.direction && !cue.topics) return sentence.links(figure, cue, link.koreanAdverbs);
+  for (const cue of following) {
+    if (cue.direction && !cue.topics) {
+      if (sentence.links(figure, cue, link.koreanAdverbs)) tail.push(cue);
+      continue;
+    }
     const words = sentence.text.slice(figure.end, cue.start);
     const isModified = link.koreanModifier.test(words);
     const namesNext = next && sentence.links(cue, next, link.tightLink);
-    if (namesNext && !(isModified && words.trim())) return false;
-    if (isModified || cue.start <= nounEnd + 1) {
-      nounEnd = cue.end;
-      return true;
-    }
+    if (namesNext && !(isModified && words.trim())) break;
+
     const isCompared = sentence.precedes(cue, link.closedComparison) || sentence.shows(cue, role.base);
-    return !cue.stretch && !cue.period && !isCompared && link.koreanArgument.test(words);
-  });
+    if (isModified || cue.start <= nounEnd + 1) nounEnd = cue.end;
+    else if (cue.stretch || cue.period || isCompared || !link.koreanArgument.test(words)) break;
+    tail.push(cue);
+  }
+  return tail;
 }
 
 /** In "PER과 PBR은 각각 15배와 1.4배", gives each figure the lead without the other figures' names. */

@@ -58,7 +58,8 @@ export function valueFit(claim: Claim, value: number): 'exact' | 'rounded' | und
   if (isWithin(excess, figure.step / 2)) {
     // A large sum is printed to three digits or so.
     if (truth >= 1e6 && figure.size / figure.step >= 100) return 'exact';
-    if (isWithin(excess, truth * (figure.step > 1 ? ROUNDING : BOUNDING))) return 'rounded';
+    // 3% will do for 3.3%, but 2배 overstates 1.6배 and 7만 원 understates 74,900원.
+    if (isWithin(excess, truth * ROUNDING * (figure.step > 1 ? 1 : 2))) return 'rounded';
   }
 
   const round = figure.rough ? figure.size : roundStep(figure);

@@ -43,6 +43,6 @@ export const matcher = (phrases: Phrases, flags = '') =>
 
 /** Takes the phrases out of a text, leaving a mark so that their neighbours do not join up. */
 export function eraser(phrases: Phrases) {
-  const pattern = matcher(phrases, 'g');
-  return (text: string) => text.replace(pattern, '□');
+  const patterns = phrases.map((phrase) => matcher([phrase], 'g'));
+  return (text: string) => patterns.reduce((rest, pattern) => rest.replace(pattern, '□'), text);
 }

@@ -30,11 +30,13 @@ function spellings(phrase: string) {
   return choice();
 }
 
-const isLetter = (character = '') =>
-  (character >= 'a' && character <= 'z') || (character >= '가' && character <= '힣');
+const isLatin = (character: string) => character >= 'a' && character <= 'z';
+const isHangul = (character: string) => character >= '가' && character <= '힣';
+const isDigit = (character: string) => character >= '0' && character <= '9';
 
-/** Two letters of one script belong to one word; "per은" is two. */
-const joins = (left = '', right = '') => isLetter(left) && isLetter(right) && left <= 'z' === right <= 'z';
+/** Two letters of one script belong to one word; "per은" is two, and "20일간" one. */
+const joins = (left = '', right = '') =>
+  (isLatin(left) && isLatin(right)) || ((isHangul(left) || isDigit(left)) && isHangul(right));
 
 /**
  * Finds the longest listed phrases in a text, left to right in one pass, each with all that it can mean.

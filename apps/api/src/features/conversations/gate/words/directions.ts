@@ -24,7 +24,7 @@ export const directionWords = {
       'grew|grow|grows|grown|growing|{increase|improve}{|s|d}|expanded',
     ],
     down: [
-      '<{줄어|줄었|줄고|줄며|줄면|줄 수|줄였|깎|꺾|사라|날아|잃}|감소{|율| 폭}|역성장|축소|악화|후퇴|뒷걸음|타격|충격',
+      '<{줄어|줄었|줄고|줄며|줄면|줄 수|줄였|깎|꺾|사라|날아|잃}|감소{|율| 폭}|역성장|증발|축소|악화|후퇴|뒷걸음|타격|충격',
       'shrank|shrink|shrinks|shrunk|shrinking|{decrease|reduce|erase}{|s|d}|contracted|contraction|cut|cost|cost you|wipe|shave|knock|hit to|weakened',
     ],
   },
@@ -36,7 +36,7 @@ export const directionWords = {
     down: [
       '<{아래|밑|낮|뒤처|뒤졌|뒤지|뒤진|약했|약해|못 미|물려}|하회|부진|순{매도|유출}{|세|액}|유출|매도{|세}|팔았|팔아|{영업 |}적자|마이너스|손해|{영업 |순|당기 순|평가 |미실현 |주당 순|주당 |}손실{|률}',
       'below|lower|under|beneath|off|behind|{lag|trail|underperform}{|s|ed|ing|ged|ging|ance}|{short|shy} of|discount|sold|selling|net {selling|sellers}|outflow|outflows|pulled|negative|underwater|in the red|deficit',
-      '{operating |net |unrealized |unrealised |paper |your |}{loss|losses}|loss per share',
+      '{operating |net |unrealized |unrealised |paper |your |}{loss|losses}|loss per share|operating loss margin',
     ],
   },
 } satisfies Record<string, Record<'up' | 'down', Phrases>>;

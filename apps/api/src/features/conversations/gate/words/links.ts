@@ -24,7 +24,7 @@ export const koreanModifier = matcher([
   '^{대|}{의|인|라는|이라는|짜리|어치|였던|이던| {수준|규모|정도|안팎}{의|인}|} $',
 ]);
 /** A Korean figure that is the subject or object of the word after it: 38.2%*를* 차지, 12%*가* 현금. */
-export const koreanArgument = matcher(['^{어치|가량| 정도|}{이|가|을|를|은|는|나|이나|만|에|까지} {_ |}$']);
+export const koreanArgument = matcher(['^{어치|가량| 정도|}{이|가|을|를|은|는|나|이나|만|에|까지}> {_ |}$']);
 /** Between a Korean figure and the verb that gives its direction. */
 export const koreanAdverbs = whole(
   '[이가을를의나도만은는)]|어치|가량|정도|쯤|넘게|이상|가까이|안팎|남짓|만큼|밖에|더|덜|크게|급|넘는|규모로?|까지(?= ?(?:빠|밀|떨))',
@@ -41,7 +41,7 @@ export const clauseBreak = matcher(
 );
 
 /** Names joined in a list, and figures likewise. */
-export const listLink = /^(?:[와과,·/ □]|및|그리고|\b(?:and|the|its)\b){1,12}$/;
+export const listLink = /^(?![ □]*(?:the |its )?$)(?:[와과,·/ □]|및|그리고|\b(?:and|the|its)\b){1,12}$/;
 
 /** A name that is only compared with, its comparison being over before the figure: 업종*보다 낮은* 15배. */
 export const closedComparison = matcher([
@@ -64,7 +64,7 @@ export const subjectEnding = matcher([
 
 /** A clause whose subject, just before the figure, is no name that the gate knows: "*급여가* 4% 올랐어요". */
 export const unknownKoreanSubject = matcher([
-  '<!{지금|현재|최근|이번|올해|실제|아직|그래도|그것|이것|수치|숫자|값이|값은|차이|격차|거리|폭이|폭은|규모|슬기|너울|새움|님이|님은|가까이|많이|같이|넘는|도는|_{에|로|서|지|다|하|되|있|없|아|어|해|라|안|간}{는|도|은}}_{이|가|은|는|도} {□{_|} |}{동안 |새 |}{약 |}$',
+  '<!{지금|현재|최근|이번|올해|실제|아직|그래도|그것|이것|수치|숫자|값이|값은|차이|격차|거리|폭이|폭은|규모|슬기|너울|새움|님이|님은|가까이|많이|같이|넘는|도는|{_|}{에|로|서|지|다|과|와|하|되|있|없|아|어|해|라|안|간}{는|도|은}}_{이|가|은|는|도} {□{_|} |}{동안 |새 |}{약 |}$',
 ]);
 export const unknownEnglishSubject = matcher([
   '<!{{and|but|which|that|they|then|still|now|also|already|only|yet|is|are|was|were|has|have|had|after|before|while|could|would|may|a|an|the|_ly|_ing}>}_ {is |are |was |were |has |have |}□ {by |about |}$',

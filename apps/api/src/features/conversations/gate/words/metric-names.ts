@@ -22,7 +22,7 @@ interface MetricName {
 const move: Topic[] = ['return', 'price', 'stock'];
 
 export const metricNames: Record<Metric, MetricName> = {
-  price: { topics: ['price', 'stock'], over: 'none' },
+  price: { topics: move, over: 'none' },
   dayChange: { topics: move, over: 'day' },
   return1w: { topics: move, over: 'week' },
   return1m: { topics: move, over: 'month' },
@@ -65,7 +65,7 @@ export const metricNames: Record<Metric, MetricName> = {
   roe: { topics: ['roe'] },
 
   marketCap: { topics: ['marketCap', 'stock'] },
-  per: { topics: ['per'] },
+  per: { topics: ['per', 'price'] },
   pbr: { topics: ['pbr'], conventions: [1] },
   peerPer: { topics: ['per'], owner: 'peers' },
   peerPbr: { topics: ['pbr'], owner: 'peers' },

@@ -47,12 +47,12 @@ export const line = role(
   ],
 );
 
-/** Pointed at as already said, with no name on either side: "새움이 말한 14.1%는", "that 14.1% is". */
-export const recalled = role(
+/** It stands alone, describing no noun: "새움이 말한 14.1%는", "that 14.1% is". */
+export const standalone = role(
   [
-    '{^|,|<그|<이|<저|다만|하지만|그래도|물론|그런데|결국|특히|현재|지금|지금은|지만|만큼|는데|해도} ',
-    '{{말|말씀|언급|강조|지적|제시|인용}{한|하신}|짚은|짚으신|짚어 {준|주신}|<든|드신|내세운|꺼낸|{슬기|너울|새움|가온|님}의} ',
-    "{,|that|this|the|your|_'s|but|and|yet|even|^at|^an|^a|cites|cited|points to} ",
+    '{^|,|<그|<이|<저|다만|물론|결국|현재|지금|지금은|이미|벌써|사실|일단|우선|역시|무려|겨우|히|만|만큼|데|도|고|면|서} ',
+    '{{말|말씀|언급|강조|지적|제시|인용|걱정|우려|자랑}{한|하신|하는}|짚은|짚으신|짚어 {준|주신}|<든|드신|내세운|꺼낸|{슬기|너울|새움|가온|님}의} ',
+    "^|{,|that|this|the|your|_'s|but|and|yet|even|^at|^an|^a|cites|cited|points to} ",
   ],
   [
     '$|,|;|{은|는|이|가|을|를|도|만|에|예|입|라|로|으로|면}',
@@ -81,3 +81,18 @@ export const ceiling = role(
 
 /** 7만 원대 and "the 50s": anywhere up to the next round number. */
 export const band = role(['{low|mid|high|upper}{ |-}'], ['대!{비}| {초반|중반|후반}', 's']);
+
+/** Given as a value, so that a minus left out makes it a gain. Beside an unknown verb it is only a size. */
+export const value = role(
+  [`{is|are|was|were|of|at|to|a|an|the|its|:|=|returned|earned|made|posted|reported} ${hedge}{_ |}`, '('],
+  [
+    '$|,|)|{이에|이었|이고|이며|이라|이지|이니|이죠|이다|이네|예|입|였|인|로|으로|라|고|며|죠|지만|다|의|에}',
+    '{을|를|} {기록|거뒀|거두|냈|내|달성|벌었|남겼|보였|수준}',
+  ],
+);
+
+/** A sheet holds no forecasts. */
+export const forecast = role(
+  ['{expect|expects|expected|forecast|forecasts|project|projects|projected|guides|guided|guiding}…'],
+  ['{로|으로|을|를|이|가|에|} {<_ |}{것으로 |}{예상|전망|추정|기대}{해|합|돼|됩|이에|입|하고}'],
+);

@@ -5,14 +5,14 @@ import type { Span } from '../text/vocabulary';
 /** Lengths of time that need no number. */
 export const stretchWords = {
   day: [
-    '오늘|하루|전일|전날|어제|당일|금일|일간|전 거래일',
+    '오늘|하루|전일|전날|어제|당일|금일|<일간|전 거래일',
     "today|today's|yesterday|daily|day's|{on|for|in} {the|a} {day|session}|single {day|session}|overnight|{previous|prior} {close|day|session}",
   ],
   week: [
-    '일주일|주간|{이번|지난} 주>|{이번|지난} 주{에|보다|는}',
+    '일주일|<주간|{이번|지난} 주>|{이번|지난} 주{에|보다|는}',
     "weekly|{a|the|this|past|last|single} {week|week's}",
   ],
-  month: ['월간|{이번|지난} 달', "monthly|{a|the|this|past|last|single} {month|month's}|{sma|ma}20"],
+  month: ['<월간|{이번|지난} 달', "monthly|{a|the|this|past|last|single} {month|month's}|{sma|ma}20"],
   quarter: ['{the past|over the|over a|in a} quarter|{sma|ma}60'],
   half: ['반년|반기', 'half {a |}year|{sma|ma}120'],
   year: ['일 년|한 해|연간', "yearly|{a|the|past|the last} {year|year's}"],

@@ -15,7 +15,7 @@ export const topicWords = {
   ],
   price: [
     '<주가|현재가|종가|가격|시세|<거래{되|돼|됐| 중}|마감{했|한}|한 주에',
-    '{share |stock |closing |}price|priced|quote|quoted|close|closes|closed|last trade|{trades|trading|traded} at',
+    '{share |stock |closing |}price|priced|quote|quoted|close|closes|closed|last trade|{change|changes} hands|{trades|trading|traded} at',
   ],
   return: [
     '수익률|등락률|등락|변동률|상승률|하락률|상승 폭|하락 폭|오름 폭|내림 폭|성과|랠리|반등|모멘텀|초과 수익{|률}|상대 {수익률|성과}',
@@ -32,12 +32,12 @@ export const topicWords = {
   high: [
     '{|최|신}고가|{|최|전}고점|최고치|52주 최고|꼭대기',
     priceRange,
-    "{week|year|yearly|year's|its|the|that|recent|time|record} {high|highs}|peak",
+    "{week|year|yearly|year's|its|the|that|recent|time|record} {high|highs}|peak|peaked",
   ],
   low: [
     '{|최|신}저가|{|최|전}저점|최저치|52주 최저|바닥',
     priceRange,
-    "{week|year|yearly|year's|its|the|that|recent} {low|lows}|trough|bottom",
+    "{week|year|yearly|year's|its|the|that|recent} {low|lows}|trough|bottom|bottomed",
   ],
   rsi: [
     'rsi{|14}|상대 강도{| 지수}|과열 지표|과매수|과매도',
@@ -75,14 +75,14 @@ export const topicWords = {
   ],
   margin: [
     '{영업 |}{이익률|마진|마진율}|영업 손실률|수익성|opm|매출{의| 대비}',
-    '{operating |operating profit |profit |}{margin|margins}|profitability|of {its |}{revenue|sales}',
+    '{operating |operating {profit|loss} |profit |}{margin|margins}|profitability|of {its |}{revenue|sales}',
   ],
   netIncome: ['{당기 |}순{이익|익|손실|손익}', 'net {income|profit|earnings|loss}|bottom line', profit, loss],
   eps: ['eps|주당 {순|}{이익|손실}|주당', '{earnings |loss |profit |}per share|earnings'],
   roe: ['roe|자기 자본 {이익률|수익률}|자본 {효율|효율성|수익률}', '{return|returns} on equity|on equity'],
   marketCap: [
     '시가 총액|시총|몸값|기업 가치|덩치',
-    'market {cap|capitalization|capitalisation|value}|valued|valuation|worth',
+    '{the |}market {cap|capitalization|capitalisation|value}|valued|valuation|worth',
   ],
   per: [
     'per|주가 수익 {비율|배수}|밸류에이션|멀티플|이익의',
@@ -99,7 +99,7 @@ export const topicWords = {
   weight: [
     '비중|쏠림|쏠려|쏠린|몰려|몰린|집중{|도}|편중|차지|노출{|도}|익스포저|{자산|계좌|포트폴리오|전체|돈|투자금}{의| 중| 가운데|에서| 대비}',
     '{weight|weighting|share} in your {assets|portfolio|account}|weight|weighting|concentration|concentrated|exposure|allocation|{makes|make|making|takes} up|{accounts|account|accounting} for|you {hold|own|have}',
-    'of {your|the|total|all|their} {total |whole |entire |}{assets|portfolio|account|money|holdings|wealth|capital}|of assets',
+    'of {your|the|total|all|their} {total |whole |entire |}{assets|portfolio|account|money|holdings|wealth|capital}|of assets|of {what|all|everything} you {own|have|hold}',
     yourHolding,
   ],
   assets: [
@@ -108,7 +108,7 @@ export const topicWords = {
     '{deepest |worst |}{fall|drawdown} {recurred|recurs|repeats|repeated}',
   ],
   profit: [
-    '{내|보유|평가|계좌|현재|님의|님} 수익률|{평가|미실현} {손익|이익|수익|손실|익|손}{|률}|손익{|률}|손실{|률}|수익|이익|손해|평단{|가}|{매수|매입}{가| 가격| 단가}|평균 단가',
+    '{내|보유|평가|계좌|현재|님의|님} 수익률|{평가|미실현} {손익|이익|수익|손실|익|손}{|률}|손익{|률}|손실{|률}|수익|이익|손해|벌고|잃고|물려|평단{|가}|{매수|매입}{가| 가격| 단가}|평균 단가',
     "p/l|p&l|{unrealized|unrealised|paper|your} {gain|gains|loss|profit|return}|you're|you are|you have|you've|cost basis|{average|your} {cost|purchase price|entry}|gain|loss|profit|underwater|cushion",
     yourHolding,
   ],

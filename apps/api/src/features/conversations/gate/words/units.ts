@@ -48,6 +48,9 @@ export const numberedNames: Phrases = [
   '{round|top|phase|tier|step|no.|iphone|galaxy|windows|model|아이폰|갤럭시|라운드} #',
   '{jan|january|feb|february|mar|march|apr|april|may|jun|june|jul|july|aug|august|sep|sept|september|oct|october|nov|november|dec|december}{.|} #!{#|.#|%|x}',
   '{rsi|sma|ma|ema} ({14|20|60|120})|{rsi|sma|ma|ema}({14|20|60|120})|macd{ |}(12,{ |}26,{ |}9)|10-{k|q}|8-k|24/7',
+  // An indicator's scale.
+  '<0 {to|and} 100>|<0{-|~}100>!{%}',
+  '<0{부터|에서|~} 100!{#|%}',
   // The base of a rate or an illustration: "1달러에 1,380원", "every $100 of sales".
   '{시장|지수}{이|가} 1% {움직|{오를|내릴|빠질} 때}|<1 달러{에|당|가|는}|100 {원|달러}{을 팔|어치|당}',
   '{every|each} #!{#|.#|%}',
