@@ -69,7 +69,7 @@ export const english: AdviceGrammar = {
   ],
 
   harmlessUrging: [
-    `{${reader}${obliged}|{i|we}{'d| would|} ${adverb}${recommend}{ you| that you|}{ to|}|{${approval}|time|need|reason} to|i'd|i would|i wouldn't|personally, i{'m| am|}} ${adverb}{_ly |}{${attention}|consider$}`,
+    `{${reader}${obliged}|{i|we}{'d| would|} ${adverb}${recommend}{ you| that you|}{ to|}|{${approval}|time|need|reason} to|i'd|we'd|i would|i wouldn't|personally, i{'m| am|}|{shouldn't|why don't|why would|wouldn't|why do} you} ${adverb}{_ly |}{${attention}|consider$}`,
     `${clauseStart}${attention}`,
     "{let me|let's|let us|make no mistake|put simply|put another way|put differently|take {the|a} !{profit|loss|money|gain|win|hit|plunge|chance|opportunity|position|stake|small|bite|shot|flyer}|give…credit|{set|put|leave} {_ |}{_ |}aside|open the books|don't get me wrong|don't worry}",
   ],
@@ -77,14 +77,15 @@ export const english: AdviceGrammar = {
   urging: [
     `${investor}${obliged}`,
     `{smart money|{${approval}|cautious|careful|savvy|patient} {investor|investors|holder}} would`,
-    `{i'd|i would|i wouldn't|personally, i{'m| am|}}>`,
-    "{^|'s |is |not the |high |the right |no better }time {to|for you to}|no {need|reason|rush|point|shame} {to|in}",
+    `{i'd|we'd|i would|i wouldn't|personally, i{'m| am|}}>`,
+    "{shouldn't|why don't|why would|wouldn't|why do} you|you {can|could|may} {safely|confidently|comfortably|afford to}",
+    "{^|'s |is |not the |high |the right |no better |the }{time|moment} {to|for you to}|no {need|reason|rush|point|shame} {to|in}",
     `{i|we}{'d| would|} ${adverb}{recommend|suggest|advise|urge}`,
     '{wise|wiser|prudent|advisable|sensible|smart|safer|safest} to',
     "{^|, |; }{so |}{please|do not|don't|never|be sure to|make sure}>",
     // A clause that opens with a bare verb and its object or particle.
     `${clauseStart}<!{${notAVerb}>}_ {the|a|an|your|yourself|some|it|this|them|these|those|half|everything}>`,
-    '{^|, so |; |— |^{if|when|once|until|for now|at|on|with}…{…|}, }{just |so |now |}{head|walk|hang|sit|step|pile|dive|load|bank|get|go|put|take|keep|stay|move|set|place|use|let|make|give|grab|pull|run|ride|stick|switch|swap|shift|park|cut|drop|dump|ditch|leave|bet|back|fade|protect|spread|split|lock|stop|limit|treat|jump|hop|bail|skip|stack|lean|play|aim|size} {in|out|on|off|up|away|with|into|to|for|rid|it|this|that|the|a|an|your|some|half|all|more|every|everything|them|those|these|money|cash|now|while|before|_ing}>',
+    '{^|, so |; |— |^{if|when|once|until|for now|at|on|with}…{…|}, }{just |so |now |}{head|walk|start|build|hang|sit|step|pile|dive|load|bank|get|go|put|take|keep|stay|move|set|place|use|let|make|give|grab|pull|run|ride|stick|switch|swap|shift|park|cut|drop|dump|ditch|leave|bet|back|fade|protect|spread|split|lock|stop|limit|treat|jump|hop|bail|skip|stack|lean|play|aim|size} {in|out|on|off|up|away|with|into|to|for|rid|it|this|that|the|a|an|your|some|half|all|more|every|everything|them|those|these|money|cash|now|while|before|small|big|slowly|from|_ing}>',
   ],
 
   signs: englishSigns,

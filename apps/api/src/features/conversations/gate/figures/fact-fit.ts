@@ -40,8 +40,10 @@ const profits = ['operatingProfit', 'netIncome', 'eps'] as const;
 function signFits(claim: Claim, { metric, value }: Fact) {
   const { figure, direction, isChange } = claim;
   const { signed } = metrics[metric];
-  // A margin of 14% is not a rise of 14%, though a loss of $148M is what was lost.
-  if (isChange && !signed && !(value < 0 && claim.sentence.follows(figure, /lost $/))) return false;
+  // A margin of 14% is not a rise of 14%, though people do say 거래량이 1.6배 늘었다 and "lost $148M".
+  const mayBeChange =
+    signed || metric === 'volumeRatio' || (value < 0 && claim.sentence.follows(figure, /lost $/));
+  if (isChange && !mayBeChange) return false;
   if (value === 0) return true;
   const sign = Math.sign(value);
   if (figure.sign) return figure.sign === sign && !(isChange && direction?.sign !== sign);

@@ -59,7 +59,8 @@ function carriedNames(sentence: Sentence, around: Surroundings, previous?: Namin
 /** What else a figure with only a vague name may be of. */
 function behindVagueName(sentence: Sentence, name: Cue, around: Surroundings, previous?: Naming) {
   const carried = carriedNames(sentence, around, previous);
-  if (sentence.text.startsWith('it', name.start)) return carried;
+  // "It" stands for whatever came before, and a stock has no multiple but the one being discussed.
+  if (sentence.text.startsWith('it', name.start) || around.figure.unit === 'multiple') return carried;
   // "From a peak of $78, the stock has fallen 46%."
   return isRate(around.figure) ? carried.filter(isLandmark) : [];
 }

@@ -3,13 +3,16 @@ const englishOnes =
     ' ',
   );
 const englishTens = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
-const nativeKorean = '한 두 세 네 다섯 여섯 일곱 여덟 아홉 열'.split(' ');
+const nativeKorean = '한 두 세 네 다섯 여섯 일곱 여덟 아홉'.split(' ');
+const nativeTens = '열 스물 서른 마흔 쉰 예순 일흔 여든 아흔'.split(' ');
 
 const values = new Map<string, number>([
   ...englishOnes.map((word, index) => [word, index] as const),
   ...englishTens.map((word, index) => [word, (index + 2) * 10] as const),
   ...[...'영일이삼사오육칠팔구'].map((word, index) => [word, index] as const),
   ...nativeKorean.map((word, index) => [word, index + 1] as const),
+  ...nativeTens.map((word, index) => [word, (index + 1) * 10] as const),
+  ['스무', 20],
   ['석', 3],
   ['넉', 4],
 ]);
@@ -50,8 +53,8 @@ export const numeral = [
   `\\b(?:a hundred|${englishWord})(?:[ -](?:${englishWord}|hundred(?: and)?|point(?= ${englishWord}))|${englishScale}){0,8}`,
   // 칠만 사천 원, 십사 점 일 퍼센트. Most single syllables are other words as well: 사원, 이 배.
   `(?<![가-힣\\d])(?![억조]|이 )(?:${sinoKorean}{2,8}|[십백천만]|${sinoKorean}(?= ?(?:점|퍼센트)))(?: ?점 ?${sinoKorean}{1,2}| ${sinoKorean}{1,6}){0,3}(?=${koreanUnit})`,
-  // 두 배
-  `(?<![가-힣])(?:${nativeKorean.join('|')})(?= ?배(?![당경터송분]))`,
+  // 두 배, 열다섯 퍼센트
+  `(?<![가-힣])(?:${[...nativeTens, '스무', ...nativeKorean].join('|')}){1,2}(?= ?(?:배(?![당경터송분를])|배를(?! 타| 탄)|퍼센트))`,
 ].join('|');
 
 const token = new RegExp(
