@@ -16,6 +16,11 @@ function nameFits(claim: Claim, fact: Fact) {
       name.topics?.some((topic) => topics.includes(topic)) &&
       (!window || (windowSaid ?? name.window ?? window) === window),
   );
+  // A position's gain, with no period given, is the user's own and not the stock's.
+  const isOfPosition = claim.names.some(
+    ({ topics: said }) => said?.includes('weight') && said.includes('profit'),
+  );
+  if (isOfPosition && !claim.stretch && fact.unit === 'percent' && topics.includes('stock')) return false;
   // "현금은 12%" and "외국인이 3,250억 원" say whose, and that is name enough.
   const ownerSuffices = claim.tie === 'carried' || claim.names.every((name) => isVague(name) || name.owner);
   return (

@@ -39,7 +39,11 @@ export function ownerOf(
     return { owner: before.owner, certain: true, isYardstick: !isSubject };
   }
   const after = tail.find((cue) => cue.owner);
-  if (!after) return { owner: before?.owner ?? previous?.owner, certain: false };
+  // "Cheaper than peers, 15x against 18x": the second figure is of whoever was compared with.
+  const compared = sentence.shows(figure, role.origin)
+    ? sentence.cuesIn(0, figure.start).findLast((cue) => cue.owner)
+    : undefined;
+  if (!after) return { owner: (before ?? compared ?? previous)?.owner, certain: false };
   // In Korean the word after may be a new subject, except in "자산의 12%가 현금".
   const isShare = isRate(figure) && names.some((name) => name.topics?.includes('assets'));
   return { owner: after.owner, certain: !sentence.isKorean || isShare, isYardstick: true };

@@ -39,7 +39,7 @@ const anyAmount = matcher(
 
 /** 15:30, 2027-01-07, 10-for-1, 1), a KRX code, and digits in a word such as HBM3E or Q3, but not PER15. */
 const code =
-  /\d{1,2}:\d\d|\d{4}[-./]\d{1,2}[-./]\d{1,2}|\d{1,3}-for-\d|(?<![\d.,])0\d[\da-z]{4}|\b(?!per\d|pbr\d|rsi\d\d\.|roe\d|eps\d|krw\d|usd\d)[a-z]{1,12}\d[a-z\d]{0,12}/g;
+  /\d{1,2}:\d\d|\d{4}[-./]\d{1,2}[-./]\d{1,2}|\d{1,3}-for-\d|(?<![\d.,])0\d[\da-z]{4}|\b(?!per\d|pbr\d|rsi(?!14\b)\d|roe\d|eps\d|krw\d|usd\d)[a-z]{1,12}\d[a-z\d]{0,12}/g;
 const year = /^(?:19[89]|20[0-4])\d$/;
 const rangeMark = /^(?: ?[~-] ?| to | and |에서 )$/;
 

@@ -14,7 +14,7 @@ export const tightLink = whole(
 
 /** Words after which an English phrase still describes the figure before it: "11.4% *over the past* 3 months". */
 export const englishTail = whole(
-  String.raw`\b(?:s|of|in|on|for|over|from|than|during|across|within|since|its|the|a|an|your|our|their|past|last|latest|recent|same|total|trailing|annuali[sz]ed|net|just|only|so far|alone|worth|away)\b`,
+  String.raw`\b(?:s|of|in|on|for|over|from|than|during|across|within|since|its|the|a|an|your|our|their|past|last|latest|recent|same|total|trailing|annuali[sz]ed|net|just|only|so far|alone|worth|away|more|less)\b`,
   18,
 );
 

@@ -97,13 +97,13 @@ export const topicWords = {
     '{dividend|distribution}{|s| yield}|yield|yields|yielding',
   ],
   weight: [
-    '비중|쏠림|쏠려|쏠린|몰려|몰린|집중{|도}|편중|차지{|하는 비율}|노출{|도}|익스포저|{자산|계좌|포트폴리오|전체|돈|투자금}{의| 중| 가운데|에서| 대비}',
+    '비중|쏠림|쏠려|쏠린|몰려|몰린|집중{|도}|편중|차지{|하는 비율}|노출{|도}|익스포저|{{총|전체 |내 |}자산|계좌|포트폴리오|전체|돈|투자금}{의| 중| 가운데|에서| 대비}',
     '{weight|weighting|share} in your {assets|portfolio|account}|weight|weighting|concentration|concentrated|exposure|allocation|{makes|make|making|takes} up|{accounts|account|accounting} for|you {hold|own|have}',
     'of {your|the|total|all|their} {total |whole |entire |}{assets|portfolio|account|money|holdings|wealth|capital}|of assets|of {what|all|everything} you {own|have|hold}',
     yourHolding,
   ],
   assets: [
-    '<{총|전체 |내 |}자산|계좌|포트폴리오|{자산|계좌|포트폴리오}{의|에서}',
+    '<{총|전체 |내 |}자산|계좌|포트폴리오|{{총|전체 |내 |}자산|계좌|포트폴리오}{의|에서}',
     '{of |}{your |total |your total |the |}{assets|portfolio|account}|cost you',
     '{deepest |worst |}{fall|drawdown} {recurred|recurs|repeats|repeated}',
   ],

@@ -32,8 +32,8 @@ export const unitWords: [unit: WrittenUnit, words: string, worth?: number][] = [
 
 /** After these a number is a period, a date, a count or a rank. */
 export const counters: Phrases = [
-  '년|개년|개월|달!{러}|주|거래일|영업일|일!{ 때|까| 뿐| 만큼| 정도| 경우}|월|분기|반기|시|분|초!{반|과}|q|h',
-  '개|곳|명|번|가지|차|회|건|위!{에|로|를|라|면|쪽|예요|입니다|>}|라운드|단계|종목|세대|나노|단>|등|인>!{ _}|대 {기업|지수|리스크|요인}|이평|봉',
+  '년|개년|개월|달!{러|성}|주!{변|가|위}|거래일|영업일|일!{ 때|까| 뿐| 만큼| 정도| 경우}|월|분기|반기|시!{점|장}|분!{명|위}|초!{반|과}|q|h',
+  '개!{선}|곳|명|번|가지|차!{이}|회!{복}|건|위!{에|로|를|라|면|쪽|예요|입니다|>}|라운드|단계|종목|세대|나노|단>|등|인>!{ _}|대 {기업|지수|리스크|요인}|이평|봉',
   '{trading |business |calendar |straight |consecutive |full |fiscal |more |}{day|week|month|quarter|year|session|hour|minute}{s|}',
   '{d|w|y|wk|mo|yr|st|nd|rd|th|am|pm|a.m.|p.m.|nm|g|dma|sma|ma}',
   '{other |key |main |recent |largest |}{analysts|stocks|holdings|companies|peers|names|reasons|things|factors|risks|rounds|headlines|notes|shares|positions|sectors}',
@@ -42,18 +42,21 @@ export const counters: Phrases = [
   '{,|/|·|~|-} #{{,|/|·} #|} {일|주|개월|분기|년|월}',
 ];
 
+const digit = '{0|1|2|3|4|5|6|7|8|9}';
+const smallCount = `${digit}{${digit}|}!{${digit}|{.|,}${digit}|%|x|b|{ |}{percent|times|billion|million|dollars|won|원|배|조|억|만}}`;
+
 /** Before these a number is part of a name or a date. */
 export const numberedNames: Phrases = [
   '{s&p|nasdaq|kospi|kosdaq|russell|nikkei|dow|fortune|코스피|코스닥|나스닥|러셀|krx}{ |-|}{30|50|100|150|200|225|300|500|2000}!{#|.#|,#|%}',
-  '{round|top|phase|tier|step|no.|iphone|galaxy|windows|model|아이폰|갤럭시|라운드} #',
-  '{jan|january|feb|february|mar|march|apr|april|may|jun|june|jul|july|aug|august|sep|sept|september|oct|october|nov|november|dec|december}{.|} #!{#|.#|%|x}',
+  `{round|top|phase|tier|step|no.|iphone|galaxy|windows|model|아이폰|갤럭시|라운드} ${smallCount}`,
+  `{jan|january|feb|february|mar|march|apr|april|may|jun|june|jul|july|aug|august|sep|sept|september|oct|october|nov|november|dec|december}{.|} ${smallCount}`,
   '{rsi|sma|ma|ema} ({14|20|60|120})|{rsi|sma|ma|ema}({14|20|60|120})|macd{ |}(12,{ |}26,{ |}9)|10-{k|q}|8-k|24/7',
   // An indicator's scale.
   '<0 {to|and} 100>|<0{-|~}100>!{%}',
   '<0{부터|에서|~} 100!{#|%}',
   // The base of a rate or an illustration: "1달러에 1,380원", "every $100 of sales".
   '{시장|지수}{이|가} 1% {움직|{오를|내릴|빠질} 때}|<1 달러{에|당|가|는}|100 {원|달러}{을 팔|어치|당}',
-  '{every|each} #!{#|.#|%}',
+  '{every|each} #!{#|.#|%}{ won| dollars|} {of|in}',
 ];
 
 /** Amounts without a number, as the percentage or multiple that they stand for. */
