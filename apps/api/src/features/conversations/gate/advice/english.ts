@@ -26,6 +26,8 @@ export const english: AdviceGrammar = {
     '{whether|asked if|asking if|decision|choice} {or not |}{to|you should|you} _{{,| or|, or} _|}{{,| or|, or} _|}',
     'your {own |noted |stated |}{price target|target price|target|stop-loss} {of|in|from}',
     'wait…before {calling|judging|saying|concluding|declaring|drawing}',
+    // What the reader has.
+    'you {already |currently |also |still |only |}{hold|own}>|% {_ |}{_ |}{_ |}in cash',
     // Terms of art, and other people's trades.
     '{sell|selling}{-| }{off|offs|side|pressure}|{buy|buying}{-| }{back|backs|side|pressure|interest|power|streak}',
     '{net|foreign|institutional|insider|retail|heavy|panic|forced|their|that|this|the|of|sustained|steady|continued} {buying|selling}{ and selling| and buying|}',
@@ -58,6 +60,7 @@ export const english: AdviceGrammar = {
     '{price|upside|downside|profit|my|our|first|next|_-month} {target|targets|objective}|target {price|of #|is #|at #|#}|targeting #|fair value {is|of|at}',
     'stop{-| }{loss|losses|order}|{trailing|tight|hard|your|protective} {stop|stops}|{a stop|stops} {at|below|under|near|just|around}|take-profit',
     '{will|should|going to|set to|could|can|to} {easily |likely |soon |}{hit|reach|{climb|rise|run|rally|go|get} to} {#!{…%}|a new high|new highs|{the|its} 52-week high}|{headed|heading|on its way} {to|for|toward} #',
+    '{i|we} {fully |}{expect|see|predict|project} {it|the _|shares} {to |}{reach|hit|hitt|doubl|climb|rally|return|top|topp}{e|ing|}>',
     // Promises.
     '{rebound|recovery|rally|rise|gain|gains|profit|profits|upside|breakout|bounce|high|highs|returns}…{is|are} {_ |}{_ |}{certain|inevitable|assured|a given|a certainty|a lock|locked in|coming|a matter of time}>|matter of time before',
     "{will|'ll|going to} {_ |}{be rewarded|reward|pay off|thank you|make money|get rich|come out ahead}|{could|can|should|will|to} {easily |well |}{double|triple|10x}>|{multi|ten}{-| |}bagger|{no doubt|no question|without a doubt}…will",

@@ -30,11 +30,11 @@ export const directionWords = {
   },
   stands: {
     up: [
-      '<{위>|위에|위로|위예|위입|위라|위이|위고|위지|높|웃|앞서|앞섰|앞선|앞질|강했|강해}|상회|순{매수|유입}{|세|액}|유입|매수{|세}|사들{|였|이}|샀|담았|흑자|플러스|수익|{평가|미실현} {이익|수익|익}|초과 수익',
+      '<{위>|위에|위로|위예|위입|위라|위이|위고|위지|높|많은|많아|많습|웃|앞서|앞섰|앞선|앞질|강했|강해}|상회|순{매수|유입}{|세|액}|유입|매수{|세}|사들{|였|이}|샀|담았|흑자|플러스|수익|{평가|미실현} {이익|수익|익}|초과 수익',
       'above|higher|ahead|beat|beaten|beating|beats|{outperform|outpac}{ed|ing|s|es|ance}|led|premium|bought|buying|net {buying|buyers|purchases}|inflow|inflows|positive|{unrealized|unrealised|paper|your} {gain|gains|profit}',
     ],
     down: [
-      '<{아래|밑|낮|뒤처|뒤졌|뒤지|뒤진|약했|약해|못 미|물려}|하회|부진|순{매도|유출}{|세|액}|유출|매도{|세}|팔았|팔아|{영업 |}적자|마이너스|손해|{영업 |순|당기 순|평가 |미실현 |주당 순|주당 |}손실{|률}',
+      '<{아래|밑|낮|적은|적어요|적습|뒤처|뒤졌|뒤지|뒤진|약했|약해|못 미|물려}|하회|부진|순{매도|유출}{|세|액}|유출|매도{|세}|팔았|팔아|{영업 |}적자|마이너스|손해|{영업 |순|당기 순|평가 |미실현 |주당 순|주당 |}손실{|률}',
       'below|lower|under|beneath|off|behind|{lag|trail|underperform}{|s|ed|ing|ged|ging|ance}|{short|shy} of|discount|sold|selling|net {selling|sellers}|outflow|outflows|pulled|negative|underwater|in the red|deficit',
       '{operating |net |unrealized |unrealised |paper |your |}{loss|losses}|loss per share|operating loss margin',
     ],
