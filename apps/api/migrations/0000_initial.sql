@@ -63,6 +63,12 @@ CREATE TABLE "messages" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "applied_edits" (
+	"user_id" uuid NOT NULL,
+	"key_hash" text NOT NULL,
+	CONSTRAINT "applied_edits_user_id_key_hash_pk" PRIMARY KEY("user_id","key_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "kis_pace" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"next_slot_at" timestamp (3) with time zone NOT NULL
@@ -106,6 +112,34 @@ CREATE TABLE "usage_counters" (
 	CONSTRAINT "usage_counters_user_id_period_allowance_pk" PRIMARY KEY("user_id","period","allowance")
 );
 --> statement-breakpoint
+CREATE TABLE "cash_balances" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"krw" numeric NOT NULL,
+	"usd" numeric NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_holdings" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "deleted_holdings_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "holdings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"symbol" text NOT NULL,
+	"market" text NOT NULL,
+	"name" text NOT NULL,
+	"quantity" numeric NOT NULL,
+	"avg_cost" numeric NOT NULL,
+	"currency" text NOT NULL,
+	"source" text NOT NULL,
+	"broker_link_id" uuid,
+	"note" text DEFAULT '' NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -141,7 +175,11 @@ ALTER TABLE "conditions" ADD CONSTRAINT "conditions_conversation_id_conversation
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_prechat_id_conversations_id_fk" FOREIGN KEY ("prechat_id") REFERENCES "public"."conversations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_edits" ADD CONSTRAINT "applied_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "usage_counters" ADD CONSTRAINT "usage_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_balances" ADD CONSTRAINT "cash_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_holdings" ADD CONSTRAINT "deleted_holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holdings" ADD CONSTRAINT "holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "abandoned_runs_user_id_abandoned_at_index" ON "abandoned_runs" USING btree ("user_id","abandoned_at");--> statement-breakpoint
 CREATE INDEX "conditions_open_by_symbol" ON "conditions" USING btree ("symbol") WHERE "conditions"."state" = 'watching';--> statement-breakpoint
@@ -150,4 +188,6 @@ CREATE INDEX "conversations_user_id_symbol_created_at_index" ON "conversations" 
 CREATE INDEX "conversations_prechat_id_index" ON "conversations" USING btree ("prechat_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_one_running" ON "conversations" USING btree ("user_id","kind") WHERE "conversations"."status" = 'running';--> statement-breakpoint
 CREATE INDEX "messages_conversation_id_position_index" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
+CREATE INDEX "holdings_user_id_index" ON "holdings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "holdings_symbol_index" ON "holdings" USING btree ("symbol");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");

@@ -24,6 +24,9 @@ export const typedText = (maxLength: number) =>
     .trim()
     .max(maxLength);
 
+/** A decimal string, or an amount as a person typed it. `@wontak/rules/amounts` reads it. */
+export const TypedAmount = z.union([z.string().max(40), z.number().transform(String)]);
+
 /** One spelling for each stock: `brk-b`, `BRK/B` and `BRK.B` are all `BRK.B`. */
 export const canonicalSymbol = (typed: string) =>
   typed.normalize('NFKC').trim().toUpperCase().replace(/[-/]/g, '.');

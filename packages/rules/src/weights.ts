@@ -1,4 +1,5 @@
 import type { Currency, Market } from '@wontak/contracts/common';
+import type { Portfolio } from '@wontak/contracts/portfolio';
 import type { PortfolioSnapshot, Position } from '@wontak/contracts/portfolio-snapshot';
 import Big from 'big.js';
 import { costOf, roundMoney, sumDecimals, type Lot } from './money';
@@ -187,3 +188,15 @@ export function toSnapshot(account: Account<DescribedLot>, now: Date): Portfolio
 
 export const emptySnapshot = (now: Date) =>
   toSnapshot({ holdings: [], cash: { krw: '0', usd: '0' }, prices: new Map(), usdKrw: null }, now);
+
+export const accountOf = <Holding extends HeldLot>({
+  holdings,
+  cash,
+  quotes,
+  usdKrw,
+}: Omit<Portfolio, 'holdings'> & { holdings: Holding[] }): Account<Holding> => ({
+  holdings,
+  cash,
+  prices: new Map(quotes.map((quote) => [quote.symbol, quote])),
+  usdKrw: usdKrw?.rate ?? null,
+});

@@ -15,11 +15,16 @@ export interface CallerVariables {
   Variables: { language: Language; clientIp: string; session: Session };
 }
 
-export type Call<R extends Route> = ParsedInput<R> & { language: Language; clientIp: string } & (R extends {
-    access: 'public';
-  }
-    ? unknown
-    : Session);
+interface RequestFacts {
+  language: Language;
+  clientIp: string;
+  /** The `Idempotency-Key` of an edit that the app may send more than once. */
+  editKey: string | undefined;
+}
+
+export type Call<R extends Route> = ParsedInput<R> &
+  RequestFacts &
+  (R extends { access: 'public' } ? unknown : Session);
 
 export interface Endpoint {
   route: Route;
@@ -28,7 +33,8 @@ export interface Endpoint {
 
 async function readCall<R extends Route>(route: R, context: Context<CallerVariables>) {
   const { language, clientIp, session } = context.var;
-  return { ...(await readInput(route, context.req)), ...session, language, clientIp } as Call<R>;
+  const editKey = context.req.header('Idempotency-Key');
+  return { ...(await readInput(route, context.req)), ...session, language, clientIp, editKey } as Call<R>;
 }
 
 export function endpoint<R extends Route>(

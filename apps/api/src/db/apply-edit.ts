@@ -1,0 +1,30 @@
+import { sql } from 'drizzle-orm';
+import { hash } from 'node:crypto';
+import type { Database, Queryable } from './connect';
+import { appliedEdits } from './schema/edits';
+
+export interface Editor {
+  userId: string;
+  editKey?: string;
+}
+
+/**
+ * Changes a user's records in one transaction. That user's edits take turns, so limits hold. An edit whose
+ * key was applied before is skipped, so a replay cannot undo what came after it.
+ */
+export const applyEdit = (
+  db: Database,
+  { userId, editKey }: Editor,
+  change: (transaction: Queryable) => Promise<unknown>,
+) =>
+  db.transaction(async (transaction) => {
+    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('edits'), hashtext(${userId}))`);
+    if (editKey) {
+      const { rowCount } = await transaction
+        .insert(appliedEdits)
+        .values({ userId, keyHash: hash('sha256', editKey) })
+        .onConflictDoNothing();
+      if (!rowCount) return;
+    }
+    await change(transaction);
+  });

@@ -1,0 +1,23 @@
+import type { Cash } from '@wontak/contracts/portfolio';
+import { amountRules } from '@wontak/rules/amounts';
+import { eq } from 'drizzle-orm';
+import type { Queryable } from '../../db/connect';
+import { cashBalances } from '../../db/schema/portfolio';
+import { requireAmount } from '../../http/require-amount';
+
+export async function readCash(db: Queryable, userId: string): Promise<Cash> {
+  const [row] = await db.select().from(cashBalances).where(eq(cashBalances.userId, userId));
+  return { krw: row?.krw ?? '0', usd: row?.usd ?? '0', updatedAt: row?.updatedAt.toISOString() ?? null };
+}
+
+export async function writeCash(db: Queryable, userId: string, typed: Pick<Cash, 'krw' | 'usd'>, now: Date) {
+  const balance = {
+    krw: requireAmount('krw', typed.krw, amountRules.krw),
+    usd: requireAmount('usd', typed.usd, amountRules.usd),
+    updatedAt: now,
+  };
+  await db
+    .insert(cashBalances)
+    .values({ userId, ...balance })
+    .onConflictDoUpdate({ target: cashBalances.userId, set: balance });
+}

@@ -1,0 +1,49 @@
+import type { Holding, Portfolio } from '@wontak/contracts/portfolio';
+import { accountOf, toSnapshot } from '@wontak/rules/weights';
+import { and, eq } from 'drizzle-orm';
+import type { Core } from '../../core';
+import { holdings } from '../../db/schema/portfolio';
+import type { MarketData } from '../market/market-data';
+import { readCash } from './cash';
+
+export interface PortfolioDeps extends Core {
+  market: MarketData;
+}
+
+/** All of a user's rows, or the one with `id`, under the listings' current names. */
+export async function readHoldings(
+  { db, market }: PortfolioDeps,
+  userId: string,
+  id?: string,
+): Promise<Holding[]> {
+  const rows = await db
+    .select()
+    .from(holdings)
+    .where(and(eq(holdings.userId, userId), id ? eq(holdings.id, id) : undefined))
+    .orderBy(holdings.symbol, holdings.id);
+  const stocks = await market.stocks(rows.map(({ symbol }) => symbol));
+  return rows.map(({ userId: _owner, ...row }) => {
+    const { name = row.name, englishName = null, sector = null } = stocks.get(row.symbol) ?? {};
+    return { ...row, name, englishName, sector, updatedAt: row.updatedAt.toISOString() };
+  });
+}
+
+// The market cache has logged the fault. Without a rate, dollar values show as unavailable.
+const readDollarRate = (market: MarketData, worthWaiting: boolean) =>
+  market.exchangeRate('USD', worthWaiting ? {} : { waitMs: 0 }).then(
+    ({ level, asOf, stale }) => ({ rate: level, asOf, stale }),
+    () => null,
+  );
+
+export async function readPortfolio(deps: PortfolioDeps, userId: string): Promise<Portfolio> {
+  const [held, cash] = await Promise.all([readHoldings(deps, userId), readCash(deps.db, userId)]);
+  const holdsDollars = cash.usd !== '0' || held.some(({ market }) => market === 'US');
+  const [quotes, usdKrw] = await Promise.all([
+    deps.market.quotes(held.map(({ symbol }) => symbol)),
+    readDollarRate(deps.market, holdsDollars),
+  ]);
+  return { holdings: held, cash, quotes: [...quotes.values()], usdKrw };
+}
+
+export const readSnapshot = async (deps: PortfolioDeps, userId: string) =>
+  toSnapshot(accountOf(await readPortfolio(deps, userId)), deps.clock.now());
