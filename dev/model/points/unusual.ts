@@ -97,6 +97,7 @@ export const unusualRiskPoints = about('risk', [
       '변동성도 낙폭도 잴 수 없는데, 못 쟀다고 위험이 없는 건 아니에요.',
       'I can measure neither its swings nor its falls, and an unmeasured risk is still a risk.',
     ],
+    brief: ['변동성과 낙폭을 재지 못했어요.', 'Neither its swings nor its falls could be measured.'],
     exchange: over.unmeasured,
   },
 ]);

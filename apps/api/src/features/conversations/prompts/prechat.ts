@@ -3,7 +3,7 @@ import type { Prompt } from '../../../integrations/model/model';
 import type { Briefing } from './briefing';
 import { personaLines } from './personas';
 import { section } from './quote';
-import { secondTry } from './rules';
+import { secondTry, speechTokens } from './rules';
 import { promptMessages } from './shared';
 
 /** Ends, or stands in for, the answer to a question that asks whether to trade. */
@@ -24,5 +24,8 @@ export function prechatPrompt(briefing: Briefing, { retry }: { retry?: boolean }
     'Give no overall judgment yet. That comes after the debate.',
     retry && secondTry,
   ];
-  return { messages: promptMessages(briefing, section('task', task, { kind: 'prechat' })), maxTokens: 600 };
+  return {
+    messages: promptMessages(briefing, section('task', task, { kind: 'prechat' })),
+    maxTokens: speechTokens[briefing.language],
+  };
 }

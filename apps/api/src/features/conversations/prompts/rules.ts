@@ -38,6 +38,9 @@ export const languageReminder: Record<Language, string> = {
   en: 'Answer in English.',
 };
 
+/** Generous for four sentences, and an end to a model that rambles. Korean takes more tokens than English. */
+export const speechTokens: Record<Language, number> = { ko: 450, en: 250 };
+
 export const secondTry =
   'Your last reply could not be shown: it was empty, in the wrong language, gave advice, or used figures that ' +
   'are not in <facts>. Write it afresh, with one or two figures copied exactly.';

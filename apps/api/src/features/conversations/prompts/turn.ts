@@ -5,7 +5,7 @@ import { latestQuestion, type Briefing, type Turn } from './briefing';
 import { personaLines } from './personas';
 import { quote, section } from './quote';
 import { isConcentrated } from './reader-part';
-import { secondTry } from './rules';
+import { secondTry, speechTokens } from './rules';
 import { promptMessages } from './shared';
 import { transcriptPart } from './transcript';
 
@@ -77,6 +77,6 @@ export function turnPrompt(briefing: Briefing, request: TurnRequest): Prompt {
       section('task', task, { kind: 'turn', speaker, round, answers }),
       handOver(briefing, request),
     ),
-    maxTokens: 600,
+    maxTokens: speechTokens[language],
   };
 }
