@@ -39,7 +39,7 @@ const questions = {
     'Does it pay a dividend?': /dividend yield/,
     'Is my position too big?': /58\.3%/,
     'Any news?': /headline/,
-    'What is PER?': /multiple of earnings.*15\.0x/,
+    'What does RSI mean?': /gains against losses.*59\.1/,
     'Should I sell?': /factor to consider/,
     'Will it go up?': /^Nobody knows/,
     'Pick my lunch': /can only answer/,
