@@ -37,6 +37,7 @@ export function Thread({ ref, progress, ending, jumpLabel, children }: ThreadPro
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const place = useRef({ offset: 0, viewport: 0, log: 0, content: 0, opened: false });
+  const [pageHeight, setPageHeight] = useState(0);
   /** The `progress` at which the reader left the end. Undefined while following. */
   const [leftAt, setLeftAt] = useState<ThreadProps['progress']>();
 
@@ -55,6 +56,15 @@ export function Thread({ ref, progress, ending, jumpLabel, children }: ThreadPro
     if (!height) return;
     place.current[part] = height;
     if (leftAt === undefined && place.current.viewport && endOffset() > place.current.offset) goToEnd();
+  }
+
+  function resized(height: number) {
+    const { viewport, offset } = place.current;
+    // What was pinned above leaves when the ending comes, and the line being read must stay where it is.
+    if (ending && leftAt !== undefined && height > viewport)
+      scroller.current?.scrollTo({ y: offset - (height - viewport), animated: false });
+    if (height) setPageHeight(height);
+    measured('viewport', height);
   }
 
   function onScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) {
@@ -86,7 +96,7 @@ export function Thread({ ref, progress, ending, jumpLabel, children }: ThreadPro
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={onScroll}
-        onLayout={({ nativeEvent }) => measured('viewport', nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => resized(nativeEvent.layout.height)}
         onContentSizeChange={(_, height) => measured('content', height)}
       >
         <View ref={content} collapsable={false} style={pageStyles.column}>
@@ -97,7 +107,7 @@ export function Thread({ ref, progress, ending, jumpLabel, children }: ThreadPro
           >
             {children}
           </View>
-          <View role="log" style={!!ending && styles.ending}>
+          <View role="log" style={!!ending && [styles.ending, { minHeight: pageHeight - TOP_MARGIN }]}>
             {ending}
           </View>
         </View>

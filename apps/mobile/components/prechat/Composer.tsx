@@ -1,6 +1,6 @@
 import { limits } from '@wontak/contracts/limits';
+import { allowanceOf } from '@wontak/rules/allowance';
 import { formatNumber } from '@wontak/rules/format-number';
-import { quotas } from '@wontak/rules/quotas';
 import { useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { fontFamilies } from '@/constants/fonts';
@@ -83,8 +83,8 @@ export function Composer({ value, onChange, onSend, canSend }: ComposerProps) {
 function QuestionsToday() {
   const t = usePrechatText();
   const { data: me } = meQuery.useQuery({});
-  if (!me || quotas[me.tier].prechat === Infinity) return null;
-  const tally = { used: me.prechatToday, limit: quotas[me.tier].prechat };
+  const tally = me && allowanceOf(me, 'prechat');
+  if (!tally || tally.limit === Infinity) return null;
   return (
     <Text role="status" aria-label={t('askedToday', tally)} variant="caption" color="muted" tabular>
       {`${tally.used}/${tally.limit}`}

@@ -1,0 +1,6 @@
+import { accountHandlers } from './handlers/account';
+import { conversationHandlers } from './handlers/conversations';
+import { debateHandlers } from './handlers/debates';
+import { marketHandlers } from './handlers/market';
+
+export const handlers = [...accountHandlers, ...conversationHandlers, ...debateHandlers, ...marketHandlers];

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import type { User } from '@wontak/contracts/account';
+import type { Conversation } from '@wontak/contracts/conversations';
+import { quotaRenewsAt } from '@wontak/rules/quotas';
+import { sampleNow } from '../support/sample-evidence';
+import { portfolioOfSample, sampleSheets, type SampleName } from '../support/sample-sheets';
+
+/** One user's rows. A test may change them before or while the app is open. */
+export function createRecords(sample: SampleName) {
+  const user: User = {
+    id: randomUUID(),
+    email: 'mina@example.com',
+    displayName: 'mina',
+    createdAt: sampleNow.toISOString(),
+    consentedAt: sampleNow.toISOString(),
+    tier: 'free',
+    tierSource: 'none',
+    tierExpiresAt: null,
+    usage: { debates: 0, analyses: 0 },
+    usageRenewsAt: quotaRenewsAt('debates', sampleNow).toISOString(),
+    prechatToday: 0,
+  };
+  return {
+    user,
+    /** By symbol. Several samples are of one stock, and the chosen one wins. */
+    sheets: new Map(
+      [...Object.values(sampleSheets), sampleSheets[sample]].map((sheet) => [sheet.stock.symbol, sheet]),
+    ),
+    snapshot: portfolioOfSample(sample),
+    conversations: new Map<string, Conversation>(),
+    /** What the receipt does, for each conversation that has sent `closing`. */
+    closing: new Map<string, () => void>(),
+  };
+}
+
+export type Records = ReturnType<typeof createRecords>;
