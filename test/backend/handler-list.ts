@@ -2,5 +2,12 @@ import { accountHandlers } from './handlers/account';
 import { conversationHandlers } from './handlers/conversations';
 import { debateHandlers } from './handlers/debates';
 import { marketHandlers } from './handlers/market';
+import { signInHandlers } from './handlers/sign-in';
 
-export const handlers = [...accountHandlers, ...conversationHandlers, ...debateHandlers, ...marketHandlers];
+export const handlers = [
+  ...accountHandlers,
+  ...conversationHandlers,
+  ...debateHandlers,
+  ...marketHandlers,
+  ...signInHandlers,
+];

@@ -6,8 +6,6 @@ import { refusal } from './handle';
 import { handlers } from './handler-list';
 import { createRecords } from './records';
 
-export const SESSION_TOKEN = 'in-memory-session';
-
 /** `timeout` never answers. `lost-reply` does the work, and then the connection breaks. */
 type Fault = 'timeout' | 'lost-reply' | 401 | 429 | BackendError;
 
@@ -41,7 +39,7 @@ export function createMemoryBackend(sample: SampleName = 'heldHeavily') {
     if (fault === 'timeout') await hangUp(signal);
     if (typeof fault === 'number') throw refusals[fault];
     if (typeof fault === 'object') throw fault;
-    if (route.access !== 'public' && token !== SESSION_TOKEN) throw refusals[401];
+    if (route.access !== 'public' && token !== backend.records.token) throw refusals[401];
     const reply = await perform(route, input).catch(reported);
     if (fault === 'lost-reply') throw new Error('The connection broke');
     return reply;

@@ -22,6 +22,9 @@ export function createRecords(sample: SampleName) {
   };
   return {
     user,
+    token: randomUUID(),
+    /** The code last mailed. */
+    signInCode: '',
     /** By symbol. Several samples are of one stock, and the chosen one wins. */
     sheets: new Map(
       [...Object.values(sampleSheets), sampleSheets[sample]].map((sheet) => [sheet.stock.symbol, sheet]),

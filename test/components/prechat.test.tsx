@@ -120,3 +120,23 @@ test('text past the limit is kept whole, and cannot be sent', async () => {
   expect(screen.getByText('A message can have 2,000 characters. This one has 2,001.')).toBeOnTheScreen();
   expect(button('Send')).toBeDisabled();
 });
+
+test('a link to an unknown stock leads to the picker', async () => {
+  await openApp('/prechat/ZZZZ9');
+  await press('Pick another stock');
+  expect(button(/Samsung Electronics \(Pref/)).toBeOnTheScreen();
+});
+
+test('nothing of it is left for whoever signs in next', async () => {
+  const { backend } = await openPrechat();
+  await ask();
+  backend.fail(askModerator, 401);
+  await ask('Still there?');
+
+  fireEvent.changeText(screen.getByLabelText('E-mail'), 'next@example.com');
+  await press(/code/);
+  fireEvent.changeText(screen.getByDisplayValue(''), backend.records.signInCode);
+  await letTimePass(1000);
+  expect(box()).toHaveDisplayValue('');
+  expect(screen.queryByTestId('message-user')).toBeNull();
+});

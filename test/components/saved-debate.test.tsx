@@ -21,7 +21,7 @@ const card = () => within(screen.getByTestId('conclusion-card'));
 test('a link opens the whole card at once, and starts nothing', async () => {
   const { backend } = await openSaved();
   expect(card().getByTestId('judgment')).toHaveTextContent('Positive');
-  expect(card().getByText('Seulgi · Neutral')).toBeOnTheScreen();
+  expect(card().getAllByTestId('stance')[0]).toHaveTextContent(/SeulgiNeutral/);
   expect(card().getAllByTestId('reason')).toHaveLength(3);
   const [price, margin, worded] = card().getAllByTestId('wrong-if');
   expect(price).toHaveTextContent(
@@ -54,13 +54,13 @@ test('a repeat debate sets the earlier judgment beside the new one', async () =>
 test('a cited figure explains itself, and leads on to the evidence', async () => {
   const { user } = await openSaved();
   await user.press(card().getByRole('button', { name: '14.1%' }));
-  for (const words of ['Operating margin (Q3 2026)', 'Matches the data', 'Company financial statements'])
+  for (const words of ['Operating margin', 'Q3 2026', 'Matches the data', 'Company financial statements'])
     expect(screen.getByText(words)).toBeOnTheScreen();
 
   await press('See all evidence');
   for (const name of ['Price and trend', 'Risk', 'Earnings', 'Valuation', 'Your account', 'Recent headlines'])
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
-  expect(screen.getByText(/^Wrong past ₩/)).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: /^Closing prices.*Wrong past ₩/ })).toBeOnTheScreen();
   await press('Cash share');
   expect(screen.getByText('Computed from your portfolio')).toBeOnTheScreen();
 });
@@ -77,7 +77,8 @@ test('"Answers Neoul" leads to what Neoul said the round before', async () => {
 test('scrolling away from the end offers the jump back', async () => {
   await openSaved();
   const thread = screen.getByTestId('thread');
-  const scrollTo = (y: number) => fireEvent.scroll(thread, { nativeEvent: { contentOffset: { y } } });
+  const scrollTo = (y: number) =>
+    fireEvent.scroll(thread, { nativeEvent: { contentOffset: { y }, layoutMeasurement: { height: 700 } } });
   fireEvent(thread, 'layout', { nativeEvent: { layout: { height: 700 } } });
   fireEvent(screen.getByTestId('message-moderator'), 'layout', { nativeEvent: { layout: { height: 2000 } } });
   fireEvent(thread, 'contentSizeChange', 390, 2700);

@@ -1,6 +1,7 @@
 import type { CitedText } from '@wontak/contracts/citations';
 import type { Conversation } from '@wontak/contracts/conversations';
 import { findFact } from './facts';
+import { sentencesOf } from './sentences';
 
 // Leaving out a harmless sentence costs little and letting a personal one through cannot be undone,
 // so these err on the wide side.
@@ -23,23 +24,6 @@ function fragmentsOf(text: string) {
   const length = /[가-힣]/.test(text) ? ECHO_LENGTH.hangul : ECHO_LENGTH.other;
   return Array.from({ length: text.length - length + 1 }, (_, start) => text.slice(start, start + length));
 }
-
-/** Sentences with their trailing space. A quotation is never split, as it may be the user's own question. */
-function sentencesOf({ text, citations }: CitedText) {
-  const unquoted = text.replace(/“[^]*”|"[^"]*"/g, (quotation) => '_'.repeat(quotation.length));
-  const ends = [...unquoted.matchAll(/(?<!\b(?:Inc|Corp|Co|Ltd|vs|U\.S))[.?!]\s+|\n+/g)].map(
-    (mark) => mark.index + mark[0].length,
-  );
-  return [0, ...ends].map((from, index) => {
-    const to = ends[index] ?? text.length;
-    return {
-      text: text.slice(from, to),
-      citations: citations.filter(({ start }) => start >= from && start < to),
-    };
-  });
-}
-
-export const firstSentence = (cited: CitedText): CitedText => sentencesOf(cited)[0] ?? cited;
 
 /**
  * Returns what strips a conversation's text of every sentence that tells the user's position, notes or

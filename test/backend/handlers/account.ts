@@ -1,6 +1,5 @@
 import { getMe, giveConsent } from '@wontak/contracts/account';
 import type { Allowance } from '@wontak/contracts/membership';
-import { signOut } from '@wontak/contracts/sign-in';
 import { allowanceOf } from '@wontak/rules/allowance';
 import { handle, refusal } from '../handle';
 import type { Records } from '../records';
@@ -12,5 +11,4 @@ export function requireAllowance({ user }: Records, allowance: Allowance) {
 export const accountHandlers = [
   handle(getMe, ({ user }) => user),
   handle(giveConsent, ({ user }) => Object.assign(user, { consentedAt: new Date().toISOString() })),
-  handle(signOut, () => undefined),
 ];

@@ -5,7 +5,7 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { sessionToken } from '@/lib/platform/session-token';
-import { createMemoryBackend, SESSION_TOKEN } from '../../backend/memory-backend';
+import { createMemoryBackend } from '../../backend/memory-backend';
 import { sampleNow } from '../../support/sample-evidence';
 import { phone } from './phone';
 
@@ -24,14 +24,14 @@ export async function letTimePass(ms: number) {
 /** Starts the whole app at an address, on the in-memory backend and a fake clock. */
 export async function openApp(
   address: string,
-  { backend = createMemoryBackend(), language = 'en' as Language, signedIn = true } = {},
+  { backend = createMemoryBackend(), language = 'en' as Language } = {},
 ) {
   jest.useFakeTimers({ now: sampleNow });
   jest.clearAllTimers();
   jest.clearAllMocks();
   Object.assign(phone, { language, connected: true });
   await AsyncStorage.clear();
-  await (signedIn ? sessionToken.write(SESSION_TOKEN) : sessionToken.clear());
+  await sessionToken.write(backend.records.token);
 
   render(
     <AppProviders services={{ backend, webUrl: 'https://wontak.example' }}>

@@ -31,10 +31,22 @@ function placeLabels(levels: Level[], y: (value: number) => number) {
     });
 }
 
-export function LevelLabels({ levels, y }: { levels: Level[]; y(value: number): number }) {
+interface LevelLabelsProps {
+  levels: Level[];
+  /** The drawn series. A label takes the side where it hides less of it. */
+  values: number[];
+  y(value: number): number;
+}
+
+export function LevelLabels({ levels, values, y }: LevelLabelsProps) {
   const styles = useStyles();
+  const middle = values.length / 2;
+  const hidden = (half: number[], top: number) =>
+    half.filter((value) => y(value) > top && y(value) < top + LABEL_HEIGHT).length;
+  const side = (top: number) =>
+    hidden(values.slice(0, middle), top) > hidden(values.slice(middle), top) ? { right: 12 } : { left: 0 };
   return placeLabels(levels, y).map(({ label, tone = 'caution', top }) => (
-    <AxisLabel key={label} weight="semibold" color={tone} style={[styles.level, { top }]}>
+    <AxisLabel key={label} weight="semibold" color={tone} style={[styles.level, { top }, side(top)]}>
       {label}
     </AxisLabel>
   ));

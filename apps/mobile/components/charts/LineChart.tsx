@@ -20,6 +20,7 @@ import { useChartText } from './text';
 const HEIGHT = 190;
 const INSET = { top: 20, bottom: 10, side: 5 };
 const DIGIT_WIDTH = 7;
+const ROOM_FOR_FOUR_DATES = 250;
 
 interface LineChartProps {
   /** What is drawn, for screen readers. */
@@ -96,7 +97,7 @@ export function LineChart({ label, points, formatValue, levels = [] }: LineChart
             onPointerMove={({ nativeEvent }) => scrubTo(nativeEvent.offsetX)}
             onPointerLeave={release}
           >
-            <View style={styles.plot}>
+            <View aria-hidden style={styles.plot}>
               {width > 0 && (
                 <Svg width={width} height={HEIGHT}>
                   {ticks.map((tick) => (
@@ -133,10 +134,14 @@ export function LineChart({ label, points, formatValue, levels = [] }: LineChart
                   />
                 </Svg>
               )}
-              <LevelLabels levels={levels} y={y} />
+              <LevelLabels levels={levels} y={y} values={closes} />
             </View>
           </View>
-          <DateAxis dates={points.map(({ date }) => date)} days={daysBetween(first.date, last.date)} />
+          <DateAxis
+            dates={points.map(({ date }) => date)}
+            days={daysBetween(first.date, last.date)}
+            width={width}
+          />
         </Column>
         <View aria-hidden style={{ width: tickLabel(span[1]).length * DIGIT_WIDTH + 4 }}>
           {ticks.map((tick) => (
@@ -150,11 +155,10 @@ export function LineChart({ label, points, formatValue, levels = [] }: LineChart
   );
 }
 
-function DateAxis({ dates, days }: { dates: string[]; days: number }) {
+function DateAxis({ dates, days, width }: { dates: string[]; days: number; width: number }) {
   const language = useLanguage();
-  const marks = new Set(
-    [0, 1, 2, 3].flatMap((third) => dates[Math.round((third / 3) * (dates.length - 1))] ?? []),
-  );
+  const shares = width < ROOM_FOR_FOUR_DATES ? [0, 1 / 2, 1] : [0, 1 / 3, 2 / 3, 1];
+  const marks = new Set(shares.flatMap((share) => dates[Math.round(share * (dates.length - 1))] ?? []));
   function name(date: string) {
     if (days > 400) return shortMonth(date);
     return days > 120 ? formatMonth(date, language) : formatDay(date, language);

@@ -1,5 +1,6 @@
 import type { Citation } from '@wontak/contracts/citations';
-import type { FactSheet } from '@wontak/contracts/facts';
+import type { Language } from '@wontak/contracts/common';
+import type { Fact, FactSheet } from '@wontak/contracts/facts';
 import { factLabel, factPeriod, factSource, findFact, formatFact, metrics } from '@wontak/rules/facts';
 import { formatMoment } from '@wontak/rules/format-date';
 import { router } from 'expo-router';
@@ -22,6 +23,10 @@ const ExplainContext = createContext<(figure: Figure) => void>(() => undefined);
 export const useExplainFigure = () => useContext(ExplainContext);
 
 export const openEvidence = (conversationId: string) => router.push(`/evidence/${conversationId}`);
+
+/** For where the period is shown apart. */
+export const undatedLabel = (fact: Fact, language: Language) =>
+  fact.subject ? factLabel(fact, language) : metrics[fact.metric].label[language];
 
 interface FigureSourceProps {
   sheet: FactSheet | null;
@@ -65,7 +70,7 @@ function useExplanation(figure: Figure, sheet: FactSheet) {
   const fact = figure.kind === 'fact' && findFact(sheet, figure.factId);
   if (fact)
     return {
-      title: factLabel(fact, language),
+      title: undatedLabel(fact, language),
       value: formatFact(fact, language),
       meaning: metrics[fact.metric].meaning[language],
       origin: { period: factPeriod(fact, language), source: factSource(fact, language) },

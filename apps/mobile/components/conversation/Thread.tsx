@@ -14,6 +14,9 @@ import { useConversationText } from './text';
 const NEAR_END = 72;
 const TOP_MARGIN = 4;
 
+// A browser reports a screen under another as empty and scrolled to its top.
+const isCovered = (height: number) => height === 0;
+
 export interface ThreadHandle {
   goToStart(): void;
   goToEnd(): void;
@@ -52,8 +55,7 @@ export function Thread({ ref, progress, ending, jumpLabel, children }: ThreadPro
   }
 
   function measured(part: 'viewport' | 'log' | 'content', height: number) {
-    // A browser reports a covered screen as empty.
-    if (!height) return;
+    if (isCovered(height)) return;
     place.current[part] = height;
     if (leftAt === undefined && place.current.viewport && endOffset() > place.current.offset) goToEnd();
   }
@@ -63,11 +65,14 @@ export function Thread({ ref, progress, ending, jumpLabel, children }: ThreadPro
     // What was pinned above leaves when the ending comes, and the line being read must stay where it is.
     if (ending && leftAt !== undefined && height > viewport)
       scroller.current?.scrollTo({ y: offset - (height - viewport), animated: false });
-    if (height) setPageHeight(height);
+    if (!isCovered(height)) setPageHeight(height);
     measured('viewport', height);
   }
 
-  function onScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) {
+  function onScroll({
+    nativeEvent: { contentOffset, layoutMeasurement },
+  }: NativeSyntheticEvent<NativeScrollEvent>) {
+    if (isCovered(layoutMeasurement.height)) return;
     // Only going up is leaving: on the way down, the thread may just be catching up with new text.
     const wentUp = contentOffset.y < place.current.offset;
     place.current.offset = contentOffset.y;

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { failureOf } from '@/lib/backend/failure';
+import { isMissing } from '@/lib/backend/failure';
 import { conversationQuery } from '@/lib/queries/conversations';
 import { useAppSelector } from '@/lib/store/hooks';
 import { selectRun } from '@/lib/store/runs';
@@ -12,10 +12,8 @@ export function useConversation(id: string) {
   const input = run ? skipToken : { params: { id } };
   const runsElsewhere = conversationQuery.useQueryState(input).currentData?.status === 'running';
   const query = conversationQuery.useQuery(input, { pollingInterval: runsElsewhere ? WATCH_EVERY_MS : 0 });
-  // An id that is not even a UUID is a 400.
-  const gone = !!query.error && [400, 404].includes(failureOf(query.error).status);
-  const saved = gone ? undefined : query.currentData;
-  return { shown: run ?? saved, saved, gone, query };
+  const saved = isMissing(query.error) ? undefined : query.currentData;
+  return { shown: run ?? saved, saved, query };
 }
 
 export type ConversationState = ReturnType<typeof useConversation>;

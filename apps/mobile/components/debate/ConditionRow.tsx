@@ -12,6 +12,9 @@ import { pageStyles } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { useDebateText } from './text';
 
+/** A gauge with nothing in it would look as if it had no data. */
+const STARTING_MARK = 0.02;
+
 const stateTones: Record<ConditionState, Tone> = {
   watching: 'primary',
   met: 'caution',
@@ -84,7 +87,7 @@ function Gauge({ condition, sheet, livePrice }: ConditionRowProps) {
 
   return (
     <>
-      <ProgressBar tone="caution" share={progress} label={left} />
+      <ProgressBar tone="caution" share={Math.max(progress, STARTING_MARK)} label={left} />
       <Row align="flex-start" gap={12}>
         <Text variant="caption" color="muted" style={pageStyles.fill}>
           {notes.join(' · ')}

@@ -100,7 +100,7 @@ function Debate({ id, stock, shown: { status, failure, sheet, messages }, saved 
         retry={
           <StartRunButton
             label={common('retry')}
-            start={beginDebate(symbol, prechatId)}
+            start={beginDebate(symbol, failure === 'deleted' ? null : prechatId)}
             onStarted={(nextId) => router.replace(`/debate/${nextId}`)}
           />
         }

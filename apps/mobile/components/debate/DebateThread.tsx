@@ -82,7 +82,7 @@ export function DebateThread({
       {!concluded && (
         <ProgressCard
           title={t(failure ? 'stopped' : stage)}
-          spoken={shown.filter(({ round }) => round > 0).length}
+          spoken={shown.filter(({ round, unfinished }) => round > 0 && !unfinished).length}
         />
       )}
       <Thread

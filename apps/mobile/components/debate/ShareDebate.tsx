@@ -4,7 +4,8 @@ import type { Conclusion, Conversation } from '@wontak/contracts/conversations';
 import { cast, judgmentWords } from '@wontak/rules/cast';
 import { formatMoment } from '@wontak/rules/format-date';
 import { formatMoney } from '@wontak/rules/format-number';
-import { firstSentence, personalFilter } from '@wontak/rules/personal-sentences';
+import { personalFilter } from '@wontak/rules/personal-sentences';
+import { sentencesOf } from '@wontak/rules/sentences';
 import { conversationQuery } from '@/lib/queries/conversations';
 import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
@@ -40,7 +41,7 @@ export function ShareDebate({ title, debate, conclusion, onClose }: ShareDebateP
     const { judgment, citations, conditions, wrongIf } = conclusion;
     const summary = { text: conclusion.summary, citations: citations.summary };
     // After a pre-chat, the rest of the summary answers the user's question.
-    const gist = say(prechatId && !withPersonal ? firstSentence(summary) : summary);
+    const gist = say(prechatId && !withPersonal ? sentencesOf(summary)[0] : summary);
     const reasons = conclusion.reasons.map((text, index) =>
       say({ text, citations: citations.reasons[index] ?? [] }),
     );

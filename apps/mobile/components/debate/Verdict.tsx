@@ -2,6 +2,7 @@ import { Analyst, type Conclusion } from '@wontak/contracts/conversations';
 import type { Judgment } from '@wontak/contracts/facts';
 import { cast, judgmentWords } from '@wontak/rules/cast';
 import { formatMoment } from '@wontak/rules/format-date';
+import { sentencesOf } from '@wontak/rules/sentences';
 import { radius, space } from '@/constants/theme';
 import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
@@ -15,6 +16,9 @@ import { useDebateText } from './text';
 
 const weather: Record<Judgment, IconName> = { positive: 'sunny', neutral: 'partly-sunny', negative: 'rainy' };
 
+// One width for every word, so that on a narrow phone all three go under their avatars together.
+const STANCE_WIDTH = { ko: 32, en: 58 };
+
 /** The head of the conclusion card: the answer before its reasons. */
 export function Verdict({ conclusion, asOf }: { conclusion: Conclusion; asOf: string }) {
   const t = useDebateText();
@@ -22,9 +26,11 @@ export function Verdict({ conclusion, asOf }: { conclusion: Conclusion; asOf: st
   const language = useLanguage();
   const styles = useStyles();
   const { judgment, summary, citations, stances } = conclusion;
+  // Whatever follows the first sentence answers the user's question.
+  const [gist, ...rest] = sentencesOf({ text: summary, citations: citations.summary });
   return (
     <Column gap={8} style={[styles.verdict, { backgroundColor: useTheme().tint(judgment) }]}>
-      <Row wrap justify="space-between" style={styles.caption}>
+      <Row wrap gap={2} justify="space-between">
         <Text role="heading" variant="small" weight="semibold" color={judgment}>
           {t('conclusion')}
         </Text>
@@ -39,15 +45,36 @@ export function Verdict({ conclusion, asOf }: { conclusion: Conclusion; asOf: st
         </Text>
       </Row>
       <Text variant="headline">
-        <CitedWords text={summary} citations={citations.summary} />
+        <CitedWords {...gist} />
       </Text>
-      <Row wrap gap={6} style={styles.stances}>
+      {rest.length > 0 && (
+        <Text>
+          {rest.map((sentence, index) => (
+            <CitedWords key={index} {...sentence} />
+          ))}
+        </Text>
+      )}
+      <Row gap={6} align="stretch" style={styles.stances}>
         {Analyst.options.map((analyst) => (
-          <Row key={analyst} gap={5} style={styles.stance}>
-            <PersonaAvatar persona={analyst} size={22} />
-            <Text variant="small" weight="semibold" color="heading">
-              {`${cast[analyst][language].name} · ${judgmentWords[stances[analyst]][language]}`}
-            </Text>
+          <Row
+            key={analyst}
+            accessible
+            wrap
+            fill
+            gap={4}
+            justify="center"
+            testID="stance"
+            style={styles.stance}
+          >
+            <PersonaAvatar persona={analyst} size={28} />
+            <Column align="center" style={{ minWidth: STANCE_WIDTH[language] }}>
+              <Text variant="caption" color="muted">
+                {cast[analyst][language].name}
+              </Text>
+              <Text variant="small" weight="bold" color={stances[analyst]} maxFontSizeMultiplier={1.3}>
+                {judgmentWords[stances[analyst]][language]}
+              </Text>
+            </Column>
           </Row>
         ))}
       </Row>
@@ -57,7 +84,11 @@ export function Verdict({ conclusion, asOf }: { conclusion: Conclusion; asOf: st
 
 const useStyles = themedStyles(({ colors }) => ({
   verdict: { padding: space.inCard },
-  caption: { rowGap: 2 },
-  stances: { marginTop: 2 },
-  stance: { padding: 3, paddingRight: 10, borderRadius: radius.pill, backgroundColor: colors.card },
+  stances: { marginTop: 4 },
+  stance: {
+    paddingHorizontal: 2,
+    paddingVertical: 7,
+    borderRadius: radius.field,
+    backgroundColor: colors.card,
+  },
 }));

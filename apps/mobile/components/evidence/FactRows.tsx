@@ -1,9 +1,9 @@
 import type { Fact } from '@wontak/contracts/facts';
-import { factLabel, factPeriod, formatFact, metrics } from '@wontak/rules/facts';
+import { factPeriod, formatFact, metrics } from '@wontak/rules/facts';
 import { StyleSheet, View } from 'react-native';
 import { size } from '@/constants/theme';
 import { useLanguage } from '@/lib/text/i18n';
-import { useExplainFigure } from '../conversation/FigureSheet';
+import { undatedLabel, useExplainFigure } from '../conversation/FigureSheet';
 import { RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { changeColor } from '../ui/PriceChange';
@@ -30,9 +30,7 @@ export function FactRows({ facts }: { facts: Fact[] }) {
                 onPress={() => explain({ kind: 'fact', factId: fact.id })}
                 style={styles.row}
               >
-                <Text style={styles.label}>
-                  {fact.subject ? factLabel(fact, language) : metrics[fact.metric].label[language]}
-                </Text>
+                <Text style={styles.label}>{undatedLabel(fact, language)}</Text>
                 <Text
                   tabular
                   weight="semibold"

@@ -2,7 +2,7 @@ import { limits } from '@wontak/contracts/limits';
 import { allowanceOf } from '@wontak/rules/allowance';
 import { formatNumber } from '@wontak/rules/format-number';
 import { useState } from 'react';
-import { Platform, TextInput, View } from 'react-native';
+import { Keyboard, Platform, TextInput, View } from 'react-native';
 import { fontFamilies } from '@/constants/fonts';
 import { radius, size } from '@/constants/theme';
 import { isSendKey } from '@/lib/platform/send-key';
@@ -67,7 +67,11 @@ export function Composer({ value, onChange, onSend, canSend }: ComposerProps) {
           <Touchable
             aria-label={t('send')}
             disabled={!ready}
-            onPress={() => onSend(text)}
+            onPress={() => {
+              // On a small phone the keyboard leaves no room to read the answer.
+              Keyboard.dismiss();
+              onSend(text);
+            }}
             style={styles.send}
           >
             <View style={[styles.sendFace, ready && styles.ready]}>

@@ -1,6 +1,7 @@
 import type { Stock } from '@wontak/contracts/market';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
+import { isMissing } from '@/lib/backend/failure';
 import { stockQuery } from '@/lib/queries/market';
 import { askQuestion, beginDebateAfterPrechat } from '@/lib/store/debate-calls';
 import { useAppDispatch, useOnline } from '@/lib/store/hooks';
@@ -8,6 +9,7 @@ import { prechatForgotten, questionTyped } from '@/lib/store/prechats';
 import { useCommonText, useFailureMessage } from '@/lib/text/common-text';
 import { DisclaimerFooter } from '../conversation/Disclaimer';
 import { FigureSource } from '../conversation/FigureSheet';
+import { PendingPage } from '../conversation/PendingPage';
 import { StartRunButton } from '../conversation/StartRunButton';
 import { StockHeader, useLiveQuote } from '../conversation/StockHeader';
 import { useFailureReason } from '../conversation/text';
@@ -16,11 +18,9 @@ import { ThreadSkeleton } from '../conversation/Waiting';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { StackHeader } from '../ui/Headers';
+import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
-import { Loadable } from '../ui/Loadable';
 import { Screen, ScreenSection } from '../ui/Screen';
-import { ScreenScroll } from '../ui/ScreenScroll';
 import { Composer } from './Composer';
 import { PanelCard } from './PanelCard';
 import { PrechatMessages } from './PrechatMessages';
@@ -29,6 +29,7 @@ import { usePrechatText } from './text';
 import { usePrechat } from './use-prechat';
 
 export function PrechatScreen() {
+  const t = usePrechatText();
   const { symbol } = useLocalSearchParams<{ symbol: string }>();
   const query = stockQuery.useQuery({ params: { symbol } });
   return (
@@ -36,14 +37,18 @@ export function PrechatScreen() {
       {query.currentData ? (
         <Prechat key={symbol} stock={query.currentData} />
       ) : (
-        <>
-          <StackHeader title={symbol} />
-          <ScreenScroll>
-            <Loadable query={query} skeleton={<ThreadSkeleton />}>
-              {() => null}
-            </Loadable>
-          </ScreenScroll>
-        </>
+        <PendingPage title={symbol} query={query} skeleton={<ThreadSkeleton />}>
+          {isMissing(query.error) && (
+            <EmptyState
+              icon="search-outline"
+              tone="neutral"
+              title={t('noSuchStock')}
+              message={t('noSuchStockHelp')}
+            >
+              <Button label={t('pickAnother')} onPress={() => router.dismissTo('/pick')} />
+            </EmptyState>
+          )}
+        </PendingPage>
       )}
       <DisclaimerFooter />
     </Screen>
@@ -84,7 +89,7 @@ function Prechat({ stock }: { stock: Stock }) {
         {!!failure && !!lastQuestion && (
           <Banner
             tone="danger"
-            message={t('unanswered', { reason: failureReason(failure) })}
+            message={t('unanswered', { reason: refusal ? failureMessage(refusal) : failureReason(failure) })}
             action={
               <Button
                 compact
@@ -99,7 +104,7 @@ function Prechat({ stock }: { stock: Stock }) {
       </Thread>
       <ScreenSection>
         {!typed && <Starters stock={stock} messages={messages} disabled={!canAsk} onAsk={ask} />}
-        {!!refusal && !!typed && <Banner tone="danger" message={failureMessage(refusal)} />}
+        {!!refusal && !failure && !!typed && <Banner tone="danger" message={failureMessage(refusal)} />}
         <Composer
           value={typed}
           onChange={(text) => dispatch(questionTyped({ symbol, typed: text }))}

@@ -3,7 +3,7 @@ import type { CitedText } from '@wontak/contracts/citations';
 import type { Conversation, FailureCode, Message } from '@wontak/contracts/conversations';
 import type { PrechatEvent } from '@wontak/contracts/debates';
 import type { FactSheet } from '@wontak/contracts/facts';
-import type { Failure } from '../backend/failure';
+import { isOffline, type Failure } from '../backend/failure';
 import { sessionEnded } from './session';
 
 export interface Prechat {
@@ -79,7 +79,7 @@ export const prechatsSlice = createSlice({
     questionDropped: changing(({ sending, typed }, { refusal }: { refusal: Failure }) =>
       sending
         ? { answer: null, sending: null, refusal, typed: `${sending}\n${typed}`.trim() }
-        : { answer: null, failure: 'disconnected' },
+        : { answer: null, failure: 'disconnected', refusal: isOffline(refusal) ? null : refusal },
     ),
     prechatRestored: changing((_, { saved: { id, sheet, messages } }: { saved: Conversation }) => ({
       id,
