@@ -132,10 +132,12 @@ test('nothing of it is left for whoever signs in next', async () => {
   await ask();
   backend.fail(askModerator, 401);
   await ask('Still there?');
+  // The next account has no such chat on the server, so anything shown would come from the device.
+  backend.records.conversations.clear();
 
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'next@example.com');
-  await press(/code/);
-  fireEvent.changeText(screen.getByDisplayValue(''), backend.records.signInCode);
+  await press('Send code');
+  fireEvent.changeText(screen.getByLabelText('Sign-in code'), backend.records.signInCode);
   await letTimePass(1000);
   expect(box()).toHaveDisplayValue('');
   expect(screen.queryByTestId('message-user')).toBeNull();

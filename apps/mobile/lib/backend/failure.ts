@@ -20,3 +20,6 @@ export function failureOf(error: unknown): Failure {
 }
 
 export const isOffline = (error: unknown) => failureOf(error).code === OFFLINE.code;
+
+/** What a link names does not exist. An id or a symbol that is not even well formed is a 400. */
+export const isMissing = (error: unknown) => [400, 404].includes(failureOf(error).status);
