@@ -29,6 +29,7 @@ test.each([
   '메모리 업황이 살아나고 현금흐름도 좋아요.',
   '주가가 순자산보다 낮고, 영업이익률은 14.1%예요.',
   'Samsung Electronics trades at 15.0x. The trend is intact.',
+  'Seulgi, you are right that demand is holding up.',
 ])('keeps: %s', (text) => {
   expect(stripPlain(text)).toBe(text);
 });

@@ -1,18 +1,23 @@
 import type { CitedText } from '@wontak/contracts/citations';
 import type { Conversation } from '@wontak/contracts/conversations';
+import { cast } from './cast';
 import { findFact } from './facts';
 import { sentencesOf } from './sentences';
+
+const colleagues = Object.values(cast).map(({ en }) => en.name);
 
 // Leaving out a harmless sentence costs little and letting a personal one through cannot be undone,
 // so these err on the wide side.
 const aboutTheReader = [
   /비중|계좌|포트폴리오|평단|매입가|매수가|평가 ?(?:손|이?익)|손실 ?(?:중|구간)|수익 ?(?:중|구간)|쏠|몰빵|물[렸려린]|본전|원금/,
-  /(?<!순|총|유동|무형|유형)자산|(?<!자사주 |외국인 |기관 )보유|현금(?! ?흐름|성| ?창출| ?배당)|메모(?!리)|질문|여쭤|고객님|회원님|사용자|당신/,
-  /(?:^|\s)내 |(?:한|단일) 종목|종목 하나|(?:들고|갖고|가지고) (?:있|계)/,
+  /(?<!순|총|유동|무형|유형|기초|여러 )자산(?! ?가치)|(?<!자사주 |외국인 |기관 )보유|현금(?! ?흐름|성| ?창출| ?배당)|메모(?!리)|질문|여쭤|고객님|회원님|사용자|당신/,
+  /(?:^|\s)(?:내 |한 종목|단일 종목)|종목 하나|(?:들고|갖고|가지고) (?:있|계)/,
   // The honorific ending is kept for the reader: 물어보신, 적어 두셨는데, 걱정하시는.
   /셨|[하보두으주계쓰]신|[하보두으주계쓰]시[는고면니지나다]/,
-  /\byour?\b|\bthe (?:user|reader|investor)\b/i,
-  /\b(?:portfolio|position|holdings?|weight(?:ing)?|concentrat\w+|lopsided|average cost|cost basis|cash share|unreali[sz]ed|P\/L|the account|the note|(?:one|single) stock)\b/i,
+  // "You" after a colleague's name, as in "Seulgi, you are right", is not the reader.
+  new RegExp(`^(?!${colleagues.join('|')}).*\\byou\\b`, 'i'),
+  /\byours?\b|\bthe (?:user|reader|investor)\b/i,
+  /\b(?:portfolio|position|holdings?(?! (?:up|the)\b)|weight(?:ing)?|concentrat\w+|lopsided|average cost|cost basis|cash share|unreali[sz]ed|P\/L|the account|the note|(?:one|single) stock)\b/i,
 ];
 
 /** How many letters in a row make an echo of the user's own words. A Hangul syllable carries more. */

@@ -13,6 +13,7 @@ import { ConversationPlaceholder } from '../conversation/ConversationPlaceholder
 import { FigureSource } from '../conversation/FigureSheet';
 import { GapList } from '../conversation/GapList';
 import { useConversation } from '../conversation/use-conversation';
+import { useStockText } from '../stocks/text';
 import { Card, RowGroup } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { SectionHeader, StackHeader } from '../ui/Headers';
@@ -110,7 +111,7 @@ function Evidence({ sheet, conditions }: { sheet: FactSheet; conditions: Conditi
 }
 
 function Identity({ stock }: { stock: Stock }) {
-  const t = useEvidenceText();
+  const t = useStockText();
   const language = useLanguage();
   return (
     <>
@@ -118,7 +119,7 @@ function Identity({ stock }: { stock: Stock }) {
         {stockName(stock, language)}
       </Text>
       <Row wrap gap={6}>
-        <Pill label={`${stock.symbol} · ${stock.exchange}`} />
+        <Pill label={`${stock.symbol} · ${t(stock.exchange)}`} />
         {stock.kind !== 'common' && <Pill label={t(stock.kind)} />}
         {!!stock.sector && <Pill label={sectorName(stock.sector, language)} />}
         {stock.flags.map((flag) => (

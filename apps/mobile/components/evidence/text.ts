@@ -16,13 +16,4 @@ export const useEvidenceText = defineText('evidence', {
   level: { ko: '판단 기준 {{price}}', en: 'Wrong past {{price}}' },
   quarter: { ko: '분기', en: 'Quarterly' },
   year: { ko: '연간', en: 'Yearly' },
-  preferred: { ko: '우선주', en: 'Preferred' },
-  etf: { ko: 'ETF', en: 'ETF' },
-  etn: { ko: 'ETN', en: 'ETN' },
-  reit: { ko: '리츠', en: 'REIT' },
-  fund: { ko: '펀드', en: 'Fund' },
-  halted: { ko: '거래정지', en: 'Halted' },
-  administrative: { ko: '관리종목', en: 'Under supervision' },
-  warning: { ko: '시장경보', en: 'Market warning' },
-  delisting: { ko: '정리매매', en: 'Delisting' },
 });
