@@ -1,5 +1,6 @@
 import type { Language } from '@wontak/contracts/common';
 import Big from 'big.js';
+import type { AmountUnit } from './format-amount';
 
 export const numberProblemWords = {
   empty: { ko: '숫자를 입력해 주세요.', en: 'Enter a number.' },
@@ -23,6 +24,14 @@ export type TypedNumber = { value: string } | { problem: keyof typeof numberProb
 const UNIT = /^(?:[$₩\\]|krw|usd)\s*|\s*(?:원|달러|주|won|krw|usd|dollars?|shares?|\$)$/gi;
 const DECIMAL = /^(?:(?:[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.\d*)?|\.\d+)$/;
 const koreanScales = Object.entries({ 조: 1e12, 억: 1e8, 만: 1e4, 천: 1e3, 백: 100, 십: 10 });
+
+/** The unit that was typed with a number, if one was. */
+export function typedUnit(typed: string): AmountUnit | undefined {
+  const [unit] = typed.normalize('NFKC').trim().match(UNIT) ?? [];
+  if (!unit) return undefined;
+  if (/주|share/i.test(unit)) return 'shares';
+  return /\$|usd|달러|dollar/i.test(unit) ? 'USD' : 'KRW';
+}
 
 /** Splits at the largest scale word: 1억 2천만 is 1 × 억, plus (2 × 천) × 만. */
 function amountOf(text: string): Big | null {

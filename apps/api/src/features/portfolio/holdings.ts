@@ -1,7 +1,7 @@
 import { limits } from '@wontak/contracts/limits';
 import type { HoldingInput, HoldingSource } from '@wontak/contracts/portfolio';
 import type { Stock } from '@wontak/contracts/market';
-import { amountRules, quantityRule } from '@wontak/rules/amounts';
+import { costRule, quantityRule } from '@wontak/rules/amounts';
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { deletedHoldings, holdings } from '../../db/schema/portfolio';
@@ -35,7 +35,7 @@ function checkedLot(
     currency,
     name: stock.name,
     quantity: requireAmount('quantity', quantity, quantityRule(market, source)),
-    avgCost: requireAmount('avgCost', avgCost, amountRules.avgCost),
+    avgCost: requireAmount('avgCost', avgCost, costRule(currency)),
   };
 }
 
