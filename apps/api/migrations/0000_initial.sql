@@ -1,3 +1,14 @@
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"symbol" text,
+	"conversation_id" uuid,
+	"detail" jsonb NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "abandoned_runs" (
 	"conversation_id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -169,6 +180,21 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_authId_unique" UNIQUE("auth_id")
 );
 --> statement-breakpoint
+CREATE TABLE "watch_items" (
+	"user_id" uuid NOT NULL,
+	"symbol" text NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "watch_items_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"alert_above" numeric,
+	"alert_below" numeric,
+	"above_reached" boolean DEFAULT false NOT NULL,
+	"below_reached" boolean DEFAULT false NOT NULL,
+	"judged_at" timestamp (3) with time zone,
+	"levels_set_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "watch_items_user_id_symbol_pk" PRIMARY KEY("user_id","symbol")
+);
+--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "abandoned_runs" ADD CONSTRAINT "abandoned_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conclusions" ADD CONSTRAINT "conclusions_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conditions" ADD CONSTRAINT "conditions_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -181,6 +207,10 @@ ALTER TABLE "cash_balances" ADD CONSTRAINT "cash_balances_user_id_users_id_fk" F
 ALTER TABLE "deleted_holdings" ADD CONSTRAINT "deleted_holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holdings" ADD CONSTRAINT "holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "alerts_user_id_key_index" ON "alerts" USING btree ("user_id","key");--> statement-breakpoint
+CREATE INDEX "alerts_user_id_created_at_id_index" ON "alerts" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "alerts_conversation_id_index" ON "alerts" USING btree ("conversation_id");--> statement-breakpoint
 CREATE INDEX "abandoned_runs_user_id_abandoned_at_index" ON "abandoned_runs" USING btree ("user_id","abandoned_at");--> statement-breakpoint
 CREATE INDEX "conditions_open_by_symbol" ON "conditions" USING btree ("symbol") WHERE "conditions"."state" = 'watching';--> statement-breakpoint
 CREATE INDEX "conversations_user_id_created_at_id_index" ON "conversations" USING btree ("user_id","created_at","id");--> statement-breakpoint
@@ -190,4 +220,5 @@ CREATE UNIQUE INDEX "conversations_one_running" ON "conversations" USING btree (
 CREATE INDEX "messages_conversation_id_position_index" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
 CREATE INDEX "holdings_user_id_index" ON "holdings" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "holdings_symbol_index" ON "holdings" USING btree ("symbol");--> statement-breakpoint
-CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "watch_items_symbol_index" ON "watch_items" USING btree ("symbol");
