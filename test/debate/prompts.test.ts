@@ -1,4 +1,4 @@
-import { conclusionPrompt } from '@wontak/api/features/conversations/prompts/conclusion';
+import { conclusionPrompt, ConclusionReply } from '@wontak/api/features/conversations/prompts/conclusion';
 import { openingText } from '@wontak/api/features/conversations/prompts/opening';
 import { prechatPrompt } from '@wontak/api/features/conversations/prompts/prechat';
 import { quote } from '@wontak/api/features/conversations/prompts/quote';
@@ -120,4 +120,11 @@ test("the opening quotes the reader's latest question", () => {
   expect(openingText(briefingOf('us', { prechat }))).toBe(
     '애플 토론을 시작할게요. 현재가는 $254.63예요. “가장 큰 위험은?”이라는 질문은 결론에서 다룰게요.',
   );
+});
+
+test('one-word or repeated reasons do not make a conclusion', () => {
+  const accepts = (reasons) => ConclusionReply.shape.reasons.safeParse(reasons).success;
+  expect(accepts(['실적이 좋아요.', '추세가 살아 있어요.', '빚이 적어요.'])).toBe(true);
+  expect(accepts(['positive', 'neutral', 'negative'])).toBe(false);
+  expect(accepts(Array(3).fill('실적이 좋아요.'))).toBe(false);
 });

@@ -10,12 +10,18 @@ import { isConcentrated } from './reader-part';
 import { promptMessages } from './shared';
 import { transcriptPart } from './transcript';
 
+/** A schema alone lets a weak model fill every field with one word, such as "positive". */
+const Sentence = z.string().refine((text) => /\S\s+\S/.test(text), 'Write a whole sentence');
+
 /** A model writes the fields in this order, so it has weighed the evidence before it names a judgment. */
 export const ConclusionReply = z.object({
   stances: z.object({ risk: Judgment, technical: Judgment, fundamental: Judgment }),
-  reasons: z.array(z.string()).length(3),
+  reasons: z
+    .array(Sentence)
+    .length(3)
+    .refine((reasons) => new Set(reasons).size === reasons.length, 'Give three different reasons'),
   judgment: Judgment,
-  summary: z.string(),
+  summary: Sentence,
   conditionIds: z.array(z.string()),
   extraCondition: z.string().nullable(),
 });
