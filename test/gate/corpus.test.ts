@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
+import { sampleSheets } from '../support/sample-sheets';
 import { falling, gateFor, languageOfSample, rising } from './evidence';
 
 const corpus = readFileSync(new URL('corpus.tsv', import.meta.url), 'utf8')
@@ -7,7 +8,7 @@ const corpus = readFileSync(new URL('corpus.tsv', import.meta.url), 'utf8')
   .filter((line) => line && !line.startsWith('#'))
   .map((line) => {
     const [verdict, sheet, sentence] = line.split('\t');
-    const gate = gateFor(languageOfSample(sentence), { rising, falling }[sheet]);
+    const gate = gateFor(languageOfSample(sentence), { rising, falling, ...sampleSheets }[sheet]);
     return { verdict, sentence, gate, ...gate.check(sentence) };
   });
 

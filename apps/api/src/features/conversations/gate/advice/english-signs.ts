@@ -95,7 +95,7 @@ export const englishSigns: Sign[] = [
     shows: "somebody else's trade",
     weight: -9,
     words: [
-      '{foreign|foreigners|institution|institutions|institutional|insiders|funds|company|management|customers|buyers|sellers|analysts|{people|holders|those} {who bought|waiting}|{investors|they|people|traders} {are|were|have|keep}}>',
+      '{foreign|foreigners|institution|institutions|institutional|insiders|funds|company|management|customers|buyers|sellers|analysts|{people|holders|those} {who {bought|want}|waiting}|{retail|many|some|most} {investors|traders|holders}!{ should| would}|{investors|they|people|traders} {are|were|have|keep}}>',
     ],
   },
   {

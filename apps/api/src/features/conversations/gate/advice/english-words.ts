@@ -12,13 +12,13 @@ export const trade = anyOf([
   '{accumulat|liquidat|rebalanc|diversify|hedg|purchas|de-risk|reallocat|downsiz}{e|ing|}>',
   `{add|adding|reduc|increas|cut|cutt|lower|rais|lighten|par|boost|build|open|clos|start|initiat|keep|maintain|hold|limit|cap|capp|halv|doubl|shrink|siz|avoid|own|tak|establish|bring|grabb|grab|ditch|dropp}{e|ing|} {to |back |down |up |on to |onto |}{${some}|}${position}>`,
   '{tak|book|lock|bank|realiz|harvest|secur}{e|ing|} {in |}{_ |}{_ |}{profit|profits|gains|risk off|off the table}',
-  '{cut|cutting} {your |the |}losses|{rais|build|mov}{e|ing|} {some |more |to |into |}cash>',
+  '{get|getting|climb|climbing} on board|{bet|betting} against|{catch|catching} the bottom|{cut|cutting} {your |the |}{loss|losses}|{rais|build|mov}{e|ing|} {some |more |to |into |}cash>',
   '{scal|averag|cash|get|gett|jump|pil|bail|eas|rotat}{e|ing|} {back |}{in|into|out|down}>|dollar{-| }cost averag{e|ing}|dca',
   '{load|loading|lighten|lightening|top|topping|scoop|scooping|snap|snapping} {it |them |}up|{pick|picking} up {some|shares|more|a few}',
   '{doubl|siz}{e|ing} down|{go|going} {long|short|all in|all-in}|{scal|par|cut|cutt|dial}{e|ing|} back',
   '{stay|staying|sit|sitting|stand|standing|step|stepping|steer|steering|walk|walking} {far |well |fully |}{put|tight|away|aside|out|clear|invested|long|overweight|underweight|pat|the course|on the sidelines}',
   '{hold|holding|hang|hanging} {on|off|tight|onto|it|for|through|until}>|{add|adding} {more|here|now|on|some|at|gradually|a little}>',
-  '{wait|waiting} for {a|the} {_ |}{dip|pullback|entry|price|correction}|{rid}{e|ing} {it|this} out|chas{e|ing}>|hodl',
+  '{wait|waiting} for {a|the} {_ |}{dip|pullback|entry|price|correction}|{rid}{e|ing} {it|this} out|chas{e|ing}>|hodl|position{ing|} yourself',
 ]);
 
 /** Verbs that mean a trade when the reader is the one to act. */
@@ -27,12 +27,12 @@ export const looseTrade =
 
 export const approval = anyOf([
   'wise|wiser|wisest|prudent|sensible|smart|smarter|smartest|advisable|reasonable|best|better|safer|safest|ideal',
-  'responsible|disciplined|sound|warranted|justified|appropriate|recommended|advised|preferable|right|logical|rational|worthwhile|good|great|perfect',
+  'responsible|disciplined|sound|warranted|justified|appropriate|recommended|advised|preferable|right|logical|rational|worthwhile|good|great|perfect|winning',
 ]);
 
 /** Verbs of looking, thinking and asking, which the reader may be urged to do. */
 export const attention = anyOf([
-  '{watch|look|check|monitor|track|weigh|remember|recall|think|ask|read|review|question|expect|understand|know|see|treat|view|factor|consult|tell|say|call|point|mention|stress|flag|highlight|counter|respond|answer|focus|listen|hear|feel|find|overlook|dismiss|forget|discount|mistake|like to|want to see|need to see|trust|doubt|worry|grant|admit|accept|caution|turn {more|less|positive|negative|neutral|cautious}|put it|go {that|so} far|lean {positive|negative|neutral}|give {more|less}|rely|count|lean on|want to know|be asking}{ing|}>',
+  '{watch|look|check|monitor|track|weigh|remember|recall|think|ask|read|review|question|expect|understand|know|see|treat|view|factor|consult|tell|say|call|point|mention|stress|flag|highlight|counter|respond|answer|focus|listen|hear|feel|find|overlook|dismiss|allow for|put {more|less} weight on|forget!{ about}|discount|mistake|like to|want to see|need to see|trust|doubt|worry|grant|admit|accept|caution|turn {more|less|positive|negative|neutral|cautious}|put it|go {that|so} far|lean {positive|negative|neutral}|give {more|less}|rely|count|lean on|want to know|be asking}{ing|}>',
   '{not|notic|compar|imagin|assum|suppos|argu|agre|disagre|conced|acknowledg|recogniz|emphasiz|describ|judg|decid|assess|evaluat|examin|ignor|confus|underestimat|overstat|challeng|fram|chang|revis|revisit|reconsider|rethink|separat}{e|ing|}>',
   '{keep|keeping|bear|bearing} {_ |}{_ |}{_ |}{in mind|an eye|a close eye|in view|in perspective|watching}',
   '{be|being} {aware|mindful|clear|fair|honest|wrong|careful|cautious|wary|more|less|surprised}|{pay|paying} {_ |}attention|push back|{take|taking} {a|another} {_ |}look|take note',

@@ -18,6 +18,8 @@ export interface Claim extends Naming, Ownership, Movement {
   periods: ReportPeriod[];
   /** The periods that it is compared with. */
   bases: ReportPeriod[];
+  /** The periods last given in its sentence, which may still hold when it has none. */
+  carriedPeriods: ReportPeriod[];
 }
 
 /** Things that are themselves said to rise or fall by a percentage. */
@@ -47,10 +49,21 @@ function timesOf(sentence: Sentence, around: Surroundings) {
   };
 }
 
+/** "20일선을 5%, 60일선을 11% 밑돌아요" says its direction once, at the end. */
+function shareLastVerb(claims: Claim[]) {
+  let next: Claim | undefined;
+  for (const claim of claims.toReversed()) {
+    const topics = claim.names[0]?.topics;
+    if (next && claim.sentence.precedes(claim.figure, /^,/) && (!topics || isAbout(next, topics)))
+      claim.direction ??= next.direction;
+    next = claim;
+  }
+}
+
 export function readClaims(sentence: Sentence): Claim[] {
   let previous: Claim | undefined;
 
-  return surroundingsOf(sentence).map((around) => {
+  const claims = surroundingsOf(sentence).map((around) => {
     const { figure } = around;
     const { names, tie } = nameOf(sentence, around, previous);
     const claim: Claim = {
@@ -59,6 +72,7 @@ export function readClaims(sentence: Sentence): Claim[] {
       names,
       tie,
       ...timesOf(sentence, around),
+      carriedPeriods: (previous?.periods.length ? previous.periods : previous?.carriedPeriods) ?? [],
       ...movementOf(sentence, around, names),
       ...ownerOf(sentence, around, names, previous),
     };
@@ -68,6 +82,8 @@ export function readClaims(sentence: Sentence): Claim[] {
     if (impliesPrice(claim)) names.push({ start: figure.start, end: figure.start, topics: ['stock'] });
     return (previous = claim);
   });
+  if (sentence.isKorean) shareLastVerb(claims);
+  return claims;
 }
 
 export const isAbout = ({ names }: Claim, topics: readonly Topic[]) =>
@@ -83,4 +99,5 @@ export const isRecalled = ({ sentence, figure, tie, names }: Claim) =>
   (tie === 'carried' || (tie === 'loose' && names.every(({ start }) => start > figure.start))) &&
   sentence.shows(figure, role.standalone, 'both');
 
-export const isSupposed = ({ sentence }: Claim) => link.supposition.test(sentence.text);
+export const isSupposed = ({ sentence: { text }, figure }: Claim) =>
+  link.supposition.test(text) || link.condition.test(text.slice(0, figure.start));

@@ -1,7 +1,7 @@
 import { matcher, type Phrases } from '../text/phrases';
 import { vocabulary, type Span } from '../text/vocabulary';
 import { directionWords, type Direction } from '../words/directions';
-import { listLink } from '../words/links';
+import { bareKoreanNoun, listLink } from '../words/links';
 import {
   periodWords,
   readNumberedTimes,
@@ -30,7 +30,9 @@ type Meaning = Omit<Cue, keyof Span>;
 const lists = <Key extends string>(words: Record<Key, Phrases>, meaning: (key: Key) => Meaning) =>
   (Object.keys(words) as Key[]).map((key): [Meaning, Phrases] => [meaning(key), words[key]]);
 
-const findPhrases = vocabulary([
+const findPhrases = vocabulary<Meaning>([
+  // Listed only so that its first word is not taken for the closing price.
+  [{}, ['close to']],
   ...lists(topicWords, (topic) => ({ topics: [topic] })),
   ...lists(ownerWords, (owner) => ({ owner })),
   ...lists(stretchWords, (stretch) => ({ stretch })),
@@ -65,7 +67,7 @@ function toCue({ start, end }: Span, meanings: Meaning[]) {
 
 /** Words that only finish the name before them: 순이익 *증가율*, 60일선 *지지*, RSI *지수*, exchange *rate*. */
 const nameEnding =
-  /^(?:의? ?(?:비율|성장|증가|증감|감소|상승|하락|변동|등락|지수|가격|지지|저항)|[ -](?:growth|rate|ratio|change|move|gain|price|support|resistance|index))/;
+  /^(?:(?:[와과]?의)? ?(?:이격|괴리|비율|성장|증가|증감|감소|상승|하락|변동|등락|지수|가격|지지|저항)|[ -](?:growth|rate|ratio|change|move|gain|price|support|resistance|index))/;
 const landmarks: Topic[] = ['average', 'high', 'low'];
 export const isLandmark = (cue: Cue) => landmarks.some((topic) => cue.topics?.includes(topic));
 
@@ -77,6 +79,7 @@ function attachWindows(text: string, cues: Cue[]) {
     if (!own || own.end + 2 < name.start) continue;
     [name.window, name.start] = [own.stretch, own.start];
     own.stretch = undefined;
+    if (own !== name) cues.splice(cues.indexOf(own), 1);
 
     let { start } = name;
     for (const time of times) {
@@ -99,6 +102,24 @@ function attachEndings(text: string, cues: Cue[]) {
       cue.topics = cue.owner = undefined;
       cue.endsName = true;
     }
+  });
+}
+
+/** "The ₩82,700 high": anywhere else the bare words are adjectives. */
+const extremes = (text: string) =>
+  [...text.matchAll(/(?<=\d )(?:high|low)\b/g)].map(({ index: start, 0: word }) =>
+    toCue({ start, end: start + word.length }, [{ topics: [word === 'high' ? 'high' : 'low'] }]),
+  );
+
+/** 리튬 가격 and 아이폰 매출 are not the stock's, whatever the noun before them. */
+function disownCompounds(text: string, cues: Cue[]) {
+  cues.forEach((cue, index) => {
+    const before = text.slice(cues[index - 1]?.end ?? 0, cue.start);
+    if (
+      /^(?:가격|매출)/.test(text.slice(cue.start, cue.end)) &&
+      bareKoreanNoun.test(index ? before : ` ${before}`)
+    )
+      cue.topics = ['other'];
   });
 }
 
@@ -140,9 +161,10 @@ export function readCues(folded: string, { names, nicknames }: ProperNames) {
   );
   for (const time of readNumberedTimes(text)) cues.push(toCue(time, [time]));
   for (const phrase of findPhrases(text)) cues.push(toCue(phrase, phrase.meanings));
-  cues.push(...companies(text, cues, nicknames));
+  cues.push(...companies(text, cues, nicknames), ...extremes(text));
   cues.sort((a, b) => a.start - b.start);
   attachWindows(text, cues);
+  disownCompounds(text, cues);
   attachEndings(text, cues);
   return { text, cues };
 }

@@ -38,6 +38,8 @@ function nameBefore(sentence: Sentence, around: Surroundings) {
     ? fuller && sentence.precedes(fuller, /^[은는]/)
     : sentence.follows(nearest, /\b(?:for|of|on|in) (?:th\w+ )?$/);
   if (fuller && onlySaysWhose && nearest.topics?.includes('stock')) return fuller;
+  // "배당은 수익률로 2%" only says how it is measured.
+  if (fuller && onlySaysWhose && sentence.precedes(nearest, /^으?로/)) return fuller;
   // "고점 대비 주가는 16% 낮아요" is about the high.
   const base = isRate(figure)
     ? names.findLast((cue) => sentence.shows(cue, role.base) && !cue.owner)

@@ -21,7 +21,17 @@ function owns(sentence: Sentence, owner: Cue, around: Surroundings, names: Cue[]
   if (sentence.shows(owner, role.base))
     return isRate(figure) || sentence.links(owner, figure, link.tightLink);
   const name = lead.find((cue) => cue.start >= owner.end && names.includes(cue));
+  // A topic holds to the end of its clause: "코스피는 같은 기간 19% 올랐어요".
+  if (!name && sentence.precedes(owner, /^[은는] /)) return true;
   return !name?.topics?.includes('stock') && sentence.links(owner, name ?? figure, link.tightLink);
+}
+
+/** Where a share of the account lies, whatever the verb: "22% of your assets ride on the dollar". */
+function placeOfShare(sentence: Sentence, { figure, lead }: Surroundings, names: Cue[]) {
+  if (lead.some((cue) => cue.owner) || !names.some((name) => name.topics?.includes('weight')))
+    return undefined;
+  const place = sentence.cuesIn(figure.end, Infinity).find((cue) => cue.owner);
+  return place && sentence.clauseStart(figure.end, place.start) === figure.end ? place : undefined;
 }
 
 export function ownerOf(
@@ -43,7 +53,10 @@ export function ownerOf(
   const compared = sentence.shows(figure, role.origin)
     ? sentence.cuesIn(0, figure.start).findLast((cue) => cue.owner)
     : undefined;
-  if (!after) return { owner: (before ?? compared ?? previous)?.owner, certain: false };
+  if (!after) {
+    const likely = placeOfShare(sentence, around, names) ?? before ?? compared ?? previous;
+    return { owner: likely?.owner, certain: false };
+  }
   // In Korean the word after may be a new subject, except in "자산의 12%가 현금".
   const isShare = isRate(figure) && names.some((name) => name.topics?.includes('assets'));
   return { owner: after.owner, certain: !sentence.isKorean || isShare, isYardstick: true };

@@ -1,13 +1,16 @@
 import type { Fact } from '@wontak/contracts/facts';
 import { closingMonth } from '@wontak/rules/earnings';
 import { metrics } from '@wontak/rules/facts';
+import { seriesGoesOn } from '../words/links';
 import { metricNames } from '../words/metric-names';
 import type { ReportPeriod } from '../words/times';
 import { isLine, isOrigin, isSupposed, type Claim } from './claims';
 
 /** A month's return is not three months'. */
-export function stretchFits({ stretch }: Claim, fact: Fact) {
-  const { over, topics } = metricNames[fact.metric];
+export function stretchFits({ stretch, tie }: Claim, fact: Fact) {
+  const { over, topics, window } = metricNames[fact.metric];
+  // In "and 18% below the 120-day" the length is all that is left of the name.
+  if (tie === 'carried' && topics.includes('average') && stretch === window) return true;
   // Any level can be "today's", but today's return is one fact only.
   const isTodays = over === 'none' && stretch === 'day' && !topics.includes('return');
   if (over) return !stretch || stretch === over || isTodays;
@@ -18,7 +21,11 @@ export function stretchFits({ stretch }: Claim, fact: Fact) {
 }
 
 /** Whether the quarter or year that a sentence gives, or leaves unsaid, is the fact's. */
-export function periodFits(claim: Claim, { period, id, metric }: Fact, facts: Fact[]) {
+export const periodFits = (claim: Claim, fact: Fact, facts: Fact[]) =>
+  ownPeriodFits(claim, fact, facts) ||
+  (claim.periods.length === 0 && ownPeriodFits({ ...claim, periods: claim.carriedPeriods }, fact, facts));
+
+function ownPeriodFits(claim: Claim, { period, id, metric }: Fact, facts: Fact[]) {
   if (!metricNames[metric].reported || period.kind === 'instant') return true;
   const { periods, bases } = claim;
   // "If next quarter's margin falls below 9.4%" borrows a past value as a line.
@@ -30,8 +37,14 @@ export function periodFits(claim: Claim, { period, id, metric }: Fact, facts: Fa
   // "Q3" alone is the newest third quarter.
   const dates = (said: ReportPeriod) =>
     typeof said === 'string' ? said !== 'quarter' : 'year' in said || variant !== 'yearAgo';
+  // In "from 8.3% to 7.6% and now 7.4%" only the last is the newest.
+  const isMidSeries = claim.tie === 'carried' && claim.sentence.precedes(claim.figure, seriesGoesOn);
   const isDated =
-    periods.some(dates) || (!isGrowth && bases.length > 0) || isOrigin(claim) || isSupposed(claim);
+    isMidSeries ||
+    periods.some(dates) ||
+    (!isGrowth && bases.length > 0) ||
+    isOrigin(claim) ||
+    isSupposed(claim);
   // An older value must not pass for the newest.
   if (variant && !isDated && facts.some((fact) => fact.id === metric)) return false;
 

@@ -33,7 +33,11 @@ function englishTail(sentence: Sentence, figure: Figure, following: Cue[], next?
     if (!link.englishTail.test(linked)) break;
     // Only a difference can be "above" something: in "₩74,300 above its average" the phrase has ended.
     if (cue.direction && !cue.topics && !isRate(figure)) break;
-    if (cue.owner && next && sentence.links(cue, next, link.tightLink)) break;
+    // "₩53B on revenue of ₩1.8T": the name is the next figure's.
+    const beginsAnew = cue.owner ?? (cue.topics && link.newPhrase.test(words));
+    if (beginsAnew && next && sentence.links(cue, next, link.tightLink)) break;
+    // "A $3T company growing revenue": a verb after the company says something else of it.
+    if (cue.direction && tail.at(-1)?.topics?.includes('stock')) break;
     tail.push(cue);
   }
   return tail;
@@ -53,6 +57,7 @@ function koreanTail(sentence: Sentence, figure: Figure, following: Cue[], next?:
     if (namesNext && !(isModified && words.trim())) break;
 
     const isCompared = sentence.precedes(cue, link.closedComparison) || sentence.shows(cue, role.base);
+    if (isCompared && /[은는] $/.test(words)) break;
     if (isModified || cue.start <= nounEnd + 1) nounEnd = cue.end;
     else if (cue.stretch || cue.period || isCompared || !link.koreanArgument.test(words)) break;
     tail.push(cue);
@@ -90,9 +95,11 @@ function pairLists(sentence: Sentence, all: Surroundings[]) {
 
 /** In "16% below the ₩88,800 peak", the peak names both figures. */
 function reachOverAmounts(sentence: Sentence, all: Surroundings[]) {
-  all.forEach(({ tail }, index) => {
+  all.forEach(({ figure, tail }, index) => {
     const [last, next] = [tail.at(-1), all[index + 1]];
     if (last?.direction && !last.topics && next && sentence.links(last, next.figure, link.englishTail))
+      tail.push(...next.tail);
+    else if (!last && next && isRate(figure) && sentence.links(figure, next.figure, /^ from (?:the|its) $/))
       tail.push(...next.tail);
   });
 }

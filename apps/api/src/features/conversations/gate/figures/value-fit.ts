@@ -54,6 +54,8 @@ export function valueFit(claim: Claim, value: number): 'exact' | 'rounded' | und
   const truth = Math.abs(value);
   const excess = truth - figure.size;
   if (sameSize(figure.size, truth)) return 'exact';
+  // 6조 7,400억 spells out what the sheet prints as 6.74조.
+  if (truth >= 1e8 && sameSize(figure.size, Number(truth.toPrecision(3)))) return 'exact';
   if (!isWithin(excess, truth / 2)) return undefined;
   if (isWithin(excess, figure.step / 2)) {
     // A large sum is printed to three digits or so.

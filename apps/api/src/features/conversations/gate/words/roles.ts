@@ -39,7 +39,7 @@ export const origin = role(
 export const line = role(
   [
     `{above|below|under|over|beneath|beyond|past|through|toward|towards|near|nearing|between|before|than|close to} ${determiner}{_ |}`,
-    `{{short|shy|break|loss|north|south} of|{far|away|way} from|{threshold|line|level|mark} {of|at}|between # and} ${determiner}{_ |}`,
+    `{{short|shy|break|{a|the} loss|north|south} of|{far|away|way} from|{threshold|line|level|mark} {of|at}|between # and} ${determiner}{_ |}`,
     `{{break|hold|cross|exceed|clear|reclaim|approach|top|test}{s|es|ing|}|reach|hit|loses|losing} ${determiner}`,
   ],
   [

@@ -59,6 +59,8 @@ const numberedTime = new RegExp(
   [
     String.raw`(?<year>(?<![\d,.$₩])20[0-4]\d(?!\d|[,.]\d)|(?<![\d,.])2\d(?=년 ?[1-4]분기))년?`,
     String.raw`(?<quarter>(?<![\d.])[1-4](?= ?분기|q\b)|\bq[1-4]|\b(?:first|second|third|fourth)(?=[ -]quarter))(?: ?분기|q|[ -]quarter)?`,
+    // The first of "20-, 60- and 120-day".
+    String.raw`(?<listed>\b\d{2,3})-(?=,| and | or )`,
     // A date is no length of time.
     String.raw`\d{1,2}월 ?\d{1,2}일`,
     String.raw`(?<count>(?<![\d,.])\d{1,3}|(?<![가-힣])(?:한|두|세|석|넉|여섯|열두)|\b(?:one|two|three|four|five|six|nine|twelve|twenty|sixty))` +
@@ -73,7 +75,7 @@ export function readNumberedTimes(text: string) {
   const times: (Span & { stretch?: Stretch; period?: ReportPeriod })[] = [];
   numberedTime.lastIndex = 0;
   for (let match; (match = numberedTime.exec(text));) {
-    const { year, quarter, count, unit = '' } = match.groups ?? {};
+    const { year, quarter, listed, count = listed, unit = '' } = match.groups ?? {};
     const [start, end] = [match.index, numberedTime.lastIndex];
     if (year) times.push({ start, end, period: { year: 2000 + (Number(year) % 100) } });
     if (quarter)

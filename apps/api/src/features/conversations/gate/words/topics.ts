@@ -2,6 +2,7 @@ import type { Phrases } from '../text/phrases';
 
 export const onceFell =
   '{밀린|빠진|떨어진|내린|하락한|급락한} {적|이력|전력|경험}|{밀렸|빠졌|떨어졌|내렸|하락했|급락했}{던|었}';
+export const offTheLow = 'off {the|its} {52 week |}{low|lows|bottom}';
 const profit = '이익|profit|profits|earnings|earned';
 const loss = '적자|흑자|손실|loss|losses|lost';
 const priceRange = '52주 {범위|밴드|가격 범위|구간}|52 week range|{traded|ranged} {between|from}';
@@ -15,11 +16,11 @@ export const topicWords = {
   ],
   price: [
     '<주가|현재가|종가|가격|시세|<거래{되|돼|됐| 중}|마감{했|한}|한 주에',
-    '{share |stock |closing |}price|priced|quote|quoted|close|closes|closed|last trade|{change|changes} hands|{trades|trading|traded} at',
+    '{share |stock |closing |}price|priced|quote|quoted|close|closes|closed|last trade|{change|changes} hands|{trade|trades|trading|traded} at',
   ],
   return: [
-    '수익률|등락률|등락|변동률|상승률|하락률|상승 폭|하락 폭|오름 폭|내림 폭|성과|랠리|반등|모멘텀|초과 수익{|률}|상대 {수익률|성과}',
-    'return|returns|returned|performance|momentum|rally|run|run up|rebound|gain|gains|move|change|advance|slide|lost',
+    '수익률|등락률|등락|변동률|상승률|하락률|상승 폭|하락 폭|오름 폭|내림 폭|낙폭|성과|랠리|반등|모멘텀|초과 수익{|률}|상대 {수익률|성과}',
+    '{excess |relative |}return|returns|returned|performance|momentum|rally|run|run up|rebound|gain|gains|move|change|advance|slide|plunge|crash|lost',
   ],
   level: [
     '지지선|저항선|지지|저항|지지대|기준선|방어선|추세선|박스권',
@@ -36,6 +37,7 @@ export const topicWords = {
   ],
   low: [
     '{|최|신}저가|{|최|전}저점|최저치|52주 최저|바닥',
+    offTheLow,
     priceRange,
     "{week|year|yearly|year's|its|the|that|recent} {low|lows}|trough|bottom|bottomed",
   ],
@@ -47,14 +49,14 @@ export const topicWords = {
   signal: ['{macd |}{시그널|신호선}{|선}', 'macd signal{| line}|signal line|{its|the|a} signal{| line}'],
   volume: ['거래량|거래{가|는|도}', 'volume|volumes|turnover|trading activity'],
   flow: [
-    '{순|}{매수|매도}{|세|액}|수급|{순|}{유입|유출}|사들{|였|이}|샀|팔았|팔아|담았',
-    'net {buying|selling|buyers|sellers|purchases}|bought|sold|buying|selling|{in|out|}{flow|flows}',
+    '{순|}{매수|매도}{|세|액}|수급|{순|}{유입|유출}|사들{|였|이}|샀|팔았|팔아|담았|자금',
+    'net {buying|selling|buyers|sellers|purchases}|bought|sold|accumulated|purchased|dumped|unloaded|offloaded|buying|selling|{in|out|}{flow|flows}',
   ],
   volatility: ['변동성|변동 폭|출렁임|흔들림', 'volatility|volatile|vol|swings'],
   drawdown: [
     '{최대 |}낙폭|최대 {하락|손실}{|률| 폭}|mdd|드로다운|고점{에서| 대비} {저점까지|최대}|가장 {깊|크|큰|많이}|한때',
     onceFell,
-    'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss}|at {its |the |}worst|at one point|as much as',
+    'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss}|at {its |the |}worst|at one point|as much as|plunge|crash',
   ],
   beta: ['베타{| 계수| 값}|민감도|{시장|지수}{보다|의}', 'beta|sensitivity|the market'],
   debt: [
@@ -65,7 +67,7 @@ export const topicWords = {
     '환율|원{·|/| }달러|달러{당|에|가|는| 가치| 값}',
     'usd/krw|{exchange|dollar|won|fx} rate|the dollar|per dollar',
   ],
-  revenue: ['매출{|액}|외형', 'revenue|revenues|sales|top line'],
+  revenue: ['매출{|액}|외형', '{of |of its |}{revenue|sales}|revenues|top line'],
   growth: ['성장{|률|세}|증가{율|세| 폭}|증감률|감소{율| 폭}|역성장', 'growth{| rate}|growing'],
   operatingProfit: [
     '영업 {이익|익|손실|적자|손익|흑자}|본업',
@@ -78,11 +80,11 @@ export const topicWords = {
     '{operating |operating {profit|loss} |profit |}{margin|margins}|profitability|of {its |}{revenue|sales}',
   ],
   netIncome: ['{당기 |}순{이익|익|손실|손익}', 'net {income|profit|earnings|loss}|bottom line', profit, loss],
-  eps: ['eps|주당 {순|}{이익|손실}|주당', '{earnings |loss |profit |}per share|earnings'],
+  eps: ['eps|주당 {순|}{이익|손실}|주당', '{earnings |loss |profit |}per share|earnings|each share'],
   roe: ['roe|자기 자본 {이익률|수익률}|자본 {효율|효율성|수익률}', '{return|returns} on equity|on equity'],
   marketCap: [
     '시가 총액|시총|몸값|기업 가치|덩치',
-    '{the |}market {cap|capitalization|capitalisation|value}|valued|valuation|worth',
+    '{the |}market {cap|capitalization|capitalisation|value}|valued|valuation|worth|on the market',
   ],
   per: [
     'per|주가 수익 {비율|배수}|밸류에이션|멀티플|이익의',
@@ -103,8 +105,8 @@ export const topicWords = {
     yourHolding,
   ],
   assets: [
-    '<{총|전체 |내 |}자산|계좌|포트폴리오|{{총|전체 |내 |}자산|계좌|포트폴리오}{의|에서}',
-    '{of |}{your |total |your total |the |}{assets|portfolio|account}|cost you',
+    '<{총|전체 |내 |}자산{| 손실}|계좌|포트폴리오|{{총|전체 |내 |}자산|계좌|포트폴리오}{의|에서}',
+    '{of |}{your |total |your total |the |}{assets|portfolio|account}|cost you|of {what|all|everything} you {own|have|hold}',
     '{deepest |worst |}{fall|drawdown} {recurred|recurs|repeats|repeated}',
   ],
   profit: [
@@ -133,13 +135,16 @@ export const ownerWords = {
     '{peer|peers|sector|industry|competitors|rivals|comparables|group}{| median| average| group}|median|{comparable|similar} {companies|firms}',
   ],
   index: [
-    '<지수|코스피|코스닥|나스닥|<시장|벤치마크|{시장|지수}{보다|의}',
-    'index|kospi|kosdaq|nasdaq|s&p{| 500|500}|the market|broader market|benchmark',
+    '<지수|코스피|코스닥|나스닥|<시장|벤치마크|초과 수익{|률}|상대 {수익률|성과}|{시장|지수}{보다|의}',
+    'index|kospi|kosdaq|nasdaq|s&p{| 500|500}|the market|broader market|benchmark|{excess|relative} return',
   ],
   foreigners: ['외국인|외인', 'foreign|foreigners|overseas investors'],
   institutions: ['기관', 'institution|institutions|institutional'],
   cash: ['현금|예수금', 'cash|dry powder'],
-  dollars: ['{달러|외화|미국|해외} {자산|주식|노출}|달러|환 노출', 'dollar|dollars|usd|currency|fx'],
+  dollars: [
+    '{달러|외화|미국|해외} {자산|주식|노출}|달러{|에}|환 노출',
+    '{the |}dollar|dollar assets|dollars|usd|currency|fx',
+  ],
   lastDebate: [
     '{지난|이전|직전|저번|지난번} 토론|지난번|그때|당시',
     '{last|previous|earlier|prior} {debate|discussion}|last time|back then|we last {spoke|met|debated|looked}',
