@@ -1,0 +1,62 @@
+import type { Alert } from '@wontak/contracts/alerts';
+import type { Language } from '@wontak/contracts/common';
+import type { Stock } from '@wontak/contracts/market';
+import { seoulDay } from '@wontak/rules/seoul';
+import { stockName } from '@wontak/rules/stock-name';
+import { and, desc, eq, lte, not } from 'drizzle-orm';
+import type { Core } from '../../core';
+import type { Queryable } from '../../db/connect';
+import { olderThan, PAGE_ROWS, toPage } from '../../db/paging';
+import { alerts } from '../../db/schema/alerts';
+import { notFound } from '../../http/common-refusals';
+import { alertInWords } from './words';
+
+export interface AlertsDeps extends Core {
+  market: { stocks(symbols: string[]): Promise<Map<string, Stock>> };
+}
+
+const unreadOf = (userId: string) => and(eq(alerts.userId, userId), not(alerts.read));
+
+export const countUnread = async (db: Queryable, userId: string) => ({
+  unread: await db.$count(alerts, unreadOf(userId)),
+});
+
+export async function readAlerts(
+  { db, clock, market }: AlertsDeps,
+  { userId, language }: { userId: string; language: Language },
+  cursor?: string,
+) {
+  const { items, next } = toPage(
+    await db
+      .select()
+      .from(alerts)
+      .where(and(eq(alerts.userId, userId), olderThan(alerts, cursor)))
+      .orderBy(desc(alerts.createdAt), desc(alerts.id))
+      .limit(PAGE_ROWS),
+  );
+  const stocks = await market.stocks(items.flatMap(({ symbol }) => symbol ?? []));
+  const today = seoulDay(clock.now());
+
+  const worded = items.map(({ userId: _owner, key: _key, ...alert }): Alert => {
+    const symbol = alert.symbol ?? '';
+    const stock = stocks.get(symbol) ?? ({ name: symbol, currency: 'KRW' } as const);
+    const reading = { name: stockName(stock, language), currency: stock.currency, language, today };
+    return { ...alert, type: alert.detail.type, ...alertInWords(alert.detail, reading) };
+  });
+  return { items: worded, next, ...(await countUnread(db, userId)) };
+}
+
+export async function markRead(db: Queryable, userId: string, id: string) {
+  const { rowCount } = await db
+    .update(alerts)
+    .set({ read: true })
+    .where(and(eq(alerts.userId, userId), eq(alerts.id, id)));
+  if (!rowCount) throw notFound();
+}
+
+export async function markAllRead(db: Queryable, userId: string, upTo?: string) {
+  await db
+    .update(alerts)
+    .set({ read: true })
+    .where(and(unreadOf(userId), upTo ? lte(alerts.createdAt, new Date(upTo)) : undefined));
+}
