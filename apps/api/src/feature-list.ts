@@ -1,4 +1,5 @@
 import { accountFeature } from './features/account/feature';
+import { alertsFeature } from './features/alerts/feature';
 import { conversationsFeature } from './features/conversations/feature';
 import { debatesFeature } from './features/debates/feature';
 import type { Feature } from './features/feature';
@@ -6,12 +7,15 @@ import { marketFeature } from './features/market/feature';
 import { portfolioFeature } from './features/portfolio/feature';
 import { readSnapshot } from './features/portfolio/read-portfolio';
 import { signInFeature } from './features/sign-in/feature';
+import { watchlistFeature } from './features/watchlist/feature';
 import type { Services } from './services';
 
 /** Jobs that are run together run in this order. */
 export const listFeatures = (services: Services): Feature[] => [
   marketFeature(services),
+  alertsFeature(services),
   portfolioFeature(services),
+  watchlistFeature({ ...services, followSplits: (quotes) => Promise.resolve(quotes) }),
   conversationsFeature(services),
   debatesFeature({ ...services, portfolioOf: (userId) => readSnapshot(services, userId) }),
   signInFeature(services),
