@@ -5,6 +5,8 @@ export interface Caller {
   token: string | null;
   language: Language;
   signal: AbortSignal;
+  /** The server applies an edit once, however often it is sent under this key. */
+  editKey?: string;
 }
 
 export interface StreamListener<Event> {

@@ -2,30 +2,22 @@ import { ErrorReply } from '@wontak/contracts/common';
 import type { Route } from '@wontak/contracts/route';
 import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
+import { addressOf, type CallInput } from './address';
 import type { Backend, Caller } from './backend';
 import { BackendError } from './failure';
 
-interface Input {
-  params?: Record<string, string>;
-  query?: Record<string, string | undefined>;
-  body?: unknown;
-}
-
-function pathOf(route: Route, { params = {}, query = {} }: Input) {
-  const path = route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
-  const given = Object.entries(query).filter((entry): entry is [string, string] => entry[1] !== undefined);
-  return given.length ? `${path}?${new URLSearchParams(given)}` : path;
-}
-
 export function createHttpBackend(apiUrl: string): Backend {
-  async function send(route: Route, input: Input, { token, language, signal }: Caller) {
-    const response = await fetch(apiUrl + pathOf(route, input), {
+  async function send(route: Route, input: CallInput, { token, language, signal, editKey }: Caller) {
+    const response = await fetch(apiUrl + addressOf(route, input), {
       method: route.method,
       signal,
       headers: {
         'Accept-Language': language,
         ...(token && { Authorization: `Bearer ${token}` }),
-        ...(route.body && { 'Content-Type': route.upload ? 'application/octet-stream' : 'application/json' }),
+        ...(editKey && { 'Idempotency-Key': editKey }),
+        ...(input.body !== undefined && {
+          'Content-Type': route.upload ? 'application/octet-stream' : 'application/json',
+        }),
       },
       body: route.upload ? (input.body as BodyInit) : JSON.stringify(input.body),
     });
@@ -36,12 +28,12 @@ export function createHttpBackend(apiUrl: string): Backend {
 
   return {
     async call(route, input, caller) {
-      const response = await send(route, input as Input, caller);
+      const response = await send(route, input as CallInput, caller);
       return route.reply ? response.json() : undefined;
     },
 
     async stream(route, input, caller) {
-      const { body } = await send(route, input as Input, caller);
+      const { body } = await send(route, input as CallInput, caller);
       if (!body) throw new Error('The stream has no body');
       const parser = createParser({ onEvent: ({ data }) => caller.onEvent(JSON.parse(data)) });
       const reader = body.pipeThrough(new TextDecoderStream()).getReader();

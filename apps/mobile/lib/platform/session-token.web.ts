@@ -1,10 +1,10 @@
 import type * as Native from './session-token';
 
-const KEY = 'wontak.session';
+export const SESSION_KEY = 'wontak.session';
 
 // A browser has no keychain.
 export const sessionToken: typeof Native.sessionToken = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (token) => localStorage.setItem(KEY, token),
-  clear: async () => localStorage.removeItem(KEY),
+  read: async () => localStorage.getItem(SESSION_KEY),
+  write: async (token) => localStorage.setItem(SESSION_KEY, token),
+  clear: async () => localStorage.removeItem(SESSION_KEY),
 };

@@ -1,4 +1,4 @@
 import { getMe } from '@wontak/contracts/account';
 import { defineQuery } from '../store/api';
 
-export const meQuery = defineQuery(getMe);
+export const meQuery = defineQuery(getMe, { saved: true });

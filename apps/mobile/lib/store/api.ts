@@ -1,6 +1,7 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Route, RouteInput, RouteReply } from '@wontak/contracts/route';
 import { failureOf, type Failure } from '../backend/failure';
+import { joinedPages, openingFromDevice, savingReplies, wholeReply } from '../offline/saved-query';
 import { callBackend, type CallDispatch } from './backend-calls';
 
 const baseQuery: BaseQueryFn<{ route: Route; input: object }, unknown, Failure> = (
@@ -32,23 +33,32 @@ const tagOf = (route: Route) => ({ type: 'route' as const, id: nameOf(route) });
 /** An action that makes every cached reply of these routes be fetched again. */
 export const refetchRoutes = (...routes: Route[]) => api.util.invalidateTags(routes.map(tagOf));
 
-export function defineQuery<R extends Route>(route: R) {
+export const refetchEverything = () => api.util.invalidateTags(['route']);
+
+/** With `saved`, its replies (or those that pass the test) are kept on the device, and `useQuery` opens from them. */
+export function defineQuery<R extends Route>(
+  route: R,
+  { saved }: { saved?: true | ((reply: RouteReply<R>) => boolean) } = {},
+) {
   const name = nameOf(route);
-  return api.injectEndpoints({
+  const form = saved && wholeReply(saved);
+  const endpoint = api.injectEndpoints({
     overrideExisting: true,
     endpoints: (build) => ({
       [name]: build.query<RouteReply<R>, RouteInput<R>>({
         query: (input) => ({ route, input }),
         providesTags: [tagOf(route)],
+        onQueryStarted: form && savingReplies(route, form),
       }),
     }),
   }).endpoints[name];
+  return form ? { ...endpoint, useQuery: openingFromDevice(route, form, endpoint.useQuery) } : endpoint;
 }
 
-/** For a route that takes `query.cursor` and answers `{items, next}`. */
-export function definePagedQuery<R extends Route>(route: R) {
+/** For a route that takes `query.cursor` and answers `{items, next}`. To be `saved`, its items need an `id`. */
+export function definePagedQuery<R extends Route>(route: R, { saved }: { saved?: true } = {}) {
   const name = nameOf(route);
-  return api.injectEndpoints({
+  const endpoint = api.injectEndpoints({
     overrideExisting: true,
     endpoints: (build) => ({
       [name]: build.infiniteQuery<
@@ -62,9 +72,13 @@ export function definePagedQuery<R extends Route>(route: R) {
           input: { ...queryArg, query: { ...queryArg.query, cursor: pageParam ?? undefined } },
         }),
         providesTags: [tagOf(route)],
+        onQueryStarted: saved && savingReplies(route, joinedPages),
       }),
     }),
   }).endpoints[name];
+  return saved
+    ? { ...endpoint, useInfiniteQuery: openingFromDevice(route, joinedPages, endpoint.useInfiniteQuery) }
+    : endpoint;
 }
 
 export function defineMutation<R extends Route>(route: R, { refetches = [] }: { refetches?: Route[] } = {}) {

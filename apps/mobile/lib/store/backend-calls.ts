@@ -23,7 +23,7 @@ type CallThunk<Result> = ThunkAction<Promise<Result>, CallState, Services, Unkno
 
 export type CallDispatch = ThunkDispatch<CallState, Services, UnknownAction>;
 
-export interface CallOptions {
+export interface CallOptions extends Pick<Caller, 'editKey'> {
   signal?: AbortSignal;
   /** For the few calls that take long when all is well. */
   silenceLimitMs?: number;
@@ -33,7 +33,7 @@ export interface CallOptions {
 const exchange =
   <Result>(
     perform: (backend: Backend, caller: Caller, onActivity: () => void) => Promise<Result>,
-    { signal, silenceLimitMs = SILENCE_LIMIT_MS }: CallOptions = {},
+    { signal, editKey, silenceLimitMs = SILENCE_LIMIT_MS }: CallOptions = {},
   ): CallThunk<Result> =>
   async (dispatch, getState, { backend }) => {
     const { token } = getState().session;
@@ -57,7 +57,7 @@ const exchange =
     try {
       const result = await perform(
         backend,
-        { token, language: currentLanguage(), signal: controller.signal },
+        { token, language: currentLanguage(), signal: controller.signal, editKey },
         onActivity,
       );
       noteAnswer(true);

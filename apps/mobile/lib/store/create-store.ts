@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
+import { readStoredEdits } from '../offline/edit-storage';
 import { sessionToken } from '../platform/session-token';
 import type { Services } from '../services';
 import { api } from './api';
@@ -15,11 +16,11 @@ export function createStore(services: Services) {
     middleware: (defaults) =>
       // The two checks walk the whole state on every action, which a large portfolio makes slow.
       defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false })
-        .prepend(createEffects())
+        .prepend(createEffects((): Promise<unknown> => persistor.flush()))
         .concat(api.middleware),
   });
   const persistor = persistStore(store, null, async () => {
-    const token = await sessionToken.read();
+    const [token] = await Promise.all([sessionToken.read(), store.dispatch(readStoredEdits())]);
     store.dispatch(token ? sessionStarted(token) : sessionWasAbsent());
   });
   return { store, persistor };

@@ -1,5 +1,6 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { getMe } from '@wontak/contracts/account';
+import { startOfflineEffects } from '../offline/effects';
 import { sessionToken } from '../platform/session-token';
 import { api } from './api';
 import { callBackend } from './backend-calls';
@@ -9,7 +10,7 @@ import { sessionEnded, sessionStarted } from './session';
 
 const PROBE_EVERY_MS = 5000;
 
-export function createEffects() {
+export function createEffects(flush: () => Promise<unknown>) {
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
 
   startListening({ actionCreator: sessionStarted, effect: ({ payload }) => sessionToken.write(payload) });
@@ -33,6 +34,8 @@ export function createEffects() {
       }
     },
   });
+
+  startOfflineEffects(startListening, flush);
 
   return middleware;
 }
