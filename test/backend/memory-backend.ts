@@ -27,12 +27,17 @@ function reported(error: Error): never {
   throw error;
 }
 
+/** A queued edit names its route only by method and path. */
+const contractOf = (called: Route): Route =>
+  handlers.find(({ route }) => route.method === called.method && route.path === called.path)?.route ?? called;
+
 /** A `Backend` whose inputs, replies and events all pass through the contracts. */
 export function createMemoryBackend(sample: SampleName = 'heldHeavily') {
   const faults = new Map<Route, Fault>();
   const pauses = new Set<{ before(event): boolean; ended: Promise<void> }>();
 
-  async function answer(route: Route, input, { token, signal }: Caller) {
+  async function answer(called: Route, input, { token, signal }: Caller) {
+    const route = contractOf(called);
     if (!backend.reachable) throw new Error('No network');
     backend.calls.push({ route, input, signal });
     const fault = faults.get(route);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@wontak/contracts/account';
 import type { Conversation } from '@wontak/contracts/conversations';
+import type { Cash, Holding, Portfolio } from '@wontak/contracts/portfolio';
 import { quotaRenewsAt } from '@wontak/rules/quotas';
 import { sampleNow } from '../support/sample-evidence';
 import { portfolioOfSample, sampleSheets, type SampleName } from '../support/sample-sheets';
@@ -30,6 +31,9 @@ export function createRecords(sample: SampleName) {
       [...Object.values(sampleSheets), sampleSheets[sample]].map((sheet) => [sheet.stock.symbol, sheet]),
     ),
     snapshot: portfolioOfSample(sample),
+    holdings: new Map<string, Holding>(),
+    cash: { krw: '0', usd: '0', updatedAt: null } as Cash,
+    usdKrw: { rate: 1400, asOf: sampleNow.toISOString(), stale: false } as Portfolio['usdKrw'],
     conversations: new Map<string, Conversation>(),
     /** What the receipt does, for each conversation that has sent `closing`. */
     closing: new Map<string, () => void>(),

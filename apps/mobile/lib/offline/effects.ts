@@ -1,10 +1,12 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { meQuery } from '../queries/account';
 import { historyQuery } from '../queries/conversations';
 import { portfolio } from '../queries/portfolio';
 import type { AppThunk, StartListening } from '../store/root-reducer';
 import { sendWaitingEdits } from './edit-queue';
 import { removeEdits } from './edit-storage';
-import { ownerConfirmed, selectUserId } from './owner';
+import { deviceCleared, ownerConfirmed, selectUserId } from './owner';
+import { replyForgotten, replySaved } from './replies';
 import { editsAbsorbed } from './save-reply';
 import { followHistory, wholeHistory } from './saved-history';
 
@@ -33,7 +35,7 @@ export function startOfflineEffects(startListening: StartListening, flush: () =>
 
   // Left alone, redux-persist takes a timer tick for each reply, and the app may be closed by then.
   startListening({
-    predicate: (_, now, before) => now.replies !== before.replies || now.owner !== before.owner,
+    matcher: isAnyOf(replySaved, replyForgotten, ownerConfirmed, deviceCleared),
     effect: async () => void (await flush()),
   });
 
