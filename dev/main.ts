@@ -1,7 +1,7 @@
 import './env-file';
 import { networkInterfaces } from 'node:os';
 import { developmentDatabase } from './database';
-import { spawnExpo } from './expo';
+import { spawnExpo } from '../scripts/expo';
 import { signInCodeIn } from './mail/inbox';
 import { lifelikePace } from './model/pace';
 import { startStack } from './stack';

@@ -3,7 +3,7 @@ import { mkdir, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { exportApp } from '../dev/export-app';
+import { exportApp } from '../scripts/export-app';
 
 const platforms = ['ios', 'android'];
 const into = await mkdtemp(join(tmpdir(), 'wontak-bundles-'));

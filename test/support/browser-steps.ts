@@ -17,3 +17,6 @@ export async function signInOnScreen(page, stack, email?) {
   const sentTo = await askForCode(page, email);
   await codeField(page).fill(mailedCode(stack, sentTo));
 }
+
+/** Waits until the page could be reloaded offline. The test needs `test.use({ serviceWorkers: 'allow' })`. */
+export const readyForOffline = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);

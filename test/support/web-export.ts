@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { exportApp } from '../../dev/export-app';
+import { exportWeb } from '../../scripts/export-web';
 
 const project = new URL('../../dev/mobile/', import.meta.url);
 
@@ -9,5 +9,5 @@ export const WEB_ROOT = fileURLToPath(new URL('dist', project));
 
 export default async function exportWebVersion() {
   if (process.env.REUSE_WEB_EXPORT && existsSync(join(WEB_ROOT, 'index.html'))) return;
-  await exportApp(project, { platforms: ['web'], into: WEB_ROOT });
+  await exportWeb(project, WEB_ROOT);
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { selectWaitingEdits } from '@/lib/offline/edits';
 import { endSession } from '@/lib/queries/sign-in';
-import { useAppDispatch } from '@/lib/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -10,6 +11,7 @@ export function SignOutRow() {
   const t = useAccountText();
   const dispatch = useAppDispatch();
   const [asking, setAsking] = useState(false);
+  const waiting = useAppSelector(selectWaitingEdits).length;
   return (
     <>
       <ListRow
@@ -20,8 +22,9 @@ export function SignOutRow() {
       <ConfirmSheet
         open={asking}
         title={t('signOutQuestion')}
-        message={t('signOutDetail')}
-        confirmLabel={t('signOut')}
+        message={waiting ? t('signOutLosesEdits', { n: waiting }) : t('signOutDetail')}
+        confirmLabel={t(waiting ? 'discardAndSignOut' : 'signOut')}
+        destructive={waiting > 0}
         onConfirm={() => dispatch(endSession())}
         onClose={() => setAsking(false)}
       />

@@ -17,5 +17,10 @@ export const useAccountText = defineText('account', {
     ko: '기록은 계정에 남아 있고, 다시 로그인하면 볼 수 있어요.',
     en: 'Your records stay in your account for when you sign in again.',
   },
+  signOutLosesEdits: {
+    ko: '아직 보내지 못한 수정이 {{n}}건 있어요. 지금 로그아웃하면 사라져요.',
+    en: 'Signing out now discards {{n, counted(one: edit; other: edits)}} that could not be sent yet.',
+  },
+  discardAndSignOut: { ko: '수정을 버리고 로그아웃', en: 'Discard and sign out' },
   version: { ko: '원탁 버전 {{version}}', en: 'Wontak version {{version}}' },
 });

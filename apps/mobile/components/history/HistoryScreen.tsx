@@ -5,6 +5,7 @@ import { NewDebateButton } from '../home/NewDebateButton';
 import { EmptyState } from '../ui/EmptyState';
 import { StackHeader } from '../ui/Headers';
 import { FailureState, Loadable, LoadingState } from '../ui/Loadable';
+import { OfflineNotice } from '../ui/OfflineNotice';
 import { Screen } from '../ui/Screen';
 import { ScreenList } from '../ui/ScreenScroll';
 import { SkeletonRows } from '../ui/Skeleton';
@@ -44,6 +45,7 @@ export function HistoryScreen() {
         items={history.data ?? []}
         keyExtractor={({ id }) => id}
         renderRow={(conversation) => <HistoryRow conversation={conversation} />}
+        header={history.data && <OfflineNotice asOf={history.fulfilledTimeStamp} />}
         placeholder={
           <Loadable query={history} skeleton={<SkeletonRows rows={7} />}>
             {() => (

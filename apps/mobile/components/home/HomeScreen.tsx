@@ -1,11 +1,13 @@
 import { getMe } from '@wontak/contracts/account';
 import { listConversations } from '@wontak/contracts/conversations';
 import { formatDayWithWeekday } from '@wontak/rules/format-date';
+import { meQuery } from '@/lib/queries/account';
 import { useRefresh } from '@/lib/store/use-refresh';
 import { useLanguage } from '@/lib/text/i18n';
 import { useToday } from '@/lib/use-today';
 import { useShellText } from '../shell/text';
 import { TabHeader } from '../ui/Headers';
+import { OfflineNotice } from '../ui/OfflineNotice';
 import { Screen } from '../ui/Screen';
 import { ScreenScroll } from '../ui/ScreenScroll';
 import { NewDebateCard } from './NewDebateCard';
@@ -18,10 +20,12 @@ export function HomeScreen() {
   const shell = useShellText();
   const today = formatDayWithWeekday(useToday(), useLanguage());
   const refresh = useRefresh(shownRoutes);
+  const { fulfilledTimeStamp } = meQuery.useQuery({});
   return (
     <Screen inTabs>
       <ScreenScroll onRefresh={refresh}>
         <TabHeader title={shell('home')} subtitle={today} />
+        <OfflineNotice asOf={fulfilledTimeStamp} />
         <NewDebateCard />
         <RecentDebates />
       </ScreenScroll>
