@@ -4,7 +4,7 @@ const featureLayers = [
   ['membership'],
   ['portfolio', 'watchlist'],
   ['brokers', 'photo', 'conversations', 'dividends'],
-  ['debates', 'analyses'],
+  ['debates', 'analyses', 'stock-detail'],
   ['follow-up', 'splits', 'sign-in', 'account', 'notices'],
 ];
 

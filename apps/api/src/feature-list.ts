@@ -2,12 +2,14 @@ import { accountFeature } from './features/account/feature';
 import { alertsFeature } from './features/alerts/feature';
 import { conversationsFeature } from './features/conversations/feature';
 import { debatesFeature } from './features/debates/feature';
+import { dividendsFeature } from './features/dividends/feature';
 import type { Feature } from './features/feature';
 import { marketFeature } from './features/market/feature';
 import { portfolioFeature } from './features/portfolio/feature';
 import { readSnapshot } from './features/portfolio/read-portfolio';
 import { signInFeature } from './features/sign-in/feature';
 import { watchlistFeature } from './features/watchlist/feature';
+import { stockDetailFeature } from './features/stock-detail/feature';
 import type { Services } from './services';
 
 /** Jobs that are run together run in this order. */
@@ -16,7 +18,9 @@ export const listFeatures = (services: Services): Feature[] => [
   alertsFeature(services),
   portfolioFeature(services),
   watchlistFeature({ ...services, followSplits: (quotes) => Promise.resolve(quotes) }),
+  dividendsFeature(services),
   conversationsFeature(services),
+  stockDetailFeature(services),
   debatesFeature({ ...services, portfolioOf: (userId) => readSnapshot(services, userId) }),
   signInFeature(services),
   accountFeature(services),

@@ -1,16 +1,20 @@
 import { getQuotes, getStock, searchStocks } from '@wontak/contracts/market';
+import { getMarketOverview } from '@wontak/contracts/market-overview';
+import type { Core } from '../../core';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../feature';
 import { importSecCommand } from './import-sec';
 import type { MarketData } from './market-data';
+import { readOverview } from './overview';
 import { toStock } from './to-stock';
 
-export function marketFeature({ market }: { market: MarketData }): Feature {
+export function marketFeature({ market, clock }: Core & { market: MarketData }): Feature {
   return {
     endpoints: [
       endpoint(searchStocks, async ({ query }) => (await market.search(query.q)).map(toStock)),
       endpoint(getStock, async ({ params }) => toStock(await market.requireStock(params.symbol))),
       endpoint(getQuotes, async ({ query }) => [...(await market.quotes(query.symbols)).values()]),
+      endpoint(getMarketOverview, () => readOverview(market, clock.now())),
     ],
     jobs: [
       // Repeated, so that an installation that first started while the feed was down mends itself.

@@ -13,7 +13,7 @@ const RECENT_DAYS = 14;
 
 const indexMarket: Record<IndexCode, Market> = { KOSPI: 'KRX', KOSDAQ: 'KRX', SP500: 'US', NASDAQ: 'US' };
 
-type DatedLevels = LevelSeries & { asOf: string; stale: boolean };
+export type DatedLevels = LevelSeries & { asOf: string; stale: boolean };
 
 /** Indices and exchange rates. A year of closes takes several calls, so the level is renewed apart from it. */
 export function createLevels(cache: FeedCache, calendar: TradingCalendar, clock: Clock) {

@@ -4,12 +4,12 @@ import type { Listing, MarketSource } from '../../integrations/kis/market-source
 import { oneByOne, type Feed, type FeedCache, type ReadOptions } from './cache/feed-cache';
 import { pricedAt, sessionExpiry, type Lifetimes } from './cache/freshness';
 import type { TradingCalendar } from './calendar/trading-calendar';
-import { completedOnly, daysAround, HISTORY_DAYS } from './daily-series';
+import { completedOnly, daysAround, HISTORY_DAYS, toCloses } from './daily-series';
+import { createDividendRecords } from './dividend-records';
 
 /** Slow-moving data is worth a longer wait than a price: its last value may lack whole sessions. */
 const WAIT_MS = 4000;
-const DIVIDEND_DAYS_BACK = 400;
-const DIVIDEND_DAYS_AHEAD = 200;
+const LONG_HISTORY_DAYS = HISTORY_DAYS + 2 * 365;
 
 type Expiry = Feed<Listing, unknown>['freshUntil'];
 
@@ -35,29 +35,30 @@ export function createStockData(cache: FeedCache, calendar: TradingCalendar, clo
     ({ market }, fetchedAt) =>
       sessionExpiry(calendar, market, fetchedAt, lifetimes);
 
+  async function fetchCandles(source: MarketSource, stock: Listing, days: number) {
+    const now = clock.now();
+    return completedOnly(calendar, stock.market, now, await source.candles(stock, daysAround(now, days)));
+  }
+
+  const dividends = createDividendRecords(cache, calendar, clock);
   const feeds = {
+    dividends: dividends.feed,
     keyFigures: stockFeed('key-figures', withSession({ regular: 5 * MINUTE_MS }), (source, stock) =>
       source.keyFigures(stock),
     ),
     // Renewed at the open as well as the close: on the morning of a split, every earlier close changes.
-    candles: stockFeed('candles', withSession(), async (source, stock) => {
-      const now = clock.now();
-      return completedOnly(
-        calendar,
-        stock.market,
-        now,
-        await source.candles(stock, daysAround(now, HISTORY_DAYS)),
-      );
-    }),
+    candles: stockFeed('candles', withSession(), (source, stock) =>
+      fetchCandles(source, stock, HISTORY_DAYS),
+    ),
+    longCloses: stockFeed('long-closes', withSession(), async (source, stock) =>
+      toCloses(await fetchCandles(source, stock, LONG_HISTORY_DAYS)),
+    ),
     statements: stockFeed('statements', afterMinutes(6 * 60), (source, stock) => source.statements(stock)),
     // A day's flows are published some time after its close.
     investorFlows: stockFeed('flows', withSession({ after: 30 * MINUTE_MS }), (source, stock) =>
       source.investorFlows(stock),
     ),
     headlines: stockFeed('headlines', afterMinutes(10), (source, stock) => source.headlines(stock)),
-    dividends: stockFeed('dividends', afterMinutes(12 * 60), (source, stock) =>
-      source.dividends(stock, daysAround(clock.now(), DIVIDEND_DAYS_BACK, DIVIDEND_DAYS_AHEAD)),
-    ),
   };
 
   const read = <Value>(feed: Feed<Listing, Value>, stock: Listing, options?: ReadOptions) =>
@@ -77,16 +78,16 @@ export function createStockData(cache: FeedCache, calendar: TradingCalendar, clo
     },
     /** Adjusted, of completed sessions only, for a little over a year. */
     candles: valueOf(feeds.candles),
+    /** Like `candles`, for a little over three years. */
+    longCloses: valueOf(feeds.longCloses),
     krxStatements: valueOf(feeds.statements),
     investorFlows: valueOf(feeds.investorFlows),
     headlines: valueOf(feeds.headlines),
     /** The past 13 months, and those declared ahead. */
-    async dividends(stock: Listing, options?: ReadOptions) {
-      const { value } = await read(feeds.dividends, stock, options);
-      return value.map((dividend) => ({
-        ...dividend,
-        exDate: dividend.exDate ?? calendar.exDate(stock.market, dividend.recordDate),
-      }));
-    },
+    dividends: async (stock: Listing, options?: ReadOptions) =>
+      dividends.recent(stock, await valueOf(feeds.dividends)(stock, options)),
+    dividendMonths: dividends.months,
+    dividendsAtHand: dividends.atHand,
+    dividendsOfEach: dividends.ofEach,
   };
 }

@@ -14,6 +14,7 @@ export function createBackOff(clock: Clock) {
       const setback = setbacks.get(key);
       return setback !== undefined && Math.abs(now - setback.at) < setback.restMs;
     },
+    hasFailed: (key: string) => setbacks.has(key),
     failed(key: string, { hasLastValue }: { hasLastValue: boolean }) {
       const count = (setbacks.get(key)?.count ?? 0) + 1;
       const restMs = Math.min(STEP_MS * (hasLastValue ? count : count - FREE_RETRIES), LONGEST_MS);

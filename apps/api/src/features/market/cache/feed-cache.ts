@@ -10,6 +10,8 @@ const USER_WAIT_MS = 1500;
 /** With no last value to fall back on. The app gives up after 15 seconds. */
 const USER_FIRST_WAIT_MS = 12_000;
 const JOB_WAIT_MS = 10 * MINUTE_MS;
+/** Of a long list, only this many go ahead of jobs, so that one user cannot fill everyone's queue. */
+const AT_HAND = { urgent: 8, waitMs: 600 };
 /** An entry from further in the future was fetched before the clock was set back. */
 const CLOCK_SKEW_MS = 5000;
 
@@ -28,6 +30,8 @@ export interface ReadOptions {
   background?: boolean;
   /** How long to wait for the feed before settling for the last value. */
   waitMs?: number;
+  /** How long to wait when there is no last value. */
+  firstWaitMs?: number;
   /** Also renews what would expire within this time. */
   aheadMs?: number;
 }
@@ -116,7 +120,7 @@ export function createFeedCache(core: Core, sources: MarketSources) {
     );
     await Promise.all([
       waitAtMost(waitMs, Promise.all([renewal, flights.landed(keys)])),
-      waitAtMost(USER_FIRST_WAIT_MS, flights.landed(neverSeen)),
+      waitAtMost(options.firstWaitMs ?? USER_FIRST_WAIT_MS, flights.landed(neverSeen)),
     ]);
   }
 
@@ -137,8 +141,28 @@ export function createFeedCache(core: Core, sources: MarketSources) {
     });
   }
 
+  /** Answers soon with what there is, and goes on fetching the rest, which is `pending` meanwhile. */
+  async function readAtHand<Subject, Value>(feed: Feed<Subject, Value>, subjects: Subject[]) {
+    const isUnasked = (subject: Subject) =>
+      !store.held(feed.key(subject)) && !lanes.background.fetching.has(feed.key(subject));
+    await store.recall(subjects.filter(isUnasked).map(feed.key));
+    const urgent = subjects.filter(isUnasked).slice(0, AT_HAND.urgent);
+    const others = subjects.filter((subject) => !urgent.includes(subject));
+    await Promise.all([
+      catchUp(feed, urgent, { waitMs: 0, firstWaitMs: AT_HAND.waitMs }),
+      catchUp(feed, others, { background: true, waitMs: 0, firstWaitMs: 0 }),
+    ]);
+    return subjects.map((subject) => {
+      const key = feed.key(subject);
+      const isUnderWay = Object.values(lanes).some(({ fetching }) => fetching.has(key));
+      const entry = store.held(key) as Entry<Value> | undefined;
+      return { subject, entry, pending: isUnderWay && !backOff.hasFailed(key) };
+    });
+  }
+
   return {
     readMany,
+    readAtHand,
 
     async read<Subject, Value>(feed: Feed<Subject, Value>, subject: Subject, options?: ReadOptions) {
       const [cached] = await readMany(feed, [subject], options);

@@ -1,0 +1,21 @@
+import { getCloses, getKeyFigures } from '@wontak/contracts/stock-detail';
+import type { Core } from '../../core';
+import { endpoint } from '../../http/endpoint';
+import type { Feature } from '../feature';
+import { toCloses } from '../market/daily-series';
+import type { MarketData } from '../market/market-data';
+import { readKeyFigures } from './key-figures';
+
+export function stockDetailFeature({ market, clock }: Core & { market: MarketData }): Feature {
+  return {
+    endpoints: [
+      endpoint(getCloses, async ({ params, query }) => {
+        const stock = await market.requireStock(params.symbol);
+        return query.span === '3y' ? market.longCloses(stock) : toCloses(await market.candles(stock));
+      }),
+      endpoint(getKeyFigures, async ({ params }) =>
+        readKeyFigures(market, await market.requireStock(params.symbol), clock.now()),
+      ),
+    ],
+  };
+}

@@ -1,0 +1,35 @@
+import type { DailyClose, Quote } from '@wontak/contracts/market';
+import { percentChange } from './percent';
+import { addDays, addMonths } from './seoul';
+
+const rangeStarts = {
+  '1w': (day: string) => addDays(day, -7),
+  '1m': (day: string) => addMonths(day, -1),
+  '3m': (day: string) => addMonths(day, -3),
+  '1y': (day: string) => addMonths(day, -12),
+  '3y': (day: string) => addMonths(day, -36),
+};
+
+export type ChartRange = keyof typeof rangeStarts;
+export const chartRanges = Object.keys(rangeStarts) as ChartRange[];
+
+const WIDEST_SEAM_PERCENT = 10;
+
+/** In regular hours the line runs on to the quote, unless the closes are old ones from before a split. */
+function withQuote(closes: DailyClose[], quote: Quote | undefined) {
+  const last = closes.at(-1);
+  if (!last || quote?.session !== 'regular' || quote.stale) return closes;
+  // The regular hours of both markets fall on the same date in UTC as at the exchange.
+  const date = quote.asOf.slice(0, 10);
+  const seam = Math.abs(percentChange(last.close, quote.previousClose ?? last.close));
+  return date > last.date && seam <= WIDEST_SEAM_PERCENT ? [...closes, { date, close: quote.price }] : closes;
+}
+
+/** It starts at the close in force on the range's first day, as a fact sheet's returns do. */
+export function pointsIn(range: ChartRange, closes: DailyClose[], quote?: Quote) {
+  const points = withQuote(closes, quote);
+  const last = points.at(-1);
+  if (!last) return points;
+  const from = rangeStarts[range](last.date);
+  return points.slice(Math.max(0, points.findIndex(({ date }) => date > from) - 1));
+}
