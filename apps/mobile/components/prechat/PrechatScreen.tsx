@@ -15,6 +15,7 @@ import { StockHeader, useLiveQuote } from '../conversation/StockHeader';
 import { useFailureReason } from '../conversation/text';
 import { Thread, type ThreadHandle } from '../conversation/Thread';
 import { ThreadSkeleton } from '../conversation/Waiting';
+import { SharedContextCard } from '../portfolio/SharedContextCard';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -84,6 +85,7 @@ function Prechat({ stock }: { stock: Stock }) {
         }
       />
       <Thread ref={thread} progress={`${messages.length}.${answer?.length}`}>
+        <SharedContextCard symbol={symbol} />
         <PanelCard />
         <PrechatMessages messages={messages} sending={sending} answer={answer} />
         {!!failure && !!lastQuestion && (

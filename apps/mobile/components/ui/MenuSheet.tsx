@@ -17,25 +17,32 @@ export interface MenuItem {
 export function MenuSheet({ items, ...sheet }: Omit<SheetProps, 'children'> & { items: MenuItem[] }) {
   return (
     <Sheet {...sheet}>
-      <RowGroup>
-        {items.map(({ label, detail, icon, chosen, destructive, disabled, onPress }) => (
-          <ListRow
-            key={label}
-            role={chosen === undefined ? 'button' : 'radio'}
-            aria-checked={chosen}
-            disabled={disabled}
-            title={label}
-            titleColor={destructive ? 'danger' : 'heading'}
-            subtitle={detail}
-            leading={icon && <Icon name={icon} color={destructive ? 'danger' : 'body'} />}
-            trailing={chosen ? <Icon name="checkmark" color="primary" /> : null}
-            onPress={() => {
-              sheet.onClose();
-              onPress();
-            }}
-          />
-        ))}
-      </RowGroup>
+      <MenuRows items={items} onChoose={sheet.onClose} />
     </Sheet>
+  );
+}
+
+/** The rows alone, for a sheet that holds more than a menu. */
+export function MenuRows({ items, onChoose }: { items: MenuItem[]; onChoose?(): void }) {
+  return (
+    <RowGroup>
+      {items.map(({ label, detail, icon, chosen, destructive, disabled, onPress }) => (
+        <ListRow
+          key={label}
+          role={chosen === undefined ? 'button' : 'radio'}
+          aria-checked={chosen}
+          disabled={disabled}
+          title={label}
+          titleColor={destructive ? 'danger' : 'heading'}
+          subtitle={detail}
+          leading={icon && <Icon name={icon} color={destructive ? 'danger' : 'body'} />}
+          trailing={chosen ? <Icon name="checkmark" color="primary" /> : null}
+          onPress={() => {
+            onChoose?.();
+            onPress();
+          }}
+        />
+      ))}
+    </RowGroup>
   );
 }

@@ -1,0 +1,1 @@
+export { EditHoldingScreen as default } from '@/components/portfolio/EditHoldingScreen';

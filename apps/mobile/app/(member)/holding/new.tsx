@@ -1,0 +1,1 @@
+export { AddHoldingScreen as default } from '@/components/portfolio/AddHoldingScreen';

@@ -1,0 +1,49 @@
+import { formatPercent } from '@wontak/rules/format-number';
+import { StyleSheet, View } from 'react-native';
+import { radius } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
+import { Column, Row } from '../ui/Flex';
+import { Text } from '../ui/Text';
+import { usePortfolioText } from './text';
+import { joinPhrases } from './use-figures';
+import type { ValuedPortfolio } from './use-valued-portfolio';
+
+/** The rows are its legend: each slice has the colour of their badges. */
+export function AllocationBar({ portfolio: { allocation, split, toneOf } }: { portfolio: ValuedPortfolio }) {
+  const t = usePortfolioText();
+  const { colors, tint } = useTheme();
+  const slices = [
+    ...allocation.largest.map(({ symbol, weight }) => ({ weight, color: colors[toneOf(symbol)] })),
+    { weight: allocation.othersWeight, color: tint('neutral', 0.35) },
+    { weight: split.cash.weight ?? 0, color: colors.neutral },
+  ].filter(({ weight }) => weight > 0);
+
+  function share(part: keyof typeof split) {
+    const { weight } = split[part];
+    return weight ? `${t(part)} ${formatPercent(weight)}` : null;
+  }
+
+  return (
+    <Column gap={8}>
+      <Row aria-hidden gap={2} style={styles.bar}>
+        {slices.map(({ weight, color }) => (
+          <View key={color} style={[styles.slice, { flexGrow: weight, backgroundColor: color }]} />
+        ))}
+      </Row>
+      <Row justify="space-between" wrap style={styles.shares}>
+        <Text variant="small" color="muted">
+          {joinPhrases(share('KRX'), share('US'))}
+        </Text>
+        <Text variant="small" color="muted">
+          {share('cash')}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { overflow: 'hidden', borderRadius: radius.pill },
+  slice: { minWidth: 2, height: 12 },
+  shares: { rowGap: 0 },
+});

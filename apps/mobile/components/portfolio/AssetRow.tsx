@@ -1,0 +1,73 @@
+import { formatPercent } from '@wontak/rules/format-number';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { radius, type Tone } from '@/constants/theme';
+import { useTheme } from '@/lib/theme';
+import { Column, Row } from '../ui/Flex';
+import { Pill } from '../ui/Pill';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { usePortfolioText } from './text';
+
+/** True on a small phone, or with large text. */
+export function useCramped() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 360;
+}
+
+interface AssetRowProps {
+  testID: string;
+  /** Where room is short, a dot of `tone` stands for it. */
+  badge: ReactNode;
+  tone: Tone;
+  name: string;
+  weight: number | null;
+  /** Null when it cannot be worked out. */
+  value: string | null;
+  waiting: boolean;
+  onPress(): void;
+  children: ReactNode;
+}
+
+/** What a holding's row and the cash row share. */
+export function AssetRow({ badge, tone, name, weight, value, waiting, children, ...touch }: AssetRowProps) {
+  const t = usePortfolioText();
+  const { colors } = useTheme();
+  const cramped = useCramped();
+  return (
+    <Touchable style={styles.row} {...touch}>
+      {!cramped && <View style={styles.badge}>{badge}</View>}
+      <Column fill gap={1}>
+        <Row gap={5}>
+          {cramped && <View style={[styles.dot, { backgroundColor: colors[tone] }]} />}
+          <Text weight="semibold" color="heading" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          {!!weight && (
+            <Text variant="small" weight="semibold" color="muted">
+              {weight < 0.05 ? `<${formatPercent(0.1)}` : formatPercent(weight)}
+            </Text>
+          )}
+          <Text weight="semibold" color={value ? 'heading' : 'muted'} tabular style={styles.value}>
+            {value ?? t('unavailable')}
+          </Text>
+        </Row>
+        {children}
+        {waiting && (
+          <Row style={styles.waiting}>
+            <Pill tone="caution" icon="time-outline" label={t('waiting')} />
+          </Row>
+        )}
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12, paddingVertical: 14 },
+  badge: { paddingTop: 3 },
+  dot: { width: 9, height: 9, borderRadius: radius.pill },
+  name: { flexShrink: 1 },
+  value: { marginLeft: 'auto', paddingLeft: 4 },
+  waiting: { marginTop: 6 },
+});

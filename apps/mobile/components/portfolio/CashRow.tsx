@@ -1,0 +1,46 @@
+import { Badge } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { AssetRow } from './AssetRow';
+import { usePortfolioText } from './text';
+import { joinPhrases, useFigures } from './use-figures';
+import type { ValuedPortfolio } from './use-valued-portfolio';
+
+export function CashRow({
+  portfolio: { cash, split },
+  onPress,
+}: {
+  portfolio: ValuedPortfolio;
+  onPress(): void;
+}) {
+  const t = usePortfolioText();
+  const { money } = useFigures();
+  const { valueKrw, weight } = split.cash;
+  const badge = <Badge icon="wallet-outline" />;
+  if (valueKrw === 0 && !cash.waiting)
+    return (
+      <ListRow
+        testID="cash"
+        leading={badge}
+        title={t('editCash')}
+        subtitle={t('cashHelp')}
+        onPress={onPress}
+      />
+    );
+  return (
+    <AssetRow
+      testID="cash"
+      badge={badge}
+      tone="neutral"
+      name={t('cash')}
+      weight={weight}
+      value={valueKrw === null ? null : money(valueKrw, 'KRW')}
+      waiting={cash.waiting}
+      onPress={onPress}
+    >
+      <Text variant="small" color="muted">
+        {joinPhrases(money(Number(cash.krw), 'KRW'), money(Number(cash.usd), 'USD'))}
+      </Text>
+    </AssetRow>
+  );
+}

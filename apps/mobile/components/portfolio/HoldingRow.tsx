@@ -1,0 +1,81 @@
+import { stockName } from '@wontak/rules/stock-name';
+import { marketCurrency } from '@wontak/rules/weights';
+import { memo } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '@/constants/theme';
+import { useLanguage } from '@/lib/text/i18n';
+import { themedStyles } from '@/lib/theme';
+import { Badge } from '../ui/Badge';
+import { Row } from '../ui/Flex';
+import { changeColor, PriceChange } from '../ui/PriceChange';
+import { pageStyles } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { AssetRow } from './AssetRow';
+import { usePortfolioText } from './text';
+import { joinPhrases, useFigures } from './use-figures';
+import type { PortfolioRow } from './use-valued-portfolio';
+
+interface HoldingRowProps {
+  row: PortfolioRow;
+  tone: Tone;
+  onPress(id: string): void;
+}
+
+// Memoised, because the list draws its rows again as it scrolls.
+export const HoldingRow = memo(function HoldingRow({ row, tone, onPress }: HoldingRowProps) {
+  const t = usePortfolioText();
+  const styles = useStyles();
+  const figures = useFigures();
+  const { holding, price, value, weight, profit, profitPercent } = row;
+  const name = stockName(holding, useLanguage());
+  const currency = marketCurrency[holding.market];
+  return (
+    <AssetRow
+      testID="holding"
+      badge={<Badge initialOf={name} tone={tone} />}
+      tone={tone}
+      name={name}
+      weight={weight}
+      value={value === null ? null : figures.money(value, currency)}
+      waiting={holding.waiting}
+      onPress={() => onPress(holding.id)}
+    >
+      <Row align="flex-start">
+        <Text variant="small" color="muted" style={pageStyles.fill}>
+          {figures.lot(holding, holding.currency)}
+        </Text>
+        {profitPercent !== null && <PriceChange weight="semibold" decimals={1} percent={profitPercent} />}
+      </Row>
+      <Row align="flex-start">
+        <Text variant="small" color="muted" style={pageStyles.fill}>
+          {joinPhrases(
+            price === null ? t('noPrice') : t('priceNow', { price: figures.money(price, currency) }),
+            t(holding.source),
+          )}
+        </Text>
+        {profit !== null && (
+          <Text variant="small" tabular color={changeColor(profit)}>
+            {figures.money(profit, holding.currency, true)}
+          </Text>
+        )}
+      </Row>
+      {!!holding.note && (
+        <View style={styles.note}>
+          <Text variant="small" color="muted" numberOfLines={2}>
+            {holding.note}
+          </Text>
+        </View>
+      )}
+    </AssetRow>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  note: {
+    marginTop: 7,
+    paddingHorizontal: 10,
+    paddingVertical: 7,
+    borderRadius: 12,
+    backgroundColor: colors.page,
+  },
+}));

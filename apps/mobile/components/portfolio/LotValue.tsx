@@ -1,0 +1,74 @@
+import type { Currency } from '@wontak/contracts/common';
+import { formatMoment } from '@wontak/rules/format-date';
+import type { KnownStock } from '@wontak/rules/known-stocks';
+import type { Lot } from '@wontak/rules/money';
+import { valuePortfolio } from '@wontak/rules/weights';
+import { usePortfolio } from '@/lib/queries/portfolio';
+import { quotesQuery } from '@/lib/queries/market';
+import { useCommonText } from '@/lib/text/common-text';
+import { useLanguage } from '@/lib/text/i18n';
+import { Banner } from '../ui/Banner';
+import { Card } from '../ui/Card';
+import { changeColor } from '../ui/PriceChange';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { FigureLine } from './FigureLine';
+import { useFormText, usePortfolioText } from './text';
+import { joinPhrases, useFigures } from './use-figures';
+
+interface LotValueProps {
+  stock: KnownStock;
+  /** Left out while the form lacks a number. */
+  lot?: Lot;
+  /** Of the cost. */
+  currency: Currency;
+}
+
+/** What a lot is worth at the latest price that is known, with that price's time. */
+export function LotValue({ stock: { symbol, market }, lot, currency }: LotValueProps) {
+  const t = useFormText();
+  const portfolioText = usePortfolioText();
+  const common = useCommonText();
+  const language = useLanguage();
+  const figures = useFigures();
+  const portfolio = usePortfolio().data;
+  // The portfolio's own price goes first, so that these figures agree with the row's.
+  const heldQuote = portfolio?.quotes.find((quote) => quote.symbol === symbol);
+  const fetched = quotesQuery.useQuery({ query: { symbols: symbol } }, { skip: !!heldQuote });
+  const quote = heldQuote ?? fetched.currentData?.[0];
+  if (!quote)
+    return fetched.isFetching ? (
+      <Skeleton height={134} />
+    ) : (
+      <Banner tone="neutral" icon="information-circle-outline" message={t('noPreview')} />
+    );
+
+  const [row] = valuePortfolio({
+    holdings: lot ? [{ ...lot, symbol, market, currency }] : [],
+    cash: { krw: '0', usd: '0' },
+    prices: new Map([[symbol, quote]]),
+    usdKrw: portfolio?.usdKrw?.rate ?? null,
+  }).rows;
+  const { value = null, profit = null, profitPercent = null } = row ?? {};
+  const unknown = lot ? portfolioText('unavailable') : '–';
+
+  return (
+    <Card gap={6} testID="lot-value">
+      <FigureLine label={t('price')}>{figures.money(quote.price, quote.currency)}</FigureLine>
+      <FigureLine label={t('value')}>
+        {value === null ? unknown : figures.money(value, quote.currency)}
+      </FigureLine>
+      <FigureLine label={t('profit')} color={profit ? changeColor(profit) : undefined}>
+        {profit === null || profitPercent === null
+          ? unknown
+          : figures.profit(profit, profitPercent, currency)}
+      </FigureLine>
+      <Text variant="caption" color="muted">
+        {joinPhrases(
+          common('asOf', { time: formatMoment(quote.asOf, language) }),
+          currency !== quote.currency && t('includesRate'),
+        )}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { MenuItem } from '../ui/MenuSheet';
+import { usePortfolioText } from './text';
+
+/** The ways to register holdings, for the add menu and the empty state alike. */
+export function useWaysToAdd(): MenuItem[] {
+  const t = usePortfolioText();
+  return [
+    {
+      icon: 'create-outline',
+      label: t('addByHand'),
+      detail: t('addByHandHelp'),
+      onPress: () => router.navigate('/holding/new'),
+    },
+  ];
+}

@@ -1,0 +1,31 @@
+import { useState, type ReactNode } from 'react';
+import { useCommonText } from '@/lib/text/common-text';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { DiscardSheet } from './DiscardGuard';
+import { Sheet } from './Sheet';
+
+interface EditorSheetProps {
+  title: string;
+  /** Closing then asks first. */
+  unsaved: boolean;
+  busy?: boolean;
+  problem?: string;
+  onSave(): void;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A short form in a sheet. Its owner holds what was typed, and mounts it only while it is open. */
+export function EditorSheet({ title, unsaved, busy, problem, onSave, onClose, children }: EditorSheetProps) {
+  const t = useCommonText();
+  const [asking, setAsking] = useState(false);
+  if (asking) return <DiscardSheet onKeep={() => setAsking(false)} onDiscard={onClose} />;
+  return (
+    <Sheet open title={title} onClose={unsaved ? () => setAsking(true) : onClose}>
+      {children}
+      {!!problem && <Banner tone="danger" message={problem} />}
+      <Button label={t('save')} busy={busy} onPress={unsaved ? onSave : onClose} />
+    </Sheet>
+  );
+}
