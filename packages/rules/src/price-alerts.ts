@@ -1,11 +1,11 @@
 import type { Currency, Language } from '@wontak/contracts/common';
 import Big from 'big.js';
-import type { AmountRule } from './amounts';
+import { readAmount, type AmountRule } from './amounts';
 
 export const levelNames = ['alertAbove', 'alertBelow'] as const;
 export type LevelName = (typeof levelNames)[number];
 /** Decimal strings. Null is off. */
-export type Levels = Record<LevelName, string | null>;
+type Levels = Record<LevelName, string | null>;
 
 const labels = {
   alertAbove: { ko: '이 가격 이상일 때', en: 'At or above' },
@@ -18,6 +18,13 @@ export const levelRule = (name: LevelName, currency: Currency): AmountRule => ({
   decimals: currency === 'KRW' ? 0 : 4,
   below: 1e9,
 });
+
+/** Null for an empty field, and undefined for one that cannot be read. */
+export function readLevel(name: LevelName, typed: string, currency: Currency) {
+  if (!typed.trim()) return null;
+  const read = readAmount(typed, levelRule(name, currency));
+  return 'value' in read ? read.value : undefined;
+}
 
 /** With such a pair, any price at all would raise an alert. */
 export const levelsOverlap = ({ alertAbove, alertBelow }: Levels) =>

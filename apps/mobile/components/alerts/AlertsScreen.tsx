@@ -1,0 +1,86 @@
+import type { Alert } from '@wontak/contracts/alerts';
+import { formatDay, formatDayWithWeekday } from '@wontak/rules/format-date';
+import { daysBetween, seoulDay } from '@wontak/rules/seoul';
+import { router } from 'expo-router';
+import { alertRoutes, markAllReadMutation } from '@/lib/queries/alerts';
+import { useRefresh } from '@/lib/store/use-refresh';
+import { useFailureMessage } from '@/lib/text/common-text';
+import { useLanguage } from '@/lib/text/i18n';
+import { useToday } from '@/lib/use-today';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { SectionHeader, StackHeader } from '../ui/Headers';
+import { Loadable } from '../ui/Loadable';
+import { OfflineNotice } from '../ui/OfflineNotice';
+import { Screen } from '../ui/Screen';
+import { ScreenList } from '../ui/ScreenScroll';
+import { SkeletonRows } from '../ui/Skeleton';
+import { showToast } from '../ui/Toasts';
+import { useNextPage } from '../ui/use-next-page';
+import { AlertRow } from './AlertRow';
+import { useAlertsText } from './text';
+import { useAlerts, useUnreadCount } from './use-alerts';
+
+const dayOf = ({ createdAt }: Alert) => seoulDay(new Date(createdAt));
+
+function useDayName() {
+  const t = useAlertsText();
+  const language = useLanguage();
+  const today = useToday();
+  return (day: string) => {
+    const recent = (['today', 'yesterday'] as const)[daysBetween(day, today)];
+    if (recent) return t(recent);
+    const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+    return isThisYear ? formatDayWithWeekday(day, language) : formatDay(day, language, { withYear: true });
+  };
+}
+
+function useMarkAllLink(newest?: Alert) {
+  const t = useAlertsText();
+  const failureMessage = useFailureMessage();
+  const [markAllRead] = markAllReadMutation.useMutation();
+  return {
+    label: t('markAllRead'),
+    async onPress() {
+      const { error } = await markAllRead({ query: { upTo: newest?.createdAt } });
+      if (error) showToast(failureMessage(error));
+    },
+  };
+}
+
+export function AlertsScreen() {
+  const t = useAlertsText();
+  const alerts = useAlerts();
+  const unread = useUnreadCount();
+  const dayName = useDayName();
+  const markAllLink = useMarkAllLink(alerts.data?.[0]);
+  return (
+    <Screen>
+      <StackHeader title={t('title')} subtitle={unread > 0 && t('unreadCount', { n: unread })} />
+      <ScreenList
+        testID="alerts"
+        items={alerts.data ?? []}
+        keyExtractor={({ id }) => id}
+        renderRow={(alert) => <AlertRow alert={alert} />}
+        groups={{
+          of: dayOf,
+          renderHeading: (day, first) => (
+            <SectionHeader title={dayName(day)} link={first && unread ? markAllLink : undefined} />
+          ),
+        }}
+        header={alerts.data && <OfflineNotice asOf={alerts.fulfilledTimeStamp} />}
+        placeholder={
+          <Loadable query={alerts} skeleton={<SkeletonRows rows={6} />}>
+            {() => (
+              <EmptyState icon="notifications-outline" title={t('empty')} message={t('emptyHelp')}>
+                <Button label={t('openMarket')} onPress={() => router.dismissTo('/market')} />
+              </EmptyState>
+            )}
+          </Loadable>
+        }
+        onRefresh={useRefresh(alertRoutes)}
+        {...useNextPage(alerts)}
+      />
+    </Screen>
+  );
+}

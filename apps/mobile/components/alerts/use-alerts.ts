@@ -1,0 +1,35 @@
+import { listAlerts } from '@wontak/contracts/alerts';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useRef } from 'react';
+import { alertsQuery, unreadQuery } from '@/lib/queries/alerts';
+import { refetchRoutes } from '@/lib/store/api';
+import { useAppDispatch } from '@/lib/store/hooks';
+
+const COUNT_EVERY_MS = 10_000;
+
+/** The alerts query, with the pages loaded so far joined into one list. */
+export function useAlerts() {
+  const query = alertsQuery.useInfiniteQuery({ query: {} });
+  const data = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+  return { ...query, data };
+}
+
+/** Only the count is polled, while its screen is in view. When it rises, the list is fetched again. */
+export function useUnreadCount() {
+  const dispatch = useAppDispatch();
+  const unread = unreadQuery.useQuery(
+    {},
+    {
+      pollingInterval: useIsFocused() ? COUNT_EVERY_MS : 0,
+      skipPollingIfUnfocused: true,
+      refetchOnMountOrArgChange: true,
+    },
+  ).data?.unread;
+
+  const known = useRef(unread);
+  useEffect(() => {
+    if (unread && unread > (known.current ?? unread)) dispatch(refetchRoutes(listAlerts));
+    known.current = unread;
+  }, [unread, dispatch]);
+  return unread ?? 0;
+}
