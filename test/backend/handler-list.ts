@@ -1,15 +1,19 @@
 import { accountHandlers } from './handlers/account';
+import { alertHandlers } from './handlers/alerts';
 import { conversationHandlers } from './handlers/conversations';
 import { debateHandlers } from './handlers/debates';
 import { marketHandlers } from './handlers/market';
 import { portfolioHandlers } from './handlers/portfolio';
 import { signInHandlers } from './handlers/sign-in';
+import { watchlistHandlers } from './handlers/watchlist';
 
 export const handlers = [
   ...accountHandlers,
+  ...alertHandlers,
   ...conversationHandlers,
   ...debateHandlers,
   ...marketHandlers,
   ...portfolioHandlers,
   ...signInHandlers,
+  ...watchlistHandlers,
 ];

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@wontak/contracts/account';
+import type { Alert } from '@wontak/contracts/alerts';
 import type { Conversation } from '@wontak/contracts/conversations';
 import type { Cash, Holding, Portfolio } from '@wontak/contracts/portfolio';
+import type { WatchItem } from '@wontak/contracts/watchlist';
 import { quotaRenewsAt } from '@wontak/rules/quotas';
 import { sampleNow } from '../support/sample-evidence';
 import { portfolioOfSample, sampleSheets, type SampleName } from '../support/sample-sheets';
@@ -34,6 +36,9 @@ export function createRecords(sample: SampleName) {
     holdings: new Map<string, Holding>(),
     cash: { krw: '0', usd: '0', updatedAt: null } as Cash,
     usdKrw: { rate: 1400, asOf: sampleNow.toISOString(), stale: false } as Portfolio['usdKrw'],
+    watched: new Map<string, WatchItem>(),
+    /** Newest first. */
+    alerts: [] as Alert[],
     conversations: new Map<string, Conversation>(),
     /** What the receipt does, for each conversation that has sent `closing`. */
     closing: new Map<string, () => void>(),

@@ -1,10 +1,12 @@
 import { getMe } from '@wontak/contracts/account';
+import { countUnreadAlerts } from '@wontak/contracts/alerts';
 import { listConversations } from '@wontak/contracts/conversations';
 import { formatDayWithWeekday } from '@wontak/rules/format-date';
 import { meQuery } from '@/lib/queries/account';
 import { useRefresh } from '@/lib/store/use-refresh';
 import { useLanguage } from '@/lib/text/i18n';
 import { useToday } from '@/lib/use-today';
+import { AlertBell } from '../alerts/AlertBell';
 import { useShellText } from '../shell/text';
 import { TabHeader } from '../ui/Headers';
 import { OfflineNotice } from '../ui/OfflineNotice';
@@ -14,7 +16,7 @@ import { NewDebateCard } from './NewDebateCard';
 import { RecentDebates } from './RecentDebates';
 
 /** What the cards read. Each card fetches for itself, so that one failure leaves the others standing. */
-const shownRoutes = [getMe, listConversations];
+const shownRoutes = [getMe, countUnreadAlerts, listConversations];
 
 export function HomeScreen() {
   const shell = useShellText();
@@ -24,7 +26,7 @@ export function HomeScreen() {
   return (
     <Screen inTabs>
       <ScreenScroll onRefresh={refresh}>
-        <TabHeader title={shell('home')} subtitle={today} />
+        <TabHeader title={shell('home')} subtitle={today} actions={<AlertBell />} />
         <OfflineNotice asOf={fulfilledTimeStamp} />
         <NewDebateCard />
         <RecentDebates />

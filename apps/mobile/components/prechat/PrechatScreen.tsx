@@ -22,6 +22,7 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Screen, ScreenSection } from '../ui/Screen';
+import { WatchToggle } from '../watchlist/WatchToggle';
 import { Composer } from './Composer';
 import { PanelCard } from './PanelCard';
 import { PrechatMessages } from './PrechatMessages';
@@ -79,9 +80,15 @@ function Prechat({ stock }: { stock: Stock }) {
         stock={stock}
         quote={useLiveQuote(symbol)}
         actions={
-          id && (
-            <NewChatButton disabled={!!answer} onConfirm={() => dispatch(prechatForgotten({ symbol, id }))} />
-          )
+          <>
+            {id && (
+              <NewChatButton
+                disabled={!!answer}
+                onConfirm={() => dispatch(prechatForgotten({ symbol, id }))}
+              />
+            )}
+            <WatchToggle stock={stock} />
+          </>
         }
       />
       <Thread ref={thread} progress={`${messages.length}.${answer?.length}`}>

@@ -61,6 +61,8 @@ interface ScreenListProps<Item>
   ref?: Ref<FlatList<Item>>;
   items: readonly Item[];
   renderRow(item: Item, index: number): ReactNode;
+  /** Neighbouring rows of one group then share a card of their own, under a heading. */
+  groups?: { of(item: Item): string; renderHeading(group: string, first: boolean): ReactNode };
   /** Cards above and below the rows, which scroll with them. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -72,19 +74,29 @@ interface ScreenListProps<Item>
 export function ScreenList<Item>({
   items,
   renderRow,
+  groups,
   header,
   footer,
   placeholder,
   onRefresh,
   ...rest
 }: ScreenListProps<Item>) {
+  const areApart = (item: Item, neighbour?: Item) =>
+    neighbour === undefined || groups?.of(item) !== groups?.of(neighbour);
   return (
     <FlatList
       data={items}
       renderItem={({ item, index }) => (
-        <RowGroupSlice first={index === 0} last={index === items.length - 1}>
-          {renderRow(item, index)}
-        </RowGroupSlice>
+        <>
+          {groups && areApart(item, items[index - 1]) && (
+            <View style={{ paddingTop: index ? space.inCard : 0, paddingBottom: space.betweenCards }}>
+              {groups.renderHeading(groups.of(item), index === 0)}
+            </View>
+          )}
+          <RowGroupSlice first={areApart(item, items[index - 1])} last={areApart(item, items[index + 1])}>
+            {renderRow(item, index)}
+          </RowGroupSlice>
+        </>
       )}
       ListHeaderComponent={
         header ? (

@@ -2,6 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { meQuery } from '../queries/account';
 import { historyQuery } from '../queries/conversations';
 import { portfolio } from '../queries/portfolio';
+import { watchlist } from '../queries/watchlist';
 import type { AppThunk, StartListening } from '../store/root-reducer';
 import { sendWaitingEdits } from './edit-queue';
 import { removeEdits } from './edit-storage';
@@ -13,6 +14,7 @@ import { followHistory, wholeHistory } from './saved-history';
 /** What opens offline even though its screen was never visited. */
 const fetchAhead = (): AppThunk => (dispatch) => {
   void dispatch(portfolio.fetchAhead());
+  void dispatch(watchlist.fetchAhead());
   void dispatch(historyQuery.initiate(wholeHistory, { subscribe: false }));
 };
 
