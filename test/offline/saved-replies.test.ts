@@ -1,0 +1,87 @@
+import { getMe } from '@wontak/contracts/account';
+import { getConversation, listConversations } from '@wontak/contracts/conversations';
+import { getStock } from '@wontak/contracts/market';
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { stackForFile } from '../support/file-stack';
+import { createDevice, until } from './device';
+
+const stack = await stackForFile();
+const debate = async (user, symbol) => (await user.stream('/debates', { symbol })).events[0].conversationId;
+const listed = (app) => app.saved(listConversations, { query: {} }).items.map(({ id }) => id);
+const savedDebate = (app, id) => app.saved(getConversation, { params: { id } });
+
+test('debates are saved unopened, and those deleted here or elsewhere leave the device', async () => {
+  const user = await stack.signIn();
+  const ids = [await debate(user, 'AAPL'), await debate(user, '005930'), await debate(user, 'TSLA')];
+  const [kept, deletedHere, deletedElsewhere] = ids;
+  const device = createDevice(stack, user);
+  const app = await device.open();
+  await until(() => ids.forEach((id) => expect(savedDebate(app, id)).toBeDefined()));
+
+  await user.delete(`/conversations/${deletedElsewhere}`);
+  app.dispatch(app.refetchEverything());
+  await until(() => expect(listed(app)).toHaveLength(2));
+  device.beforeReply = ({ method }) => method === 'DELETE' && (device.connected = false);
+  await app.dispatch(app.deleteConversationMutation.initiate({ params: { id: deletedHere } })).unwrap();
+  await until(() =>
+    expect(JSON.stringify([...device.disk])).not.toMatch(RegExp(`${deletedHere}|${deletedElsewhere}`)),
+  );
+  expect(app.historyQuery.select({ query: {} })(app.getState()).data.pages).toMatchObject([
+    { items: [{ id: kept }] },
+  ]);
+
+  const reopened = await app.restart();
+  expect(listed(reopened)).toEqual([kept]);
+  expect(savedDebate(reopened, kept)).toEqual((await user.get(`/conversations/${kept}`)).body);
+});
+
+test('a debate is written once, as it ends, even if the network goes right then', async () => {
+  const device = createDevice(stack, await stack.signIn());
+  const app = await device.open();
+  device.beforeReply = ({ path }) => path.endsWith('/receipt') && (device.connected = false);
+  const id = await app.dispatch(app.beginDebate('AAPL', null));
+  await until(() => expect(device.writes.filter((key) => key.endsWith(id))).toHaveLength(1));
+  expect(device.writes.length).toBeLessThan(12);
+  expect(savedDebate(await app.restart(), id).status).toBe('done');
+});
+
+test('past the size limit the oldest replies go, and the portfolio stays', async () => {
+  const user = await stack.signIn();
+  const device = createDevice(stack, user);
+  const app = await device.open();
+  const save = (symbol, characters, at) =>
+    app.dispatch(
+      app.replySaved(user.id, getStock, { params: { symbol } }, '가'.repeat(characters), Date.now() + at),
+    );
+  for (const [at, symbol] of ['A', 'B', 'C', 'D'].entries()) save(symbol, 300_000, at);
+  save('TOO.LARGE', 700_000, 9);
+
+  const stored = () => [...device.disk.keys()].flatMap((key) => key.split(user.id)[1] ?? []).sort();
+  await until(() =>
+    expect(stored()).toEqual(['/conversations', '/me', '/portfolio', '/stocks/C', '/stocks/D']),
+  );
+});
+
+// If this fails, phones would lose what they hold at the next update. See docs/offline.md.
+test('what version 1 stored still opens', async () => {
+  const { token, disk } = JSON.parse(readFileSync(new URL('stored-v1.json', import.meta.url), 'utf8'));
+  const device = Object.assign(createDevice(stack, { token }), {
+    disk: new Map(Object.entries(disk)),
+    connected: false,
+  });
+  const app = await device.open();
+
+  expect(app.saved(getMe, {}).email).toBe('mina@example.com');
+  expect(savedDebate(app, listed(app)[0]).conclusion.reasons).toHaveLength(3);
+  expect(app.shown()).toMatchObject({
+    holdings: [{ symbol: '005930', quantity: '12', note: '길게 보기', waiting: true }],
+    cash: { krw: '1000000', waiting: true },
+  });
+  expect(app.waiting().map(({ method, path }) => `${method} ${path}`)).toEqual([
+    'PUT /holdings/:id',
+    'PUT /holdings/:id/note',
+    'DELETE /holdings/:id',
+    'PUT /cash',
+  ]);
+});
