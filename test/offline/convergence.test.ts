@@ -94,6 +94,6 @@ async function live(steps) {
 test('whatever befalls the edits, the app shows them all along and ends equal to the server', () =>
   fc.assert(fc.asyncProperty(fc.array(step, { minLength: 12, maxLength: 30 }), live), {
     seed: 20270107,
-    numRuns: Number(process.env.RUNS ?? 25),
+    numRuns: 25,
     endOnFailure: true,
   }));

@@ -104,7 +104,7 @@ test('edits outlast an expired session, unseen and unsent by whoever signs in me
   const { app, device, user, onServer } = await start();
   app.setConnected(false);
   await app.dispatch(app.editCash(won('9')));
-  await user.post('/auth/sign-out');
+  device.editFaults.push(401);
   app.setConnected(true);
   await until(() => expect(app.getState().session.status).toBe('expired'));
 

@@ -6,7 +6,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { StackHeader } from '../ui/Headers';
 import { FailureState, Loadable, LoadingState } from '../ui/Loadable';
 import { OfflineNotice } from '../ui/OfflineNotice';
-import { Screen } from '../ui/Screen';
+import { pageStyles, Screen } from '../ui/Screen';
 import { ScreenList } from '../ui/ScreenScroll';
 import { SkeletonRows } from '../ui/Skeleton';
 import { HistoryRow } from './HistoryRow';
@@ -40,12 +40,14 @@ export function HistoryScreen() {
   return (
     <Screen>
       <StackHeader title={t('title')} />
+      {history.data && (
+        <OfflineNotice asOf={history.fulfilledTimeStamp} style={[pageStyles.column, pageStyles.section]} />
+      )}
       <ScreenList
         testID="history"
         items={history.data ?? []}
         keyExtractor={({ id }) => id}
         renderRow={(conversation) => <HistoryRow conversation={conversation} />}
-        header={history.data && <OfflineNotice asOf={history.fulfilledTimeStamp} />}
         placeholder={
           <Loadable query={history} skeleton={<SkeletonRows rows={7} />}>
             {() => (

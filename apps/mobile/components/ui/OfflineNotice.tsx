@@ -1,15 +1,18 @@
 import { formatMoment } from '@wontak/rules/format-date';
+import { useEffect, useState } from 'react';
+import type { ViewProps } from 'react-native';
+import { space } from '@/constants/theme';
 import { sendingUrged } from '@/lib/offline/edit-queue';
 import { removeEdits } from '@/lib/offline/edit-storage';
-import { selectRefusedEdits, selectWaitingEdits } from '@/lib/offline/edits';
+import { selectRefusedEdits, selectWaitingEdits, type Edit } from '@/lib/offline/edits';
 import { refetchEverything } from '@/lib/store/api';
 import { useAppDispatch, useAppSelector, useOnline } from '@/lib/store/hooks';
 import { useCommonText } from '@/lib/text/common-text';
 import { defineText } from '@/lib/text/define-text';
 import { useLanguage } from '@/lib/text/i18n';
-import { useEffect, useState } from 'react';
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { Column } from './Flex';
 
 /** An edit that the server takes within this time never shows here, so that saving does not move the page. */
 const BRIEF_WAIT_MS = 1500;
@@ -36,13 +39,11 @@ function useHasLasted(holds: boolean, ms: number) {
 }
 
 /** Stays until it is closed, because the refusal may have come while the user was elsewhere. */
-function UndoneEdits() {
+function UndoneEdits({ refused }: { refused: Edit[] }) {
   const t = useOfflineText();
   const common = useCommonText();
   const language = useLanguage();
   const dispatch = useAppDispatch();
-  const refused = useAppSelector(selectRefusedEdits);
-  if (!refused.length) return null;
   const lines = refused.map(({ subject, reason = '' }) =>
     t('undone', { subject: subject[language], reason }),
   );
@@ -63,8 +64,13 @@ function UndoneEdits() {
   );
 }
 
-/** Draws nothing while all is well. `asOf` is when the screen's data was fetched: a query's `fulfilledTimeStamp`. */
-export function OfflineNotice({ asOf }: { asOf?: number | string | null }) {
+interface OfflineNoticeProps extends Pick<ViewProps, 'style'> {
+  /** When the screen's data was fetched: its query's `fulfilledTimeStamp`. */
+  asOf?: number;
+}
+
+/** Draws nothing while all is well. */
+export function OfflineNotice({ asOf, style }: OfflineNoticeProps) {
   const t = useOfflineText();
   const common = useCommonText();
   const language = useLanguage();
@@ -72,6 +78,8 @@ export function OfflineNotice({ asOf }: { asOf?: number | string | null }) {
   const offline = !useOnline();
   const waiting = useAppSelector(selectWaitingEdits).length;
   const heldUp = useHasLasted(waiting > 0, BRIEF_WAIT_MS);
+  const refused = useAppSelector(selectRefusedEdits);
+  if (!offline && !heldUp && !refused.length) return null;
 
   function retry() {
     dispatch(sendingUrged());
@@ -84,8 +92,8 @@ export function OfflineNotice({ asOf }: { asOf?: number | string | null }) {
     waiting && t('waiting', { n: waiting }),
   ];
   return (
-    <>
-      <UndoneEdits />
+    <Column gap={space.betweenCards} style={style}>
+      {refused.length > 0 && <UndoneEdits refused={refused} />}
       {(offline || heldUp) && (
         <Banner
           tone="neutral"
@@ -94,6 +102,6 @@ export function OfflineNotice({ asOf }: { asOf?: number | string | null }) {
           action={<Button compact kind="plain" label={common('retry')} onPress={retry} />}
         />
       )}
-    </>
+    </Column>
   );
 }

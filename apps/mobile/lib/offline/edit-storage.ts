@@ -47,7 +47,7 @@ export const appendEdit =
   (dispatch, getState) =>
     inTurn(async () => {
       await dispatch(catchUp());
-      const edit = { ...made, order: (getState().edits.at(-1)?.order ?? 0) + 1 };
+      const edit = { ...made, order: Math.max(Date.now(), (getState().edits.at(-1)?.order ?? 0) + 1) };
       await writeMakingRoom(() => records.write(nameOf(edit), edit));
       dispatch(editsUpdated([edit]));
     });

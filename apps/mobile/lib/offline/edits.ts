@@ -8,7 +8,7 @@ export const Edit = z.object({
   /** Also its `Idempotency-Key`. */
   id: z.string(),
   userId: z.string(),
-  /** Its place in the queue. A clock can be set back, so this is a count. */
+  /** Its place in the queue. It rises even when the clock is set back. */
   order: z.number(),
   madeAt: Instant,
   /** A `sent` edit is still laid over its query's reply, until a reply comes that was asked for after it. */

@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { meQuery } from '../queries/account';
-import { historyQuery } from '../queries/conversations';
+import { historyQuery, wholeHistory } from '../queries/conversations';
 import { portfolio } from '../queries/portfolio';
 import { watchlist } from '../queries/watchlist';
 import type { AppThunk, StartListening } from '../store/root-reducer';
@@ -9,7 +9,7 @@ import { removeEdits } from './edit-storage';
 import { deviceCleared, ownerConfirmed, selectUserId } from './owner';
 import { replyForgotten, replySaved } from './replies';
 import { editsAbsorbed } from './save-reply';
-import { followHistory, wholeHistory } from './saved-history';
+import { followHistory } from './saved-history';
 
 /** What opens offline even though its screen was never visited. */
 const fetchAhead = (): AppThunk => (dispatch) => {

@@ -77,9 +77,10 @@ export const repliesSlice = createSlice({
 export const { replySaved, replyForgotten } = repliesSlice.actions;
 
 // Checked when it is first read, because on the web a route's schema arrives with its screen.
-const checked = weakMapMemoize((route: Route, reply: SavedReply) =>
-  route.reply?.safeParse(reply.value).success ? reply : undefined,
-);
+const checked = weakMapMemoize((route: Route, reply: SavedReply) => {
+  const parsed = route.reply?.safeParse(reply.value);
+  return parsed?.success ? { ...reply, value: parsed.data } : undefined;
+});
 
 export function selectSavedReply<R extends Route>(state: RepliesState, route: R, input: RouteInput<R>) {
   const userId = selectUserId(state);

@@ -1,14 +1,12 @@
 import { getConversation, listConversations } from '@wontak/contracts/conversations';
 import { failureOf } from '../backend/failure';
-import { deleteConversationMutation } from '../queries/conversations';
+import { deleteConversationMutation, dropFromCachedHistory, wholeHistory } from '../queries/conversations';
 import { callBackend } from '../store/backend-calls';
 import type { AppThunk, RootState, StartListening } from '../store/root-reducer';
 import { replyLimits, replySaved, selectSavedReply } from './replies';
 import { saveDeletion, saveWhenAnswered } from './save-reply';
 
 const AHEAD = { count: 50, bytes: replyLimits.bytes / 2 };
-
-export const wholeHistory = { query: {} };
 
 const selectHistory = (state: RootState) => selectSavedReply(state, listConversations, wholeHistory)?.value;
 const selectConversation = (state: RootState, id: string) =>
@@ -64,6 +62,7 @@ export function followHistory(startListening: StartListening) {
       const remainder = history && { ...history, items: history.items.filter((item) => item.id !== id) };
       dispatch(forgetConversation(id));
       dispatch(saveDeletion(listConversations, wholeHistory, remainder));
+      dispatch(dropFromCachedHistory(id));
     },
   });
 }

@@ -1,14 +1,9 @@
 import { getMe } from '@wontak/contracts/account';
-import {
-  listConversations,
-  sendReceipt,
-  type Conversation,
-  type RunEvent,
-} from '@wontak/contracts/conversations';
+import { listConversations, sendReceipt, type RunEvent } from '@wontak/contracts/conversations';
 import type { RouteEvent, RouteInput, StreamRoute } from '@wontak/contracts/route';
 import { BackendError, failureOf, OFFLINE } from '../backend/failure';
-import { conversationQuery } from '../queries/conversations';
-import { api, refetchRoutes } from './api';
+import { cacheConversation } from '../queries/conversations';
+import { refetchRoutes } from './api';
 import { callBackend } from './backend-calls';
 import { paywallOpened, type PaywallCause } from './paywall';
 import { isOverQuota, rationedStream } from './rationed-stream';
@@ -18,12 +13,6 @@ import { runFailed, runInDoubt, runReleased, runSpoke, runStarted, selectRun } f
 const ASK_AGAIN_MS = 2000;
 
 const refreshQuotaAndHistory = () => refetchRoutes(getMe, listConversations);
-
-// The endpoints are injected, so `api` itself has no types for them.
-const cacheConversation = (value: Conversation) =>
-  api.util.upsertQueryEntries([
-    { endpointName: conversationQuery.name, arg: { params: { id: value.id } }, value } as never,
-  ]);
 
 /** The receipt is safe to repeat and its reply says how the run ended, so it is sent until one comes. */
 const settleRun =
