@@ -3,9 +3,10 @@ const featureLayers = [
   ['market', 'alerts'],
   ['membership'],
   ['portfolio', 'watchlist'],
+  ['splits'],
   ['brokers', 'photo', 'conversations', 'dividends'],
   ['debates', 'analyses', 'stock-detail'],
-  ['follow-up', 'splits', 'sign-in', 'account', 'notices'],
+  ['follow-up', 'sign-in', 'account', 'notices'],
 ];
 
 const featureFolder = (names) => `^apps/api/src/features/(${names.join('|')})/`;

@@ -32,6 +32,19 @@ export function listLevers(standIns: StandIns, api: RunningApi, sampleMarket?: J
       },
     }),
     defineLever({
+      name: 'split',
+      title: 'Split a stock',
+      hint: 'Each share becomes this many: 10 for a split, 1.2 for a bonus issue, 0.2 for a reverse split. Then run the jobs.',
+      input: z.object({ symbol: StockSymbol, ratio: z.coerce.number().min(0.01).max(100) }),
+      examples: { symbol: 'NVDA', ratio: '10' },
+      async pull({ symbol, ratio }) {
+        await market.requireStock(symbol);
+        kis.split(symbol, ratio);
+        await market.expire(symbol);
+        return { symbol, ratio };
+      },
+    }),
+    defineLever({
       name: 'clock',
       title: 'Move the clock',
       hint: 'A moved quote becomes the close of each session that then ends.',

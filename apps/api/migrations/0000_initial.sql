@@ -39,6 +39,8 @@ CREATE TABLE "conditions" (
 	"asset_impact" double precision,
 	"state" text DEFAULT 'watching' NOT NULL,
 	"settled_at" timestamp (3) with time zone,
+	"reading" jsonb,
+	"checked_through" date,
 	CONSTRAINT "conditions_conversation_id_id_pk" PRIMARY KEY("conversation_id","id")
 );
 --> statement-breakpoint
@@ -50,6 +52,8 @@ CREATE TABLE "conversations" (
 	"failure" text,
 	"symbol" text,
 	"stock" json,
+	"price" double precision,
+	"quarter_end" date,
 	"language" text NOT NULL,
 	"prechat_id" uuid,
 	"sheet" json NOT NULL,
@@ -148,7 +152,8 @@ CREATE TABLE "holdings" (
 	"source" text NOT NULL,
 	"broker_link_id" uuid,
 	"note" text DEFAULT '' NOT NULL,
-	"updated_at" timestamp (3) with time zone NOT NULL
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"lot_changed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -162,6 +167,35 @@ CREATE TABLE "sign_in_codes" (
 	"code_hash" text NOT NULL,
 	"attempts" integer NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "split_offers" (
+	"holding_id" uuid PRIMARY KEY NOT NULL,
+	"symbol" text NOT NULL,
+	"quantity" numeric NOT NULL,
+	"avg_cost" numeric NOT NULL,
+	"date" date NOT NULL,
+	"ratio" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "splits" (
+	"symbol" text NOT NULL,
+	"date" date NOT NULL,
+	"ratio" double precision NOT NULL,
+	"close_before" double precision NOT NULL,
+	"old_until" timestamp (3) with time zone NOT NULL,
+	"new_from" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "splits_symbol_date_pk" PRIMARY KEY("symbol","date"),
+	CONSTRAINT "splits_symbol_ratio_closeBefore_unique" UNIQUE("symbol","ratio","close_before")
+);
+--> statement-breakpoint
+CREATE TABLE "trusted_prices" (
+	"symbol" text PRIMARY KEY NOT NULL,
+	"price" double precision NOT NULL,
+	"previous_close" double precision,
+	"as_of" timestamp (3) with time zone NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL,
+	"inspected_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -206,13 +240,14 @@ ALTER TABLE "usage_counters" ADD CONSTRAINT "usage_counters_user_id_users_id_fk"
 ALTER TABLE "cash_balances" ADD CONSTRAINT "cash_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_holdings" ADD CONSTRAINT "deleted_holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holdings" ADD CONSTRAINT "holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "split_offers" ADD CONSTRAINT "split_offers_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_user_id_key_index" ON "alerts" USING btree ("user_id","key");--> statement-breakpoint
 CREATE INDEX "alerts_user_id_created_at_id_index" ON "alerts" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "alerts_conversation_id_index" ON "alerts" USING btree ("conversation_id");--> statement-breakpoint
 CREATE INDEX "abandoned_runs_user_id_abandoned_at_index" ON "abandoned_runs" USING btree ("user_id","abandoned_at");--> statement-breakpoint
-CREATE INDEX "conditions_open_by_symbol" ON "conditions" USING btree ("symbol") WHERE "conditions"."state" = 'watching';--> statement-breakpoint
+CREATE INDEX "conditions_open_by_symbol" ON "conditions" USING btree ("symbol") WHERE "conditions"."state" in ('watching', 'unchecked');--> statement-breakpoint
 CREATE INDEX "conversations_user_id_created_at_id_index" ON "conversations" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "conversations_user_id_symbol_created_at_index" ON "conversations" USING btree ("user_id","symbol","created_at");--> statement-breakpoint
 CREATE INDEX "conversations_prechat_id_index" ON "conversations" USING btree ("prechat_id");--> statement-breakpoint

@@ -4,10 +4,13 @@ import { conversationsFeature } from './features/conversations/feature';
 import { debatesFeature } from './features/debates/feature';
 import { dividendsFeature } from './features/dividends/feature';
 import type { Feature } from './features/feature';
+import { followUpFeature } from './features/follow-up/feature';
 import { marketFeature } from './features/market/feature';
 import { portfolioFeature } from './features/portfolio/feature';
 import { readSnapshot } from './features/portfolio/read-portfolio';
 import { signInFeature } from './features/sign-in/feature';
+import { splitsFeature } from './features/splits/feature';
+import { followSplits } from './features/splits/follow-splits';
 import { watchlistFeature } from './features/watchlist/feature';
 import { stockDetailFeature } from './features/stock-detail/feature';
 import type { Services } from './services';
@@ -17,11 +20,13 @@ export const listFeatures = (services: Services): Feature[] => [
   marketFeature(services),
   alertsFeature(services),
   portfolioFeature(services),
-  watchlistFeature({ ...services, followSplits: (quotes) => Promise.resolve(quotes) }),
+  splitsFeature(services),
+  watchlistFeature({ ...services, followSplits: (quotes) => followSplits(services, quotes) }),
   dividendsFeature(services),
   conversationsFeature(services),
   stockDetailFeature(services),
   debatesFeature({ ...services, portfolioOf: (userId) => readSnapshot(services, userId) }),
+  followUpFeature(services),
   signInFeature(services),
   accountFeature(services),
 ];

@@ -103,7 +103,7 @@ export const krxReferenceCalls = (market: SampleMarket) => [
           isin_name: stock.name,
           record_date: compactDate(recordDate),
           per_sto_divi_amt: isDeclared
-            ? (amount / stock.ticker.splitRatio()).toFixed(0).padStart(12, '0')
+            ? (amount / stock.ticker.splitRatioOn(recordDate)).toFixed(0).padStart(12, '0')
             : '0',
           divi_pay_dt: isDeclared ? payDate.replaceAll('-', '/') : '',
         }))

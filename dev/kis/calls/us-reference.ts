@@ -80,7 +80,7 @@ export const usReferenceCalls = (market: SampleMarket) => [
           pdno: query.PDNO,
           prdt_type_cd: productTypes[stock.exchange],
           acpl_bass_dt: compactDate(recordDate),
-          alct_frcr_unpr: (Number(amount.toFixed(2)) / stock.ticker.splitRatio()).toFixed(5),
+          alct_frcr_unpr: (Number(amount.toFixed(2)) / stock.ticker.splitRatioOn(recordDate)).toFixed(5),
           crcy_cd: 'USD',
           dfnt_yn: 'Y',
         }))

@@ -62,6 +62,10 @@ export function createTicker(traits: TickerTraits, sessions: Sessions) {
   return {
     splitRatio,
 
+    /** As at KIS, a dividend stays per share of its own day. */
+    splitRatioOn: (date: string) =>
+      splitRatio(splits.findLast(({ from }) => sessions.dateOf(from) <= date)?.from ?? -Infinity),
+
     /** The latest session. A price that was set after the close shows here, as an after-hours price would. */
     quote(): Bar {
       const { session, progress } = sessions.current();

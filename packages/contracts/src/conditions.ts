@@ -23,5 +23,10 @@ export type Condition = z.infer<typeof Condition>;
 export const ConditionState = z.enum(['watching', 'met', 'held', 'unchecked']);
 export type ConditionState = z.infer<typeof ConditionState>;
 
-export const WatchedCondition = Condition.extend({ state: ConditionState, settledAt: Instant.nullable() });
+export const WatchedCondition = Condition.extend({
+  state: ConditionState,
+  settledAt: Instant.nullable(),
+  /** What settled it: a close and its session, or a result and the end of its quarter. */
+  reading: z.object({ value: z.number(), date: PlainDate }).optional(),
+});
 export type WatchedCondition = z.infer<typeof WatchedCondition>;

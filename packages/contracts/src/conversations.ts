@@ -56,7 +56,7 @@ export const Conclusion = z.object({
 });
 export type Conclusion = z.infer<typeof Conclusion>;
 
-export const ConversationSummary = z.object({
+const ConversationHead = z.object({
   id: Id,
   kind: ConversationKind,
   status: ConversationStatus,
@@ -66,9 +66,16 @@ export const ConversationSummary = z.object({
   judgment: Judgment.nullable(),
   createdAt: Instant,
 });
+
+export const ConversationSummary = ConversationHead.extend({
+  /** In today's shares. Empty until the status is `done`. */
+  conditions: z.array(WatchedCondition),
+  /** The price's move since the debate, in percent. */
+  changeSince: z.number().nullable(),
+});
 export type ConversationSummary = z.infer<typeof ConversationSummary>;
 
-export const Conversation = ConversationSummary.extend({
+export const Conversation = ConversationHead.extend({
   language: Language,
   prechatId: Id.nullable(),
   sheet: FactSheet,

@@ -1,6 +1,7 @@
 import type { Language } from '@wontak/contracts/common';
 import type { Condition } from '@wontak/contracts/conditions';
 import type { FactSheet, Judgment } from '@wontak/contracts/facts';
+import type { EarningsPeriod } from '@wontak/contracts/market';
 import { operatingMargin, yearlyGrowth } from './earnings';
 import { formatFact } from './facts';
 import { percentChange } from './percent';
@@ -48,14 +49,16 @@ export const isMet = ({ direction, threshold }: Line, value: number) =>
 export const overturns = ({ direction }: Pick<Condition, 'direction'>, judgment: Judgment) =>
   judgment === 'neutral' || direction === (judgment === 'positive' ? 'below' : 'above');
 
+export const quarterValue = (
+  metric: Exclude<Condition['metric'], 'close'>,
+  quarters: EarningsPeriod[],
+  quarter: EarningsPeriod,
+) => (metric === 'operatingMargin' ? operatingMargin(quarter) : yearlyGrowth(quarters, quarter, 'revenue'));
+
 /** A watched metric's past values, oldest first. */
 export function recentValues(metric: Condition['metric'], { closes, quarters }: Series) {
   if (metric === 'close') return closes.map(({ close }) => close);
-  return quarters
-    .map((quarter) =>
-      metric === 'operatingMargin' ? operatingMargin(quarter) : yearlyGrowth(quarters, quarter, 'revenue'),
-    )
-    .filter((value) => value !== null);
+  return quarters.map((quarter) => quarterValue(metric, quarters, quarter)).filter((value) => value !== null);
 }
 
 /**

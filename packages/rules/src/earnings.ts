@@ -12,7 +12,11 @@ const DAYS_IN_MONTH = 365 / 12;
 const FISCAL_DRIFT_DAYS = 25;
 
 /** Found by date, since a series may skip a period and fiscal periods are often whole weeks. */
-export const periodBefore = (periods: EarningsPeriod[], { end }: EarningsPeriod, months: number) =>
+export const periodBefore = (
+  periods: EarningsPeriod[],
+  { end }: Pick<EarningsPeriod, 'end'>,
+  months: number,
+) =>
   periods.find(
     (earlier) => Math.abs(daysBetween(earlier.end, end) - months * DAYS_IN_MONTH) <= FISCAL_DRIFT_DAYS,
   );

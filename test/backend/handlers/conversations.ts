@@ -7,6 +7,7 @@ import {
   type Conversation,
   type Message,
 } from '@wontak/contracts/conversations';
+import { getFollowUp, listRevisits, markRevisited } from '@wontak/contracts/follow-up';
 import { handle, notFound, refusal } from '../handle';
 import type { Records } from '../records';
 
@@ -58,10 +59,25 @@ export const conversationHandlers = [
   handle(listConversations, ({ conversations }, { query }) => ({
     items: [...conversations.values()]
       .filter(({ kind, symbol }) => kind !== 'prechat' && (!query.symbol || symbol === query.symbol))
+      .map((saved) => ({ ...saved, conditions: saved.conclusion?.conditions ?? [], changeSince: null }))
       .reverse(),
     next: null,
   })),
   handle(getConversation, (records, { params }) => conversationOf(records, params.id)),
+  handle(getFollowUp, (records, { params }) => {
+    const { sheet, conclusion } = conversationOf(records, params.id);
+    if (!sheet.quote || !conclusion) throw notFound();
+    const latest = records.sheets.get(sheet.quote.symbol)?.quote ?? null;
+    return {
+      priceThen: sheet.quote.price,
+      latest,
+      index: null,
+      conditions: conclusion.conditions,
+      splits: [],
+    };
+  }),
+  handle(listRevisits, () => []),
+  handle(markRevisited, (records, { params }) => void conversationOf(records, params.id)),
   handle(deleteConversation, ({ conversations }, { params }) => {
     if (!conversations.delete(params.id)) throw notFound();
   }),

@@ -1,6 +1,6 @@
 import type { Citation, CitedText } from '@wontak/contracts/citations';
 import type { Language } from '@wontak/contracts/common';
-import type { Condition, ConditionState } from '@wontak/contracts/conditions';
+import type { Condition, ConditionState, WatchedCondition } from '@wontak/contracts/conditions';
 import type {
   Analyst,
   ConversationKind,
@@ -18,6 +18,7 @@ import {
   index,
   integer,
   json,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -38,8 +39,10 @@ export const conversations = pgTable(
     status: text().$type<ConversationStatus>().notNull(),
     failure: text().$type<FailureCode>(),
     symbol: text(),
-    /** The sheet's stock again, so that a list never reads a sheet. */
+    /** The sheet's stock, price and newest quarter again, so that no list or job reads a sheet. */
     stock: json().$type<Stock>(),
+    price: doublePrecision(),
+    quarterEnd: date(),
     language: text().$type<Language>().notNull(),
     prechatId: uuid().references((): AnyPgColumn => conversations.id, { onDelete: 'set null' }),
     sheet: json().$type<FactSheet>().notNull(),
@@ -112,12 +115,15 @@ export const conditions = pgTable(
     assetImpact: doublePrecision(),
     state: text().$type<ConditionState>().notNull().default('watching'),
     settledAt: instant(),
+    reading: jsonb().$type<WatchedCondition['reading']>(),
+    /** The last session whose data it was checked against. */
+    checkedThrough: date(),
   },
   (table) => [
     primaryKey({ columns: [table.conversationId, table.id] }),
     index('conditions_open_by_symbol')
       .on(table.symbol)
-      .where(sql`${table.state} = 'watching'`),
+      .where(sql`${table.state} in ('watching', 'unchecked')`),
   ],
 );
 

@@ -20,6 +20,8 @@ export const holdings = pgTable(
     brokerLinkId: uuid(),
     note: text().notNull().default(''),
     updatedAt: instant().notNull(),
+    /** When the user last changed its stock, quantity or cost. Figures from before a split count the old shares. */
+    lotChangedAt: instant(),
   },
   (table) => [index().on(table.userId), index().on(table.symbol)],
 );

@@ -2,10 +2,12 @@ import type { Language } from '@wontak/contracts/common';
 import type { WatchedCondition } from '@wontak/contracts/conditions';
 import type { Conclusion } from '@wontak/contracts/conversations';
 import { conditionInWords } from '@wontak/rules/conditions';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { preparedOnce } from '../../db/prepared';
 import { conclusions, conditions, conversations } from '../../db/schema/conversations';
+import { readSplits } from '../splits/share-basis';
+import { splitsSinceDebate, toWatchedCondition, type Debate } from './since-debate';
 
 /** A conclusion as it is stored: its conditions are put into words when it is read. */
 export type Verdict = Omit<typeof conclusions.$inferSelect, 'conversationId'> & {
@@ -49,16 +51,9 @@ export async function storeVerdict(db: Queryable, conversationId: string, symbol
     );
 }
 
-export const toWatchedCondition = ({
-  conversationId,
-  position,
-  symbol,
-  settledAt,
-  ...condition
-}: typeof conditions.$inferSelect): WatchedCondition => ({
-  ...condition,
-  settledAt: settledAt?.toISOString() ?? null,
-});
+/** Only for conversations that are `done`. */
+export const readConditionRows = (db: Queryable, ids: string[]) =>
+  db.select().from(conditions).where(inArray(conditions.conversationId, ids)).orderBy(conditions.position);
 
 const selectVerdict = preparedOnce((db) =>
   db
@@ -70,10 +65,14 @@ const selectVerdict = preparedOnce((db) =>
     .prepare('verdict'),
 );
 
-export async function readVerdict(db: Queryable, id: string): Promise<Verdict | undefined> {
-  const rows = await selectVerdict(db).execute({ id });
+export async function readVerdict(db: Queryable, id: string, debate: Debate): Promise<Verdict | undefined> {
+  const [rows, recorded] = await Promise.all([selectVerdict(db).execute({ id }), readSplits(db, [debate])]);
+  const { ratio } = splitsSinceDebate(recorded, debate);
   return (
-    rows[0] && { ...rows[0].conclusions, conditions: rows.map((row) => toWatchedCondition(row.conditions)) }
+    rows[0] && {
+      ...rows[0].conclusions,
+      conditions: rows.map((row) => toWatchedCondition(row.conditions, ratio)),
+    }
   );
 }
 

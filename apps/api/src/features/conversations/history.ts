@@ -1,24 +1,19 @@
-import { Id, Instant } from '@wontak/contracts/common';
 import type { Conversation, ConversationSummary } from '@wontak/contracts/conversations';
+import { percentChange } from '@wontak/rules/percent';
 import { and, desc, eq, ne, notExists, sql, type Placeholder } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
 import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
+import { olderThan, PAGE_ROWS, toPage } from '../../db/paging';
 import { preparedOnce } from '../../db/prepared';
 import { conclusions, conversations } from '../../db/schema/conversations';
+import { trustedPrices } from '../../db/schema/splits';
 import { notFound } from '../../http/common-refusals';
-import { defineRefusal } from '../../http/refusal';
-import { readVerdict, revealedConclusion, toConclusion } from './conclusions';
+import { readSplits } from '../splits/share-basis';
+import { readConditionRows, readVerdict, revealedConclusion, toConclusion } from './conclusions';
 import { readMessages } from './messages';
 import { failRuns } from './runs/fail-runs';
-
-const PAGE_SIZE = 30;
-
-const badCursor = defineRefusal(400, 'invalid', {
-  ko: 'cursor: 앞 페이지의 next 값이 아니에요.',
-  en: 'cursor: not the `next` of an earlier page.',
-});
+import { priceSinceDebate, splitsSinceDebate, toWatchedCondition } from './since-debate';
 
 const summaryColumns = {
   id: conversations.id,
@@ -27,6 +22,7 @@ const summaryColumns = {
   failure: conversations.failure,
   symbol: conversations.symbol,
   stock: conversations.stock,
+  price: conversations.price,
   judgment: conclusions.judgment,
   createdAt: conversations.createdAt,
 };
@@ -34,34 +30,47 @@ const summaryColumns = {
 export const ownConversation = (userId: string | Placeholder, id: string | Placeholder) =>
   and(eq(conversations.id, id), eq(conversations.userId, userId));
 
-function olderThan(cursor: string) {
-  const place = z.tuple([Instant.startsWith('2'), Id]).safeParse(cursor.split('_')).data;
-  if (!place) throw badCursor();
-  return sql`(${conversations.createdAt}, ${conversations.id}) < (${place[0]}, ${place[1]})`;
-}
-
+/** Three queries, and no call to the feed: the prices are those that the jobs last saw. */
 export async function listHistory(
   db: Queryable,
   userId: string,
   { cursor, symbol }: { cursor?: string; symbol?: string },
 ): Promise<{ items: ConversationSummary[]; next: string | null }> {
   const rows = await db
-    .select(summaryColumns)
+    .select({ ...summaryColumns, latest: trustedPrices })
     .from(conversations)
     .leftJoin(conclusions, revealedConclusion)
+    .leftJoin(trustedPrices, eq(trustedPrices.symbol, conversations.symbol))
     .where(
       and(
         eq(conversations.userId, userId),
         ne(conversations.kind, 'prechat'),
         symbol ? eq(conversations.symbol, symbol) : undefined,
-        cursor ? olderThan(cursor) : undefined,
+        olderThan(conversations, cursor),
       ),
     )
     .orderBy(desc(conversations.createdAt), desc(conversations.id))
-    .limit(PAGE_SIZE + 1);
-  const items = rows.slice(0, PAGE_SIZE).map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
-  const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
-  return { items, next: last ? `${last.createdAt}_${last.id}` : null };
+    .limit(PAGE_ROWS);
+  const concluded = rows.filter(({ judgment }) => judgment);
+  const ids = concluded.map(({ id }) => id);
+  const [recorded, conditionRows] = await Promise.all([
+    readSplits(db, concluded),
+    readConditionRows(db, ids),
+  ]);
+  return toPage(
+    rows.map((row) => {
+      const { price, latest, ...summary } = row;
+      const { ratio, priceThen } = splitsSinceDebate(recorded, row);
+      const priceNow = row.judgment && priceSinceDebate(recorded, row, latest);
+      return {
+        ...summary,
+        conditions: conditionRows
+          .filter(({ conversationId }) => conversationId === row.id)
+          .map((condition) => toWatchedCondition(condition, ratio)),
+        changeSince: priceThen && priceNow ? percentChange(priceThen, priceNow) : null,
+      };
+    }),
+  );
 }
 
 const selectConversation = preparedOnce((db) =>
@@ -84,9 +93,13 @@ const selectConversation = preparedOnce((db) =>
 export async function readConversation(db: Queryable, userId: string, id: string): Promise<Conversation> {
   const [row] = await selectConversation(db).execute({ userId, id });
   if (!row) throw notFound();
-  const [messages, verdict] = await Promise.all([readMessages(db, id), row.judgment && readVerdict(db, id)]);
+  const [messages, verdict] = await Promise.all([
+    readMessages(db, id),
+    row.judgment && readVerdict(db, id, row),
+  ]);
+  const { price, ...conversation } = row;
   return {
-    ...row,
+    ...conversation,
     createdAt: row.createdAt.toISOString(),
     messages,
     conclusion: verdict ? toConclusion(verdict, row.language) : null,

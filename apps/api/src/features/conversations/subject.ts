@@ -12,6 +12,8 @@ export interface Subject {
 export const subjectColumns = ({ sheet, portfolio, language }: Subject) => ({
   symbol: sheet.stock?.symbol,
   stock: sheet.stock,
+  price: sheet.quote?.price,
+  quarterEnd: sheet.quarters.at(-1)?.end,
   sheet,
   contextSnapshot: portfolio,
   language,

@@ -9,6 +9,7 @@ import { createListingStore } from './listings/listing-store';
 import { commonShareSymbol } from './listings/peers';
 import { createQuotes } from './quotes';
 import { unknownStock } from './refusals';
+import { createShareHistory } from './share-history';
 import { createStockData } from './stock-data';
 import { createUsStatements } from './us-statements';
 
@@ -25,6 +26,7 @@ export function createMarketData(core: Core, sources: MarketSources) {
   const quotes = createQuotes(cache, calendar);
   const levels = createLevels(cache, calendar, clock);
   const { keys, krxStatements, ...stockData } = createStockData(cache, calendar, clock);
+  const shareHistory = createShareHistory(cache, calendar, clock, stockData.candles);
   const usStatements = createUsStatements(core);
 
   const stock = async (symbol: string) => (await listings.directory()).find(symbol);
@@ -55,8 +57,11 @@ export function createMarketData(core: Core, sources: MarketSources) {
       return quotes.read(known, clock.now(), options);
     },
 
+    shareHistory: shareHistory.read,
+
     // These reject when the feed fails and nothing is cached.
     ...stockData,
+    splits: shareHistory.splits,
     index: levels.index,
     exchangeRate: levels.exchangeRate,
     async statements(listing: Listing, options?: ReadOptions): Promise<Statements | null> {
@@ -69,7 +74,7 @@ export function createMarketData(core: Core, sources: MarketSources) {
     /** Makes this instance's next read of the stock go to the feed. Its last values stay as the fallback. */
     async expire(symbol: string) {
       const listing = await requireStock(symbol);
-      await cache.expire([quotes.key(listing), ...keys(listing)]);
+      await cache.expire([quotes.key(listing), ...keys(listing), ...shareHistory.keys(listing)]);
     },
 
     /** Loads what is stored, and fetches only what is missing. */

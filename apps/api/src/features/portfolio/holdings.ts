@@ -56,13 +56,19 @@ export async function writeHolding(
   if (!known) throw unknownStock({ symbol: input.symbol });
   const row = { ...checkedLot(input, known, existing?.source ?? source), note: input.note, updatedAt: now };
   if (existing) {
-    await db.update(holdings).set(row).where(ownHolding(key));
+    const isSameLot = (['symbol', 'quantity', 'avgCost'] as const).every(
+      (field) => row[field] === existing[field],
+    );
+    await db
+      .update(holdings)
+      .set({ ...row, lotChangedAt: isSameLot ? undefined : now })
+      .where(ownHolding(key));
     return;
   }
   if (await wasDeleted(db, key)) throw holdingDeleted();
   const { rowCount } = await db
     .insert(holdings)
-    .values({ ...key, ...row, source })
+    .values({ ...key, ...row, source, lotChangedAt: now })
     .onConflictDoNothing();
   // The id is another user's.
   if (!rowCount) throw notFound();

@@ -22,7 +22,7 @@ export async function readHoldings(
     .where(and(eq(holdings.userId, userId), id ? eq(holdings.id, id) : undefined))
     .orderBy(holdings.symbol, holdings.id);
   const stocks = await market.stocks(rows.map(({ symbol }) => symbol));
-  return rows.map(({ userId: _owner, ...row }) => {
+  return rows.map(({ userId: _owner, lotChangedAt, ...row }) => {
     const { name = row.name, englishName = null, sector = null } = stocks.get(row.symbol) ?? {};
     return { ...row, name, englishName, sector, updatedAt: row.updatedAt.toISOString() };
   });

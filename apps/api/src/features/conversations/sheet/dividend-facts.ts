@@ -1,4 +1,5 @@
 import { addDays } from '@wontak/rules/seoul';
+import { ratioSince } from '../../market/find-splits';
 import { isCompany, quoteDay, type Evidence } from './evidence';
 import { atInstant, factsFrom, type Section } from './section';
 import { total } from './series';
@@ -8,7 +9,7 @@ const YEAR_DAYS = 350;
 const DOUBTFUL_YIELD = 0.1;
 const DOUBTFUL_DROP = 1.8;
 
-/** Past amounts are not adjusted for splits, and would make a split stock's yield several times too high. */
+/** For when the stock's splits could not be read: amounts from before one would multiply the yield. */
 function mayPredateSplit({ stock, quote, keyFigures }: Evidence, amounts: number[]) {
   if (!isCompany(stock)) return false;
   // US companies pay in equal parts, so a split shows as a steep drop. Korean ones pay most at the year's end.
@@ -19,7 +20,7 @@ function mayPredateSplit({ stock, quote, keyFigures }: Evidence, amounts: number
 }
 
 export function dividendFacts(evidence: Evidence): Section {
-  const { quote, dividends } = evidence;
+  const { quote, dividends, splits } = evidence;
   if (!dividends) return { gaps: ['dividends'] };
   const past = dividends
     .map(({ exDate, recordDate, amount }) => ({ date: exDate ?? recordDate, amount }))
@@ -31,9 +32,10 @@ export function dividendFacts(evidence: Evidence): Section {
   const paymentsInYear = past.filter(({ date }) => date > yearStart).length;
   // A Korean year-end amount is declared weeks after its ex-date. Until then, last year's stands in.
   const amounts = past
-    .flatMap(({ amount }) => (amount === null ? [] : Number(amount)))
+    .flatMap(({ date, amount }) => (amount === null ? [] : Number(amount) / ratioSince(splits ?? [], date)))
     .slice(-paymentsInYear);
-  if (amounts.length < paymentsInYear || mayPredateSplit(evidence, amounts)) return { gaps: ['dividends'] };
+  if (amounts.length < paymentsInYear || (!splits && mayPredateSplit(evidence, amounts)))
+    return { gaps: ['dividends'] };
   const fact = factsFrom('dividends', atInstant(quote.asOf));
   return { facts: [fact('dividendYield', (total(amounts) / quote.price) * 100, 'percent')] };
 }

@@ -1,5 +1,6 @@
 import type { FactSheet, Headline } from '@wontak/contracts/facts';
 import type { Exchange, IndexCode, Quote, Stock } from '@wontak/contracts/market';
+import type { Split } from '@wontak/contracts/splits';
 import type {
   Candle,
   DeclaredDividend,
@@ -22,6 +23,7 @@ export interface Evidence {
   flows?: InvestorFlow[];
   headlines?: Headline[];
   dividends?: DeclaredDividend[];
+  splits?: Split[];
   peers?: Pick<KeyFigures, 'per' | 'pbr'>[];
 }
 

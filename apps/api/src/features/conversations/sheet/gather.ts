@@ -61,15 +61,25 @@ async function readMainParts({ market, listing, inTime }: Reading) {
   return { candles, statements, keyFigures: keyFigures?.stale ? undefined : keyFigures, index, usdKrw };
 }
 
+async function readDividends({ market, listing, inTime }: Reading) {
+  const dividends = await inTime(market.dividends(listing));
+  return { dividends, splits: dividends?.length ? await inTime(market.splits(listing)) : undefined };
+}
+
 async function readLesserParts({ market, listing, inTime }: Reading) {
   const peerListings = hasPeers(listing) ? await inTime(market.peers(listing, PEERS)) : undefined;
   const [flows, headlines, dividends, ...peers] = await Promise.all([
     listing.market === 'KRX' ? inTime(market.investorFlows(listing)) : undefined,
     inTime(market.headlines(listing)),
-    inTime(market.dividends(listing)),
+    readDividends({ market, listing, inTime }),
     ...(peerListings ?? []).map((peer) => inTime(market.keyFigures(peer))),
   ]);
-  return { flows, headlines, dividends, peers: peers.flatMap((peer) => (peer && !peer.stale ? peer : [])) };
+  return {
+    flows,
+    headlines,
+    ...dividends,
+    peers: peers.flatMap((peer) => (peer && !peer.stale ? peer : [])),
+  };
 }
 
 /** The feed is paced, so each group gets a head start in its queue on those that matter less. */
