@@ -138,7 +138,7 @@ test('the dev controls move a cached quote at once, and bring out new filings wi
   expect((await quoteOf(HUNDRED_DOLLAR_SYMBOL)).price).toBe(100);
   await stack.control.post('/quote', { symbol: HUNDRED_DOLLAR_SYMBOL, price: 112.5 });
   expect(await quoteOf(HUNDRED_DOLLAR_SYMBOL)).toMatchObject({ price: 112.5, stale: false });
-  expect((await stack.control.post('/quote', { symbol: 'NOSUCH', price: 1 })).status).toBe(404);
+  expect((await stack.control.post('/quote', { symbol: 'NOSUCH', price: 1 })).status).toBe(400);
 
   await stack.control.post('/clock', { advanceDays: 60 });
   expect((await statementsOf('BRK.B')).quarters.at(-1).end).toBe('2026-12-31');

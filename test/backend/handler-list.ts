@@ -3,6 +3,7 @@ import { alertHandlers } from './handlers/alerts';
 import { conversationHandlers } from './handlers/conversations';
 import { debateHandlers } from './handlers/debates';
 import { marketHandlers } from './handlers/market';
+import { marketScreenHandlers } from './handlers/market-screens';
 import { portfolioHandlers } from './handlers/portfolio';
 import { signInHandlers } from './handlers/sign-in';
 import { watchlistHandlers } from './handlers/watchlist';
@@ -13,6 +14,7 @@ export const handlers = [
   ...conversationHandlers,
   ...debateHandlers,
   ...marketHandlers,
+  ...marketScreenHandlers,
   ...portfolioHandlers,
   ...signInHandlers,
   ...watchlistHandlers,

@@ -1,3 +1,4 @@
+import type { WatchedCondition } from '@wontak/contracts/conditions';
 import type { DailyClose, Quote } from '@wontak/contracts/market';
 import { percentChange } from './percent';
 import { addDays, addMonths } from './seoul';
@@ -14,6 +15,8 @@ export type ChartRange = keyof typeof rangeStarts;
 export const chartRanges = Object.keys(rangeStarts) as ChartRange[];
 
 const WIDEST_SEAM_PERCENT = 10;
+/** More labels than this would hide the line. */
+const MOST_LEVELS = 4;
 
 /** In regular hours the line runs on to the quote, unless the closes are old ones from before a split. */
 function withQuote(closes: DailyClose[], quote: Quote | undefined) {
@@ -32,4 +35,10 @@ export function pointsIn(range: ChartRange, closes: DailyClose[], quote?: Quote)
   if (!last) return points;
   const from = rangeStarts[range](last.date);
   return points.slice(Math.max(0, points.findIndex(({ date }) => date > from) - 1));
+}
+
+/** The price thresholds still being watched, in the order given. */
+export function openPriceLevels(conditions: WatchedCondition[]) {
+  const open = conditions.filter(({ metric, state }) => metric === 'close' && state === 'watching');
+  return [...new Set(open.map(({ threshold }) => threshold))].slice(0, MOST_LEVELS);
 }

@@ -1,5 +1,5 @@
 import type { Currency } from '@wontak/contracts/common';
-import type { DividendEvent } from '@wontak/contracts/dividends';
+import type { DividendEvent, DividendMonth } from '@wontak/contracts/dividends';
 import Big from 'big.js';
 import { roundMoney } from './money';
 import { addDays, daysBetween, shiftMonth, weekdayOf } from './seoul';
@@ -9,6 +9,12 @@ export interface DividendEntry {
   date: string;
   event: DividendEvent;
 }
+
+export const nearestInReach = (month: string, { from, to }: DividendMonth['reach']) =>
+  month < from ? from : month > to ? to : month;
+
+export const isInReach = (month: string, reach: DividendMonth['reach']) =>
+  nearestInReach(month, reach) === month;
 
 /** The month's ex-dates and pay dates in order, held stocks first within a day. */
 export function entriesIn(month: string, events: DividendEvent[]): DividendEntry[] {

@@ -3,10 +3,9 @@ import { formatDay, formatMonth } from '@wontak/rules/format-date';
 import { formatNumber } from '@wontak/rules/format-number';
 import { percentChange } from '@wontak/rules/percent';
 import { daysBetween } from '@wontak/rules/seoul';
-import { area, line } from 'd3-shape';
 import { useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Circle, Line } from 'react-native-svg';
 import { typeScale } from '@/constants/theme';
 import { useLanguage } from '@/lib/text/i18n';
 import { useTheme } from '@/lib/theme';
@@ -15,6 +14,7 @@ import { changeColor, PriceChange } from '../ui/PriceChange';
 import { Text } from '../ui/Text';
 import { AxisLabel, LevelLabels, shortMonth, type Level } from './Labels';
 import { extent, linearScale, roundTicks, useMeasuredWidth } from './scale';
+import { ShadedLine } from './Sparkline';
 import { useChartText } from './text';
 
 const HEIGHT = 190;
@@ -30,10 +30,12 @@ interface LineChartProps {
   formatValue(value: number): string;
   /** Dashed lines with a label, such as "wrong if" thresholds. The axis stretches to hold them. */
   levels?: Level[];
+  /** Shown in place of the last value, where the screen has that already. */
+  restingTitle?: string;
 }
 
 /** A finger or a pointer moved along it reads each day's value. */
-export function LineChart({ label, points, formatValue, levels = [] }: LineChartProps) {
+export function LineChart({ label, points, formatValue, levels = [], restingTitle }: LineChartProps) {
   const t = useChartText();
   const language = useLanguage();
   const { colors } = useTheme();
@@ -56,20 +58,29 @@ export function LineChart({ label, points, formatValue, levels = [] }: LineChart
   const tickLabel = (tick: number) => formatNumber(tick, { decimals });
   const day = ({ date }: DailyClose) => formatDay(date, language, { withYear: true });
 
+  const isResting = !!restingTitle && scrubbed === undefined;
   const scrubTo = (offset: number) => setScrubbed(Math.max(0, Math.round((offset / width) * lastIndex)));
   const onTouch = ({ nativeEvent }: GestureResponderEvent) => scrubTo(nativeEvent.locationX);
   const release = () => setScrubbed(undefined);
 
   return (
     <Column gap={4}>
-      <Row wrap align="baseline" gap={6}>
-        <Text variant="headline" tabular>
-          {formatValue(read.close)}
-        </Text>
+      <Row wrap gap={6} style={styles.reading}>
+        {isResting ? (
+          <Text variant="small" color="muted">
+            {restingTitle}
+          </Text>
+        ) : (
+          <Text variant="headline" tabular>
+            {formatValue(read.close)}
+          </Text>
+        )}
         <PriceChange weight="semibold" decimals={1} percent={percentChange(first.close, read.close)} />
-        <Text variant="caption" color="muted" align="right" style={styles.day}>
-          {day(read)}
-        </Text>
+        {!isResting && (
+          <Text variant="caption" color="muted" align="right" style={styles.day}>
+            {day(read)}
+          </Text>
+        )}
       </Row>
       <Row gap={4} align="flex-start">
         <Column fill gap={6}>
@@ -103,14 +114,7 @@ export function LineChart({ label, points, formatValue, levels = [] }: LineChart
                   {ticks.map((tick) => (
                     <Line key={tick} x2={width} y1={y(tick)} y2={y(tick)} stroke={colors.well} />
                   ))}
-                  <Path d={area().y0(HEIGHT)(drawn) ?? ''} fill={color} fillOpacity={0.08} />
-                  <Path
-                    d={line()(drawn) ?? ''}
-                    fill="none"
-                    stroke={color}
-                    strokeWidth={1.75}
-                    strokeLinejoin="round"
-                  />
+                  <ShadedLine points={drawn} floor={HEIGHT} color={color} />
                   {levels.map(({ label, value, tone = 'caution' }) => (
                     <Line
                       key={label}
@@ -173,6 +177,7 @@ function DateAxis({ dates, days, width }: { dates: string[]; days: number; width
 }
 
 const styles = StyleSheet.create({
+  reading: { minHeight: typeScale.headline.lineHeight },
   day: { flexGrow: 1 },
   // Touches are then measured from the frame around it, not from whichever shape was hit.
   plot: { height: HEIGHT, pointerEvents: 'none' },

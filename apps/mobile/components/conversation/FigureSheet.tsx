@@ -18,6 +18,8 @@ import { useConversationText } from './text';
 /** A fact by its id, or a citation with the words that it marks. */
 type Figure = { kind: 'fact'; factId: string; written?: string } | (Citation & { written: string });
 
+type Sources = Pick<FactSheet, 'facts' | 'headlines'>;
+
 const ExplainContext = createContext<(figure: Figure) => void>(() => undefined);
 
 export const useExplainFigure = () => useContext(ExplainContext);
@@ -29,7 +31,7 @@ export const undatedLabel = (fact: Fact, language: Language) =>
   fact.subject ? factLabel(fact, language) : metrics[fact.metric].label[language];
 
 interface FigureSourceProps {
-  sheet: FactSheet | null;
+  sheet: Sources | null;
   /** When given, the sheet leads on to this conversation's evidence. */
   conversationId?: string | null;
 }
@@ -64,7 +66,7 @@ export function FigureSource({
   );
 }
 
-function useExplanation(figure: Figure, sheet: FactSheet) {
+function useExplanation(figure: Figure, sheet: Sources) {
   const t = useConversationText();
   const language = useLanguage();
   const fact = figure.kind === 'fact' && findFact(sheet, figure.factId);
@@ -88,7 +90,7 @@ function useExplanation(figure: Figure, sheet: FactSheet) {
 
 interface FigureSheetProps {
   figure: Figure;
-  sheet: FactSheet;
+  sheet: Sources;
   onClose(): void;
   children: ReactNode;
 }
@@ -104,7 +106,7 @@ function FigureSheet({ figure, sheet, onClose, children }: FigureSheetProps) {
       <Pill label={t('quoted')} />
     );
   return (
-    <Sheet open title={title} accessory={standing} onClose={onClose}>
+    <Sheet open title={title} accessory={!!figure.written && standing} onClose={onClose}>
       <Column gap={8}>
         <Text variant="hero" tabular>
           {value}

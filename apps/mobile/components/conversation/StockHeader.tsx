@@ -2,21 +2,16 @@ import type { Quote, Stock } from '@wontak/contracts/market';
 import { formatMoment } from '@wontak/rules/format-date';
 import { formatMoney } from '@wontak/rules/format-number';
 import { stockName } from '@wontak/rules/stock-name';
-import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { quotesQuery } from '@/lib/queries/market';
+import { QUOTES_EVERY_MS, usePolling } from '@/lib/store/use-polling';
 import { useLanguage } from '@/lib/text/i18n';
 import { StackHeader } from '../ui/Headers';
 import { PriceChange } from '../ui/PriceChange';
 
-const QUOTE_EVERY_MS = 15_000;
-
 /** Refreshes while its screen is in view. */
 export function useLiveQuote(symbol: string) {
-  const { currentData } = quotesQuery.useQuery(
-    { query: { symbols: symbol } },
-    { pollingInterval: useIsFocused() ? QUOTE_EVERY_MS : 0, skipPollingIfUnfocused: true },
-  );
+  const { currentData } = quotesQuery.useQuery({ query: { symbols: symbol } }, usePolling(QUOTES_EVERY_MS));
   return currentData?.[0];
 }
 
@@ -40,5 +35,12 @@ export function StockHeader({
   ) : (
     stock.symbol
   );
-  return <StackHeader title={stockName(stock, language)} subtitle={subtitle} actions={actions} />;
+  return (
+    <StackHeader
+      title={stockName(stock, language)}
+      subtitle={subtitle}
+      actions={actions}
+      titleTo={`/stock/${stock.symbol}`}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 /** In the bar's order. `route` is a file in app/(member)/(tabs), `label` a phrase in text.ts. */
 export const tabs = [
   { route: 'index', label: 'home', icon: 'home' },
+  { route: 'market', label: 'market', icon: 'stats-chart' },
   { route: 'portfolio', label: 'portfolio', icon: 'pie-chart' },
   { route: 'account', label: 'account', icon: 'person-circle' },
 ] as const;

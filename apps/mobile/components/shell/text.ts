@@ -2,6 +2,7 @@ import { defineText } from '@/lib/text/define-text';
 
 export const useShellText = defineText('shell', {
   home: { ko: '홈', en: 'Home' },
+  market: { ko: '시장', en: 'Market' },
   portfolio: { ko: '포트폴리오', en: 'Portfolio' },
   account: { ko: '계정', en: 'Account' },
   goHome: { ko: '홈으로 가기', en: 'Go to Home' },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { size } from '@/constants/theme';
 import { useCommonText } from '@/lib/text/common-text';
 import { Column, Row } from './Flex';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { pageStyles } from './Screen';
 import { Text } from './Text';
@@ -19,22 +20,40 @@ interface HeaderProps {
 export const goBack = (fallback: Href = '/') =>
   router.canGoBack() ? router.back() : router.replace(fallback);
 
+interface StackHeaderProps extends HeaderProps {
+  backTo?: Href;
+  /** Where a tap on the title leads. */
+  titleTo?: Href;
+}
+
 /** The bar of a pushed screen. It stands above the scrolling part. */
-export function StackHeader({ title, subtitle, actions, backTo }: HeaderProps & { backTo?: Href }) {
+export function StackHeader({ title, subtitle, actions, backTo, titleTo }: StackHeaderProps) {
   const t = useCommonText();
+  const titles = (
+    <>
+      <Row gap={0} justify="center">
+        <Text role="heading" variant="headline" align="center" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        {!!titleTo && <Icon name="chevron-forward" size={15} color="muted" />}
+      </Row>
+      {!!subtitle && (
+        <Text variant="caption" color="muted" align="center" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
   return (
     <Row style={[pageStyles.column, styles.bar]}>
       <IconButton icon="chevron-back" label={t('back')} onPress={() => goBack(backTo)} />
-      <Column fill>
-        <Text role="heading" variant="headline" align="center" numberOfLines={1}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" color="muted" align="center" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        )}
-      </Column>
+      {titleTo ? (
+        <Touchable role="link" style={styles.titles} onPress={() => router.navigate(titleTo)}>
+          {titles}
+        </Touchable>
+      ) : (
+        <Column style={styles.titles}>{titles}</Column>
+      )}
       <Row justify="flex-end" style={styles.actions}>
         {actions}
       </Row>
@@ -80,6 +99,8 @@ export function SectionHeader({ title, link }: { title: string; link?: { label: 
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: 16, paddingVertical: 10 },
+  titles: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
+  title: { flexShrink: 1 },
   actions: { minWidth: size.touch },
   tab: { paddingTop: 24, paddingBottom: 2 },
   section: { minHeight: size.touch, marginTop: -4, marginBottom: -12 },

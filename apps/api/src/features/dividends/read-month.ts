@@ -1,4 +1,5 @@
 import type { DividendMonth } from '@wontak/contracts/dividends';
+import { isInReach } from '@wontak/rules/dividends';
 import { orMissing } from '../market/refusals';
 import type { PortfolioDeps } from '../portfolio/read-portfolio';
 import { followedBy } from './followers';
@@ -12,7 +13,7 @@ export async function readDividendMonth(
 ): Promise<DividendMonth> {
   const reach = market.dividendMonths();
   const quantities = await followedBy(db, userId);
-  const asked = month >= reach.from && month <= reach.to ? [...quantities.keys()] : [];
+  const asked = isInReach(month, reach) ? [...quantities.keys()] : [];
   const [records, rate] = await Promise.all([
     market.stocks(asked).then((stocks) => market.dividendsAtHand([...stocks.values()])),
     orMissing(market.exchangeRate('USD', RATE_WAIT)),

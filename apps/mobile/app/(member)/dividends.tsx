@@ -1,0 +1,1 @@
+export { DividendsScreen as default } from '@/components/dividends/DividendsScreen';

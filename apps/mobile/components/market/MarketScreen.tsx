@@ -1,0 +1,152 @@
+import { Market } from '@wontak/contracts/common';
+import type { Quote, Stock } from '@wontak/contracts/market';
+import { getMarketOverview } from '@wontak/contracts/market-overview';
+import { getWatchlist } from '@wontak/contracts/watchlist';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { marketOverviewQuery } from '@/lib/queries/market-overview';
+import { useOnline } from '@/lib/store/hooks';
+import { QUOTES_EVERY_MS, usePolling } from '@/lib/store/use-polling';
+import { useRefresh } from '@/lib/store/use-refresh';
+import { useDividendText } from '../dividends/text';
+import { useStockText } from '../stocks/text';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { TabHeader } from '../ui/Headers';
+import { IconButton } from '../ui/IconButton';
+import { Loadable } from '../ui/Loadable';
+import { OfflineNotice } from '../ui/OfflineNotice';
+import { Screen } from '../ui/Screen';
+import { ScreenList } from '../ui/ScreenScroll';
+import { Segmented } from '../ui/Segmented';
+import { SkeletonRows } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { useAlertSummary } from '../watchlist/use-alert-summary';
+import { useWatchlist } from '../watchlist/use-watchlist';
+import { headlineStatus, needsOwnTime } from './headline-status';
+import { Levels, LevelsSkeleton } from './Levels';
+import { QuoteRow } from './QuoteRow';
+import { useMarketText } from './text';
+import { useTimeLabel } from './use-time-label';
+
+const routes = [getMarketOverview, getWatchlist];
+
+type StockList = Market | 'watched';
+interface ListedStock {
+  stock: Stock;
+  quote?: Quote | null;
+  detail?: string | null;
+}
+
+function MarketHeader({ status }: { status?: ReturnType<typeof headlineStatus> }) {
+  const t = useMarketText();
+  const { asOf } = useTimeLabel();
+  const parts = status
+    ? [t(status.session, { market: t(status.market) }), status.asOf && asOf(status.asOf)]
+    : [];
+  return (
+    <TabHeader
+      title={t('title')}
+      subtitle={parts.filter(Boolean).join('\u00a0· ') || '\u00a0'}
+      actions={
+        <>
+          <IconButton
+            icon="calendar-outline"
+            label={useDividendText()('title')}
+            onPress={() => router.navigate('/dividends')}
+          />
+          <IconButton
+            icon="search-outline"
+            label={useStockText()('search')}
+            onPress={() => router.navigate('/search')}
+          />
+        </>
+      }
+    />
+  );
+}
+
+function NothingWatched() {
+  const t = useMarketText();
+  return (
+    <EmptyState icon="star-outline" title={t('nothingWatched')} message={t('nothingWatchedHelp')}>
+      <Button label={t('findStock')} onPress={() => router.navigate('/search')} />
+    </EmptyState>
+  );
+}
+
+export function MarketScreen() {
+  const t = useMarketText();
+  const { asOf } = useTimeLabel();
+  const alertSummary = useAlertSummary();
+  const online = useOnline();
+  const polling = usePolling(QUOTES_EVERY_MS);
+  const overview = marketOverviewQuery.useQuery({}, polling);
+  const watchlist = useWatchlist(polling);
+  const [chosen, setChosen] = useState<StockList>();
+  // A newcomer starts on a list with stocks in it. It is settled once, so that a first star does not switch lists.
+  if (!chosen && watchlist.data) setChosen(watchlist.data.length ? 'watched' : 'KRX');
+  const list = chosen ?? 'watched';
+
+  const { indices, rates, majors = [] } = overview.data ?? {};
+  const status = overview.data && headlineStatus(overview.data, list === 'watched' ? undefined : list);
+  const rows: ListedStock[] =
+    list === 'watched'
+      ? (watchlist.data ?? []).map((item) => ({
+          stock: item.stock,
+          quote: item.quote,
+          detail: alertSummary(item),
+        }))
+      : majors.filter(({ stock }) => stock.market === list);
+  const isStale = [...Object.values({ ...indices, ...rates }), ...rows.map(({ quote }) => quote)].some(
+    (figure) => figure?.stale || overview.error,
+  );
+
+  return (
+    <Screen inTabs>
+      <ScreenList
+        items={rows}
+        keyExtractor={({ stock }) => stock.symbol}
+        renderRow={(row) => (
+          <QuoteRow
+            {...row}
+            time={row.quote && needsOwnTime(row.quote, status?.asOf) ? asOf(row.quote.asOf) : undefined}
+          />
+        )}
+        onRefresh={useRefresh(routes)}
+        header={
+          <>
+            <MarketHeader status={status} />
+            <OfflineNotice />
+            {online && isStale && <Banner icon="time-outline" message={t('stale')} />}
+            <Loadable query={overview} skeleton={<LevelsSkeleton />}>
+              {(data) => <Levels {...data} />}
+            </Loadable>
+            <Segmented<StockList>
+              label={t('lists')}
+              options={[
+                { value: 'watched', label: t('watched') },
+                ...Market.options.map((market) => ({ value: market, label: t(`major${market}`) })),
+              ]}
+              value={list}
+              onChange={setChosen}
+            />
+          </>
+        }
+        placeholder={
+          list === 'watched' ? (
+            <Loadable query={watchlist}>{() => <NothingWatched />}</Loadable>
+          ) : overview.isFetching ? (
+            <SkeletonRows />
+          ) : undefined
+        }
+        footer={
+          <Text variant="caption" color="muted" align="center">
+            {t('note')}
+          </Text>
+        }
+      />
+    </Screen>
+  );
+}

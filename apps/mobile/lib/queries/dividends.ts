@@ -1,0 +1,4 @@
+import { getDividends } from '@wontak/contracts/dividends';
+import { defineQuery } from '../store/api';
+
+export const dividendsQuery = defineQuery(getDividends, { saved: ({ stocks }) => stocks.pending === 0 });
