@@ -26,8 +26,8 @@ test('keeps the last results while it waits, but not after a failure', async ({ 
   await expect(firstResult(page)).toContainText('AAPL');
 
   const held = [];
-  await page.route('**/v1/stocks?q=tesla', (route) => held.push(route));
-  await searchField(page).fill('tesla');
+  await page.route('**/v1/stocks?q=disney', (route) => held.push(route));
+  await searchField(page).fill('disney');
   await expect.poll(() => held.length).toBe(1);
   await expect(firstResult(page)).toContainText('AAPL');
 
@@ -37,5 +37,5 @@ test('keeps the last results while it waits, but not after a failure', async ({ 
 
   await page.unrouteAll();
   await page.context().setOffline(false);
-  await expect(firstResult(page)).toContainText('TSLA');
+  await expect(firstResult(page)).toContainText('DIS');
 });

@@ -3,10 +3,11 @@ import { router } from 'expo-router';
 import { meQuery } from '@/lib/queries/account';
 import { useAppDispatch } from '@/lib/store/hooks';
 import { paywallOpened } from '@/lib/store/paywall';
+import type { ButtonProps } from '../ui/Button';
 import { OnlineButton } from '../ui/OnlineButton';
 import { useHomeText } from './text';
 
-export function NewDebateButton() {
+export function NewDebateButton(look: Partial<Pick<ButtonProps, 'icon' | 'label' | 'kind'>>) {
   const t = useHomeText();
   const dispatch = useAppDispatch();
   const { data: user, isLoading } = meQuery.useQuery({});
@@ -16,5 +17,5 @@ export function NewDebateButton() {
     else router.navigate('/pick');
   }
 
-  return <OnlineButton icon="add" label={t('newDebate')} busy={isLoading} onPress={start} />;
+  return <OnlineButton icon="add" label={t('newDebate')} busy={isLoading} onPress={start} {...look} />;
 }

@@ -5,7 +5,7 @@ import { editHolding, usePortfolio } from '@/lib/queries/portfolio';
 import { Button } from '../ui/Button';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { EmptyState } from '../ui/EmptyState';
-import { StackHeader } from '../ui/Headers';
+import { goBack, StackHeader } from '../ui/Headers';
 import { Loadable } from '../ui/Loadable';
 import { Screen } from '../ui/Screen';
 import { ScreenScroll } from '../ui/ScreenScroll';
@@ -49,6 +49,7 @@ function Editor({ holding }: { holding: Holding }) {
   const { save, saved, ...saving } = useSaveAndLeave();
 
   function submit({ note, ...lot }: NotedLot) {
+    if (!draft.isChanged) return goBack('/portfolio');
     // An untouched note is left out, so that one written on another device stands.
     const changedNote = note === holding.note ? undefined : note;
     void save(

@@ -1,7 +1,8 @@
 import type { Holding } from '@wontak/contracts/portfolio';
 import { noteFits } from '@wontak/rules/holding-draft';
 import { stockName } from '@wontak/rules/stock-name';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { editNote } from '@/lib/queries/portfolio';
 import { useLanguage } from '@/lib/text/i18n';
 import { EditorSheet } from '../ui/EditorSheet';
@@ -12,6 +13,7 @@ import { useFormText } from './text';
 export function NoteSheet({ holding, onClose }: { holding: Holding; onClose(): void }) {
   const t = useFormText();
   const name = stockName(holding, useLanguage());
+  const input = useRef<TextInput>(null);
   const [initial] = useState(holding.note);
   const [note, setNote] = useState(initial);
   const { save, ...saving } = useSave(onClose);
@@ -19,11 +21,12 @@ export function NoteSheet({ holding, onClose }: { holding: Holding; onClose(): v
     <EditorSheet
       title={t('noteOn', { name })}
       unsaved={note !== initial}
+      onShow={() => input.current?.focus()}
       onSave={() => noteFits(note) && save(editNote({ id: holding.id, note: note.trim() }))}
       onClose={onClose}
       {...saving}
     >
-      <NoteField autoFocus hideLabel value={note} onChangeText={setNote} />
+      <NoteField ref={input} hideLabel value={note} onChangeText={setNote} />
     </EditorSheet>
   );
 }

@@ -55,7 +55,7 @@ export function PortfolioScreen() {
             <PortfolioHeader portfolio={portfolio} onEditCash={editCash} />
             {portfolio && (
               <>
-                <OfflineNotice asOf={query.fulfilledTimeStamp} />
+                <OfflineNotice />
                 <SummaryCard portfolio={portfolio} />
                 {portfolio.rows.length ? <HoldingsHeader order={order} /> : <NoHoldings />}
               </>

@@ -1,5 +1,6 @@
 import { formatPercent } from '@wontak/rules/format-number';
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { defineText } from '@/lib/text/define-text';
 import { Badge } from '../ui/Badge';
 import { Card, RowGroup } from '../ui/Card';
@@ -21,10 +22,10 @@ const useContextText = defineText('sharedContext', {
 });
 
 /** Before a debate on `symbol`: what the analysts will be told of the account, or a nudge to fill it. */
-export function SharedContextCard({ symbol }: { symbol: string }) {
+export function SharedContextCard({ symbol, whenEmpty }: { symbol: string; whenEmpty: ReactNode }) {
   const t = useContextText();
   const snapshot = useSnapshot();
-  if (!snapshot) return null;
+  if (!snapshot) return whenEmpty;
   const { positions, cash } = snapshot;
   const own = positions.find((position) => position.symbol === symbol);
   const notes = positions.flatMap((position) => position.notes).length;
@@ -36,7 +37,13 @@ export function SharedContextCard({ symbol }: { symbol: string }) {
       onPress={() => router.navigate({ pathname: '/holding/new', params: { symbol } })}
     />
   );
-  if (nudge && !cash.weight) return <RowGroup>{nudge}</RowGroup>;
+  if (nudge && !cash.weight)
+    return (
+      <>
+        {whenEmpty}
+        <RowGroup>{nudge}</RowGroup>
+      </>
+    );
   return (
     <Card gap={8} testID="shared-context">
       <Text variant="small" weight="semibold" color="muted">

@@ -1,6 +1,8 @@
 import { NewDebateButton } from '../home/NewDebateButton';
+import { usePortfolioText } from './text';
 
 /** What can be done with the portfolio as a whole. */
 export function SummaryActions() {
-  return <NewDebateButton />;
+  const t = usePortfolioText();
+  return <NewDebateButton icon="chatbubbles-outline" label={t('debateHolding')} />;
 }

@@ -8,7 +8,7 @@ export const usePortfolioText = defineText('portfolio', {
   KRX: { ko: '국내', en: 'Korea' },
   US: { ko: '미국', en: 'US' },
   cash: { ko: '현금', en: 'Cash' },
-  debateHolding: { ko: '보유 종목 토론하기', en: 'Debate a holding' },
+  debateHolding: { ko: '보유 종목 토론', en: 'Debate a holding' },
 
   noRate: {
     ko: '환율을 받지 못해 총자산과 비중을 계산할 수 없어요.',
@@ -62,7 +62,7 @@ export const usePortfolioText = defineText('portfolio', {
   editCash: { ko: '현금 입력', en: 'Enter cash' },
   empty: { ko: '보유 종목을 등록해 보세요', en: 'Add your first holding' },
   emptyHelp: {
-    ko: '세 분석가가 내 비중과 현금, 메모까지 살펴서 토론해요.',
+    ko: '세 분석가가 내 비중과 현금,\n메모까지 살펴서 토론해요.',
     en: 'The three analysts will debate with your weights, cash and notes in view.',
   },
 });

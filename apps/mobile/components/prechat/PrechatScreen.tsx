@@ -92,8 +92,7 @@ function Prechat({ stock }: { stock: Stock }) {
         }
       />
       <Thread ref={thread} progress={`${messages.length}.${answer?.length}`}>
-        <SharedContextCard symbol={symbol} />
-        <PanelCard />
+        <SharedContextCard symbol={symbol} whenEmpty={<PanelCard />} />
         <PrechatMessages messages={messages} sending={sending} answer={answer} />
         {!!failure && !!lastQuestion && (
           <Banner

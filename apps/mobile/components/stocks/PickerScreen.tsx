@@ -9,7 +9,7 @@ export function PickerScreen() {
   return (
     <Screen>
       <StackHeader title={t('pick')} />
-      <StockSearch onPick={({ symbol }) => router.navigate(`/prechat/${symbol}`)} />
+      <StockSearch heldFirst onPick={({ symbol }) => router.navigate(`/prechat/${symbol}`)} />
     </Screen>
   );
 }

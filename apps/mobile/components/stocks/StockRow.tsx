@@ -1,4 +1,4 @@
-import type { Stock } from '@wontak/contracts/market';
+import type { KnownStock } from '@wontak/rules/known-stocks';
 import { stockName } from '@wontak/rules/stock-name';
 import { useLanguage } from '@/lib/text/i18n';
 import { Badge } from '../ui/Badge';
@@ -7,11 +7,12 @@ import { Text } from '../ui/Text';
 import { useStockText } from './text';
 
 /** A listing with its ticker, its market and any flag that the exchange has put on it. */
-export function StockRow({ stock, ...row }: { stock: Stock } & Partial<ListRowProps>) {
+export function StockRow({ stock, ...row }: { stock: KnownStock } & Partial<ListRowProps>) {
   const t = useStockText();
   const name = stockName(stock, useLanguage());
-  const details = [stock.symbol, t(stock.exchange), ...(stock.kind === 'common' ? [] : [t(stock.kind)])];
-  const flags = stock.flags.map((flag) => t(flag)).join(' · ');
+  const { symbol, market, exchange = market, kind = 'common' } = stock;
+  const details = [symbol, t(exchange), ...(kind === 'common' ? [] : [t(kind)])];
+  const flags = stock.flags?.map((flag) => t(flag)).join(' · ');
   return (
     <ListRow
       leading={<Badge initialOf={name} tone={flags ? 'caution' : 'neutral'} />}

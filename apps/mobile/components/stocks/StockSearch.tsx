@@ -1,35 +1,49 @@
-import type { Stock } from '@wontak/contracts/market';
+import { formatPercent } from '@wontak/rules/format-number';
+import type { KnownStock } from '@wontak/rules/known-stocks';
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type FlatList } from 'react-native';
-import { stockSearchQuery } from '@/lib/queries/market';
+import { Banner } from '../ui/Banner';
+import { RowGroup } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionHeader } from '../ui/Headers';
 import { Loadable } from '../ui/Loadable';
+import { Pill } from '../ui/Pill';
 import { ScreenSection } from '../ui/Screen';
 import { ScreenList } from '../ui/ScreenScroll';
 import { SkeletonRows } from '../ui/Skeleton';
 import { SearchField } from './SearchField';
 import { StockRow } from './StockRow';
 import { useStockText } from './text';
+import { useStockSearch } from './use-stock-search';
 
 /** A search field above its results. It fills the rest of a `Screen`. */
-export function StockSearch({ onPick }: { onPick(stock: Stock): void }) {
+export function StockSearch({ heldFirst, onPick }: { heldFirst?: boolean; onPick(stock: KnownStock): void }) {
   const t = useStockText();
   const [typed, setTyped] = useState('');
-  const list = useRef<FlatList<Stock>>(null);
+  const list = useRef<FlatList<KnownStock>>(null);
   const q = typed.trim();
-  const search = stockSearchQuery.useQuery({ query: { q } });
-  // The last results stay up while the next are fetched, but must not pass for the answer to a failed search.
-  const stocks = search.error ? search.currentData : search.data;
+  const { heldWeights, isOnDevice, ...search } = useStockSearch(q, { heldFirst });
+  const stocks = search.data ?? [];
+  const isHeld = ({ symbol }: KnownStock) => heldWeights.has(symbol);
+  // Before anything is typed, the holdings are a section of their own.
+  const inSections = heldFirst && !q && stocks.some(isHeld);
+  const others = inSections ? stocks.filter((stock) => !isHeld(stock)) : [];
 
   function type(text: string) {
     setTyped(text);
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  function pick(stock: Stock) {
+  function pick(stock: KnownStock) {
     Keyboard.dismiss();
     onPick(stock);
+  }
+
+  function row(stock: KnownStock) {
+    const weight = heldWeights.get(stock.symbol);
+    const label = t('heldWeight', { weight: weight ? formatPercent(weight) : '' }).trim();
+    const trailing = isHeld(stock) ? <Pill tone="primary" label={label} /> : undefined;
+    return <StockRow key={stock.symbol} stock={stock} trailing={trailing} onPress={() => pick(stock)} />;
   }
 
   return (
@@ -40,12 +54,27 @@ export function StockSearch({ onPick }: { onPick(stock: Stock): void }) {
       <ScreenList
         ref={list}
         testID="stock-results"
-        items={stocks ?? []}
+        items={inSections ? stocks.filter(isHeld) : stocks}
         keyExtractor={(stock) => stock.symbol}
-        renderRow={(stock) => <StockRow stock={stock} onPress={() => pick(stock)} />}
-        header={!!stocks?.length && <SectionHeader title={t(q ? 'results' : 'wellKnown')} />}
+        renderRow={row}
+        header={
+          stocks.length > 0 && (
+            <>
+              {isOnDevice && <Banner tone="neutral" icon="cloud-offline-outline" message={t('onDevice')} />}
+              <SectionHeader title={t(inSections ? 'held' : q ? 'results' : 'wellKnown')} />
+            </>
+          )
+        }
+        footer={
+          others.length > 0 && (
+            <>
+              <SectionHeader title={t('wellKnown')} />
+              <RowGroup>{others.map(row)}</RowGroup>
+            </>
+          )
+        }
         placeholder={
-          <Loadable query={{ ...search, data: stocks }} skeleton={<SkeletonRows rows={7} />}>
+          <Loadable query={search} skeleton={<SkeletonRows rows={7} />}>
             {() => (
               <EmptyState icon="search" tone="neutral" title={t('noMatch')} message={t('noMatchHelp')} />
             )}

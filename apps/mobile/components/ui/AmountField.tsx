@@ -17,7 +17,7 @@ interface AmountFieldProps extends Omit<TextFieldProps, 'label' | 'error'> {
 function echo(decimal: string, unit: AmountUnit, language: Language) {
   const exact = formatAmount(decimal, unit, language);
   const isLongInWon = unit === 'KRW' && language === 'ko' && /^\d{5,}$/.test(decimal);
-  return isLongInWon ? `${exact} · ${inMyriads(decimal)} 원` : exact;
+  return isLongInWon ? `${exact} · ${inMyriads(decimal)}원` : exact;
 }
 
 /** Takes a number as people type it, and says beneath how it was read or what is wrong with it. */

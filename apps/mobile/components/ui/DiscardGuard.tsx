@@ -1,8 +1,10 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+import { guardBrowserExits } from '@/lib/platform/browser-exits';
 import { defineText } from '@/lib/text/define-text';
 import { Button } from './Button';
+import { goBack } from './Headers';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -24,20 +26,20 @@ export function DiscardSheet({ onKeep, onDiscard }: { onKeep(): void; onDiscard(
   );
 }
 
-/** While `unsaved`, asks before its screen is left by the back button, the back key or a swipe. */
+/** While `unsaved`, asks before its screen is left by any kind of Back, or by a reload. */
 export function DiscardGuard({ unsaved }: { unsaved: boolean }) {
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
-  if (!leaving) return null;
-  const close = () => setLeaving(undefined);
+  const [exit, setExit] = useState<{ take(): void; agreed?: boolean }>();
+  const guarding = unsaved && !exit?.agreed;
+  usePreventRemove(guarding, ({ data }) => setExit({ take: () => navigation.dispatch(data.action) }));
+  useEffect(() => (guarding ? guardBrowserExits(() => setExit({ take: goBack })) : undefined), [guarding]);
+  // In an effect, so that the guards are down by then.
+  useEffect(() => {
+    if (exit?.agreed) exit.take();
+  }, [exit]);
+
+  if (!exit || exit.agreed) return null;
   return (
-    <DiscardSheet
-      onKeep={close}
-      onDiscard={() => {
-        close();
-        navigation.dispatch(leaving);
-      }}
-    />
+    <DiscardSheet onKeep={() => setExit(undefined)} onDiscard={() => setExit({ ...exit, agreed: true })} />
   );
 }

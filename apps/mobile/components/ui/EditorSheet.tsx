@@ -11,18 +11,28 @@ interface EditorSheetProps {
   unsaved: boolean;
   busy?: boolean;
   problem?: string;
+  onShow?(): void;
   onSave(): void;
   onClose(): void;
   children: ReactNode;
 }
 
 /** A short form in a sheet. Its owner holds what was typed, and mounts it only while it is open. */
-export function EditorSheet({ title, unsaved, busy, problem, onSave, onClose, children }: EditorSheetProps) {
+export function EditorSheet({
+  title,
+  unsaved,
+  busy,
+  problem,
+  onShow,
+  onSave,
+  onClose,
+  children,
+}: EditorSheetProps) {
   const t = useCommonText();
   const [asking, setAsking] = useState(false);
   if (asking) return <DiscardSheet onKeep={() => setAsking(false)} onDiscard={onClose} />;
   return (
-    <Sheet open title={title} onClose={unsaved ? () => setAsking(true) : onClose}>
+    <Sheet open title={title} onShow={onShow} onClose={unsaved ? () => setAsking(true) : onClose}>
       {children}
       {!!problem && <Banner tone="danger" message={problem} />}
       <Button label={t('save')} busy={busy} onPress={unsaved ? onSave : onClose} />

@@ -19,6 +19,8 @@ import { Text } from './Text';
 export interface SheetProps {
   open: boolean;
   onClose(): void;
+  /** The moment at which a field in it can take the focus. */
+  onShow?(): void;
   title: string;
   /** Sits beside the title. */
   accessory?: ReactNode;
@@ -26,7 +28,7 @@ export interface SheetProps {
 }
 
 /** Rises from the bottom on a phone, and is a centred dialog on a wide screen. */
-export function Sheet({ open, ...panel }: SheetProps) {
+export function Sheet({ open, onShow, ...panel }: SheetProps) {
   if (!open) return null;
   return (
     <Modal
@@ -34,6 +36,7 @@ export function Sheet({ open, ...panel }: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={panel.title}
+      onShow={onShow}
       onRequestClose={panel.onClose}
     >
       <SheetPanel {...panel} />
