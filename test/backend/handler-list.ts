@@ -2,6 +2,7 @@ import { accountHandlers } from './handlers/account';
 import { alertHandlers } from './handlers/alerts';
 import { conversationHandlers } from './handlers/conversations';
 import { debateHandlers } from './handlers/debates';
+import { followUpHandlers } from './handlers/follow-up';
 import { marketHandlers } from './handlers/market';
 import { marketScreenHandlers } from './handlers/market-screens';
 import { portfolioHandlers } from './handlers/portfolio';
@@ -13,6 +14,7 @@ export const handlers = [
   ...alertHandlers,
   ...conversationHandlers,
   ...debateHandlers,
+  ...followUpHandlers,
   ...marketHandlers,
   ...marketScreenHandlers,
   ...portfolioHandlers,

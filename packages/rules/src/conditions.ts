@@ -1,5 +1,5 @@
 import type { Language } from '@wontak/contracts/common';
-import type { Condition } from '@wontak/contracts/conditions';
+import type { Condition, WatchedCondition } from '@wontak/contracts/conditions';
 import type { FactSheet, Judgment } from '@wontak/contracts/facts';
 import type { EarningsPeriod } from '@wontak/contracts/market';
 import { operatingMargin, yearlyGrowth } from './earnings';
@@ -49,6 +49,12 @@ export const isMet = ({ direction, threshold }: Line, value: number) =>
 export const overturns = ({ direction }: Pick<Condition, 'direction'>, judgment: Judgment) =>
   judgment === 'neutral' || direction === (judgment === 'positive' ? 'below' : 'above');
 
+/** How a judgment stands: one met condition overturns it, and it has held only when all have. */
+export const standingOf = (conditions: WatchedCondition[]) =>
+  (['met', 'watching', 'unchecked'] as const).find((worst) =>
+    conditions.some(({ state }) => state === worst),
+  ) ?? 'held';
+
 export const quarterValue = (
   metric: Exclude<Condition['metric'], 'close'>,
   quarters: EarningsPeriod[],
@@ -65,11 +71,21 @@ export function recentValues(metric: Condition['metric'], { closes, quarters }: 
  * `progress` runs from 0, at the far end of the recent range or the value at the debate if that is farther,
  * to 1 at the threshold. `distance` is what is left, never negative: percent for a price, otherwise points.
  */
-export function conditionGauge(condition: Condition, currentValue: number, sheet: Series) {
+export function conditionGauge(
+  condition: Condition,
+  currentValue: number,
+  sheet: Series & Partial<Pick<FactSheet, 'quote'>>,
+) {
   const { metric, direction, threshold, startValue } = condition;
   if (isMet(condition, currentValue) || currentValue === threshold) return { progress: 1, distance: 0 };
   const farthest = direction === 'below' ? Math.max : Math.min;
-  const origin = farthest(startValue, currentValue, ...recentValues(metric, sheet));
+  // After a split the condition counts the new shares, and the sheet the old.
+  const scale = metric === 'close' && sheet.quote ? startValue / sheet.quote.price : 1;
+  const origin = farthest(
+    startValue,
+    currentValue,
+    ...recentValues(metric, sheet).map((value) => value * scale),
+  );
   return {
     progress: Math.abs((currentValue - origin) / (threshold - origin)),
     distance: Math.abs(

@@ -7,7 +7,6 @@ import {
   type Conversation,
   type Message,
 } from '@wontak/contracts/conversations';
-import { getFollowUp, listRevisits, markRevisited } from '@wontak/contracts/follow-up';
 import { handle, notFound, refusal } from '../handle';
 import type { Records } from '../records';
 
@@ -64,20 +63,6 @@ export const conversationHandlers = [
     next: null,
   })),
   handle(getConversation, (records, { params }) => conversationOf(records, params.id)),
-  handle(getFollowUp, (records, { params }) => {
-    const { sheet, conclusion } = conversationOf(records, params.id);
-    if (!sheet.quote || !conclusion) throw notFound();
-    const latest = records.sheets.get(sheet.quote.symbol)?.quote ?? null;
-    return {
-      priceThen: sheet.quote.price,
-      latest,
-      index: null,
-      conditions: conclusion.conditions,
-      splits: [],
-    };
-  }),
-  handle(listRevisits, () => []),
-  handle(markRevisited, (records, { params }) => void conversationOf(records, params.id)),
   handle(deleteConversation, ({ conversations }, { params }) => {
     if (!conversations.delete(params.id)) throw notFound();
   }),

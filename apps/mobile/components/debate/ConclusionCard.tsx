@@ -1,12 +1,19 @@
 import type { Conclusion } from '@wontak/contracts/conversations';
 import type { FactSheet } from '@wontak/contracts/facts';
+import type { FollowUp } from '@wontak/contracts/follow-up';
+import { formatMoment } from '@wontak/rules/format-date';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
+import { useCommonText } from '@/lib/text/common-text';
+import { useLanguage } from '@/lib/text/i18n';
 import { themedStyles } from '@/lib/theme';
 import { CitedWords } from '../conversation/CitedWords';
 import { AiLabel } from '../conversation/Disclaimer';
 import { GapList } from '../conversation/GapList';
+import { OverturnedMark } from '../follow-up/OverturnedMark';
+import { useFollowUpText } from '../follow-up/text';
+import { ThenAndNow } from '../follow-up/ThenAndNow';
 import { Column, Row } from '../ui/Flex';
 import { Pill } from '../ui/Pill';
 import { pageStyles } from '../ui/Screen';
@@ -19,18 +26,42 @@ import { Verdict } from './Verdict';
 interface ConclusionCardProps {
   conclusion: Conclusion;
   sheet: FactSheet;
-  livePrice?: number;
+  followUp?: FollowUp;
+  /** It has only just been reached, so there is nothing to look back on. */
+  isNew: boolean;
 }
 
-export function ConclusionCard({ conclusion, sheet, livePrice }: ConclusionCardProps) {
+export function ConclusionCard({ conclusion, sheet, followUp, isNew }: ConclusionCardProps) {
   const t = useDebateText();
+  const followUpText = useFollowUpText();
+  const common = useCommonText();
+  const language = useLanguage();
   const styles = useStyles();
   const { judgment, reasons, citations, conditions, wrongIf } = conclusion;
   const watching = conditions.some(({ state }) => state === 'watching');
+  const met = conditions.find(({ state }) => state === 'met');
+  const latest = followUp?.latest;
+  const quoteThen = !isNew && sheet.quote;
   return (
     <View testID="conclusion-card" style={styles.card}>
+      {met && <OverturnedMark by={met} />}
       <Verdict conclusion={conclusion} asOf={sheet.quote?.asOf ?? sheet.asOf} />
-      <Part first title={t('reasons')}>
+      {quoteThen && (
+        <Part
+          first
+          title={followUpText('sinceDebate')}
+          aside={
+            latest && (
+              <Text variant="caption" color="muted">
+                {common('asOf', { time: formatMoment(latest.asOf, language) })}
+              </Text>
+            )
+          }
+        >
+          <ThenAndNow sheet={sheet} quote={quoteThen} followUp={followUp} />
+        </Part>
+      )}
+      <Part first={!quoteThen} title={t('reasons')}>
         {reasons.map((reason, index) => (
           <Row key={index} testID="reason" gap={10} align="flex-start">
             <View style={styles.number}>
@@ -50,7 +81,7 @@ export function ConclusionCard({ conclusion, sheet, livePrice }: ConclusionCardP
       >
         <Column gap={14}>
           {conditions.map((condition) => (
-            <ConditionRow key={condition.id} condition={condition} sheet={sheet} livePrice={livePrice} />
+            <ConditionRow key={condition.id} condition={condition} sheet={sheet} livePrice={latest?.price} />
           ))}
           {wrongIf.slice(conditions.length).map((words) => (
             <WordedCondition key={words} words={words} />

@@ -1,10 +1,11 @@
-import type { ConditionState, WatchedCondition } from '@wontak/contracts/conditions';
+import type { WatchedCondition } from '@wontak/contracts/conditions';
 import type { FactSheet } from '@wontak/contracts/facts';
 import { conditionGauge, conditionInWords, formatConditionValue } from '@wontak/rules/conditions';
 import { formatPercent } from '@wontak/rules/format-number';
 import type { ReactNode } from 'react';
-import type { Tone } from '@/constants/theme';
 import { useLanguage } from '@/lib/text/i18n';
+import { stateLooks } from '../follow-up/looks';
+import { useReading } from '../follow-up/use-reading';
 import { Column, Row } from '../ui/Flex';
 import { Pill } from '../ui/Pill';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -14,13 +15,6 @@ import { useDebateText } from './text';
 
 /** A gauge with nothing in it would look as if it had no data. */
 const STARTING_MARK = 0.02;
-
-const stateTones: Record<ConditionState, Tone> = {
-  watching: 'primary',
-  met: 'caution',
-  held: 'positive',
-  unchecked: 'neutral',
-};
 
 function WrongIf({ words, children }: { words: string; children: ReactNode }) {
   return (
@@ -52,18 +46,31 @@ interface ConditionRowProps {
 }
 
 export function ConditionRow(props: ConditionRowProps) {
-  const t = useDebateText();
-  const { state } = props.condition;
   return (
     <WrongIf words={conditionInWords(props.condition, useLanguage())}>
-      {state === 'watching' ? (
-        <Gauge {...props} />
-      ) : (
-        <Row>
-          <Pill label={t(state)} tone={stateTones[state]} />
-        </Row>
-      )}
+      {props.condition.state === 'watching' ? <Gauge {...props} /> : <Outcome {...props} />}
     </WrongIf>
+  );
+}
+
+/** The gauge stays where the condition was settled. */
+function Outcome({ condition, sheet }: ConditionRowProps) {
+  const t = useDebateText();
+  const { state, reading } = condition;
+  const words = useReading(condition) ?? t('dataLacking');
+  const progress = reading && conditionGauge(condition, reading.value, sheet).progress;
+  return (
+    <>
+      {progress !== undefined && (
+        <ProgressBar tone={stateLooks[state].tone} share={Math.max(progress, STARTING_MARK)} label={words} />
+      )}
+      <Row wrap gap={6} justify="space-between">
+        <Text variant="caption" color="muted">
+          {words}
+        </Text>
+        <Pill label={t(state)} {...stateLooks[state]} />
+      </Row>
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { Conversation } from '@wontak/contracts/conversations';
 import type { Stock } from '@wontak/contracts/market';
+import { standingOf } from '@wontak/rules/conditions';
 import { stockName } from '@wontak/rules/stock-name';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -19,6 +20,8 @@ import { StockHeader, useLiveQuote } from '../conversation/StockHeader';
 import { useConversationText } from '../conversation/text';
 import { useConversation } from '../conversation/use-conversation';
 import { ThreadSkeleton } from '../conversation/Waiting';
+import { DebateAgain } from '../follow-up/DebateAgain';
+import { useFollowUp } from '../follow-up/use-follow-up';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Flex';
 import { pageStyles, Screen } from '../ui/Screen';
@@ -62,7 +65,10 @@ function Debate({ id, stock, shown: { status, failure, sheet, messages }, saved 
   const [sharing, setSharing] = useState(false);
   const share = () => setSharing(true);
   const prechatId = (live ?? saved)?.prechatId ?? null;
-  const conclusion = saved?.conclusion ?? null;
+  const followUp = useFollowUp(saved);
+  const conclusion = saved?.conclusion
+    ? { ...saved.conclusion, conditions: (followUp ?? saved.conclusion).conditions }
+    : null;
   const title = t('debateOn', { stock: stockName(stock, useLanguage()) });
 
   return (
@@ -85,17 +91,22 @@ function Debate({ id, stock, shown: { status, failure, sheet, messages }, saved 
         conclusion={conclusion}
         failure={failure}
         checking={status === 'checking'}
-        livePrice={quote?.price}
+        followUp={followUp}
         actions={
-          <Row gap={10} align="stretch">
-            <Button
-              kind="outline"
-              label={conversationText('evidence')}
-              onPress={() => openEvidence(id)}
-              style={pageStyles.fill}
-            />
-            <Button label={conversationText('share')} onPress={share} style={pageStyles.fill} />
-          </Row>
+          <>
+            {conclusion && standingOf(conclusion.conditions) !== 'watching' && (
+              <DebateAgain symbol={symbol} />
+            )}
+            <Row gap={10} align="stretch">
+              <Button
+                kind="outline"
+                label={conversationText('evidence')}
+                onPress={() => openEvidence(id)}
+                style={pageStyles.fill}
+              />
+              <Button label={conversationText('share')} onPress={share} style={pageStyles.fill} />
+            </Row>
+          </>
         }
         retry={
           <StartRunButton

@@ -1,5 +1,6 @@
 import type { Conclusion, FailureCode } from '@wontak/contracts/conversations';
 import type { FactSheet } from '@wontak/contracts/facts';
+import type { FollowUp } from '@wontak/contracts/follow-up';
 import { cast, judgmentWords } from '@wontak/rules/cast';
 import { josa } from 'es-hangul';
 import { useEffect, useRef, type ReactNode } from 'react';
@@ -25,7 +26,7 @@ interface DebateThreadProps {
   conclusion: Conclusion | null;
   failure: FailureCode | null;
   checking: boolean;
-  livePrice?: number;
+  followUp?: FollowUp;
   /** Shown under the conclusion. */
   actions: ReactNode;
   /** Shown on the failure card. */
@@ -38,7 +39,7 @@ export function DebateThread({
   conclusion,
   failure,
   checking,
-  livePrice,
+  followUp,
   actions,
   retry,
 }: DebateThreadProps) {
@@ -65,7 +66,7 @@ export function DebateThread({
       announcement={`${t('conclusion')}: ${judgmentWords[concluded.judgment][language]}. ${concluded.summary}`}
     >
       <Column gap={space.betweenCards}>
-        <ConclusionCard conclusion={concluded} sheet={sheet} livePrice={livePrice} />
+        <ConclusionCard conclusion={concluded} sheet={sheet} followUp={followUp} isNew={endedInView} />
         {actions}
         <Button
           kind="plain"

@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { CitedText } from '@wontak/contracts/citations';
 import type { Conclusion, Conversation } from '@wontak/contracts/conversations';
 import { cast, judgmentWords } from '@wontak/rules/cast';
+import { standingOf } from '@wontak/rules/conditions';
 import { formatMoment } from '@wontak/rules/format-date';
 import { formatMoney } from '@wontak/rules/format-number';
 import { personalFilter } from '@wontak/rules/personal-sentences';
@@ -10,6 +11,7 @@ import { conversationQuery } from '@/lib/queries/conversations';
 import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
 import { ShareSheet, type ShareChoice } from '../conversation/ShareSheet';
+import { useFollowUpText } from '../follow-up/text';
 import { useDebateText } from './text';
 import { stageOf, turnsOf } from './turns';
 
@@ -29,6 +31,7 @@ function block(heading: string, lines: string[], bullet = '') {
 export function ShareDebate({ title, debate, conclusion, onClose }: ShareDebateProps) {
   const t = useDebateText();
   const common = useCommonText();
+  const followUpText = useFollowUpText();
   const language = useLanguage();
   const { sheet, prechatId } = debate;
   const prechat = conversationQuery.useQuery(prechatId ? { params: { id: prechatId } } : skipToken);
@@ -57,6 +60,7 @@ export function ShareDebate({ title, debate, conclusion, onClose }: ShareDebateP
         const { name, role } = cast[speaker][language];
         return block(`${name} (${role})${round ? ` · ${t(stageOf(round))}` : ''}`, parts.map(say));
       }),
+      standingOf(conditions) === 'met' && followUpText('overturned'),
       `${t('conclusion')}: ${judgmentWords[judgment][language]}\n${gist}`.trim(),
       block(t('reasons'), reasons, '• '),
       block(t('wrongIf'), lines, '• '),

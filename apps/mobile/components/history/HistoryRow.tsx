@@ -8,6 +8,7 @@ import { useAppSelector } from '@/lib/store/hooks';
 import { selectRun } from '@/lib/store/runs';
 import { useLanguage } from '@/lib/text/i18n';
 import { useToday } from '@/lib/use-today';
+import { FollowUpLine } from '../follow-up/FollowUpLine';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { StatusPill } from './StatusPill';
@@ -19,7 +20,7 @@ function useWhen(instant: Date) {
   const today = useToday();
   const day = seoulDay(instant);
   const recent = (['today', 'yesterday'] as const)[daysBetween(day, today)];
-  if (recent) return t(recent, { time: seoulTime(instant) });
+  if (recent) return t(recent);
   return formatDay(day, language, { withYear: day.slice(0, 4) !== today.slice(0, 4) });
 }
 
@@ -34,7 +35,12 @@ export const HistoryRow = memo(function HistoryRow({ conversation }: { conversat
     <ListRow
       leading={<Badge initialOf={name} />}
       title={name}
-      subtitle={when}
+      subtitle={
+        <>
+          {when}
+          {judgment ? <FollowUpLine {...conversation} /> : ` · ${seoulTime(new Date(createdAt))}`}
+        </>
+      }
       trailing={
         <StatusPill status={status === 'running' && failedHere ? 'failed' : status} judgment={judgment} />
       }

@@ -1,12 +1,14 @@
 import { getMe } from '@wontak/contracts/account';
 import { countUnreadAlerts } from '@wontak/contracts/alerts';
 import { listConversations } from '@wontak/contracts/conversations';
+import { listRevisits } from '@wontak/contracts/follow-up';
 import { formatDayWithWeekday } from '@wontak/rules/format-date';
 import { meQuery } from '@/lib/queries/account';
 import { useRefresh } from '@/lib/store/use-refresh';
 import { useLanguage } from '@/lib/text/i18n';
 import { useToday } from '@/lib/use-today';
 import { AlertBell } from '../alerts/AlertBell';
+import { RevisitCard } from '../follow-up/RevisitCard';
 import { useShellText } from '../shell/text';
 import { TabHeader } from '../ui/Headers';
 import { OfflineNotice } from '../ui/OfflineNotice';
@@ -16,7 +18,7 @@ import { NewDebateCard } from './NewDebateCard';
 import { RecentDebates } from './RecentDebates';
 
 /** What the cards read. Each card fetches for itself, so that one failure leaves the others standing. */
-const shownRoutes = [getMe, countUnreadAlerts, listConversations];
+const shownRoutes = [getMe, countUnreadAlerts, listConversations, listRevisits];
 
 export function HomeScreen() {
   const shell = useShellText();
@@ -29,6 +31,7 @@ export function HomeScreen() {
         <TabHeader title={shell('home')} subtitle={today} actions={<AlertBell />} />
         <OfflineNotice asOf={fulfilledTimeStamp} />
         <NewDebateCard />
+        <RevisitCard />
         <RecentDebates />
       </ScreenScroll>
     </Screen>

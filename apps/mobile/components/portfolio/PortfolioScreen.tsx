@@ -1,9 +1,11 @@
 import { getPortfolio } from '@wontak/contracts/portfolio';
+import { listSplitOffers } from '@wontak/contracts/splits';
 import { sortHoldings } from '@wontak/rules/holding-order';
 import { useMemo, useState } from 'react';
 import { useAppSelector } from '@/lib/store/hooks';
 import { useRefresh } from '@/lib/store/use-refresh';
 import { useLanguage } from '@/lib/text/i18n';
+import { SplitOffers } from '../splits/SplitOffers';
 import { Loadable } from '../ui/Loadable';
 import { OfflineNotice } from '../ui/OfflineNotice';
 import { Screen } from '../ui/Screen';
@@ -18,7 +20,7 @@ import { PortfolioHeader } from './PortfolioHeader';
 import { PortfolioSkeleton, SummaryCard } from './SummaryCard';
 import { useValuedPortfolio } from './use-valued-portfolio';
 
-const shownRoutes = [getPortfolio];
+const shownRoutes = [getPortfolio, listSplitOffers];
 
 export function PortfolioScreen() {
   const language = useLanguage();
@@ -57,6 +59,7 @@ export function PortfolioScreen() {
               <>
                 <OfflineNotice />
                 <SummaryCard portfolio={portfolio} />
+                <SplitOffers holdings={portfolio.holdings} />
                 {portfolio.rows.length ? <HoldingsHeader order={order} /> : <NoHoldings />}
               </>
             )}
