@@ -4,17 +4,20 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { AppProviders } from './components/shell/AppProviders';
+import { Column } from './components/ui/Flex';
 import type { Services } from './lib/services';
 import { routes } from './routes';
 
-/** `overlay` is drawn above every screen. */
-export function startApp(services: Services, overlay?: ReactNode) {
+/** `banner` stands at the top of every screen. */
+export function startApp(services: Services, banner?: ReactNode) {
   void preventAutoHideAsync();
   registerRootComponent(function Wontak() {
     return (
       <AppProviders services={services}>
-        <ExpoRoot context={routes} />
-        {overlay}
+        <Column fill>
+          {banner}
+          <ExpoRoot context={routes} />
+        </Column>
       </AppProviders>
     );
   });

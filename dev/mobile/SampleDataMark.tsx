@@ -8,25 +8,22 @@ const useText = defineText('sampleData', { mark: { ko: '샘플 데이터', en: '
 
 export function SampleDataMark() {
   const t = useText();
+  const styles = useStyles();
   return (
-    <View style={useStyles().tag}>
-      <Text variant="caption" color="caution">
+    <View style={styles.strip}>
+      <Text variant="caption" color="caution" style={styles.tag}>
         {t('mark')}
       </Text>
     </View>
   );
 }
 
-const useStyles = themedStyles(({ tint }) => ({
+const useStyles = themedStyles(({ colors, tint }) => ({
+  strip: { alignItems: 'center', paddingTop: initialWindowMetrics?.insets.top, backgroundColor: colors.page },
   tag: {
-    position: 'absolute',
-    top: (initialWindowMetrics?.insets.top ?? 0) - 1,
-    left: '50%',
-    transform: [{ translateX: '-50%' }],
     paddingHorizontal: 8,
     borderBottomLeftRadius: 8,
     borderBottomRightRadius: 8,
     backgroundColor: tint('caution'),
-    pointerEvents: 'none',
   },
 }));
