@@ -125,3 +125,13 @@ test("a US ex-date raises one reminder a user, on Seoul's eve and not again on L
     ]);
   expect(await remindersOf(bystander)).toEqual([]);
 });
+
+test("an amount from before a split is restated in today's shares", async () => {
+  const user = await investor({ held: [['O', '10']] });
+  const amountInDecember = async () => (await settledMonth(user, '2026-12')).events[0].amount;
+  expect(await amountInDecember()).toBe('0.27');
+  await stack.control.post('/split', { symbol: 'O', ratio: 10 });
+  stack.clock.advanceDays(4);
+  await stack.runJob('follow-splits');
+  expect(await amountInDecember()).toBe('0.027');
+});

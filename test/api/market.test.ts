@@ -113,7 +113,8 @@ test('indices and rates are fetched ahead, KOSPI as 0001 and KOSDAQ as 1001', as
   await stack.runJob('refresh-indices-and-rates');
   kis.calls.length = 0;
   expect(await market.exchangeRate('USD')).toMatchObject({ level: 1400, stale: false });
-  expect((await market.exchangeRate('JPY')).closes.length).toBeGreaterThan(240);
+  expect((await market.exchangeRate('USD')).closes.length).toBeGreaterThan(240);
+  expect((await market.latestRate('JPY')).stale).toBe(false);
   expect((await market.index('SP500')).asOf).toBe('2027-01-06T21:00:00.000Z');
   const dates = (await market.index('KOSPI')).closes.map(({ date }) => date);
   expect(dates).toEqual([...new Set(dates)].sort());

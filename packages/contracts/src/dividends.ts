@@ -15,7 +15,7 @@ export const DividendEvent = Stock.pick({
 }).extend({
   exDate: PlainDate,
   payDate: PlainDate.nullable(),
-  /** Per share. Null until declared. */
+  /** For one of today's shares. Null until declared. */
   amount: z.string().nullable(),
   /** Held today, over all of the user's rows. Null for a stock that is only watched. */
   quantity: z.string().nullable(),

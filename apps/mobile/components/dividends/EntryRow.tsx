@@ -5,7 +5,7 @@ import { formatMoney } from '@wontak/rules/format-number';
 import { stockName } from '@wontak/rules/stock-name';
 import { router } from 'expo-router';
 import { useLanguage } from '@/lib/text/i18n';
-import { joinPhrases } from '../portfolio/use-figures';
+import { useIsCramped } from '../market/use-is-cramped';
 import { Badge } from '../ui/Badge';
 import { Column } from '../ui/Flex';
 import { ListRow } from '../ui/ListRow';
@@ -32,9 +32,9 @@ export function EntryRow({ kind, date, event }: DividendEntry) {
   return (
     <ListRow
       testID="dividend-row"
-      leading={<Badge initialOf={name} />}
+      leading={!useIsCramped() && <Badge initialOf={name} />}
       title={name}
-      subtitle={joinPhrases(formatDay(date, language), amountInWords())}
+      subtitle={`${formatDay(date, language)}\u00a0· ${amountInWords()}`}
       trailing={
         <Column align="flex-end" gap={2}>
           <Pill tone={entryTones[kind]} label={t(kind)} />

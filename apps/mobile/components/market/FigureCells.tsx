@@ -1,17 +1,15 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { size } from '@/constants/theme';
 import { Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useMarketText } from './text';
+import { useIsCramped } from './use-is-cramped';
 
-const ROOM_FOR_FOUR = 360;
-
-/** Four cells in a row, or two by two on a narrow phone and with large text. */
+/** Four cells in a row, or two by two where that would not fit. */
 export function FigureCells({ children }: { children: ReactNode }) {
-  const { width, fontScale } = useWindowDimensions();
-  const slot = width / fontScale < ROOM_FOR_FOUR ? styles.half : styles.share;
+  const slot = useIsCramped() ? styles.half : styles.share;
   return (
     <Row wrap gap={0}>
       {Children.map(children, (cell) => (

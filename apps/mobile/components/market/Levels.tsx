@@ -40,7 +40,7 @@ function Grid({ cardOf, children }: { cardOf(code: IndexCode): ReactNode; childr
 }
 
 function CardTitle({ title, dated }: { title: string; dated?: { asOf: string; stale: boolean } | null }) {
-  const { brief } = useTimeLabel();
+  const { when } = useTimeLabel();
   return (
     <Row wrap gap={0} justify="space-between">
       <Text variant="small" weight="semibold" color="muted">
@@ -48,7 +48,7 @@ function CardTitle({ title, dated }: { title: string; dated?: { asOf: string; st
       </Text>
       {dated && (
         <Text variant="caption" color={dated.stale ? 'caution' : 'muted'} tabular>
-          {brief(dated.asOf)}
+          {when(dated.asOf, { brief: !dated.stale })}
         </Text>
       )}
     </Row>

@@ -28,6 +28,7 @@ import { headlineStatus, needsOwnTime } from './headline-status';
 import { Levels, LevelsSkeleton } from './Levels';
 import { QuoteRow } from './QuoteRow';
 import { useMarketText } from './text';
+import { useIsCramped } from './use-is-cramped';
 import { useTimeLabel } from './use-time-label';
 
 const routes = [getMarketOverview, getWatchlist];
@@ -99,9 +100,8 @@ export function MarketScreen() {
           detail: alertSummary(item),
         }))
       : majors.filter(({ stock }) => stock.market === list);
-  const isStale = [...Object.values({ ...indices, ...rates }), ...rows.map(({ quote }) => quote)].some(
-    (figure) => figure?.stale || overview.error,
-  );
+  const figures = [...Object.values({ ...indices, ...rates }), ...rows.map(({ quote }) => quote)];
+  const isStale = figures.some((figure) => figure?.stale || overview.error);
 
   return (
     <Screen inTabs>
@@ -111,7 +111,11 @@ export function MarketScreen() {
         renderRow={(row) => (
           <QuoteRow
             {...row}
-            time={row.quote && needsOwnTime(row.quote, status?.asOf) ? asOf(row.quote.asOf) : undefined}
+            time={
+              row.quote && needsOwnTime(row.quote, status?.asOf)
+                ? asOf(row.quote.asOf, { brief: !row.quote.stale })
+                : undefined
+            }
           />
         )}
         onRefresh={useRefresh(routes)}
@@ -124,6 +128,7 @@ export function MarketScreen() {
               {(data) => <Levels {...data} />}
             </Loadable>
             <Segmented<StockList>
+              spread={useIsCramped()}
               label={t('lists')}
               options={[
                 { value: 'watched', label: t('watched') },

@@ -11,6 +11,7 @@ import { ListRow } from '../ui/ListRow';
 import { PriceChange } from '../ui/PriceChange';
 import { Text } from '../ui/Text';
 import { useMarketText } from './text';
+import { useIsCramped } from './use-is-cramped';
 
 interface QuoteRowProps {
   stock: Stock;
@@ -29,7 +30,7 @@ export const QuoteRow = memo(function QuoteRow({ stock, quote, detail, time }: Q
   const flags = stock.flags.map((flag) => stockText(flag));
   return (
     <ListRow
-      leading={<Badge initialOf={name} tone={flags.length ? 'caution' : 'neutral'} />}
+      leading={!useIsCramped() && <Badge initialOf={name} tone={flags.length ? 'caution' : 'neutral'} />}
       title={name}
       subtitle={[detail || stock.symbol, ...flags, time].filter(Boolean).join('\u00a0· ')}
       trailing={

@@ -4,20 +4,19 @@ import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
 import { useToday } from '@/lib/use-today';
 
-/** A figure's time, without its date while that is today's. */
+/** A figure's time, without its date while that is today's. A `brief` one from an earlier day is its date alone. */
 export function useTimeLabel() {
   const t = useCommonText();
   const language = useLanguage();
   const today = useToday();
-  const timeIfToday = (at: Date) => (seoulDay(at) === today ? seoulTime(at) : undefined);
-  return {
-    brief: (instant: string) =>
-      timeIfToday(new Date(instant)) ?? formatDay(seoulDay(new Date(instant)), language),
-    /** It moves to the next line in one piece. */
-    asOf: (instant: string) =>
-      t('asOf', { time: timeIfToday(new Date(instant)) ?? formatMoment(instant, language) }).replaceAll(
-        ' ',
-        '\u00a0',
-      ),
-  };
+
+  function when(instant: string, { brief = false } = {}) {
+    const at = new Date(instant);
+    if (seoulDay(at) === today) return seoulTime(at);
+    return brief ? formatDay(seoulDay(at), language) : formatMoment(at, language);
+  }
+
+  /** It moves to the next line in one piece. */
+  const asOf: typeof when = (...dated) => t('asOf', { time: when(...dated) }).replaceAll(' ', '\u00a0');
+  return { when, asOf };
 }

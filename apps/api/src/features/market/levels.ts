@@ -65,23 +65,28 @@ export function createLevels(cache: FeedCache, calendar: TradingCalendar, clock:
         ? fetchedAt
         : calendar.lastCompletedSession(indexMarket[code], fetchedAt).closedAt,
   );
-  const exchangeRate = reader(
-    rateFeed(RECENT_DAYS, 5.5 * MINUTE_MS),
-    rateFeed(HISTORY_DAYS, 8 * HOUR_MS),
-    (_, fetchedAt) => fetchedAt,
-  );
+  const recentRates = rateFeed(RECENT_DAYS, 5.5 * MINUTE_MS);
+  const exchangeRate = reader(recentRates, rateFeed(HISTORY_DAYS, 8 * HOUR_MS), (_, fetchedAt) => fetchedAt);
+
+  /** Without the year of closes, so it costs one call at most. */
+  async function latestRate(currency: ForeignCurrency, options?: ReadOptions): Promise<DatedLevels> {
+    const { value, fetchedAt, stale } = await cache.read(recentRates, currency, options);
+    return { ...value, asOf: fetchedAt.toISOString(), stale };
+  }
 
   /** The cache has logged whatever fails here. */
   async function fetchAll(currencies: ForeignCurrency[], options: ReadOptions) {
     await Promise.allSettled([
       ...IndexCode.options.map((code) => index(code, options)),
-      ...currencies.map((currency) => exchangeRate(currency, options)),
+      // Only the dollar's past is ever read.
+      ...currencies.map((currency) => (currency === 'USD' ? exchangeRate : latestRate)(currency, options)),
     ]);
   }
 
   return {
     index,
     exchangeRate,
+    latestRate,
     /** Waits only for what a debate needs and has never been fetched. */
     prepare: () => fetchAll(['USD'], { background: true, waitMs: 0 }),
     /** Run each minute, it renews every level before a user finds it expired. */

@@ -64,6 +64,7 @@ export function createMarketData(core: Core, sources: MarketSources) {
     splits: shareHistory.splits,
     index: levels.index,
     exchangeRate: levels.exchangeRate,
+    latestRate: levels.latestRate,
     async statements(listing: Listing, options?: ReadOptions): Promise<Statements | null> {
       if (['etf', 'etn', 'fund'].includes(listing.kind)) return null;
       const symbol = commonShareSymbol(listing);

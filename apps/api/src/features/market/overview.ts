@@ -8,7 +8,7 @@ import type { MarketData } from './market-data';
 import { orMissing } from './refusals';
 import { toStock } from './to-stock';
 
-/** A part that hangs must not hold up the others. The app asks again within seconds. */
+/** An index or a rate that hangs must not hold up the others. The app asks again within seconds. */
 const BRIEFLY = { firstWaitMs: 2500 };
 
 const toLevel = ({ level, previousClose, asOf, stale }: DatedLevels) => ({
@@ -32,12 +32,12 @@ async function readEach<Code extends string, Value>(codes: Code[], read: (code: 
 export async function readOverview(market: MarketData, now: Date): Promise<MarketOverview> {
   const [stocks, quotes, indices, rates] = await Promise.all([
     orMissing(market.stocks(suggestedSymbols)),
-    orMissing(market.quotes(suggestedSymbols, BRIEFLY)),
+    orMissing(market.quotes(suggestedSymbols)),
     readEach(IndexCode.options, async (code) => {
       const index = await market.index(code, BRIEFLY);
       return { ...toLevel(index), trend: trendOf(index) };
     }),
-    readEach(ForeignCurrency.options, (currency) => market.exchangeRate(currency, BRIEFLY).then(toLevel)),
+    readEach(ForeignCurrency.options, (currency) => market.latestRate(currency, BRIEFLY).then(toLevel)),
   ]);
   return {
     sessions: { KRX: market.calendar.session('KRX', now), US: market.calendar.session('US', now) },

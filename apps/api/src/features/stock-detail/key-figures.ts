@@ -23,6 +23,7 @@ export async function readKeyFigures(market: MarketData, listing: Listing, now: 
       market.candles(listing).then((bars) => currentBars({ stock, quote, candles: bars }, lastSession)),
     ),
   ]);
+  const splits = dividends?.length ? await orMissing(market.splits(listing)) : undefined;
   // Ratios are scaled to the quote, which after a split would be wrong for figures older than it.
   const isOutdated = keyFigures?.stale && !quote.stale;
   const evidence = {
@@ -30,6 +31,7 @@ export async function readKeyFigures(market: MarketData, listing: Listing, now: 
     quote,
     keyFigures: isOutdated ? null : keyFigures,
     dividends,
+    splits,
     statements,
     candles,
   };

@@ -10,8 +10,8 @@ const USER_WAIT_MS = 1500;
 /** With no last value to fall back on. The app gives up after 15 seconds. */
 const USER_FIRST_WAIT_MS = 12_000;
 const JOB_WAIT_MS = 10 * MINUTE_MS;
-/** Of a long list, only this many go ahead of jobs, so that one user cannot fill everyone's queue. */
-const AT_HAND = { urgent: 8, waitMs: 600 };
+/** One user's long list must fill neither the users' queue (`urgent`) nor the jobs'. */
+const AT_HAND = { urgent: 8, underWay: 40, waitMs: 600 };
 /** An entry from further in the future was fetched before the clock was set back. */
 const CLOCK_SKEW_MS = 5000;
 
@@ -141,23 +141,31 @@ export function createFeedCache(core: Core, sources: MarketSources) {
     });
   }
 
-  /** Answers soon with what there is, and goes on fetching the rest, which is `pending` meanwhile. */
+  /** Answers soon with what there is, and fetches the next part of the rest. Ask again while any is `pending`. */
   async function readAtHand<Subject, Value>(feed: Feed<Subject, Value>, subjects: Subject[]) {
-    const isUnasked = (subject: Subject) =>
-      !store.held(feed.key(subject)) && !lanes.background.fetching.has(feed.key(subject));
-    await store.recall(subjects.filter(isUnasked).map(feed.key));
-    const urgent = subjects.filter(isUnasked).slice(0, AT_HAND.urgent);
-    const others = subjects.filter((subject) => !urgent.includes(subject));
+    const now = clock.now().getTime();
+    const isExpired = (subject: Subject) =>
+      !isFresh(store.held(feed.key(subject)), now, clock.now().getTime());
+    const hasFailed = (subject: Subject) => backOff.hasFailed(feed.key(subject));
+    const isUnderWay = (subject: Subject) =>
+      Object.values(lanes).some(({ fetching }) => fetching.has(feed.key(subject)));
+
+    await store.recall(subjects.filter(isExpired).map(feed.key));
+    const underWay = subjects.filter(isUnderWay).length;
+    const next = subjects
+      .filter((subject) => isExpired(subject) && !isUnderWay(subject))
+      .sort((a, b) => Number(hasFailed(a)) - Number(hasFailed(b)))
+      .slice(0, Math.max(0, AT_HAND.underWay - underWay));
+    const urgent = next.splice(0, underWay ? 0 : AT_HAND.urgent);
     await Promise.all([
       catchUp(feed, urgent, { waitMs: 0, firstWaitMs: AT_HAND.waitMs }),
-      catchUp(feed, others, { background: true, waitMs: 0, firstWaitMs: 0 }),
+      catchUp(feed, next, { background: true, waitMs: 0, firstWaitMs: 0 }),
     ]);
-    return subjects.map((subject) => {
-      const key = feed.key(subject);
-      const isUnderWay = Object.values(lanes).some(({ fetching }) => fetching.has(key));
-      const entry = store.held(key) as Entry<Value> | undefined;
-      return { subject, entry, pending: isUnderWay && !backOff.hasFailed(key) };
-    });
+    return subjects.map((subject) => ({
+      subject,
+      entry: store.held(feed.key(subject)) as Entry<Value> | undefined,
+      pending: isExpired(subject) && !hasFailed(subject),
+    }));
   }
 
   return {
