@@ -1,4 +1,5 @@
 import './env-file';
+import { listen } from '@wontak/api/http/listen';
 import { networkInterfaces } from 'node:os';
 import { developmentDatabase } from './database';
 import { spawnExpo } from '../scripts/expo';
@@ -33,8 +34,11 @@ async function develop() {
   console.log(`  Web       http://localhost:${webPort}`);
   if (lanAddress) console.log(`  Phone     exp://${lanAddress}:${webPort}\n`);
   const { MODEL_BASE_URL, KIS_BASE_URL } = api.services.settings;
+  // A phone cannot reach the dev server, which is on loopback, so the store gets a port of its own.
+  const store = await listen(standIns.store.app, { port: 0 });
   const expo = spawnExpo(new URL('mobile', import.meta.url), ['start', '--port', webPort], {
     EXPO_PUBLIC_API_PORT: String(api.port),
+    EXPO_PUBLIC_STORE_PORT: String(store.port),
     EXPO_PUBLIC_SAMPLE_DATA: String(
       [MODEL_BASE_URL, KIS_BASE_URL].some((url) => url.startsWith(standIns.url)),
     ),

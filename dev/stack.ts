@@ -27,7 +27,11 @@ export async function startStack({ settings, startAt, logDestination, ...standIn
   const startedAt = clock.now();
   const standIns = await startStandIns(clock, standInOptions);
   const environment = { ...localSettings, ...standIns.settings, ...withoutBlanks(settings) };
-  const api = await startApi(readSettings(environment), { clock, logDestination });
+  const api = await startApi(readSettings(environment), {
+    clock,
+    logDestination,
+    receiptVerifier: standIns.store.verifier,
+  });
   // Invented earnings must never stand beside real prices.
   const isSampleMarket = environment.KIS_BASE_URL === standIns.settings.KIS_BASE_URL;
   const sampleMarket = isSampleMarket ? await joinSampleMarket(api.services, startedAt) : undefined;

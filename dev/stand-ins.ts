@@ -1,6 +1,7 @@
 import { listen } from '@wontak/api/http/listen';
 import { Hono } from 'hono';
 import { TrieRouter } from 'hono/router/trie-router';
+import { createStoreStandIn } from './billing/store';
 import type { MovableClock } from './clock';
 import { createKisStandIn } from './kis/server';
 import { OPERATOR_KEY } from './kis/tokens';
@@ -21,10 +22,12 @@ export async function startStandIns(
 ) {
   const inbox = await startInbox(onMail);
   const kis = createKisStandIn(clock);
+  const store = createStoreStandIn(clock);
   const model = createModelStandIn(modelPace);
 
   // This router takes routes after its first request; the controls are added once the API is up.
   const app = new Hono({ router: new TrieRouter() });
+  app.route('/', store.app);
   app.route('/kis', kis.app);
   app.route('/model/v1', model.app);
   const server = await listen(app, { port, host: '127.0.0.1' });
@@ -37,6 +40,7 @@ export async function startStandIns(
     inbox,
     kis,
     model,
+    store,
     settings: {
       SMTP_URL: inbox.url,
       MAIL_FROM: 'Wontak <no-reply@wontak.test>',

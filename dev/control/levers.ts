@@ -6,6 +6,7 @@ import type { JoinedSampleMarket } from '../join-sample-market';
 import { HUNDRED_DOLLAR_SYMBOL } from '../kis/catalog';
 import type { StandIns } from '../stand-ins';
 import { defineLever } from './lever';
+import { membershipLevers } from './membership-levers';
 
 export function listLevers(standIns: StandIns, api: RunningApi, sampleMarket?: JoinedSampleMarket) {
   const { clock, inbox, kis, model } = standIns;
@@ -56,6 +57,7 @@ export function listLevers(standIns: StandIns, api: RunningApi, sampleMarket?: J
         return { now: clock.now() };
       },
     }),
+    ...membershipLevers(standIns, api.services),
     defineLever({
       name: 'jobs',
       title: 'Run the jobs now',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { User } from '@wontak/contracts/account';
 import type { Alert } from '@wontak/contracts/alerts';
 import type { Conversation } from '@wontak/contracts/conversations';
+import type { MissionId, PointEntry } from '@wontak/contracts/garden';
 import type { Cash, Holding, Portfolio } from '@wontak/contracts/portfolio';
 import type { WatchItem } from '@wontak/contracts/watchlist';
 import { quotaRenewsAt } from '@wontak/rules/quotas';
@@ -19,6 +20,8 @@ export function createRecords(sample: SampleName) {
     tier: 'free',
     tierSource: 'none',
     tierExpiresAt: null,
+    productId: null,
+    points: 0,
     usage: { debates: 0, analyses: 0 },
     usageRenewsAt: quotaRenewsAt('debates', sampleNow).toISOString(),
     prechatToday: 0,
@@ -36,6 +39,8 @@ export function createRecords(sample: SampleName) {
     holdings: new Map<string, Holding>(),
     cash: { krw: '0', usd: '0', updatedAt: null } as Cash,
     usdKrw: { rate: 1400, asOf: sampleNow.toISOString(), stale: false } as Portfolio['usdKrw'],
+    missions: new Map<MissionId, { count: number; claimed: number }>(),
+    pointEntries: [] as PointEntry[],
     watched: new Map<string, WatchItem>(),
     /** Newest first. */
     alerts: [] as Alert[],

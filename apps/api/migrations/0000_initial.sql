@@ -119,6 +119,34 @@ CREATE TABLE "us_statements" (
 	"statements" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"subscription_id" text,
+	"product_id" text,
+	"granted_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "entitlements_subscriptionId_unique" UNIQUE("subscription_id")
+);
+--> statement-breakpoint
+CREATE TABLE "mission_progress" (
+	"user_id" uuid NOT NULL,
+	"mission_id" text NOT NULL,
+	"date" date NOT NULL,
+	"count" integer NOT NULL,
+	"claimed" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "mission_progress_user_id_mission_id_date_pk" PRIMARY KEY("user_id","mission_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "point_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"amount" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "usage_counters" (
 	"user_id" uuid NOT NULL,
 	"period" text NOT NULL,
@@ -236,6 +264,9 @@ ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" F
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_prechat_id_conversations_id_fk" FOREIGN KEY ("prechat_id") REFERENCES "public"."conversations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_edits" ADD CONSTRAINT "applied_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mission_progress" ADD CONSTRAINT "mission_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "usage_counters" ADD CONSTRAINT "usage_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_balances" ADD CONSTRAINT "cash_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_holdings" ADD CONSTRAINT "deleted_holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -253,6 +284,8 @@ CREATE INDEX "conversations_user_id_symbol_created_at_index" ON "conversations" 
 CREATE INDEX "conversations_prechat_id_index" ON "conversations" USING btree ("prechat_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_one_running" ON "conversations" USING btree ("user_id","kind") WHERE "conversations"."status" = 'running';--> statement-breakpoint
 CREATE INDEX "messages_conversation_id_position_index" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
+CREATE INDEX "entitlements_user_id_ends_at_index" ON "entitlements" USING btree ("user_id","ends_at");--> statement-breakpoint
+CREATE INDEX "point_entries_user_id_created_at_id_index" ON "point_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "holdings_user_id_index" ON "holdings" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "holdings_symbol_index" ON "holdings" USING btree ("symbol");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

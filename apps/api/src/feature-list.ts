@@ -6,6 +6,7 @@ import { dividendsFeature } from './features/dividends/feature';
 import type { Feature } from './features/feature';
 import { followUpFeature } from './features/follow-up/feature';
 import { marketFeature } from './features/market/feature';
+import { membershipFeature } from './features/membership/feature';
 import { portfolioFeature } from './features/portfolio/feature';
 import { readSnapshot } from './features/portfolio/read-portfolio';
 import { signInFeature } from './features/sign-in/feature';
@@ -19,6 +20,7 @@ import type { Services } from './services';
 export const listFeatures = (services: Services): Feature[] => [
   marketFeature(services),
   alertsFeature(services),
+  membershipFeature(services),
   portfolioFeature(services),
   splitsFeature(services),
   watchlistFeature({ ...services, followSplits: (quotes) => followSplits(services, quotes) }),

@@ -6,6 +6,7 @@ import { connectDatabase } from './db/connect';
 import { migrateDatabase } from './db/migrate';
 import { openRuns } from './features/conversations/runs/runs';
 import { createMarketData } from './features/market/market-data';
+import type { ReceiptVerifier } from './integrations/billing/receipt-verifier';
 import { createKisMarketSources } from './integrations/kis/kis-market-source';
 import { createOpenAiModel } from './integrations/model/openai-model';
 import { createSmtpMailer } from './integrations/smtp/smtp-mailer';
@@ -20,9 +21,11 @@ const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
 export interface HandedIn {
   clock: Clock;
   logDestination?: DestinationStream;
+  /** Without one, no purchase is believed. */
+  receiptVerifier?: ReceiptVerifier;
 }
 
-export async function openServices(settings: Settings, { clock, logDestination }: HandedIn) {
+export async function openServices(settings: Settings, { clock, logDestination, receiptVerifier }: HandedIn) {
   const log = createLog(settings.LOG_LEVEL, logDestination);
   const db = connectDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
   await migrateDatabase(db, MIGRATIONS);
@@ -36,6 +39,7 @@ export async function openServices(settings: Settings, { clock, logDestination }
     market: createMarketData(core, createKisMarketSources(core)),
     model: createOpenAiModel(settings),
     runs,
+    receiptVerifier,
     async close() {
       await runs.close();
       await db.$client.end();

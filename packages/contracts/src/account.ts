@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ProductId } from './billing';
 import { Id, Instant } from './common';
 import { Tier, TierSource } from './membership';
 import { defineRoute } from './route';
@@ -12,6 +13,9 @@ export const User = z.object({
   tier: Tier,
   tierSource: TierSource,
   tierExpiresAt: Instant.nullable(),
+  /** The product subscribed to. */
+  productId: ProductId.nullable().default(null),
+  points: z.number().default(0),
   /** Finished in this Seoul month. */
   usage: z.object({ debates: z.number(), analyses: z.number() }),
   usageRenewsAt: Instant,

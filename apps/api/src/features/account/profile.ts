@@ -4,14 +4,16 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Core } from '../../core';
 import { users } from '../../db/schema/users';
 import { signedOut } from '../../http/common-refusals';
+import { readBalance } from '../membership/points';
 import { readStanding } from '../membership/tier';
 import { readUsage } from '../membership/usage';
 
 export async function readProfile({ db, clock }: Core, userId: string): Promise<User> {
   const now = clock.now();
-  const [[user], standing, { prechat, ...usage }] = await Promise.all([
+  const [[user], standing, { points }, { prechat, ...usage }] = await Promise.all([
     db.select().from(users).where(eq(users.id, userId)),
     readStanding(db, userId, now),
+    readBalance(db, userId),
     readUsage(db, userId, now),
   ]);
   if (!user) throw signedOut();
@@ -22,6 +24,7 @@ export async function readProfile({ db, clock }: Core, userId: string): Promise<
     createdAt: user.createdAt.toISOString(),
     consentedAt: user.consentedAt?.toISOString() ?? null,
     ...standing,
+    points,
     usage,
     usageRenewsAt: quotaRenewsAt('debates', now).toISOString(),
     prechatToday: prechat,

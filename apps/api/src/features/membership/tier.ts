@@ -1,9 +1,32 @@
-import type { User } from '@wontak/contracts/account';
+import { standingAt } from '@wontak/rules/standing';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
+import { preparedOnce } from '../../db/prepared';
+import { entitlements } from '../../db/schema/membership';
 
-export type Standing = Pick<User, 'tier' | 'tierSource' | 'tierExpiresAt'>;
+const runningEntitlements = preparedOnce((db) =>
+  db
+    .select({ source: entitlements.source, productId: entitlements.productId, endsAt: entitlements.endsAt })
+    .from(entitlements)
+    .where(
+      and(
+        eq(entitlements.userId, sql.placeholder('userId')),
+        gt(entitlements.endsAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('running_entitlements'),
+);
 
-/** Nothing grants a paid tier, so every account is Free. */
-export async function readStanding(_db: Queryable, _userId: string, _now: Date): Promise<Standing> {
-  return { tier: 'free', tierSource: 'none', tierExpiresAt: null };
-}
+export const readEntitlements = (db: Queryable, userId: string, now: Date) =>
+  runningEntitlements(db).execute({ userId, now: now.toISOString() });
+
+export const readStanding = async (db: Queryable, userId: string, now: Date) =>
+  standingAt(await readEntitlements(db, userId, now), now);
+
+/** Makes changes to one user's entitlements take turns, until the transaction ends. */
+export const lockEntitlements = (transaction: Queryable, userId: string) =>
+  transaction.execute(sql`select pg_advisory_xact_lock(hashtext('entitlements'), hashtext(${userId}))`);
+
+/** When the last of these ends, in milliseconds, or now if there is none. */
+export const coveredUntil = (running: { endsAt: Date }[], now: Date) =>
+  Math.max(now.getTime(), ...running.map(({ endsAt }) => endsAt.getTime()));

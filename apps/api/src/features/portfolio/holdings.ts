@@ -8,6 +8,7 @@ import { deletedHoldings, holdings } from '../../db/schema/portfolio';
 import { notFound } from '../../http/common-refusals';
 import { requireAmount } from '../../http/require-amount';
 import { unknownStock } from '../market/refusals';
+import { advanceMission } from '../membership/missions';
 import { dollarCostInKorea, holdingDeleted, tooManyHoldings, wrongMarket } from './refusals';
 
 // Each of these runs inside `applyEdit`.
@@ -43,6 +44,8 @@ async function enforceHoldingLimit(db: Queryable, userId: string) {
   if ((await db.$count(holdings, eq(holdings.userId, userId))) > limits.holdings) throw tooManyHoldings();
 }
 
+const isNewNote = (note?: string, previous?: string) => Boolean(note) && note !== previous;
+
 /** `source` is for a new row. A row that exists keeps its own. */
 export async function writeHolding(
   db: Queryable,
@@ -55,6 +58,7 @@ export async function writeHolding(
   const known = stock ?? (existing?.symbol === input.symbol ? existing : undefined);
   if (!known) throw unknownStock({ symbol: input.symbol });
   const row = { ...checkedLot(input, known, existing?.source ?? source), note: input.note, updatedAt: now };
+  if (isNewNote(input.note, existing?.note)) await advanceMission(db, key.userId, 'note', now);
   if (existing) {
     const isSameLot = (['symbol', 'quantity', 'avgCost'] as const).every(
       (field) => row[field] === existing[field],
@@ -76,8 +80,10 @@ export async function writeHolding(
 }
 
 export async function writeNote(db: Queryable, key: HoldingKey, note: string, now: Date) {
-  const { rowCount } = await db.update(holdings).set({ note, updatedAt: now }).where(ownHolding(key));
-  if (!rowCount) throw notFound();
+  const [existing] = await db.select({ note: holdings.note }).from(holdings).where(ownHolding(key));
+  if (!existing) throw notFound();
+  await db.update(holdings).set({ note, updatedAt: now }).where(ownHolding(key));
+  if (isNewNote(note, existing.note)) await advanceMission(db, key.userId, 'note', now);
 }
 
 export async function removeHolding(db: Queryable, key: HoldingKey) {

@@ -4,6 +4,7 @@ import { and, gte, lt, sql } from 'drizzle-orm';
 import type { Core } from '../../../core';
 import { conversations } from '../../../db/schema/conversations';
 import { defineRefusal, Refusal } from '../../../http/refusal';
+import { advanceMission } from '../../membership/missions';
 import { spendAllowance } from '../../membership/usage';
 import { ownConversation, readConversation } from '../history';
 import { failRunsNow, isRunning } from './fail-runs';
@@ -47,6 +48,7 @@ export async function takeReceipt(
           announced: sql`case when ${conversations.runner} <> ${runner} then ${announceOutcome} end`,
         });
       if (run) await spendAllowance(transaction, userId, allowanceFor[run.kind], now);
+      if (run?.kind === 'debate') await advanceMission(transaction, userId, 'debate', now);
       return run;
     });
     if (taken) onDone();

@@ -1,0 +1,36 @@
+import type { PointEntry } from '@wontak/contracts/garden';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import type { Queryable } from '../../db/connect';
+import { onlyRow } from '../../db/only-row';
+import { olderThan, PAGE_ROWS, toPage } from '../../db/paging';
+import { pointEntries } from '../../db/schema/membership';
+
+const { id, reason, amount, createdAt } = pointEntries;
+
+export async function recordPoints(
+  db: Queryable,
+  userId: string,
+  entry: Pick<PointEntry, 'reason' | 'amount'>,
+  now: Date,
+) {
+  await db.insert(pointEntries).values({ userId, ...entry, createdAt: now });
+}
+
+export const readBalance = (db: Queryable, userId: string) =>
+  db
+    .select({
+      points: sql`coalesce(sum(${amount}), 0)`.mapWith(Number),
+      earned: sql`coalesce(sum(greatest(${amount}, 0)), 0)`.mapWith(Number),
+    })
+    .from(pointEntries)
+    .where(eq(pointEntries.userId, userId))
+    .then(onlyRow);
+
+export const readPointHistory = (db: Queryable, userId: string, cursor?: string) =>
+  db
+    .select({ id, reason, amount, createdAt })
+    .from(pointEntries)
+    .where(and(eq(pointEntries.userId, userId), olderThan(pointEntries, cursor)))
+    .orderBy(desc(createdAt), desc(id))
+    .limit(PAGE_ROWS)
+    .then(toPage);
