@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { stackForFile } from '../support/file-stack';
 import { createDevice, until } from './device';
@@ -28,6 +29,8 @@ const essenceOf = ({ holdings, cash }) => ({
   krw: cash.krw,
 });
 
+const editsEverStored = ({ writes }) => new Set(writes.filter((key) => key.startsWith('wontak.edit:'))).size;
+
 /** The edit's thunk, and what it does to `expected` unless its form is told that it was refused. */
 function plan(app, expected, { edit, row, amount }) {
   const ids = Object.keys(expected.rows);
@@ -50,9 +53,9 @@ async function live(steps) {
   const expectedEssence = () => ({ rows: expected.rows, krw: expected.krw });
   let app = await device.open();
 
-  const isUsable = () => app.isAlive() && app.selectUserId(app.getState());
+  const isUsable = () => setImmediate().then(() => app.isAlive() && app.selectUserId(app.getState()));
   async function recover() {
-    while (!isUsable()) {
+    while (!(await isUsable())) {
       if (app.isAlive()) {
         app.setConnected(true);
         await app.signIn(user);
@@ -66,9 +69,13 @@ async function live(steps) {
     if ('restart' in next) app.kill();
     if ('edit' in next) {
       const [thunk, takeEffect] = plan(app, expected, next);
-      await Promise.race([app.dispatch(thunk), app.killed]).then(takeEffect, ({ failure }) =>
-        expect([400, 401, 429]).toContain(failure.status),
-      );
+      const storedBefore = editsEverStored(device);
+      const answered = app.dispatch(thunk).catch(({ failure }) => failure.status);
+      // A crash before the form has its answer keeps the edit only if it had been stored.
+      const crashed = app.killed.then(() => (editsEverStored(device) > storedBefore ? 'queued' : 'unmade'));
+      const outcome = await Promise.race([answered, crashed]);
+      if (outcome === 'saved' || outcome === 'queued') takeEffect();
+      else expect([400, 401, 429, 'unmade']).toContain(outcome);
     }
     await recover();
     if (!app.waiting().some(({ change }) => change.quantity === HALF_A_SHARE))

@@ -86,11 +86,8 @@ export function OfflineNotice({ asOf, style }: OfflineNoticeProps) {
     dispatch(refetchEverything());
   }
 
-  const parts = [
-    offline && common('offline'),
-    offline && asOf && common('asOf', { time: formatMoment(new Date(asOf), language) }),
-    waiting && t('waiting', { n: waiting }),
-  ];
+  const dated = asOf ? ` · ${common('asOf', { time: formatMoment(new Date(asOf), language) })}` : '';
+  const lines = [offline && common('offline') + dated, waiting && t('waiting', { n: waiting })];
   return (
     <Column gap={space.betweenCards} style={style}>
       {refused.length > 0 && <UndoneEdits refused={refused} />}
@@ -98,7 +95,7 @@ export function OfflineNotice({ asOf, style }: OfflineNoticeProps) {
         <Banner
           tone="neutral"
           icon={offline ? 'cloud-offline-outline' : 'cloud-upload-outline'}
-          message={parts.filter(Boolean).join(' · ')}
+          message={lines.filter(Boolean).join('\n')}
           action={<Button compact kind="plain" label={common('retry')} onPress={retry} />}
         />
       )}
