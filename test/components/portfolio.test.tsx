@@ -34,11 +34,12 @@ test("a US stock's cost typed in won is kept in won, and a refusal loses nothing
   expect(screen.getByText('The portfolio is full.')).toBeOnTheScreen();
 
   backend.heal();
+  backend.fail(getPortfolio, 'timeout');
   await press('Save');
   expect(savedRows(backend)).toMatchObject([
     { market: 'US', quantity: '0.5', avgCost: '250000', currency: 'KRW' },
   ]);
-  expect(row()).toHaveTextContent(/0\.5 shares · avg ₩250,000/);
+  expect(row()).toHaveTextContent(/0\.5 shares · avg ₩250,000.*Now \$/);
 });
 
 test('a row leads to its note, its form and its deletion', async () => {

@@ -1,3 +1,4 @@
+import { formatPercent } from './format-number';
 import type { HeldLot, ValuedRow } from './weights';
 
 export interface Allocation {
@@ -19,3 +20,7 @@ export function allocationOf(rows: ValuedRow<HeldLot>[], named: number): Allocat
     othersWeight: stocks.slice(named).reduce((total, { weight }) => total + weight, 0),
   };
 }
+
+/** A small holding must not read as none. */
+export const formatWeight = (weight: number) =>
+  weight > 0 && weight < 0.05 ? '<0.1%' : formatPercent(weight);

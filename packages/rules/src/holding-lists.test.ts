@@ -51,6 +51,7 @@ test('merging is exact, and keeps both notes', () => {
 });
 
 test.each([
+  ['ㅅ', samsung],
   ['ㅅㅅㅈㅈ', samsung],
   ['삼성'.normalize('NFD'), samsung],
   ['하이닉스', hynix],

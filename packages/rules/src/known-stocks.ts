@@ -17,8 +17,11 @@ const plain = (text: string) => text.normalize('NFC').toLowerCase().replace(/\s/
 export function matchingStocks(stocks: KnownStock[], typed: string) {
   const text = plain(typed);
   const ticker = canonicalSymbol(typed);
-  if (/^[ㄱ-ㅎ]+$/.test(text)) return stocks.filter(({ name }) => plain(getChoseong(name)).includes(text));
-  if (/[가-힣]/.test(text)) return stocks.filter(({ name }) => plain(name).includes(text));
+  // One letter is inside nearly every name.
+  const fits = (name: string) =>
+    text.length > 1 ? plain(name).includes(text) : plain(name).startsWith(text);
+  if (/^[ㄱ-ㅎ]+$/.test(text)) return stocks.filter(({ name }) => fits(getChoseong(name)));
+  if (/[가-힣]/.test(text)) return stocks.filter(({ name }) => fits(name));
   return stocks.filter(
     ({ symbol, name, englishName }) =>
       symbol.startsWith(ticker) || plain(name).startsWith(text) || plain(englishName ?? '').startsWith(text),

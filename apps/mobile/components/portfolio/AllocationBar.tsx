@@ -1,4 +1,4 @@
-import { formatPercent } from '@wontak/rules/format-number';
+import { formatWeight } from '@wontak/rules/allocation';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
@@ -8,6 +8,9 @@ import { usePortfolioText } from './text';
 import { joinPhrases } from './use-figures';
 import type { ValuedPortfolio } from './use-valued-portfolio';
 
+/** In percent. Anything less would be drawn far wider than it is. */
+const THINNEST_SLICE = 0.3;
+
 /** The rows are its legend: each slice has the colour of their badges. */
 export function AllocationBar({ portfolio: { allocation, split, toneOf } }: { portfolio: ValuedPortfolio }) {
   const t = usePortfolioText();
@@ -16,11 +19,11 @@ export function AllocationBar({ portfolio: { allocation, split, toneOf } }: { po
     ...allocation.largest.map(({ symbol, weight }) => ({ weight, color: colors[toneOf(symbol)] })),
     { weight: allocation.othersWeight, color: tint('neutral', 0.35) },
     { weight: split.cash.weight ?? 0, color: colors.neutral },
-  ].filter(({ weight }) => weight > 0);
+  ].filter(({ weight }) => weight >= THINNEST_SLICE);
 
   function share(part: keyof typeof split) {
     const { weight } = split[part];
-    return weight ? `${t(part)} ${formatPercent(weight)}` : null;
+    return weight ? `${t(part)} ${formatWeight(weight)}` : null;
   }
 
   return (

@@ -1,10 +1,11 @@
-import { formatPercent } from '@wontak/rules/format-number';
+import { formatWeight } from '@wontak/rules/allocation';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, type Tone } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
 import { Column, Row } from '../ui/Flex';
 import { Pill } from '../ui/Pill';
+import { pageStyles } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { usePortfolioText } from './text';
@@ -38,17 +39,18 @@ export function AssetRow({ badge, tone, name, weight, value, waiting, children, 
     <Touchable style={styles.row} {...touch}>
       {!cramped && <View style={styles.badge}>{badge}</View>}
       <Column fill gap={1}>
-        <Row gap={5}>
+        <Row gap={6} align="flex-start">
           {cramped && <View style={[styles.dot, { backgroundColor: colors[tone] }]} />}
-          <Text weight="semibold" color="heading" numberOfLines={1} style={styles.name}>
+          {/* Never cut short: funds often differ only in the last word of their names. */}
+          <Text weight="semibold" color="heading" style={pageStyles.fill}>
             {name}
+            {!!weight && (
+              <Text variant="small" weight="semibold" color="muted">
+                {` ${formatWeight(weight)}`}
+              </Text>
+            )}
           </Text>
-          {!!weight && (
-            <Text variant="small" weight="semibold" color="muted">
-              {weight < 0.05 ? `<${formatPercent(0.1)}` : formatPercent(weight)}
-            </Text>
-          )}
-          <Text weight="semibold" color={value ? 'heading' : 'muted'} tabular style={styles.value}>
+          <Text weight="semibold" color={value ? 'heading' : 'muted'} tabular>
             {value ?? t('unavailable')}
           </Text>
         </Row>
@@ -66,8 +68,6 @@ export function AssetRow({ badge, tone, name, weight, value, waiting, children, 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingVertical: 14 },
   badge: { paddingTop: 3 },
-  dot: { width: 9, height: 9, borderRadius: radius.pill },
-  name: { flexShrink: 1 },
-  value: { marginLeft: 'auto', paddingLeft: 4 },
+  dot: { width: 9, height: 9, marginTop: 7, borderRadius: radius.pill },
   waiting: { marginTop: 6 },
 });

@@ -44,6 +44,11 @@ export function HoldingActions({ holding, onDone }: { holding: Holding; onDone()
             onPress: () => open(`/prechat/${holding.symbol}`),
           },
           {
+            icon: 'stats-chart-outline',
+            label: t('stockDetails'),
+            onPress: () => open(`/stock/${holding.symbol}`),
+          },
+          {
             icon: 'document-text-outline',
             label: t(holding.note ? 'editNote' : 'writeNote'),
             onPress: () => setStep('note'),

@@ -3,8 +3,9 @@ import { formatMoment } from '@wontak/rules/format-date';
 import type { KnownStock } from '@wontak/rules/known-stocks';
 import type { Lot } from '@wontak/rules/money';
 import { valuePortfolio } from '@wontak/rules/weights';
-import { usePortfolio } from '@/lib/queries/portfolio';
 import { quotesQuery } from '@/lib/queries/market';
+import { portfolio } from '@/lib/queries/portfolio';
+import { useAppSelector } from '@/lib/store/hooks';
 import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
 import { Banner } from '../ui/Banner';
@@ -31,9 +32,10 @@ export function LotValue({ stock: { symbol, market }, lot, currency }: LotValueP
   const common = useCommonText();
   const language = useLanguage();
   const figures = useFigures();
-  const portfolio = usePortfolio().data;
+  // The screen around it keeps the portfolio fresh, so this does not fetch it again.
+  const known = useAppSelector(portfolio.select);
   // The portfolio's own price goes first, so that these figures agree with the row's.
-  const heldQuote = portfolio?.quotes.find((quote) => quote.symbol === symbol);
+  const heldQuote = known?.quotes.find((quote) => quote.symbol === symbol);
   const fetched = quotesQuery.useQuery({ query: { symbols: symbol } }, { skip: !!heldQuote });
   const quote = heldQuote ?? fetched.currentData?.[0];
   if (!quote)
@@ -47,7 +49,7 @@ export function LotValue({ stock: { symbol, market }, lot, currency }: LotValueP
     holdings: lot ? [{ ...lot, symbol, market, currency }] : [],
     cash: { krw: '0', usd: '0' },
     prices: new Map([[symbol, quote]]),
-    usdKrw: portfolio?.usdKrw?.rate ?? null,
+    usdKrw: known?.usdKrw?.rate ?? null,
   }).rows;
   const { value = null, profit = null, profitPercent = null } = row ?? {};
   const unknown = lot ? portfolioText('unavailable') : '–';

@@ -8,13 +8,15 @@ import type { ValuedPortfolio } from './use-valued-portfolio';
 export function PriceGaps({ portfolio }: { portfolio: ValuedPortfolio }) {
   const t = usePortfolioText();
   const language = useLanguage();
-  const { holdings, cash, quotes, usdKrw, unpricedRows } = portfolio;
+  const { holdings, cash, quotes, usdKrw, totalKrw, unpricedRows } = portfolio;
   const needsRate = Number(cash.usd) > 0 || holdings.some(({ market }) => market === 'US');
   const [oldest] = [...quotes, ...(needsRate && usdKrw ? [usdKrw] : [])]
     .flatMap(({ stale, asOf }) => (stale ? asOf : []))
     .sort();
   const gaps = [
-    needsRate && !usdKrw ? t('noRate') : unpricedRows > 0 && t('unpriced', { n: unpricedRows }),
+    needsRate && !usdKrw && totalKrw === null
+      ? t('noRate')
+      : unpricedRows > 0 && t('unpriced', { n: unpricedRows }),
     oldest && t('stale', { time: formatMoment(oldest, language) }),
   ].filter(Boolean);
   return gaps.length ? <Banner message={gaps.join(' ')} /> : null;

@@ -1,4 +1,4 @@
-import { formatPercent } from '@wontak/rules/format-number';
+import { formatWeight } from '@wontak/rules/allocation';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { defineText } from '@/lib/text/define-text';
@@ -53,11 +53,11 @@ export function SharedContextCard({ symbol, whenEmpty }: { symbol: string; whenE
         <Pill
           tone={own ? 'primary' : 'neutral'}
           label={
-            own?.weight ? t('weight', { percent: formatPercent(own.weight) }) : t(own ? 'held' : 'notHeld')
+            own?.weight ? t('weight', { percent: formatWeight(own.weight) }) : t(own ? 'held' : 'notHeld')
           }
         />
         {cash.weight !== null && (
-          <Pill tone="primary" label={t('cash', { percent: formatPercent(cash.weight) })} />
+          <Pill tone="primary" label={t('cash', { percent: formatWeight(cash.weight) })} />
         )}
         {notes > 0 && <Pill tone="primary" label={t('notes', { n: notes })} />}
       </Row>

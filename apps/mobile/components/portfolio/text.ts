@@ -1,7 +1,7 @@
 import { defineText } from '@/lib/text/define-text';
 
 export const usePortfolioText = defineText('portfolio', {
-  intro: { ko: '토론이 내 계좌에 맞춰져요', en: 'Debates take what you hold into account' },
+  intro: { ko: '토론이 내 계좌에 맞춰져요', en: 'Debates start from what you hold' },
   rate: { ko: '1달러 {{won}}', en: '$1 = {{won}}' },
   totalAssets: { ko: '총자산', en: 'Total assets' },
   unavailable: { ko: '확인 불가', en: 'Unavailable' },
@@ -36,9 +36,10 @@ export const usePortfolioText = defineText('portfolio', {
   photo: { ko: '사진', en: 'Photo' },
   broker: { ko: '증권사', en: 'Broker' },
   waiting: { ko: '전송 대기 중', en: 'Waiting to send' },
-  cashHelp: { ko: '원화와 달러 예수금', en: 'Your balance in won and dollars' },
+  cashHelp: { ko: '원화와 달러 예수금', en: 'In won and dollars' },
 
   debate: { ko: '토론하기', en: 'Debate' },
+  stockDetails: { ko: '종목 정보', en: 'Stock details' },
   writeNote: { ko: '메모 남기기', en: 'Write a note' },
   editNote: { ko: '메모 수정', en: 'Edit note' },
   editHolding: { ko: '보유 종목 수정', en: 'Edit holding' },

@@ -1,4 +1,4 @@
-import { formatPercent } from '@wontak/rules/format-number';
+import { formatWeight } from '@wontak/rules/allocation';
 import type { KnownStock } from '@wontak/rules/known-stocks';
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type FlatList } from 'react-native';
@@ -41,7 +41,7 @@ export function StockSearch({ heldFirst, onPick }: { heldFirst?: boolean; onPick
 
   function row(stock: KnownStock) {
     const weight = heldWeights.get(stock.symbol);
-    const label = t('heldWeight', { weight: weight ? formatPercent(weight) : '' }).trim();
+    const label = t('heldWeight', { weight: weight ? formatWeight(weight) : '' }).trim();
     const trailing = isHeld(stock) ? <Pill tone="primary" label={label} /> : undefined;
     return <StockRow key={stock.symbol} stock={stock} trailing={trailing} onPress={() => pick(stock)} />;
   }
