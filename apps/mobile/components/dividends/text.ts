@@ -4,7 +4,8 @@ export const useDividendText = defineText('dividends', {
   title: { ko: '배당 캘린더', en: 'Dividend Calendar' },
   scope: { ko: '보유·관심 종목', en: 'Held and watched stocks' },
   expected: { ko: '{{month}} 예상 배당금 (세전)', en: 'Expected in {{month}}, before tax' },
-  nothingPaid: { ko: '지급 예정 없음', en: 'No payments' },
+  nothingPaid: { ko: '받을 배당 없음', en: 'None due' },
+  basis: { ko: '보유 종목의 지급일 기준이에요', en: 'For the stocks you hold, by pay date' },
   undeclared: { ko: '금액 미정', en: 'Not declared yet' },
   converted: {
     ko: '{{dollars}} 포함 · 1달러 {{rate}} ({{asOf}})',
@@ -52,7 +53,10 @@ export const useDividendText = defineText('dividends', {
     en: 'Only dates that companies have announced are shown.',
   },
   outOfReach: { ko: '이 달의 배당 자료는 없어요', en: 'This month is out of reach' },
-  outOfReachHelp: { ko: '{{from}}부터 {{to}}까지 볼 수 있어요.', en: 'Records run from {{from}} to {{to}}.' },
+  outOfReachHelp: {
+    ko: '{{from}}부터 {{to}}까지\n볼 수 있어요.',
+    en: 'Records run from {{from}} to {{to}}.',
+  },
   note: {
     ko: '배당락일 전 거래일까지 보유한 주식이 배당을 받아요. 금액은 오늘 보유 수량으로 계산한 세전 예상치이고, 미국 종목의 날짜는 현지 기준이에요.',
     en: "Shares held at the close before the ex-date earn the dividend. Amounts are estimates at today's quantity, before tax. US dates are New York's.",

@@ -11,6 +11,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { FigureCell, FigureCells } from './FigureCells';
 import { useMarketText } from './text';
+import { useIsCramped } from './use-is-cramped';
 import { useTimeLabel } from './use-time-label';
 
 const GAP = 10;
@@ -57,11 +58,12 @@ function CardTitle({ title, dated }: { title: string; dated?: { asOf: string; st
 
 function IndexCard({ code, index }: { code: IndexCode; index: MarketOverview['indices'][IndexCode] }) {
   const t = useMarketText();
+  const cramped = useIsCramped();
   return (
     <Card testID={`index-${code}`} gap={2} style={styles.card}>
       <CardTitle title={t(code)} dated={index} />
       {index ? (
-        <Row wrap gap={4} align="flex-end" justify="space-between">
+        <Row wrap={cramped} gap={4} align="flex-end" justify="space-between">
           <Column style={styles.figures}>
             <Text variant="headline" tabular>
               {formatLevel(index.level)}
@@ -71,7 +73,7 @@ function IndexCard({ code, index }: { code: IndexCode; index: MarketOverview['in
           <Sparkline
             values={index.trend}
             color={changeColor(index.changePercent ?? 0)}
-            style={styles.trend}
+            style={cramped ? styles.trendBelow : styles.trendBeside}
           />
         </Row>
       ) : (
@@ -115,7 +117,8 @@ export function LevelsSkeleton() {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: 12 },
   rates: { paddingBottom: 8 },
-  // As wide as the longest level, so that the four charts match and drop under their figures together.
-  figures: { minWidth: 86 },
-  trend: { flexGrow: 1, flexBasis: 34, maxWidth: 160 },
+  // As wide as the longest level, so that the four charts match.
+  figures: { minWidth: 88 },
+  trendBeside: { flex: 1, maxWidth: 160 },
+  trendBelow: { width: '100%' },
 });

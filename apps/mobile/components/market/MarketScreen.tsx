@@ -8,13 +8,9 @@ import { marketOverviewQuery } from '@/lib/queries/market-overview';
 import { useOnline } from '@/lib/store/hooks';
 import { QUOTES_EVERY_MS, usePolling } from '@/lib/store/use-polling';
 import { useRefresh } from '@/lib/store/use-refresh';
-import { useDividendText } from '../dividends/text';
-import { useStockText } from '../stocks/text';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { TabHeader } from '../ui/Headers';
-import { IconButton } from '../ui/IconButton';
 import { Loadable } from '../ui/Loadable';
 import { OfflineNotice } from '../ui/OfflineNotice';
 import { Screen } from '../ui/Screen';
@@ -26,6 +22,7 @@ import { useAlertSummary } from '../watchlist/use-alert-summary';
 import { useWatchlist } from '../watchlist/use-watchlist';
 import { headlineStatus, needsOwnTime } from './headline-status';
 import { Levels, LevelsSkeleton } from './Levels';
+import { MarketHeader } from './MarketHeader';
 import { QuoteRow } from './QuoteRow';
 import { useMarketText } from './text';
 import { useIsCramped } from './use-is-cramped';
@@ -38,34 +35,6 @@ interface ListedStock {
   stock: Stock;
   quote?: Quote | null;
   detail?: string | null;
-}
-
-function MarketHeader({ status }: { status?: ReturnType<typeof headlineStatus> }) {
-  const t = useMarketText();
-  const { asOf } = useTimeLabel();
-  const parts = status
-    ? [t(status.session, { market: t(status.market) }), status.asOf && asOf(status.asOf)]
-    : [];
-  return (
-    <TabHeader
-      title={t('title')}
-      subtitle={parts.filter(Boolean).join('\u00a0· ') || '\u00a0'}
-      actions={
-        <>
-          <IconButton
-            icon="calendar-outline"
-            label={useDividendText()('title')}
-            onPress={() => router.navigate('/dividends')}
-          />
-          <IconButton
-            icon="search-outline"
-            label={useStockText()('search')}
-            onPress={() => router.navigate('/search')}
-          />
-        </>
-      }
-    />
-  );
 }
 
 function NothingWatched() {
@@ -121,7 +90,7 @@ export function MarketScreen() {
         onRefresh={useRefresh(routes)}
         header={
           <>
-            <MarketHeader status={status} />
+            <MarketHeader status={status} current={online && !overview.error} />
             <OfflineNotice />
             {online && isStale && <Banner icon="time-outline" message={t('stale')} />}
             <Loadable query={overview} skeleton={<LevelsSkeleton />}>

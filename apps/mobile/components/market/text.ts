@@ -23,7 +23,7 @@ export const useMarketText = defineText('market', {
   majorUS: { ko: '미국 주요', en: 'Major US' },
   unavailable: { ko: '정보 없음', en: 'Unavailable' },
   stale: {
-    ko: '새 시세를 받지 못해 마지막 값을 그 시각과 함께 보여 드려요.',
+    ko: '새 시세를 받지 못해 마지막 값을 보여 드려요.',
     en: 'New prices are not arriving. The last known ones are shown with their times.',
   },
   nothingWatched: { ko: '관심 종목이 아직 없어요', en: 'Your watchlist is empty' },
