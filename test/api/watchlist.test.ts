@@ -94,7 +94,7 @@ describe('a price alert', () => {
       type: 'price',
       symbol: KAKAO,
       read: false,
-      message: '카카오 주가가 50,000원 이상이 됐어요',
+      message: '카카오 50,000원 위로 올랐어요',
     });
   });
 
@@ -180,7 +180,7 @@ describe('the inbox', () => {
 
     const { items } = await inboxOf(user);
     expect(items.map(({ message, explanation }) => `${message} | ${explanation}`).sort()).toEqual([
-      'Apple fell to $190.00 | The price was $189.50',
+      'Apple fell below $190.00 | The price was $189.50',
       'Apple goes ex-dividend tomorrow, Jan 8 | $0.26 a share, before tax',
       'Apple has its ex-dividend date on Jan 5 | The amount is not declared yet',
       'Apple: a “wrong if” condition was met | “The price closes below $186.40” (it was $185.00)',

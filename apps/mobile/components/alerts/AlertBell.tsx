@@ -33,8 +33,8 @@ export function AlertBell() {
 const useStyles = themedStyles(({ colors }) => ({
   count: {
     position: 'absolute',
-    top: -6,
-    right: -7,
+    top: -8,
+    right: -8,
     minWidth: 22,
     height: 22,
     alignItems: 'center',

@@ -79,7 +79,8 @@ export function LevelField({
         hideLabel
         selectTextOnFocus
         rule={rule}
-        placeholder={t('off')}
+        placeholder={t('price')}
+        hint={t('off')}
         value={typed}
         submitted={submitted && level !== null}
         onChangeText={onChange}

@@ -18,7 +18,8 @@ export const useWatchlistText = defineText('watchlist', {
   alertBelow: { ko: '{{level}} 이하', en: 'below {{level}}' },
   summary: { ko: '{{levels}} 알림', en: 'Alert {{levels}}' },
   noPrice: { ko: '지금은 현재가를 알 수 없어요', en: 'The price is unavailable right now' },
-  off: { ko: '알림 없음', en: 'No alert' },
+  price: { ko: '가격 입력', en: 'Enter a price' },
+  off: { ko: '비워 두면 알리지 않아요', en: 'Leave it empty for no alert' },
   clear: { ko: '{{field}}: 알림 끄기', en: 'Turn off: {{field}}' },
   pick: { ko: '현재가 {{percent}}', en: '{{percent}} from the price' },
   reached: {

@@ -19,11 +19,12 @@ const price: Wording<'price'> = (detail, { name, currency, language }) => {
   const level = formatMoney(detail.level, currency, language);
   const then = formatMoney(detail.price, currency, language);
   const messages = {
-    above: { ko: `${name} 주가가 ${level} 이상이 됐어요`, en: `${name} rose to ${level}` },
-    below: { ko: `${name} 주가가 ${level} 이하가 됐어요`, en: `${name} fell to ${level}` },
+    above: { ko: `${name} ${level} 위로 올랐어요`, en: `${name} rose above ${level}` },
+    below: { ko: `${name} ${level} 아래로 내렸어요`, en: `${name} fell below ${level}` },
+    at: { ko: `${name} ${level}에 닿았어요`, en: `${name} reached ${level}` },
   };
   return {
-    message: messages[detail.direction][language],
+    message: messages[then === level ? 'at' : detail.direction][language],
     explanation: { ko: `당시 주가 ${then}`, en: `The price was ${then}` }[language],
   };
 };
@@ -34,7 +35,7 @@ const dividend: Wording<'dividend'> = ({ exDate, amount }, { name, currency, lan
   // An alert that is read days later must not still say "tomorrow".
   const message =
     exDate === addDays(today, 1)
-      ? { ko: `내일(${day})은 ${name} 배당락일이에요`, en: `${name} goes ex-dividend tomorrow, ${day}` }
+      ? { ko: `내일은 ${name} 배당락일이에요`, en: `${name} goes ex-dividend tomorrow, ${day}` }
       : { ko: `${name} 배당락일은 ${day}이에요`, en: `${name} has its ex-dividend date on ${day}` };
   const explanation = perShare
     ? { ko: `주당 ${perShare} (세전)`, en: `${perShare} a share, before tax` }
@@ -63,7 +64,7 @@ const sync: Wording<'sync'> = ({ broker }, { language }) =>
   ({
     ko: {
       message: `${brokerNames[broker].ko} 계좌를 동기화하지 못했어요`,
-      explanation: '보유 종목은 그대로예요. 연결 상태를 확인해 주세요.',
+      explanation: '보유 종목은 그대로예요. 연결을 확인해 주세요.',
     },
     en: {
       message: `Sync with ${brokerNames[broker].en} failed`,
