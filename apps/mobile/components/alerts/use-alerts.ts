@@ -1,9 +1,9 @@
 import { listAlerts } from '@wontak/contracts/alerts';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef } from 'react';
 import { alertsQuery, unreadQuery } from '@/lib/queries/alerts';
 import { refetchRoutes } from '@/lib/store/api';
 import { useAppDispatch } from '@/lib/store/hooks';
+import { usePolling } from '@/lib/store/use-polling';
 
 const COUNT_EVERY_MS = 10_000;
 
@@ -17,14 +17,8 @@ export function useAlerts() {
 /** Only the count is polled, while its screen is in view. When it rises, the list is fetched again. */
 export function useUnreadCount() {
   const dispatch = useAppDispatch();
-  const unread = unreadQuery.useQuery(
-    {},
-    {
-      pollingInterval: useIsFocused() ? COUNT_EVERY_MS : 0,
-      skipPollingIfUnfocused: true,
-      refetchOnMountOrArgChange: true,
-    },
-  ).data?.unread;
+  const unread = unreadQuery.useQuery({}, { ...usePolling(COUNT_EVERY_MS), refetchOnMountOrArgChange: true })
+    .data?.unread;
 
   const known = useRef(unread);
   useEffect(() => {
