@@ -1,4 +1,5 @@
 import { button, expect, expectAccessible, shown, tab, test } from '../support/browser';
+import { readyForOffline } from '../support/browser-steps';
 
 async function setLevel(page, field, typed) {
   await page.getByRole('button', { name: /^Price alert/ }).click();
@@ -37,22 +38,31 @@ test('a quote that moves past the level raises an unread price alert, which open
   await expect(button(page, 'Alerts')).toBeVisible();
 });
 
-test('the watchlist is read and edited offline, and the edit is sent afterwards', async ({ page, user }) => {
-  await user.put('/watchlist/035720', { alertAbove: 60_000 });
-  await page.goto('/');
-  await tab(page, 'Market').click();
-  await expect(shown(page, 'Alert above ₩60,000')).toBeVisible();
+test.describe('offline', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await page.context().setOffline(true);
-  await shown(page, 'Alert above ₩60,000').click();
-  await setLevel(page, 'At or below', '4만 5천');
-  await button(page, 'Save').click();
-  await expect(shown(page, 'Alert above ₩60,000, below ₩45,000 · Waiting to be sent')).toBeVisible();
-  expect((await user.get('/watchlist')).body.items).toMatchObject([{ alertBelow: null }]);
+  test('the watchlist is read after a reload and edited, and the edit is sent afterwards', async ({
+    page,
+    user,
+  }) => {
+    await user.put('/watchlist/035720', { alertAbove: 60_000 });
+    await page.goto('/');
+    await tab(page, 'Market').click();
+    await expect(shown(page, 'Alert above ₩60,000')).toBeVisible();
 
-  await page.context().setOffline(false);
-  await expect(shown(page, 'Alert above ₩60,000, below ₩45,000')).toBeVisible();
-  expect((await user.get('/watchlist')).body.items).toMatchObject([
-    { alertAbove: '60000', alertBelow: '45000' },
-  ]);
+    await readyForOffline(page);
+    await page.context().setOffline(true);
+    await page.reload();
+    await shown(page, 'Alert above ₩60,000').click();
+    await setLevel(page, 'At or below', '4만 5천');
+    await button(page, 'Save').click();
+    await expect(shown(page, 'Alert above ₩60,000, below ₩45,000 · Waiting to be sent')).toBeVisible();
+    expect((await user.get('/watchlist')).body.items).toMatchObject([{ alertBelow: null }]);
+
+    await page.context().setOffline(false);
+    await expect(shown(page, 'Alert above ₩60,000, below ₩45,000')).toBeVisible();
+    expect((await user.get('/watchlist')).body.items).toMatchObject([
+      { alertAbove: '60000', alertBelow: '45000' },
+    ]);
+  });
 });
