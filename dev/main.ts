@@ -5,6 +5,7 @@ import { developmentDatabase } from './database';
 import { spawnExpo } from '../scripts/expo';
 import { signInCodeIn } from './mail/inbox';
 import { lifelikePace } from './model/pace';
+import { APP_RETURN_URL } from './oidc/walk';
 import { startStack } from './stack';
 
 const webPort = process.env.WEB_PORT || '8081';
@@ -13,15 +14,16 @@ const lanAddress = Object.values(networkInterfaces())
   .find((network) => network?.family === 'IPv4' && !network.internal)?.address;
 
 async function develop() {
-  const webOrigins = ['localhost', '127.0.0.1', lanAddress]
+  const expoHosts = ['localhost', '127.0.0.1', lanAddress]
     .filter(Boolean)
-    .map((host) => `http://${host}:${webPort}`);
+    .map((host) => `${host}:${webPort}`);
   const { api, standIns } = await startStack({
     port: Number(process.env.DEV_PORT || 8788),
     modelPace: lifelikePace,
     settings: {
       PUBLIC_URL: `http://localhost:${process.env.PORT || 8787}`,
-      CORS_ORIGINS: webOrigins.join(),
+      CORS_ORIGINS: expoHosts.map((host) => `http://${host}`).join(),
+      APP_RETURN_URLS: [APP_RETURN_URL, ...expoHosts.map((host) => `exp://${host}/--/sign-in`)].join(),
       ...process.env,
       DATABASE_URL: await developmentDatabase(),
     },

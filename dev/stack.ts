@@ -5,6 +5,7 @@ import { createMovableClock } from './clock';
 import { listLevers } from './control/levers';
 import { controlRoutes } from './control/routes';
 import { joinSampleMarket } from './join-sample-market';
+import { investorSetup } from './sample-investor/setup';
 import { startStandIns, type StandInOptions } from './stand-ins';
 
 const localSettings = {
@@ -26,12 +27,19 @@ export async function startStack({ settings, startAt, logDestination, ...standIn
   const clock = createMovableClock(startAt);
   const startedAt = clock.now();
   const standIns = await startStandIns(clock, standInOptions);
-  const environment = { ...localSettings, ...standIns.settings, ...withoutBlanks(settings) };
+  const given = withoutBlanks(settings);
+  // A real provider must inherit none of its stand-in's settings.
+  const sampleProviders = given.OIDC_PROVIDERS ? {} : standIns.oidc.settings;
+  const environment = { ...localSettings, ...sampleProviders, ...standIns.settings, ...given };
   const api = await startApi(readSettings(environment), {
     clock,
     logDestination,
     receiptVerifier: standIns.store.verifier,
   });
+  const apiUrl = `http://127.0.0.1:${api.port}/v1`;
+  // Providers send the browser back to this address, and a freely chosen port is known only now.
+  if (!given.PUBLIC_URL) api.services.settings.PUBLIC_URL = new URL(apiUrl).origin;
+  standIns.oidc.offerInvestor(investorSetup(api, apiUrl, standIns));
   // Invented earnings must never stand beside real prices.
   const isSampleMarket = environment.KIS_BASE_URL === standIns.settings.KIS_BASE_URL;
   const sampleMarket = isSampleMarket ? await joinSampleMarket(api.services, startedAt) : undefined;
@@ -42,7 +50,7 @@ export async function startStack({ settings, startAt, logDestination, ...standIn
     standIns,
     api,
     sampleMarket,
-    apiUrl: `http://127.0.0.1:${api.port}/v1`,
+    apiUrl,
     /** Enough to start another API process on the same database and stand-ins. */
     environment,
     async stop() {

@@ -8,6 +8,7 @@ import { OPERATOR_KEY } from './kis/tokens';
 import { startInbox, type ReceivedMail } from './mail/inbox';
 import type { Pace } from './model/pace';
 import { createModelStandIn, modelSettingsAt } from './model/server';
+import { createOidcStandIn } from './oidc/server';
 
 export interface StandInOptions {
   port?: number;
@@ -32,6 +33,8 @@ export async function startStandIns(
   app.route('/model/v1', model.app);
   const server = await listen(app, { port, host: '127.0.0.1' });
   const url = `http://127.0.0.1:${server.port}`;
+  const oidc = createOidcStandIn(`${url}/oidc`);
+  app.route('/oidc', oidc.app);
 
   return {
     app,
@@ -40,6 +43,7 @@ export async function startStandIns(
     inbox,
     kis,
     model,
+    oidc,
     store,
     settings: {
       SMTP_URL: inbox.url,
@@ -51,7 +55,7 @@ export async function startStandIns(
       KIS_APP_SECRET: OPERATOR_KEY.appSecret,
     },
     async stop() {
-      await Promise.all([server.close(), inbox.stop()]);
+      await Promise.all([server.close(), inbox.stop(), oidc.stop()]);
     },
   };
 }

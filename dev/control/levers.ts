@@ -16,6 +16,7 @@ export function listLevers(standIns: StandIns, api: RunningApi, sampleMarket?: J
     model: (down) => (down ? model.intercept(() => ({ status: 503 })) : model.heal()),
     kis: (down) => (down ? kis.fail('*') : kis.heal()),
     smtp: inbox.setDown,
+    oidc: standIns.oidc.setDown,
   };
 
   return [

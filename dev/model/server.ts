@@ -82,6 +82,12 @@ export function createModelStandIn(initialPace: Pace = { chunkDelayMs: 0 }) {
     setPace(next: Pace) {
       pace = next;
     },
+    /** Replies come at once for as long as `work` runs. */
+    async withoutDelay(work: () => Promise<unknown>) {
+      const usual = pace;
+      pace = { chunkDelayMs: 0 };
+      await work().finally(() => (pace = usual));
+    },
     /** The handler's `index` counts calls from this moment, starting at 0. */
     intercept(handler: Interceptor) {
       interceptor = handler;

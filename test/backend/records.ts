@@ -22,6 +22,8 @@ export function createRecords(sample: SampleName) {
     tierExpiresAt: null,
     productId: null,
     points: 0,
+    inviteCode: 'K7MP2XQA',
+    invitedBy: null,
     usage: { debates: 0, analyses: 0 },
     usageRenewsAt: quotaRenewsAt('debates', sampleNow).toISOString(),
     prechatToday: 0,

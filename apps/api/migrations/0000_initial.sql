@@ -190,11 +190,37 @@ CREATE TABLE "rate_limits" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "provider_proofs" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"verifier_hash" text NOT NULL,
+	"sealed_person" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "provider_tokens" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"sealed_token" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "provider_visits" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"return_to" text NOT NULL,
+	"verifier_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
 	"email_hash" text PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
 	"attempts" integer NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_up_marks" (
+	"hash" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "split_offers" (
@@ -239,7 +265,11 @@ CREATE TABLE "users" (
 	"display_name" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"consented_at" timestamp (3) with time zone,
-	CONSTRAINT "users_authId_unique" UNIQUE("auth_id")
+	"invite_code" text NOT NULL,
+	"invited_by" uuid,
+	"invite_rewarded_at" timestamp (3) with time zone,
+	CONSTRAINT "users_authId_unique" UNIQUE("auth_id"),
+	CONSTRAINT "users_inviteCode_unique" UNIQUE("invite_code")
 );
 --> statement-breakpoint
 CREATE TABLE "watch_items" (
@@ -271,8 +301,10 @@ ALTER TABLE "usage_counters" ADD CONSTRAINT "usage_counters_user_id_users_id_fk"
 ALTER TABLE "cash_balances" ADD CONSTRAINT "cash_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_holdings" ADD CONSTRAINT "deleted_holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holdings" ADD CONSTRAINT "holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "provider_tokens" ADD CONSTRAINT "provider_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "split_offers" ADD CONSTRAINT "split_offers_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_user_id_key_index" ON "alerts" USING btree ("user_id","key");--> statement-breakpoint
 CREATE INDEX "alerts_user_id_created_at_id_index" ON "alerts" USING btree ("user_id","created_at","id");--> statement-breakpoint
@@ -289,4 +321,5 @@ CREATE INDEX "point_entries_user_id_created_at_id_index" ON "point_entries" USIN
 CREATE INDEX "holdings_user_id_index" ON "holdings" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "holdings_symbol_index" ON "holdings" USING btree ("symbol");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_invited_by_index" ON "users" USING btree ("invited_by");--> statement-breakpoint
 CREATE INDEX "watch_items_symbol_index" ON "watch_items" USING btree ("symbol");

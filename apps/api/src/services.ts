@@ -9,6 +9,7 @@ import { createMarketData } from './features/market/market-data';
 import type { ReceiptVerifier } from './integrations/billing/receipt-verifier';
 import { createKisMarketSources } from './integrations/kis/kis-market-source';
 import { createOpenAiModel } from './integrations/model/openai-model';
+import { createOidcProvider } from './integrations/oidc/oidc-provider';
 import { createSmtpMailer } from './integrations/smtp/smtp-mailer';
 import { createLog } from './log';
 import { createSecrets } from './secrets';
@@ -35,6 +36,7 @@ export async function openServices(settings: Settings, { clock, logDestination, 
 
   return {
     ...core,
+    identityProviders: settings.OIDC_PROVIDERS.map(createOidcProvider),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     market: createMarketData(core, createKisMarketSources(core)),
     model: createOpenAiModel(settings),

@@ -1,8 +1,14 @@
 import { z } from 'zod';
+import { ProviderSettings } from './integrations/oidc/provider-settings';
 
 const address = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ''));
 const wholeNumber = (fallback: number) => z.coerce.number().int().min(0).default(fallback);
-const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+const commaList = z.string().transform((list) =>
+  list
+    .split(',')
+    .map((item) => item.trim())
+    .filter(Boolean),
+);
 
 const ModelSettings = z.object({
   MODEL_BASE_URL: address,
@@ -34,6 +40,10 @@ const Settings = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   SIGN_INS_PER_IP_HOUR: wholeNumber(60),
+  /** Ids, in the order of their buttons. Each has settings of its own. */
+  OIDC_PROVIDERS: commaList.default([]),
+  /** Where social sign-in may return to, besides the web version. */
+  APP_RETURN_URLS: commaList.default(['wontak://sign-in']),
 
   ...ModelSettings.shape,
   RECEIPT_WAIT_MS: wholeNumber(10_000),
@@ -46,7 +56,7 @@ const Settings = z.object({
   KIS_APP_SECRET: z.string(),
   KIS_PACE_MS: wholeNumber(100),
 });
-export type Settings = z.infer<typeof Settings>;
+export type Settings = ReturnType<typeof readSettings>;
 
 export type Environment = Record<string, string | undefined>;
 
@@ -54,17 +64,29 @@ export type Environment = Record<string, string | undefined>;
 export const withoutBlanks = (environment: Environment): Environment =>
   Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
 
-function read<Shape>(schema: z.ZodType<Shape>, environment: Environment): Shape {
-  const given = withoutBlanks(environment);
+function read<Shape>(schema: z.ZodType<Shape>, environment: Environment, prefix = ''): Shape {
+  const given = Object.fromEntries(
+    Object.entries(withoutBlanks(environment))
+      .filter(([name]) => name.startsWith(prefix))
+      .map(([name, value]) => [name.slice(prefix.length), value]),
+  );
   const parsed = schema.safeParse(given);
   if (parsed.success) return parsed.data;
-  const problems = parsed.error.issues.map(({ path, message }) =>
-    String(path[0]) in given ? `${path.join('.')}: ${message}` : `${path.join('.')} is not set`,
+  const problems = parsed.error.issues.map(
+    ({ path, message }) =>
+      prefix + path.join('.') + (String(path[0]) in given ? `: ${message}` : ' is not set'),
   );
   throw new Error(`Check the settings:\n  ${problems.join('\n  ')}`);
 }
 
-export const readSettings = (environment: Environment) => read(Settings, environment);
+export function readSettings(environment: Environment) {
+  const settings = read(Settings, environment);
+  const providers = settings.OIDC_PROVIDERS.map((id) => ({
+    id: id.toLowerCase(),
+    ...read(ProviderSettings, environment, `OIDC_${id.toUpperCase()}_`),
+  }));
+  return { ...settings, OIDC_PROVIDERS: providers };
+}
 
 /** For evaluating a model, which needs no other setting. */
 export const readModelSettings = (environment: Environment) => read(ModelSettings, environment);

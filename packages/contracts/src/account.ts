@@ -16,6 +16,8 @@ export const User = z.object({
   /** The product subscribed to. */
   productId: ProductId.nullable().default(null),
   points: z.number().default(0),
+  inviteCode: z.string().default(''),
+  invitedBy: Id.nullable().default(null),
   /** Finished in this Seoul month. */
   usage: z.object({ debates: z.number(), analyses: z.number() }),
   usageRenewsAt: Instant,

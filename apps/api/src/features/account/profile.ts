@@ -23,6 +23,8 @@ export async function readProfile({ db, clock }: Core, userId: string): Promise<
     displayName: user.displayName,
     createdAt: user.createdAt.toISOString(),
     consentedAt: user.consentedAt?.toISOString() ?? null,
+    inviteCode: user.inviteCode,
+    invitedBy: user.invitedBy,
     ...standing,
     points,
     usage,

@@ -1,18 +1,17 @@
 import { DAY_MS } from '@wontak/rules/seoul';
 import { and, eq, gt, lte } from 'drizzle-orm';
-import { hash, randomBytes } from 'node:crypto';
 import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
 import { sessions, users } from '../../db/schema/users';
 import type { Session } from '../../http/endpoint';
+import { hashToken, randomToken } from './tokens';
 
 const SESSION_MS = 90 * DAY_MS;
 
-const hashToken = (token: string) => hash('sha256', token);
 const expiryFrom = (now: Date) => new Date(now.getTime() + SESSION_MS);
 
 export async function openSession(db: Queryable, userId: string, now: Date) {
-  const token = randomBytes(32).toString('base64url');
+  const token = randomToken();
   await db.insert(sessions).values({ tokenHash: hashToken(token), userId, expiresAt: expiryFrom(now) });
   return token;
 }
