@@ -134,4 +134,10 @@ test("an amount from before a split is restated in today's shares", async () => 
   stack.clock.advanceDays(4);
   await stack.runJob('follow-splits');
   expect(await amountInDecember()).toBe('0.027');
+
+  // No job records this one, and by the time anyone holds the stock it is half a year old.
+  await stack.control.post('/split', { symbol: 'JEPI', ratio: 2 });
+  stack.clock.advanceDays(180);
+  const latecomer = await investor({ held: [['JEPI', '10']] });
+  expect((await settledMonth(latecomer, '2026-12')).events[0].amount).toBe('0.19');
 });

@@ -26,7 +26,9 @@ export function createMarketData(core: Core, sources: MarketSources) {
   const quotes = createQuotes(cache, calendar);
   const levels = createLevels(cache, calendar, clock);
   const { keys, krxStatements, ...stockData } = createStockData(cache, calendar, clock);
-  const shareHistory = createShareHistory(cache, calendar, clock, stockData.candles);
+  const shareHistory = createShareHistory(cache, calendar, clock, (listing, source) =>
+    stockData.candles(listing, { background: source === sources.background }),
+  );
   const usStatements = createUsStatements(core);
 
   const stock = async (symbol: string) => (await listings.directory()).find(symbol);
@@ -62,6 +64,7 @@ export function createMarketData(core: Core, sources: MarketSources) {
     // These reject when the feed fails and nothing is cached.
     ...stockData,
     splits: shareHistory.splits,
+    splitsAtHand: shareHistory.splitsAtHand,
     index: levels.index,
     exchangeRate: levels.exchangeRate,
     latestRate: levels.latestRate,

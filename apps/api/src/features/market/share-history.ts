@@ -16,7 +16,7 @@ import {
 } from './find-splits';
 
 /** What one call to the provider holds. */
-const RECENT_DAYS = 139;
+export const RECENT_DAYS = 139;
 const LIFETIMES = { pre: MINUTE_MS, regular: MINUTE_MS, after: MINUTE_MS, closed: 5 * MINUTE_MS };
 
 export interface ShareHistory {
@@ -29,7 +29,7 @@ export function createShareHistory(
   cache: FeedCache,
   calendar: TradingCalendar,
   clock: Clock,
-  adjustedCandles: (stock: Listing) => Promise<Candle[]>,
+  adjustedCandles: (stock: Listing, source: MarketSource) => Promise<Candle[]>,
 ) {
   async function fetchHistory(source: MarketSource, stock: Listing, days: number): Promise<ShareHistory> {
     const now = clock.now();
@@ -59,7 +59,7 @@ export function createShareHistory(
     key: ({ symbol }) => `splits:${symbol}`,
     // One call settles it for most stocks: their oldest adjusted close is still the raw one.
     fetch: oneByOne(async (source, stock) => {
-      const [oldest] = await adjustedCandles(stock);
+      const [oldest] = await adjustedCandles(stock, source);
       if (!oldest) return [];
       const [raw] = await source.candles(stock, { from: oldest.date, to: oldest.date }, { raw: true });
       if (raw && timesApart(raw.close, oldest.close) < SMALLEST_SPLIT[stock.market]) return [];
@@ -80,5 +80,6 @@ export function createShareHistory(
 
     /** Those of the past year. */
     splits: async (stock: Listing) => (await cache.read(splitsOfYear, stock)).value,
+    splitsAtHand: (stocks: Listing[]) => cache.readAtHand(splitsOfYear, stocks),
   };
 }
