@@ -1,6 +1,6 @@
 import { formatWeight } from '@wontak/rules/allocation';
 import { StyleSheet, View } from 'react-native';
-import { radius } from '@/constants/theme';
+import { radius, type Theme, type Tone } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
@@ -11,14 +11,18 @@ import type { ValuedPortfolio } from './use-valued-portfolio';
 /** In percent. Anything less would be drawn far wider than it is. */
 const THINNEST_SLICE = 0.3;
 
+/** Stocks with no colour of their own are paler than cash. */
+export const stockColor = ({ colors, tint }: Theme, tone: Tone) =>
+  tone === 'neutral' ? tint(tone, 0.35) : colors[tone];
+
 /** The rows are its legend: each slice has the colour of their badges. */
 export function AllocationBar({ portfolio: { allocation, split, toneOf } }: { portfolio: ValuedPortfolio }) {
   const t = usePortfolioText();
-  const { colors, tint } = useTheme();
+  const theme = useTheme();
   const slices = [
-    ...allocation.largest.map(({ symbol, weight }) => ({ weight, color: colors[toneOf(symbol)] })),
-    { weight: allocation.othersWeight, color: tint('neutral', 0.35) },
-    { weight: split.cash.weight ?? 0, color: colors.neutral },
+    ...allocation.largest.map(({ symbol, weight }) => ({ weight, color: stockColor(theme, toneOf(symbol)) })),
+    { weight: allocation.othersWeight, color: stockColor(theme, 'neutral') },
+    { weight: split.cash.weight ?? 0, color: theme.colors.neutral },
   ].filter(({ weight }) => weight >= THINNEST_SLICE);
 
   function share(part: keyof typeof split) {

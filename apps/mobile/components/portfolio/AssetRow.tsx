@@ -1,11 +1,9 @@
 import { formatWeight } from '@wontak/rules/allocation';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { radius, type Tone } from '@/constants/theme';
-import { useTheme } from '@/lib/theme';
+import { radius } from '@/constants/theme';
 import { Column, Row } from '../ui/Flex';
 import { Pill } from '../ui/Pill';
-import { pageStyles } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { usePortfolioText } from './text';
@@ -18,9 +16,9 @@ export function useCramped() {
 
 interface AssetRowProps {
   testID: string;
-  /** Where room is short, a dot of `tone` stands for it. */
+  /** Where room is short, a dot in the colour of the row's slice of the bar stands for it. */
   badge: ReactNode;
-  tone: Tone;
+  sliceColor: string;
   name: string;
   weight: number | null;
   /** Null when it cannot be worked out. */
@@ -31,18 +29,26 @@ interface AssetRowProps {
 }
 
 /** What a holding's row and the cash row share. */
-export function AssetRow({ badge, tone, name, weight, value, waiting, children, ...touch }: AssetRowProps) {
+export function AssetRow({
+  badge,
+  sliceColor,
+  name,
+  weight,
+  value,
+  waiting,
+  children,
+  ...touch
+}: AssetRowProps) {
   const t = usePortfolioText();
-  const { colors } = useTheme();
   const cramped = useCramped();
   return (
     <Touchable style={styles.row} {...touch}>
       {!cramped && <View style={styles.badge}>{badge}</View>}
       <Column fill gap={1}>
         <Row gap={6} align="flex-start">
-          {cramped && <View style={[styles.dot, { backgroundColor: colors[tone] }]} />}
+          {cramped && <View style={[styles.dot, { backgroundColor: sliceColor }]} />}
           {/* Never cut short: funds often differ only in the last word of their names. */}
-          <Text weight="semibold" color="heading" style={pageStyles.fill}>
+          <Text weight="semibold" color="heading" style={styles.name}>
             {name}
             {!!weight && (
               <Text variant="small" weight="semibold" color="muted">
@@ -69,5 +75,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingVertical: 14 },
   badge: { paddingTop: 3 },
   dot: { width: 9, height: 9, marginTop: 7, borderRadius: radius.pill },
+  // Without a minimum, a browser lets one long word push the value out of the card.
+  name: { flex: 1, minWidth: 0 },
   waiting: { marginTop: 6 },
 });

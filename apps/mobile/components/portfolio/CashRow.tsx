@@ -1,3 +1,4 @@
+import { useTheme } from '@/lib/theme';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -14,6 +15,7 @@ export function CashRow({
   onPress(): void;
 }) {
   const t = usePortfolioText();
+  const { colors } = useTheme();
   const { money } = useFigures();
   const { valueKrw, weight } = split.cash;
   const badge = <Badge icon="wallet-outline" />;
@@ -31,7 +33,7 @@ export function CashRow({
     <AssetRow
       testID="cash"
       badge={badge}
-      tone="neutral"
+      sliceColor={colors.neutral}
       name={t('cash')}
       weight={weight}
       value={valueKrw === null ? null : money(valueKrw, 'KRW')}

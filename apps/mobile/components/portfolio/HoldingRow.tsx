@@ -4,12 +4,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import { useLanguage } from '@/lib/text/i18n';
-import { themedStyles } from '@/lib/theme';
+import { themedStyles, useTheme } from '@/lib/theme';
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Flex';
 import { changeColor, PriceChange } from '../ui/PriceChange';
 import { pageStyles } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { stockColor } from './AllocationBar';
 import { AssetRow } from './AssetRow';
 import { usePortfolioText } from './text';
 import { joinPhrases, useFigures } from './use-figures';
@@ -25,6 +26,7 @@ interface HoldingRowProps {
 export const HoldingRow = memo(function HoldingRow({ row, tone, onPress }: HoldingRowProps) {
   const t = usePortfolioText();
   const styles = useStyles();
+  const theme = useTheme();
   const figures = useFigures();
   const { holding, price, value, weight, profit, profitPercent } = row;
   const name = stockName(holding, useLanguage());
@@ -33,7 +35,7 @@ export const HoldingRow = memo(function HoldingRow({ row, tone, onPress }: Holdi
     <AssetRow
       testID="holding"
       badge={<Badge initialOf={name} tone={tone} />}
-      tone={tone}
+      sliceColor={stockColor(theme, tone)}
       name={name}
       weight={weight}
       value={value === null ? null : figures.money(value, currency)}
