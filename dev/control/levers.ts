@@ -1,3 +1,4 @@
+import { followSplits } from '@wontak/api/features/splits/follow-splits';
 import { runJobs } from '@wontak/api/jobs/scheduler';
 import type { RunningApi } from '@wontak/api/start';
 import { StockSymbol } from '@wontak/contracts/common';
@@ -41,6 +42,8 @@ export function listLevers(standIns: StandIns, api: RunningApi, sampleMarket?: J
       examples: { symbol: 'NVDA', ratio: '10' },
       async pull({ symbol, ratio }) {
         await market.requireStock(symbol);
+        // The jobs would have seen the old price shortly before a real split.
+        await followSplits(api.services, [...(await market.quotes([symbol])).values()]);
         kis.split(symbol, ratio);
         await market.expire(symbol);
         return { symbol, ratio };

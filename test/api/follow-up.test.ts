@@ -18,9 +18,14 @@ afterAll(() => second.stop());
 const CANDLES = { KRX: 'FHKST03010100', US: 'HHDFS76240000' };
 const today = () => seoulDay(clock.now());
 const moveQuote = (symbol, price) => control.post('/quote', { symbol, price });
-const split = (symbol, ratio) => control.post('/split', { symbol, ratio });
 const advanceDays = (days) => control.post('/clock', { advanceDays: days });
 const atSeoulTime = (time, day = today()) => clock.set(`${day}T${time}+09:00`);
+
+/** Unlike the dev page's lever, it gives the API no last look at the old price. */
+async function split(symbol, ratio) {
+  kis.split(symbol, ratio);
+  await market.expire(symbol);
+}
 
 async function runJobs(...names) {
   for (const name of names.length ? names : ['sweep-prices', 'check-conditions', 'follow-splits'])

@@ -14,7 +14,7 @@ test('a close past a condition raises one alert, which opens the marked card; a 
   const { direction, threshold } = conditions.find(({ metric }) => metric === 'close');
   const price = threshold + (direction === 'above' ? 100 : -100);
   await page.goto('/');
-  await expect(button(page, /Samsung Electronics.*Today · Watching \d condition/)).toBeVisible();
+  await expect(button(page, /Samsung Electronics.*Today · \d open condition/)).toBeVisible();
 
   await stack.control.post('/quote', { symbol: '005930', price });
   await stack.control.post('/split', { symbol: 'NFLX', ratio: 10 });

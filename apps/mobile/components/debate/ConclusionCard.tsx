@@ -1,6 +1,7 @@
 import type { Conclusion } from '@wontak/contracts/conversations';
 import type { FactSheet } from '@wontak/contracts/facts';
 import type { FollowUp } from '@wontak/contracts/follow-up';
+import { standingOf } from '@wontak/rules/conditions';
 import { formatMoment } from '@wontak/rules/format-date';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -38,7 +39,7 @@ export function ConclusionCard({ conclusion, sheet, followUp, isNew }: Conclusio
   const language = useLanguage();
   const styles = useStyles();
   const { judgment, reasons, citations, conditions, wrongIf } = conclusion;
-  const watching = conditions.some(({ state }) => state === 'watching');
+  const watching = standingOf(conditions) === 'watching';
   const met = conditions.find(({ state }) => state === 'met');
   const latest = followUp?.latest;
   const quoteThen = !isNew && sheet.quote;

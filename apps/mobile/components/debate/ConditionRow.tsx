@@ -64,8 +64,8 @@ function Outcome({ condition, sheet }: ConditionRowProps) {
       {progress !== undefined && (
         <ProgressBar tone={stateLooks[state].tone} share={Math.max(progress, STARTING_MARK)} label={words} />
       )}
-      <Row wrap gap={6} justify="space-between">
-        <Text variant="caption" color="muted">
+      <Row>
+        <Text variant="caption" color="muted" style={pageStyles.fill}>
           {words}
         </Text>
         <Pill label={t(state)} {...stateLooks[state]} />

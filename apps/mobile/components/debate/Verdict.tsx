@@ -1,6 +1,7 @@
 import { Analyst, type Conclusion } from '@wontak/contracts/conversations';
 import type { Judgment } from '@wontak/contracts/facts';
 import { cast, judgmentWords } from '@wontak/rules/cast';
+import { standingOf } from '@wontak/rules/conditions';
 import { formatMoment } from '@wontak/rules/format-date';
 import { sentencesOf } from '@wontak/rules/sentences';
 import { radius, space } from '@/constants/theme';
@@ -26,12 +27,14 @@ export function Verdict({ conclusion, asOf }: { conclusion: Conclusion; asOf: st
   const language = useLanguage();
   const styles = useStyles();
   const { judgment, summary, citations, stances } = conclusion;
+  // An overturned judgment keeps its words and loses its colour.
+  const tone = standingOf(conclusion.conditions) === 'met' ? 'neutral' : judgment;
   // Whatever follows the first sentence answers the user's question.
   const [gist, ...rest] = sentencesOf({ text: summary, citations: citations.summary });
   return (
-    <Column gap={8} style={[styles.verdict, { backgroundColor: useTheme().tint(judgment) }]}>
-      <Row wrap gap={2} justify="space-between">
-        <Text role="heading" variant="small" weight="semibold" color={judgment}>
+    <Column gap={8} style={[styles.verdict, { backgroundColor: useTheme().tint(tone) }]}>
+      <Row wrap gap={2} justify="space-between" style={styles.heading}>
+        <Text role="heading" variant="small" weight="semibold" color={tone}>
           {t('conclusion')}
         </Text>
         <Text variant="caption" color="muted">
@@ -39,8 +42,8 @@ export function Verdict({ conclusion, asOf }: { conclusion: Conclusion; asOf: st
         </Text>
       </Row>
       <Row>
-        <Icon name={weather[judgment]} size={32} color={judgment} />
-        <Text testID="judgment" variant="hero" color={judgment}>
+        <Icon name={weather[judgment]} size={32} color={tone} />
+        <Text testID="judgment" variant="hero" color={tone}>
           {judgmentWords[judgment][language]}
         </Text>
       </Row>
@@ -84,6 +87,7 @@ export function Verdict({ conclusion, asOf }: { conclusion: Conclusion; asOf: st
 
 const useStyles = themedStyles(({ colors }) => ({
   verdict: { padding: space.inCard },
+  heading: { columnGap: 8 },
   stances: { marginTop: 4 },
   stance: {
     paddingHorizontal: 2,

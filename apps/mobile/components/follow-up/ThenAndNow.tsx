@@ -6,6 +6,7 @@ import { formatMoney, formatPercent } from '@wontak/rules/format-number';
 import { percentChange } from '@wontak/rules/percent';
 import { seoulDay } from '@wontak/rules/seoul';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { radius, type ColorName } from '@/constants/theme';
 import { useLanguage } from '@/lib/text/i18n';
 import { themedStyles } from '@/lib/theme';
@@ -16,6 +17,9 @@ import { changeColor, PriceChange } from '../ui/PriceChange';
 import { Text } from '../ui/Text';
 import { useFollowUpText } from './text';
 
+/** Under this, two six-digit prices and the index do not fit side by side at full size. */
+const ROOMY_WIDTH = 360;
+
 interface CellProps {
   label: string;
   figure?: string | null;
@@ -24,12 +28,13 @@ interface CellProps {
 }
 
 function Cell({ label, figure, color = 'heading', children }: CellProps) {
+  const narrow = useWindowDimensions().width < ROOMY_WIDTH;
   return (
     <Column accessible gap={2} style={useStyles().cell}>
       <Text variant="caption" color="muted">
         {label}
       </Text>
-      <Text weight="bold" color={figure ? color : 'muted'}>
+      <Text variant={narrow ? 'small' : 'body'} weight="bold" color={figure ? color : 'muted'}>
         {figure ?? '–'}
       </Text>
       <Text variant="caption" color="muted">

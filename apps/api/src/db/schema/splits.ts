@@ -27,7 +27,7 @@ export const trustedPrices = pgTable('trusted_prices', {
   previousClose: doublePrecision(),
   asOf: instant().notNull(),
   seenAt: instant().notNull(),
-  /** When its candles were last searched for splits. */
+  /** When its candles last had their daily search for splits. */
   inspectedAt: instant(),
 });
 

@@ -3,17 +3,20 @@ import { DAY_MS, seoulDay } from '@wontak/rules/seoul';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { trustedPrices } from '../../db/schema/splits';
+import { daysAround, HISTORY_DAYS } from '../market/daily-series';
 import { inGroupsOf } from '../market/in-groups';
 import { carriesOn, inspect } from './inspect';
 import type { SplitDeps } from './record-split';
 
 const AT_ONCE = 10;
+/** Sorts a stock that was never seen before all others. */
+const NEW = -1;
 
-/** How many stocks' candles one run may read, at two calls each. */
+/** How many stocks' candles one run may read, at two calls each, or six for a year. */
 interface Allowance {
   /** Quotes that do not carry on from the last. Any more are held for this run. */
   suspects?: number;
-  /** Stocks that give no cause for doubt, but were never inspected or, with `daily`, not for a day. */
+  /** Stocks that give no cause for doubt, but are new or, with `daily`, have not had their daily inspection. */
   routine?: number;
   daily?: boolean;
   background?: boolean;
@@ -52,15 +55,20 @@ export async function followSplits(
     fresh.map(({ symbol }) => symbol),
   );
   const doubted = new Set(fresh.filter((quote) => !carriesOn(quote, lastSeen.get(quote.symbol))));
-  const inspectedAt = ({ symbol }: Quote) => lastSeen.get(symbol)?.inspectedAt?.getTime() ?? 0;
+  const inspectedAt = ({ symbol }: Quote) =>
+    lastSeen.has(symbol) ? Number(lastSeen.get(symbol)?.inspectedAt) : NEW;
   const due = fresh
-    .filter((quote) => !doubted.has(quote) && inspectedAt(quote) <= (daily ? now.getTime() - DAY_MS : 0))
+    .filter((quote) => !doubted.has(quote) && inspectedAt(quote) <= (daily ? now.getTime() - DAY_MS : NEW))
     .sort((a, b) => inspectedAt(a) - inspectedAt(b));
 
   const cleared = new Set<Quote>();
   async function settle(quote: Quote) {
     const seen = lastSeen.get(quote.symbol);
-    const since = seen && seoulDay(seen.inspectedAt ?? seen.seenAt);
+    // The first daily inspection reaches as far back as past dividends are shown.
+    const since =
+      daily && !seen?.inspectedAt
+        ? daysAround(now, HISTORY_DAYS).from
+        : seen && seoulDay(seen.inspectedAt ?? seen.seenAt);
     const history = await inspect(deps, quote, { seen, since, background }).catch((error: unknown) =>
       deps.log.error({ error, symbol: quote.symbol }, 'splits not checked'),
     );
@@ -72,7 +80,7 @@ export async function followSplits(
   const trusted = fresh.filter((quote) => cleared.has(quote) || !doubted.has(quote));
   await saveTrustedPrices(
     deps.db,
-    trusted.map((quote) => (cleared.has(quote) ? { ...quote, inspectedAt: now } : quote)),
+    trusted.map((quote) => (daily && cleared.has(quote) ? { ...quote, inspectedAt: now } : quote)),
     now,
   );
   return trusted;
