@@ -3,6 +3,7 @@ import { alertHandlers } from './handlers/alerts';
 import { conversationHandlers } from './handlers/conversations';
 import { debateHandlers } from './handlers/debates';
 import { followUpHandlers } from './handlers/follow-up';
+import { gardenHandlers } from './handlers/garden';
 import { marketHandlers } from './handlers/market';
 import { marketScreenHandlers } from './handlers/market-screens';
 import { portfolioHandlers } from './handlers/portfolio';
@@ -15,6 +16,7 @@ export const handlers = [
   ...conversationHandlers,
   ...debateHandlers,
   ...followUpHandlers,
+  ...gardenHandlers,
   ...marketHandlers,
   ...marketScreenHandlers,
   ...portfolioHandlers,

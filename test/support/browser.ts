@@ -27,6 +27,7 @@ export const test = base.extend({
     const uncaught = [];
     context.on('weberror', (event) => uncaught.push(event.error().stack));
     await context.clock.setSystemTime(stack.clock.now());
+    await context.addInitScript(`globalThis.SAMPLE_STORE_PORT = ${new URL(stack.standIns.url).port}`);
     await provide(context);
     expect(uncaught, 'uncaught errors in the page').toEqual([]);
   },

@@ -1,9 +1,12 @@
 import { createContext, useContext } from 'react';
 import type { Backend } from './backend/backend';
+import type { BillingService } from './billing/billing-service';
 
 /** What an entry point hands to the app. */
 export interface Services {
   backend: Backend;
+  /** Without it, the plans are shown and cannot be bought. */
+  billing?: BillingService;
   /** The address of the web version. */
   webUrl: string;
 }

@@ -24,7 +24,7 @@ export async function letTimePass(ms: number) {
 /** Starts the whole app at an address, on the in-memory backend and a fake clock. */
 export async function openApp(
   address: string,
-  { backend = createMemoryBackend(), language = 'en' as Language } = {},
+  { backend = createMemoryBackend(), language = 'en' as Language, billing = undefined } = {},
 ) {
   jest.useFakeTimers({ now: sampleNow });
   jest.clearAllTimers();
@@ -34,7 +34,7 @@ export async function openApp(
   await sessionToken.write(backend.records.token);
 
   render(
-    <AppProviders services={{ backend, webUrl: 'https://wontak.example' }}>
+    <AppProviders services={{ backend, billing, webUrl: 'https://wontak.example' }}>
       <ExpoRoot context={routes} location={address} />
     </AppProviders>,
   );

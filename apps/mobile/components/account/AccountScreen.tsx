@@ -2,6 +2,8 @@ import { getMe } from '@wontak/contracts/account';
 import Constants from 'expo-constants';
 import { meQuery } from '@/lib/queries/account';
 import { useRefresh } from '@/lib/store/use-refresh';
+import { Plans } from '../membership/Plans';
+import { RestoreRow } from '../membership/RestoreRow';
 import { TierCard } from '../membership/TierCard';
 import { useShellText } from '../shell/text';
 import { RowGroup } from '../ui/Card';
@@ -29,6 +31,10 @@ export function AccountScreen() {
         <Loadable query={me} skeleton={<Skeleton height={106} />}>
           {(user) => <TierCard user={user} />}
         </Loadable>
+        <Plans />
+        <RowGroup>
+          <RestoreRow />
+        </RowGroup>
         <SectionHeader title={t('settings')} />
         <PreferenceRows />
         <RowGroup>

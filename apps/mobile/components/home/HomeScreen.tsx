@@ -2,6 +2,7 @@ import { getMe } from '@wontak/contracts/account';
 import { countUnreadAlerts } from '@wontak/contracts/alerts';
 import { listConversations } from '@wontak/contracts/conversations';
 import { listRevisits } from '@wontak/contracts/follow-up';
+import { getGarden } from '@wontak/contracts/garden';
 import { formatDayWithWeekday } from '@wontak/rules/format-date';
 import { meQuery } from '@/lib/queries/account';
 import { useRefresh } from '@/lib/store/use-refresh';
@@ -9,6 +10,7 @@ import { useLanguage } from '@/lib/text/i18n';
 import { useToday } from '@/lib/use-today';
 import { AlertBell } from '../alerts/AlertBell';
 import { RevisitCard } from '../follow-up/RevisitCard';
+import { CheckInCard } from '../garden/CheckInCard';
 import { useShellText } from '../shell/text';
 import { TabHeader } from '../ui/Headers';
 import { OfflineNotice } from '../ui/OfflineNotice';
@@ -18,7 +20,7 @@ import { NewDebateCard } from './NewDebateCard';
 import { RecentDebates } from './RecentDebates';
 
 /** What the cards read. Each card fetches for itself, so that one failure leaves the others standing. */
-const shownRoutes = [getMe, countUnreadAlerts, listConversations, listRevisits];
+const shownRoutes = [getMe, countUnreadAlerts, listConversations, listRevisits, getGarden];
 
 export function HomeScreen() {
   const shell = useShellText();
@@ -32,6 +34,7 @@ export function HomeScreen() {
         <OfflineNotice asOf={fulfilledTimeStamp} />
         <NewDebateCard />
         <RevisitCard />
+        <CheckInCard />
         <RecentDebates />
       </ScreenScroll>
     </Screen>

@@ -4,22 +4,39 @@ import { allowanceOf } from '@wontak/rules/allowance';
 import { formatDay } from '@wontak/rules/format-date';
 import { nextSeoulDayStart, seoulDay } from '@wontak/rules/seoul';
 import { router, usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { meQuery } from '@/lib/queries/account';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { paywallClosed, type PaywallCause } from '@/lib/store/paywall';
 import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
+import { TrialOffer } from '../garden/TrialOffer';
+import { Badge } from '../ui/Badge';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Flex';
 import { Pill } from '../ui/Pill';
+import { pageStyles } from '../ui/Screen';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { Plans } from './Plans';
 import { useMembershipText } from './text';
-import { TierTable } from './TierTable';
 
 export function PaywallSheet() {
   const cause = useAppSelector((state) => state.paywall);
   return cause && <OpenPaywall {...cause} />;
+}
+
+/** Once a new tier has refilled what ran out, the paywall steps aside and the user carries on. */
+function useCarryOn({ allowance, symbol }: PaywallCause, left?: number) {
+  const dispatch = useAppDispatch();
+  const wasSpent = useRef(false);
+  useEffect(() => {
+    if (left === 0) wasSpent.current = true;
+    if (!left || !wasSpent.current) return;
+    dispatch(paywallClosed());
+    if (allowance === 'debates' && !symbol) router.navigate('/pick');
+  }, [allowance, symbol, left, dispatch]);
 }
 
 function OpenPaywall({ allowance, symbol }: PaywallCause) {
@@ -29,9 +46,10 @@ function OpenPaywall({ allowance, symbol }: PaywallCause) {
   // The server may have refused on a count that this device has not seen yet.
   const { data: user } = meQuery.useQuery({}, { refetchOnMountOrArgChange: true });
   const standing = user && allowanceOf(user, allowance);
-  const questionsLeft = user && allowance === 'debates' ? allowanceOf(user, 'prechat').left : 0;
+  const canStillAsk = user && allowance === 'debates' && allowanceOf(user, 'prechat').left > 0;
   const inPrechat = usePathname().startsWith('/prechat/');
   const close = () => dispatch(paywallClosed());
+  useCarryOn({ allowance, symbol }, standing?.left);
 
   function askModerator() {
     close();
@@ -46,14 +64,19 @@ function OpenPaywall({ allowance, symbol }: PaywallCause) {
       onClose={close}
     >
       {user && <Renewal user={user} allowance={allowance} />}
-      <TierTable current={user?.tier} />
-      {questionsLeft > 0 && questionsLeft < Infinity && (
-        <Text variant="small" color="muted" align="center">
-          {t('questionsLeft', { n: questionsLeft })}
-        </Text>
+      {user?.tier !== 'premium' && (
+        <>
+          <Benefits />
+          <Plans suggested={user?.tier === 'pro' ? 'premium' : 'pro'} />
+        </>
       )}
-      {questionsLeft > 0 && <Button icon="mic-outline" label={t('askModerator')} onPress={askModerator} />}
-      <Button kind="outline" label={common('close')} onPress={close} />
+      {user?.tier === 'free' && <TrialOffer points={user.points} onLeave={close} />}
+      <Row justify="space-evenly" gap={0} wrap>
+        {canStillAsk && (
+          <Button kind="plain" icon="mic-outline" label={t('askModerator')} onPress={askModerator} />
+        )}
+        <Button kind="plain" tone="neutral" label={common('close')} onPress={close} />
+      </Row>
     </Sheet>
   );
 }
@@ -66,4 +89,24 @@ function Renewal({ user, allowance }: { user: User; allowance: Allowance }) {
   const renewsAt = allowance === 'prechat' ? nextSeoulDayStart(new Date()) : new Date(user.usageRenewsAt);
   const day = formatDay(seoulDay(renewsAt), language);
   return <Banner tone="primary" icon="calendar-outline" message={t('refills', { day, n: limit })} />;
+}
+
+const benefits = [
+  { phrase: 'debatesBenefit', icon: 'chatbubbles-outline', tone: 'technical' },
+  { phrase: 'analysesBenefit', icon: 'analytics-outline', tone: 'fundamental' },
+  { phrase: 'prechatBenefit', icon: 'infinite-outline', tone: 'moderator' },
+] as const;
+
+function Benefits() {
+  const t = useMembershipText();
+  return (
+    <Column role="list" gap={8}>
+      {benefits.map(({ phrase, icon, tone }) => (
+        <Row key={phrase} role="listitem" gap={10}>
+          <Badge icon={icon} tone={tone} size={30} />
+          <Text style={pageStyles.fill}>{t(phrase)}</Text>
+        </Row>
+      ))}
+    </Column>
+  );
 }

@@ -5,6 +5,7 @@ import { formatDay } from '@wontak/rules/format-date';
 import { seoulDay } from '@wontak/rules/seoul';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '@/lib/text/i18n';
+import { useToday } from '@/lib/use-today';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { Pill } from '../ui/Pill';
@@ -16,7 +17,9 @@ import { tierNames, useMembershipText } from './text';
 export function TierCard({ user }: { user: User }) {
   const t = useMembershipText();
   const language = useLanguage();
-  const day = formatDay(seoulDay(new Date(user.tierExpiresAt ?? user.usageRenewsAt)), language);
+  const thisYear = useToday().slice(0, 4);
+  const end = seoulDay(new Date(user.tierExpiresAt ?? user.usageRenewsAt));
+  const day = formatDay(end, language, { withYear: !end.startsWith(thisYear) });
   return (
     <Card testID="tier-card">
       <Row justify="space-between" wrap>

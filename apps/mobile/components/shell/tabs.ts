@@ -3,6 +3,7 @@ export const tabs = [
   { route: 'index', label: 'home', icon: 'home' },
   { route: 'market', label: 'market', icon: 'stats-chart' },
   { route: 'portfolio', label: 'portfolio', icon: 'pie-chart' },
+  { route: 'garden', label: 'garden', icon: 'leaf' },
   { route: 'account', label: 'account', icon: 'person-circle' },
 ] as const;
 

@@ -4,6 +4,7 @@ export const useShellText = defineText('shell', {
   home: { ko: '홈', en: 'Home' },
   market: { ko: '시장', en: 'Market' },
   portfolio: { ko: '포트폴리오', en: 'Portfolio' },
+  garden: { ko: '정원', en: 'Garden' },
   account: { ko: '계정', en: 'Account' },
   goHome: { ko: '홈으로 가기', en: 'Go to Home' },
   notFound: { ko: '찾을 수 없는 화면이에요', en: 'There is nothing at this address' },

@@ -16,7 +16,7 @@ export function createStore(services: Services) {
     middleware: (defaults) =>
       // The two checks walk the whole state on every action, which a large portfolio makes slow.
       defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false })
-        .prepend(createEffects((): Promise<unknown> => persistor.flush()))
+        .prepend(createEffects(services, (): Promise<unknown> => persistor.flush()))
         .concat(api.middleware),
   });
   const persistor = persistStore(store, null, async () => {

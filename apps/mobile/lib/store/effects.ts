@@ -1,7 +1,9 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { getMe } from '@wontak/contracts/account';
+import { followStore } from '../billing/purchases';
 import { startOfflineEffects } from '../offline/effects';
 import { sessionToken } from '../platform/session-token';
+import type { Services } from '../services';
 import { api } from './api';
 import { callBackend } from './backend-calls';
 import { serverAnswered } from './connection';
@@ -10,7 +12,7 @@ import { sessionEnded, sessionStarted } from './session';
 
 const PROBE_EVERY_MS = 5000;
 
-export function createEffects(flush: () => Promise<unknown>) {
+export function createEffects({ billing }: Services, flush: () => Promise<unknown>) {
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
 
   startListening({ actionCreator: sessionStarted, effect: ({ payload }) => sessionToken.write(payload) });
@@ -36,6 +38,7 @@ export function createEffects(flush: () => Promise<unknown>) {
   });
 
   startOfflineEffects(startListening, flush);
+  if (billing) followStore(startListening, billing);
 
   return middleware;
 }

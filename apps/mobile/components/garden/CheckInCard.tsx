@@ -1,0 +1,27 @@
+import { Badge } from '../ui/Badge';
+import { RowGroup } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { SkeletonRows } from '../ui/Skeleton';
+import { ClaimButton } from './ClaimButton';
+import { formatPoints, useGardenText } from './text';
+import { useGarden } from './use-garden';
+
+export function CheckInCard() {
+  const t = useGardenText();
+  const { data: garden, isLoading } = useGarden();
+  const mission = garden?.missions.find(({ id }) => id === 'checkin');
+  if (!garden || !mission) return isLoading && <SkeletonRows rows={1} />;
+  const reward = formatPoints(mission.reward);
+  return (
+    <RowGroup testID="check-in">
+      <ListRow
+        leading={<Badge icon="leaf-outline" tone="positive" />}
+        title={t('checkin')}
+        subtitle={
+          garden.streak ? t('streakAndReward', { n: garden.streak, reward }) : t('dailyReward', { reward })
+        }
+        trailing={<ClaimButton mission={mission} kind="tinted" />}
+      />
+    </RowGroup>
+  );
+}

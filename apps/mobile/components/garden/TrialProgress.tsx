@@ -1,0 +1,51 @@
+import { formatMoment } from '@wontak/rules/format-date';
+import { trial } from '@wontak/rules/garden';
+import { meQuery } from '@/lib/queries/account';
+import { useLanguage } from '@/lib/text/i18n';
+import { Row } from '../ui/Flex';
+import { Pill } from '../ui/Pill';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
+import { formatPoints, trialProgress, useGardenText } from './text';
+import { TrialButton } from './TrialButton';
+
+export function TrialProgress({ points }: { points: number }) {
+  const t = useGardenText();
+  const language = useLanguage();
+  const { data: user } = meQuery.useQuery({});
+  const subscribed = user?.tierSource === 'subscription';
+  const proUntil = !subscribed && user?.tierExpiresAt;
+  const missing = trial.cost - points;
+  const obstacle = subscribed
+    ? t('subscribed')
+    : missing > 0 && t(proUntil ? 'extensionShort' : 'trialShort', { points: formatPoints(missing) });
+  return (
+    <>
+      <Row justify="space-between" wrap>
+        <Text weight="semibold" color="heading">
+          {t('trial')}
+        </Text>
+        <Text variant="small" color="muted" tabular>
+          {trialProgress(points)}
+        </Text>
+      </Row>
+      <ProgressBar label={t('trial')} share={points / trial.cost} tone="positive" />
+      {obstacle ? (
+        <Text variant="small" color="muted">
+          {obstacle}
+        </Text>
+      ) : (
+        <TrialButton points={points} label={t(proUntil ? 'extendTrial' : 'startTrial')} />
+      )}
+      {!!proUntil && (
+        <Row>
+          <Pill
+            tone="technical"
+            icon="sparkles"
+            label={t('proUntil', { time: formatMoment(proUntil, language) })}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
