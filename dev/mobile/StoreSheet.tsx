@@ -3,6 +3,7 @@ import { formatMoney } from '@wontak/rules/format-number';
 import { products } from '@wontak/rules/products';
 import { createRef, useEffect, useImperativeHandle, useState } from 'react';
 import { Alert, Platform } from 'react-native';
+import { initialWindowMetrics, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { tierNames, usePlansText } from '@/components/membership/text';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -34,11 +35,16 @@ export const askHowPurchaseEnds = (productId: ProductId) =>
     sheet.current?.show(),
   );
 
+// The router provides the insets, and this sheet stands outside it.
+const insets = initialWindowMetrics?.insets ?? { top: 0, right: 0, bottom: 0, left: 0 };
+
 /** Stands where a store's payment sheet would. */
 export function StoreSheet() {
   const [question, show] = useState<Question>();
   useImperativeHandle(sheet, () => ({ show }), []);
-  return question && <OpenQuestion {...question} />;
+  return (
+    <SafeAreaInsetsContext value={insets}>{question && <OpenQuestion {...question} />}</SafeAreaInsetsContext>
+  );
 }
 
 // iOS shows no second modal beside an open one, such as the paywall. An alert does go on top.

@@ -12,6 +12,7 @@ import { Screen } from '../ui/Screen';
 import { ScreenScroll } from '../ui/ScreenScroll';
 import { Skeleton, SkeletonRows } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { InviteCard } from './InviteCard';
 import { MissionRow } from './MissionRow';
 import { PlantCard } from './PlantCard';
 import { useGardenText } from './text';
@@ -62,6 +63,7 @@ export function GardenScreen() {
             </>
           )}
         </Loadable>
+        <InviteCard />
       </ScreenScroll>
     </Screen>
   );
