@@ -1,12 +1,12 @@
 /** An API feature may import only from the layers before its own. */
 const featureLayers = [
-  ['market', 'alerts'],
+  ['market', 'alerts', 'notices'],
   ['membership'],
   ['portfolio', 'watchlist'],
   ['splits'],
   ['brokers', 'photo', 'conversations', 'dividends'],
   ['debates', 'analyses', 'stock-detail'],
-  ['follow-up', 'sign-in', 'account', 'notices'],
+  ['follow-up', 'sign-in', 'account'],
 ];
 
 const featureFolder = (names) => `^apps/api/src/features/(${names.join('|')})/`;

@@ -7,6 +7,7 @@ import { signInCodeIn } from './mail/inbox';
 import { lifelikePace } from './model/pace';
 import { APP_RETURN_URL } from './oidc/walk';
 import { startStack } from './stack';
+import { publishWelcomeOnce } from './welcome-notice';
 
 const webPort = process.env.WEB_PORT || '8081';
 const lanAddress = Object.values(networkInterfaces())
@@ -29,6 +30,7 @@ async function develop() {
     },
     onMail: (mail) => console.log(`Sign-in code for ${mail.to}: ${signInCodeIn(mail)}`),
   });
+  await publishWelcomeOnce(api.services);
   console.log(`\n  API       http://localhost:${api.port}/v1\n  Dev page  ${standIns.url}`);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit());
   if (process.argv.includes('--api-only')) return;

@@ -5,8 +5,9 @@ const stack = await stackForFile();
 const undecided = await stack.signIn({ consent: false });
 const routes = stack.api.endpoints.map(({ route }) => route);
 
-test('only signing in is open to the public', () => {
-  expect(routes.filter(({ access, path }) => access === 'public' && !path.startsWith('/auth/'))).toEqual([]);
+test('only signing in and who runs the service are open to the public', () => {
+  const open = routes.filter(({ access, path }) => access === 'public' && !path.startsWith('/auth/'));
+  expect(open.map(({ path }) => path)).toEqual(['/operator']);
 });
 
 test.for(routes.filter(({ access }) => access !== 'public'))(

@@ -131,7 +131,7 @@ describe('deletion', () => {
 
   test('it stops a running debate', async () => {
     const user = await stack.signIn();
-    model.misbehave(stallRoundTwo);
+    model.intercept(stallRoundTwo);
     const running = await debateUntil(user, endOfRoundOne);
     const mark = stack.logLines.length;
     await user.delete('/me');

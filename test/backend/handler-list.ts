@@ -6,6 +6,7 @@ import { followUpHandlers } from './handlers/follow-up';
 import { gardenHandlers } from './handlers/garden';
 import { marketHandlers } from './handlers/market';
 import { marketScreenHandlers } from './handlers/market-screens';
+import { noticeHandlers } from './handlers/notices';
 import { portfolioHandlers } from './handlers/portfolio';
 import { signInHandlers } from './handlers/sign-in';
 import { watchlistHandlers } from './handlers/watchlist';
@@ -19,6 +20,7 @@ export const handlers = [
   ...gardenHandlers,
   ...marketHandlers,
   ...marketScreenHandlers,
+  ...noticeHandlers,
   ...portfolioHandlers,
   ...signInHandlers,
   ...watchlistHandlers,

@@ -3,6 +3,7 @@ import type { User } from '@wontak/contracts/account';
 import type { Alert } from '@wontak/contracts/alerts';
 import type { Conversation } from '@wontak/contracts/conversations';
 import type { MissionId, PointEntry } from '@wontak/contracts/garden';
+import type { Notice } from '@wontak/contracts/notices';
 import type { Cash, Holding, Portfolio } from '@wontak/contracts/portfolio';
 import type { WatchItem } from '@wontak/contracts/watchlist';
 import { quotaRenewsAt } from '@wontak/rules/quotas';
@@ -24,6 +25,7 @@ export function createRecords(sample: SampleName) {
     points: 0,
     inviteCode: 'K7MP2XQA',
     invitedBy: null,
+    noticeSnoozeUntil: null,
     usage: { debates: 0, analyses: 0 },
     usageRenewsAt: quotaRenewsAt('debates', sampleNow).toISOString(),
     prechatToday: 0,
@@ -43,6 +45,7 @@ export function createRecords(sample: SampleName) {
     usdKrw: { rate: 1400, asOf: sampleNow.toISOString(), stale: false } as Portfolio['usdKrw'],
     missions: new Map<MissionId, { count: number; claimed: number }>(),
     pointEntries: [] as PointEntry[],
+    notice: null as Notice | null,
     watched: new Map<string, WatchItem>(),
     /** Newest first. */
     alerts: [] as Alert[],

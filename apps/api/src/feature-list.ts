@@ -7,9 +7,11 @@ import type { Feature } from './features/feature';
 import { followUpFeature } from './features/follow-up/feature';
 import { marketFeature } from './features/market/feature';
 import { membershipFeature } from './features/membership/feature';
+import { noticesFeature } from './features/notices/feature';
 import { portfolioFeature } from './features/portfolio/feature';
 import { readSnapshot } from './features/portfolio/read-portfolio';
 import { signInFeature } from './features/sign-in/feature';
+import { revokeProviderTokens } from './features/sign-in/provider-tokens';
 import { splitsFeature } from './features/splits/feature';
 import { followSplits } from './features/splits/follow-splits';
 import { watchlistFeature } from './features/watchlist/feature';
@@ -30,5 +32,6 @@ export const listFeatures = (services: Services): Feature[] => [
   debatesFeature({ ...services, portfolioOf: (userId) => readSnapshot(services, userId) }),
   followUpFeature(services),
   signInFeature(services),
-  accountFeature(services),
+  accountFeature({ ...services, revokeProviderTokens: (userId) => revokeProviderTokens(services, userId) }),
+  noticesFeature(services),
 ];

@@ -37,6 +37,15 @@ const Settings = z.object({
   HASH_SECRET: z.string().min(32),
   ENCRYPTION_KEY: z.hex().length(64),
 
+  /** Shown as written in the terms and the privacy policy. */
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_REGISTRATION: z.string().optional(),
+  OPERATOR_ADDRESS: z.string().optional(),
+  OPERATOR_CONTACT: z.string().optional(),
+  PRIVACY_OFFICER: z.string().optional(),
+  PRIVACY_MODEL_RECIPIENT: z.string().optional(),
+  PRIVACY_OTHER_RECIPIENTS: z.string().optional(),
+
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   SIGN_INS_PER_IP_HOUR: wholeNumber(60),

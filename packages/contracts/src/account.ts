@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ProductId } from './billing';
-import { Id, Instant } from './common';
+import { Id, Instant, typedText } from './common';
+import { limits } from './limits';
 import { Tier, TierSource } from './membership';
 import { defineRoute } from './route';
 
@@ -18,6 +19,8 @@ export const User = z.object({
   points: z.number().default(0),
   inviteCode: z.string().default(''),
   invitedBy: Id.nullable().default(null),
+  /** Null again once a new notice is published. */
+  noticeSnoozeUntil: Instant.nullable().default(null),
   /** Finished in this Seoul month. */
   usage: z.object({ debates: z.number(), analyses: z.number() }),
   usageRenewsAt: Instant,
@@ -34,3 +37,18 @@ export const giveConsent = defineRoute({
   access: 'beforeConsent',
   reply: User,
 });
+
+/** One line without invisible characters, bar the joiner inside an emoji. */
+export const DisplayName = z
+  .string()
+  .overwrite((name) => name.replace(/(?!\s|\u200d\p{So})[\p{Cc}\p{Cf}\u3164]/gu, '').replace(/\s+/g, ' '))
+  .pipe(typedText(limits.displayNameCharacters).min(1));
+
+export const updateMe = defineRoute({
+  method: 'PATCH',
+  path: '/me',
+  body: z.object({ displayName: DisplayName }),
+  reply: User,
+});
+
+export const deleteMe = defineRoute({ method: 'DELETE', path: '/me', access: 'beforeConsent' });

@@ -1,5 +1,6 @@
-import { getMe, giveConsent } from '@wontak/contracts/account';
+import { deleteMe, getMe, giveConsent, updateMe } from '@wontak/contracts/account';
 import type { Allowance } from '@wontak/contracts/membership';
+import { getOperator } from '@wontak/contracts/operator';
 import { allowanceOf } from '@wontak/rules/allowance';
 import { handle, refusal } from '../handle';
 import type { Records } from '../records';
@@ -11,4 +12,7 @@ export function requireAllowance({ user }: Records, allowance: Allowance) {
 export const accountHandlers = [
   handle(getMe, ({ user }) => user),
   handle(giveConsent, ({ user }) => Object.assign(user, { consentedAt: new Date().toISOString() })),
+  handle(updateMe, ({ user }, { body }) => Object.assign(user, body)),
+  handle(deleteMe, (records) => void (records.token = '')),
+  handle(getOperator, () => ({})),
 ];

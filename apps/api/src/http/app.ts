@@ -4,10 +4,11 @@ import { Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import type { Core } from '../core';
+import { wasDeleted } from '../features/account/deletion';
 import { findSession } from '../features/sign-in/sessions';
 import { describeCaller, guardAccess } from './caller';
-import { notFound, serverFault, tooLarge } from './common-refusals';
-import type { CallerVariables, Endpoint } from './endpoint';
+import { notFound, serverFault, signedOut, tooLarge } from './common-refusals';
+import type { CallerVariables, Endpoint, Session } from './endpoint';
 import { Refusal } from './refusal';
 import { webVersion } from './web-version';
 
@@ -19,8 +20,16 @@ const limitBody = (maxBytes: number) =>
     },
   });
 
+async function refusalFor({ db, log }: Core, error: Error, session?: Session) {
+  if (error instanceof Refusal) return error;
+  // A request that was let in just before its account was deleted then fails on a foreign key.
+  if (session && (await wasDeleted(db, session.userId).catch(() => false))) return signedOut();
+  log.error({ error }, 'request failed');
+  return serverFault();
+}
+
 export function createApp(core: Core, endpoints: Endpoint[]) {
-  const { settings, db, log } = core;
+  const { settings, db } = core;
   const app = new Hono<CallerVariables>();
 
   app.use(describeCaller(settings.PROXY_HOPS));
@@ -46,9 +55,8 @@ export function createApp(core: Core, endpoints: Endpoint[]) {
   if (settings.WEB_ROOT) app.route('/', webVersion(settings.WEB_ROOT));
 
   app.notFound((context) => context.json(notFound().toReply(context.var.language), 404));
-  app.onError((error, context) => {
-    if (!(error instanceof Refusal)) log.error({ error }, 'request failed');
-    const refusal = error instanceof Refusal ? error : serverFault();
+  app.onError(async (error, context) => {
+    const refusal = await refusalFor(core, error, context.var.session);
     return context.json(refusal.toReply(context.var.language), refusal.status);
   });
   return app;

@@ -7,14 +7,16 @@ import { signedOut } from '../../http/common-refusals';
 import { readBalance } from '../membership/points';
 import { readStanding } from '../membership/tier';
 import { readUsage } from '../membership/usage';
+import { readNotice } from '../notices/notices';
 
 export async function readProfile({ db, clock }: Core, userId: string): Promise<User> {
   const now = clock.now();
-  const [[user], standing, { points }, { prechat, ...usage }] = await Promise.all([
+  const [[user], standing, { points }, { prechat, ...usage }, notice] = await Promise.all([
     db.select().from(users).where(eq(users.id, userId)),
     readStanding(db, userId, now),
     readBalance(db, userId),
     readUsage(db, userId, now),
+    readNotice(db, userId),
   ]);
   if (!user) throw signedOut();
   return {
@@ -25,6 +27,7 @@ export async function readProfile({ db, clock }: Core, userId: string): Promise<
     consentedAt: user.consentedAt?.toISOString() ?? null,
     inviteCode: user.inviteCode,
     invitedBy: user.invitedBy,
+    noticeSnoozeUntil: notice?.snoozedUntil ?? null,
     ...standing,
     points,
     usage,
@@ -38,4 +41,8 @@ export async function recordConsent({ db, clock }: Core, userId: string) {
     .update(users)
     .set({ consentedAt: clock.now() })
     .where(and(eq(users.id, userId), isNull(users.consentedAt)));
+}
+
+export async function rename({ db }: Core, userId: string, displayName: string) {
+  await db.update(users).set({ displayName }).where(eq(users.id, userId));
 }
