@@ -64,6 +64,14 @@ export const Metric = z.enum([
   'cashWeight',
   'dollarWeight',
   'holdingWeight',
+  // A whole portfolio
+  'topThreeWeight',
+  'effectiveHoldings',
+  'sectorShare',
+  'fundWeight',
+  'assumedDollarMove',
+  'dollarRiseImpact',
+  'dollarFallImpact',
   // The last debate
   'previousPrice',
   'changeSincePrevious',
@@ -121,6 +129,7 @@ export const Gap = z.enum([
   'news',
   'exchangeRate',
   'weights',
+  'livePrices',
 ]);
 export type Gap = z.infer<typeof Gap>;
 

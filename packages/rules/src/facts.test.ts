@@ -37,7 +37,7 @@ describe('facts in words', () => {
       englishSubject: 'Apple',
     };
     expect(factLabel(fact, 'ko')).toBe('보유 비중 (애플)');
-    expect(factLabel(fact, 'en')).toBe('Weight of another holding (Apple)');
+    expect(factLabel(fact, 'en')).toBe('Weight of a holding (Apple)');
   });
 });
 

@@ -6,6 +6,7 @@ import { formatLargeMoney, formatMoney, formatNumber } from './format-number';
 import { accountMetrics } from './metrics/account';
 import { companyMetrics } from './metrics/company';
 import type { FactGroup, MetricDefinition } from './metrics/definition';
+import { portfolioMetrics } from './metrics/portfolio';
 import { riskMetrics } from './metrics/risk';
 import { trendMetrics } from './metrics/trend';
 
@@ -19,6 +20,7 @@ export const metrics: Record<Metric, MetricDefinition> = {
   ...riskMetrics,
   ...companyMetrics,
   ...accountMetrics,
+  ...portfolioMetrics,
 };
 
 /** In the order in which a sheet is read. */
@@ -55,6 +57,10 @@ export const gapWords: Record<Gap, Words> = {
   weights: {
     ko: '시세나 환율이 없는 자산은 내 비중 계산에서 빠졌어요',
     en: 'Your weights leave out assets that lack a price or an exchange rate',
+  },
+  livePrices: {
+    ko: '최신 시세나 환율을 받지 못한 자산은 마지막 값으로 계산했어요',
+    en: 'Some assets are valued at their last known price or exchange rate',
   },
 };
 

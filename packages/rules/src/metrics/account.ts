@@ -52,8 +52,14 @@ export const accountMetrics = {
     ],
   ),
   holdingWeight: user(
-    ['보유 비중', '내가 많이 담은 다른 종목이 전체 자산에서 차지하는 비율이에요.'],
-    ['Weight of another holding', 'The share of your assets in one of your other largest holdings.'],
+    [
+      '보유 비중',
+      '이 보유 종목이 현금을 포함한 전체 자산에서 차지하는 비율이에요. 여러 계좌에 나눠 담았다면 모두 더했어요.',
+    ],
+    [
+      'Weight of a holding',
+      "This holding's share of all your assets, with its rows from several accounts together.",
+    ],
   ),
   previousPrice: previous(
     [

@@ -21,8 +21,10 @@ export function properNames({ stock, facts }: FactSheet): ProperNames {
   const names = new Map<string, NameMeaning>();
   for (const fact of facts) {
     const owner = ownerOfFact(fact) ?? metricNames[fact.metric].implies;
+    // Apart from a sector's name, these words would stand for the debated stock's peers.
+    const endings = fact.metric === 'sectorShare' ? ['', ' 업종', ' 섹터', ' sector'] : [''];
     for (const name of [fact.subject, fact.englishSubject])
-      if (name) names.set(fold(withoutLegalForm(name)), { owner });
+      for (const ending of endings) if (name) names.set(fold(withoutLegalForm(name) + ending), { owner });
   }
   for (const name of [stock?.name, stock?.englishName, stock?.symbol.match(/^\d.*/)?.[0]]) {
     if (name) names.set(fold(name), { topics: ['stock'] });

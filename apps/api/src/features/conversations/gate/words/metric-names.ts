@@ -79,6 +79,14 @@ export const metricNames: Record<Metric, MetricName> = {
   dollarWeight: { topics: ['weight'], owner: 'dollars' },
   holdingWeight: { topics: ['weight'], owner: 'subject' },
 
+  topThreeWeight: { topics: ['weight'] },
+  effectiveHoldings: { topics: ['spread'] },
+  sectorShare: { topics: ['weight'], owner: 'subject' },
+  fundWeight: { topics: ['weight'] },
+  assumedDollarMove: { topics: ['exchangeRate'], implies: 'dollars', over: 'none' },
+  dollarRiseImpact: { topics: ['assets'], implies: 'dollars' },
+  dollarFallImpact: { topics: ['assets'], implies: 'dollars' },
+
   previousPrice: { topics: ['price', 'stock'], owner: 'lastDebate' },
   changeSincePrevious: { topics: move, owner: 'lastDebate', over: 'none' },
 };

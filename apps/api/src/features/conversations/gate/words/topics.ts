@@ -104,6 +104,7 @@ export const topicWords = {
     'of {your|the|total|all|their} {total |whole |entire |}{assets|portfolio|account|money|holdings|wealth|capital}|of assets|of {what|all|everything} you {own|have|hold}',
     yourHolding,
   ],
+  spread: ['실질 종목 수', 'effective number{| of holdings| of stocks}'],
   assets: [
     '<{총|전체 |내 |}자산{| 손실}|계좌|포트폴리오|{{총|전체 |내 |}자산|계좌|포트폴리오}{의|에서}',
     '{of |}{your |total |your total |the |}{assets|portfolio|account}|cost you|of {what|all|everything} you {own|have|hold}',
