@@ -1,8 +1,11 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import {
+  finishSocialSignIn,
+  listSignInProviders,
   SIGN_IN_CODE_MINUTES,
   signOut,
   startEmailSignIn,
+  startSocialSignIn,
   verifyEmailSignIn,
 } from '@wontak/contracts/sign-in';
 import { handle, refusal } from '../handle';
@@ -14,6 +17,16 @@ export const signInHandlers = [
   }),
   handle(verifyEmailSignIn, ({ signInCode, token }, { body }) => {
     if (body.code !== signInCode) throw refusal(400, 'wrong_code', 'That code is not right.');
+    return { token };
+  }),
+  handle(listSignInProviders, () => [{ id: 'kakao', label: { ko: '카카오', en: 'Kakao' } }]),
+  // The provider here approves at once, so its page is the way back.
+  handle(startSocialSignIn, (_, { body }) => {
+    const code = randomUUID();
+    return { url: `${body.returnTo}?code=${code}`, verifier: `verifier of ${code}` };
+  }),
+  handle(finishSocialSignIn, ({ token }, { body }) => {
+    if (body.verifier !== `verifier of ${body.code}`) throw refusal(400, 'sign_in_expired');
     return { token };
   }),
   handle(signOut, () => undefined),

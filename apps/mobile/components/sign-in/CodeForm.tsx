@@ -1,13 +1,17 @@
-import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_MINUTES, SignInCode } from '@wontak/contracts/sign-in';
+import {
+  SIGN_IN_CODE_DIGITS,
+  SIGN_IN_CODE_MINUTES,
+  SignInCode,
+  type Admission,
+} from '@wontak/contracts/sign-in';
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { fontFamilies } from '@/constants/fonts';
 import { typeScale } from '@/constants/theme';
 import { sendCodeMutation, verifyCodeMutation } from '@/lib/queries/sign-in';
-import { useAppDispatch } from '@/lib/store/hooks';
-import { sessionStarted } from '@/lib/store/session';
 import { useFailureMessage } from '@/lib/text/common-text';
+import type { InviteEntry } from '../invite/use-invite-entry';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Flex';
@@ -17,21 +21,28 @@ import { useSignInText } from './text';
 
 const isComplete = (code: string) => SignInCode.safeParse(code).success;
 
-export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmail(): void }) {
+interface CodeFormProps {
+  email: string;
+  invite: InviteEntry;
+  onAdmitted(admission: Admission): void;
+  onChangeEmail(): void;
+}
+
+export function CodeForm({ email, invite, onAdmitted, onChangeEmail }: CodeFormProps) {
   const t = useSignInText();
   const failureMessage = useFailureMessage();
-  const dispatch = useAppDispatch();
   const [code, setCode] = useState('');
   const [problem, setProblem] = useState<string>();
   const [verifyCode, verifying] = verifyCodeMutation.useMutation();
   const [sendCode, resending] = sendCodeMutation.useMutation();
-  const busy = verifying.isLoading || verifying.isSuccess;
+  const busy = invite.isChecking || verifying.isLoading || verifying.isSuccess;
 
   async function submit(entered: string) {
     if (busy) return;
     if (!isComplete(entered)) return setProblem(t('codeInvalid', { digits: SIGN_IN_CODE_DIGITS }));
-    const { data, error } = await verifyCode({ body: { email, code: entered } });
-    if (data) dispatch(sessionStarted(data.token));
+    if (!(await invite.confirm())) return;
+    const { data, error } = await verifyCode({ body: { email, code: entered, inviteCode: invite.code } });
+    if (data) onAdmitted(data);
     else setProblem(failureMessage(error));
   }
 

@@ -1,56 +1,33 @@
-import { useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
-import { useAppSelector } from '@/lib/store/hooks';
-import { selectSessionStatus } from '@/lib/store/session';
-import { CentredPage } from '../shell/CentredPage';
+import type { InviteOutcome } from '@wontak/contracts/invites';
+import type { Admission } from '@wontak/contracts/sign-in';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { selectSessionStatus, sessionStarted } from '@/lib/store/session';
+import { InviteOutcomePage } from '../invite/InviteOutcomePage';
 import { EntryGate } from '../shell/Gate';
-import { Banner } from '../ui/Banner';
-import { Column } from '../ui/Flex';
-import { Text } from '../ui/Text';
-import { CodeForm } from './CodeForm';
-import { EmailForm } from './EmailForm';
-import { RoundTable } from './RoundTable';
-import { useSignInText } from './text';
+import { SignInPage } from './SignInPage';
 
 export function SignInScreen() {
-  const t = useSignInText();
-  const { width, height } = useWindowDimensions();
-  const expired = useAppSelector(selectSessionStatus) === 'expired';
-  const [{ email, codeSent }, setProgress] = useState({ email: '', codeSent: false });
-  const scroll = useRef<ScrollView>(null);
+  const dispatch = useAppDispatch();
+  const { invite: linkedCode } = useLocalSearchParams<{ invite?: string }>();
+  const signedIn = useAppSelector(selectSessionStatus) === 'signedIn';
+  const [outcome, setOutcome] = useState<InviteOutcome | undefined>(
+    signedIn && linkedCode ? 'existingAccount' : undefined,
+  );
 
-  // The keyboard shortens the page; the form, not the picture, should stay in view.
-  useEffect(() => {
-    const keyboard = Keyboard.addListener('keyboardDidShow', () => scroll.current?.scrollToEnd());
-    return () => keyboard.remove();
-  }, []);
+  function enter({ token, invite }: Admission) {
+    // Otherwise a reload would look like a member opening an invite link.
+    if (invite) router.setParams({ invite: undefined, code: undefined });
+    setOutcome(invite);
+    dispatch(sessionStarted(token));
+  }
 
+  if (outcome && signedIn)
+    return <InviteOutcomePage outcome={outcome} onContinue={() => setOutcome(undefined)} />;
   return (
     <EntryGate step="/sign-in">
-      <CentredPage ref={scroll}>
-        <Column align="center" gap={14} style={styles.welcome}>
-          <RoundTable small={width < 350 || height < 720} />
-          <Column gap={4} style={styles.words}>
-            <Text role="heading" variant="title" align="center">
-              {t(codeSent ? 'checkMail' : 'tagline')}
-            </Text>
-            <Text color="muted" align="center">
-              {codeSent ? email : t('pitch')}
-            </Text>
-          </Column>
-        </Column>
-        {expired && !codeSent && <Banner icon="time-outline" message={t('expired')} />}
-        {codeSent ? (
-          <CodeForm email={email} onChangeEmail={() => setProgress({ email, codeSent: false })} />
-        ) : (
-          <EmailForm initialEmail={email} onSent={(to) => setProgress({ email: to, codeSent: true })} />
-        )}
-      </CentredPage>
+      <SignInPage linkedCode={linkedCode} onAdmitted={enter} />
     </EntryGate>
   );
 }
-
-const styles = StyleSheet.create({
-  welcome: { paddingTop: 24, paddingBottom: 8 },
-  words: { alignSelf: 'stretch' },
-});

@@ -16,9 +16,18 @@ export const useSignInText = defineText('signIn', {
     en: 'Enter an address like name@example.com.',
   },
   sendCode: { ko: '인증 코드 받기', en: 'Send code' },
-  noPassword: {
-    ko: '비밀번호 없이 로그인해요. 처음이면 계정이 만들어져요.',
-    en: 'No password needed. New here? This creates your account.',
+  or: { ko: '또는', en: 'or' },
+  continueWith: { ko: '{{provider}} 계속하기', en: 'Continue with {{provider}}' },
+  loadProviders: { ko: '다른 로그인 방법 불러오기', en: 'Load other ways to sign in' },
+  signingIn: { ko: '로그인하고 있어요', en: 'Signing you in' },
+  cancelled: { ko: '로그인을 취소했어요.', en: 'Sign-in was cancelled.' },
+  providerFailed: {
+    ko: '소셜 계정을 확인하지 못했어요. 잠시 후 다시 시도해 주세요.',
+    en: 'Your social account could not be confirmed. Please try again shortly.',
+  },
+  tookTooLong: {
+    ko: '시간이 많이 지났어요. 처음부터 다시 시도해 주세요.',
+    en: 'That took too long. Please start again.',
   },
   checkMail: { ko: '메일함을 확인해 주세요', en: 'Check your inbox' },
   code: { ko: '인증 코드', en: 'Sign-in code' },

@@ -1,10 +1,11 @@
 import { getMe, giveConsent } from '@wontak/contracts/account';
-import { signOut, startEmailSignIn, verifyEmailSignIn } from '@wontak/contracts/sign-in';
+import { listSignInProviders, signOut, startEmailSignIn, verifyEmailSignIn } from '@wontak/contracts/sign-in';
 import { clearDevice } from '../offline/clear-device';
-import { defineMutation } from '../store/api';
+import { defineMutation, defineQuery } from '../store/api';
 import { callBackend } from '../store/backend-calls';
 import type { AppThunk } from '../store/root-reducer';
 
+export const providersQuery = defineQuery(listSignInProviders);
 export const sendCodeMutation = defineMutation(startEmailSignIn);
 export const verifyCodeMutation = defineMutation(verifyEmailSignIn);
 export const consentMutation = defineMutation(giveConsent, { refetches: [getMe] });
