@@ -129,6 +129,7 @@ export function choicePage(label: string, language: Language, hasDebates?: boole
     <!doctype html>
     <html lang="${language}">
       <meta name="viewport" content="width=device-width" />
+      <link rel="icon" href="data:," />
       <title>${t('title')}</title>
       ${style}
       <form method="post" onsubmit="wait.hidden = event.submitter.value === 'cancel'">

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Share } from 'react-native';
 import { sessionToken } from '@/lib/platform/session-token';
@@ -6,11 +7,6 @@ import { letTimePass, openApp } from './support/open-app';
 import { press } from './support/screen';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-constants', () => ({
-  ...jest.requireActual('expo-constants'),
-  __esModule: true,
-  default: { executionEnvironment: 'bare', expoConfig: require('../../apps/mobile/app.json').expo },
-}));
 
 test('an auth session can be closed, and a finished one leads to the screen asked for', async () => {
   const { backend } = await openApp('/invite', { signedIn: false });
@@ -21,13 +17,13 @@ test('an auth session can be closed, and a finished one leads to the screen aske
   openAuthSessionAsync.mockImplementationOnce(async (url) => ({ type: 'success', url }));
   await press('Continue with Kakao');
   await letTimePass(1000);
-  expect(openAuthSessionAsync).toHaveBeenLastCalledWith(expect.any(String), 'wontak://sign-in');
+  expect(openAuthSessionAsync).toHaveBeenLastCalledWith(expect.any(String), createURL('sign-in'));
   expect(await sessionToken.read()).toBe(backend.records.token);
 
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await press('Share invite link');
   expect(share.mock.lastCall[0].message.match(/\S+:\/\/\S+/g)).toEqual([
     'https://wontak.example/sign-in?invite=K7MP2XQA',
-    'wontak://sign-in?invite=K7MP2XQA',
+    `${createURL('sign-in')}?invite=K7MP2XQA`,
   ]);
 });

@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { getInvites } from '@wontak/contracts/invites';
 import {
   finishSocialSignIn,
   listSignInProviders,
@@ -29,5 +30,6 @@ export const signInHandlers = [
     if (body.verifier !== `verifier of ${body.code}`) throw refusal(400, 'sign_in_expired');
     return { token };
   }),
+  handle(getInvites, () => ({ joined: 0, daysEarned: 0, friends: [] })),
   handle(signOut, () => undefined),
 ];

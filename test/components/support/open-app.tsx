@@ -24,14 +24,14 @@ export async function letTimePass(ms: number) {
 /** Starts the whole app at an address, on the in-memory backend and a fake clock. */
 export async function openApp(
   address: string,
-  { backend = createMemoryBackend(), language = 'en' as Language, billing = undefined } = {},
+  { backend = createMemoryBackend(), language = 'en' as Language, signedIn = true, billing = undefined } = {},
 ) {
   jest.useFakeTimers({ now: sampleNow });
   jest.clearAllTimers();
   jest.clearAllMocks();
   Object.assign(phone, { language, connected: true });
   await AsyncStorage.clear();
-  await sessionToken.write(backend.records.token);
+  await (signedIn ? sessionToken.write(backend.records.token) : sessionToken.clear());
 
   render(
     <AppProviders services={{ backend, billing, webUrl: 'https://wontak.example' }}>

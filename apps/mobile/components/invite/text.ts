@@ -48,7 +48,7 @@ export const useInviteText = defineText('invite', {
   },
   rewarded: { ko: `Pro ${DAYS}일을 받았어요`, en: `You have ${DAYS} days of Pro` },
   rewardedWhy: {
-    ko: '초대한 친구도 함께 받았어요. 기간이 끝나도 결제되지 않아요.',
+    ko: '초대한 친구도 함께 받았어요.\n기간이 끝나도 결제되지 않아요.',
     en: 'So does the friend who invited you. Nothing is charged when they end.',
   },
   notRewarded: { ko: '초대 혜택은 적용되지 않았어요', en: 'No invite reward this time' },

@@ -22,8 +22,7 @@ export function useOwnInvite() {
     },
     async share() {
       const lines = [t('message', { code, link: `${webUrl}/sign-in?invite=${code}` })];
-      if (Platform.OS !== 'web')
-        lines.push(t('appLink', { link: createURL('sign-in', { queryParams: { invite: code } }) }));
+      if (Platform.OS !== 'web') lines.push(t('appLink', { link: `${createURL('sign-in')}?invite=${code}` }));
       try {
         if ((await shareText(lines.join('\n'))) === 'copied') showToast(t('linkCopied'));
       } catch {

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { size } from '@/constants/theme';
 import { providersQuery } from '@/lib/queries/sign-in';
 import { useLanguage } from '@/lib/text/i18n';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import type { IconName } from '../ui/Icon';
@@ -43,9 +42,6 @@ export function ProviderButtons({ social }: { social: SocialSignIn }) {
       <Text variant="small" color="muted" align="center">
         {t('or')}
       </Text>
-      {!!social.problem && (
-        <Banner tone={social.wasCancelled ? 'neutral' : 'danger'} message={social.problem} />
-      )}
       {providers ? (
         <Row wrap gap={10}>
           {providers.map(buttonFor)}

@@ -37,19 +37,23 @@ export function SignInPage({ linkedCode, onAdmitted }: SignInPageProps) {
   const hasInviteField = invite.text !== undefined;
   const isEntering = social.isFinishing || (status === 'signedIn' && !codeSent);
 
-  // With the keyboard open or a wrong invite code, the fields matter more than the picture.
+  // With the keyboard open or a problem to read, the fields matter more than the picture.
   const scroll = useRef<ScrollView>(null);
   const fieldsTop = useRef(0);
+  const problem = invite.problem ?? social.problem;
   useEffect(() => {
     const showFields = () => scroll.current?.scrollTo({ y: fieldsTop.current });
-    if (invite.problem) showFields();
+    if (problem) showFields();
     const keyboard = Keyboard.addListener('keyboardDidShow', showFields);
     return () => keyboard.remove();
-  }, [invite.problem]);
+  }, [problem]);
 
   const forms = (
     <>
       {status === 'expired' && !codeSent && <Banner icon="time-outline" message={t('expired')} />}
+      {!!social.problem && (
+        <Banner tone={social.wasCancelled ? 'neutral' : 'danger'} message={social.problem} />
+      )}
       {hasInviteField && <InviteField invite={invite} />}
       {codeSent ? (
         <CodeForm

@@ -62,8 +62,8 @@ export function useSocialSignIn(invite: InviteEntry, onAdmitted: (admission: Adm
         (await AsyncStorage.getItem(DEPARTURE_KEY)) ?? '{}',
       );
       router.setParams(carried);
-      await AsyncStorage.removeItem(DEPARTURE_KEY);
       if (!code) return;
+      await AsyncStorage.removeItem(DEPARTURE_KEY);
       onAdmitted(
         await dispatch(
           callBackend(finishSocialSignIn, { body: { code, verifier, inviteCode: carried.invite } }),
@@ -74,9 +74,11 @@ export function useSocialSignIn(invite: InviteEntry, onAdmitted: (admission: Adm
       setAttempt({ error });
     }
   });
+  // Android may report its browser as closed just as the code arrives. The code wins, and is used once.
+  const answer = code ?? failure;
   useEffect(() => {
-    if (code || failure) void comeBack();
-  }, [code, failure]);
+    if (answer) void comeBack();
+  }, [answer]);
 
   const reason = SocialFailure.safeParse(failure).data;
   return {

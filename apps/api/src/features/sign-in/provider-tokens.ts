@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { setTimeout } from 'node:timers/promises';
 import type { Queryable } from '../../db/connect';
 import { providerTokens } from '../../db/schema/sign-in';
 import type { Secrets } from '../../secrets';
+import { waitAtMost } from '../market/cache/flights';
 import { requireProvider, type ProviderDeps } from './providers';
 
 const LONGEST_WAIT_MS = 3000;
@@ -37,5 +37,5 @@ export async function revokeProviderTokens(deps: ProviderDeps, userId: string) {
       log.error({ error, provider }, 'provider token was not revoked');
     }
   }
-  await Promise.race([revoke(), setTimeout(LONGEST_WAIT_MS, undefined, { ref: false })]);
+  await waitAtMost(LONGEST_WAIT_MS, revoke());
 }
