@@ -25,6 +25,8 @@ async function develop() {
       PUBLIC_URL: `http://localhost:${process.env.PORT || 8787}`,
       CORS_ORIGINS: expoHosts.map((host) => `http://${host}`).join(),
       APP_RETURN_URLS: [APP_RETURN_URL, ...expoHosts.map((host) => `exp://${host}/--/sign-in`)].join(),
+      // The sample market has no call limit, and at the real pace the sample investor takes seconds longer.
+      KIS_PACE_MS: process.env.KIS_BASE_URL ? undefined : '10',
       ...process.env,
       DATABASE_URL: await developmentDatabase(),
     },
