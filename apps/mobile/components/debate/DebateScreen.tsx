@@ -65,10 +65,7 @@ function Debate({ id, stock, shown: { status, failure, sheet, messages }, saved 
   const [sharing, setSharing] = useState(false);
   const share = () => setSharing(true);
   const prechatId = (live ?? saved)?.prechatId ?? null;
-  const followUp = useFollowUp(saved);
-  const conclusion = saved?.conclusion
-    ? { ...saved.conclusion, conditions: (followUp ?? saved.conclusion).conditions }
-    : null;
+  const { followUp, conclusion } = useFollowUp(saved);
   const title = t('debateOn', { stock: stockName(stock, useLanguage()) });
 
   return (

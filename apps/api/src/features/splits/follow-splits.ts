@@ -3,7 +3,6 @@ import { DAY_MS, seoulDay } from '@wontak/rules/seoul';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { trustedPrices } from '../../db/schema/splits';
-import { daysAround, HISTORY_DAYS } from '../market/daily-series';
 import { inGroupsOf } from '../market/in-groups';
 import { carriesOn, inspect } from './inspect';
 import type { SplitDeps } from './record-split';
@@ -12,7 +11,7 @@ const AT_ONCE = 10;
 /** Sorts a stock that was never seen before all others. */
 const NEW = -1;
 
-/** How many stocks' candles one run may read, at two calls each, or six for a year. */
+/** How many stocks' candles one run may read, at two calls each. */
 interface Allowance {
   /** Quotes that do not carry on from the last. Any more are held for this run. */
   suspects?: number;
@@ -64,11 +63,7 @@ export async function followSplits(
   const cleared = new Set<Quote>();
   async function settle(quote: Quote) {
     const seen = lastSeen.get(quote.symbol);
-    // The first daily inspection reaches as far back as past dividends are shown.
-    const since =
-      daily && !seen?.inspectedAt
-        ? daysAround(now, HISTORY_DAYS).from
-        : seen && seoulDay(seen.inspectedAt ?? seen.seenAt);
+    const since = seen && seoulDay(seen.inspectedAt ?? seen.seenAt);
     const history = await inspect(deps, quote, { seen, since, background }).catch((error: unknown) =>
       deps.log.error({ error, symbol: quote.symbol }, 'splits not checked'),
     );
