@@ -23,7 +23,7 @@ export function createStoreStandIn(clock: Clock) {
   function sell(customer: string, productId: ProductId, purchasedAt = clock.now()) {
     const sale: Sale = {
       receipt: randomUUID(),
-      subscriptionId: `subscription-of-${customer}`,
+      subscriptionId: customer,
       productId,
       purchasedAt,
       expiresAt: endOfPeriod(productId, purchasedAt),
@@ -50,7 +50,10 @@ export function createStoreStandIn(clock: Clock) {
     return sale;
   }
 
-  const verifier: ReceiptVerifier = { verify: async (receipt) => salesByReceipt.get(receipt) };
+  const verifier: ReceiptVerifier = {
+    verify: async (receipt) => salesByReceipt.get(receipt),
+    latest: async (customer) => current(customer) ?? undefined,
+  };
 
   const app = new Hono()
     .basePath('/store')

@@ -151,6 +151,17 @@ describe('a subscription', () => {
     expect(await standing(await stack.signIn({ email: user.email }))).toEqual(['pro', 'trial', 9]);
   });
 
+  test('renews with no app open, unless it was cancelled', async () => {
+    clock.set('2027-07-01T12:00:00+09:00');
+    const members = [await stack.signIn(), await stack.signIn()];
+    for (const member of members) await subscribe(stack, member);
+    await stack.control.post('/unsubscribe', { email: members[1].email });
+    clock.advanceDays(32);
+    await stack.runJob('collect-renewals');
+    expect(await standing(await stack.signIn(members[0]))).toEqual(['pro', 'subscription', 30]);
+    expect(await standing(await stack.signIn(members[1]))).toEqual(['free', 'none', null]);
+  });
+
   test('changes plan, and an earlier receipt does not change it back', async () => {
     const user = await stack.signIn();
     const earlier = await subscribe(stack, user, 'premium_yearly');

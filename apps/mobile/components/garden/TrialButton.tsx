@@ -16,18 +16,19 @@ export function TrialButton({
 }: { points: number } & Pick<ButtonProps, 'label' | 'kind' | 'icon'>) {
   const t = useGardenText();
   const dispatch = useAppDispatch();
-  const [editKey, setEditKey] = useState<string>();
+  const [question, setQuestion] = useState<{ editKey: string; pointsLeft: number }>();
+  const ask = () => setQuestion({ editKey: randomUUID(), pointsLeft: points - trial.cost });
   return (
     <>
-      <OnlineButton tone="positive" onPress={() => setEditKey(randomUUID())} {...look} />
-      {!!editKey && (
+      <OnlineButton tone="positive" onPress={ask} {...look} />
+      {question && (
         <ConfirmSheet
           open
           title={t('trialQuestion')}
-          message={t('trialDetail', { points: formatPoints(points - trial.cost) })}
+          message={t('trialDetail', { points: formatPoints(question.pointsLeft) })}
           confirmLabel={t('spend')}
-          onConfirm={() => dispatch(startTrial(editKey)).then(() => showToast(t('trialStarted')))}
-          onClose={() => setEditKey(undefined)}
+          onConfirm={() => dispatch(startTrial(question.editKey)).then(() => showToast(t('trialStarted')))}
+          onClose={() => setQuestion(undefined)}
         />
       )}
     </>

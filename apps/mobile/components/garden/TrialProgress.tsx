@@ -2,8 +2,8 @@ import { formatMoment } from '@wontak/rules/format-date';
 import { trial } from '@wontak/rules/garden';
 import { meQuery } from '@/lib/queries/account';
 import { useLanguage } from '@/lib/text/i18n';
+import { Banner } from '../ui/Banner';
 import { Row } from '../ui/Flex';
-import { Pill } from '../ui/Pill';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { formatPoints, trialProgress, useGardenText } from './text';
@@ -21,6 +21,13 @@ export function TrialProgress({ points }: { points: number }) {
     : missing > 0 && t(proUntil ? 'extensionShort' : 'trialShort', { points: formatPoints(missing) });
   return (
     <>
+      {!!proUntil && (
+        <Banner
+          tone="technical"
+          icon="sparkles-outline"
+          message={t('proUntil', { time: formatMoment(proUntil, language) })}
+        />
+      )}
       <Row justify="space-between" wrap>
         <Text weight="semibold" color="heading">
           {t('trial')}
@@ -35,16 +42,11 @@ export function TrialProgress({ points }: { points: number }) {
           {obstacle}
         </Text>
       ) : (
-        <TrialButton points={points} label={t(proUntil ? 'extendTrial' : 'startTrial')} />
-      )}
-      {!!proUntil && (
-        <Row>
-          <Pill
-            tone="technical"
-            icon="sparkles"
-            label={t('proUntil', { time: formatMoment(proUntil, language) })}
-          />
-        </Row>
+        <TrialButton
+          points={points}
+          kind={proUntil ? 'tinted' : 'filled'}
+          label={t(proUntil ? 'extendTrial' : 'startTrial')}
+        />
       )}
     </>
   );

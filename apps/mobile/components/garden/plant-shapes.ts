@@ -16,8 +16,8 @@ interface Branch {
 const stem = (height: number, leaves: number, leafLength: number, bare: number): Branch => ({
   curve: [
     [0, 4],
-    [-5, -height / 2],
-    [2, -height],
+    [-height / 20, -height / 2],
+    [height / 60, -height],
   ],
   width: 3 + height / 45,
   leaves,
@@ -25,18 +25,18 @@ const stem = (height: number, leaves: number, leafLength: number, bare: number):
   bare,
 });
 
-const bough = (from: number, tip: Point, leaves: number): Branch => ({
+const bough = (from: number, tip: Point, leaves: number, leafLength = 23): Branch => ({
   curve: [[-1.5, from], [tip[0] * 0.65, from - 7], tip],
   width: 4,
   leaves,
-  leafLength: 21,
+  leafLength,
   bare: 0.45,
 });
 
 const youngTree = [
-  bough(-36, [-31, -68], 5),
-  bough(-48, [30, -78], 5),
-  { ...stem(112, 6, 23, 0.66), width: 8 },
+  bough(-34, [-38, -64], 6, 25),
+  bough(-46, [37, -76], 6, 25),
+  { ...stem(118, 8, 29, 0.6), width: 8 },
 ];
 
 const grownTree = [
@@ -44,12 +44,12 @@ const grownTree = [
   bough(-42, [45, -68], 6),
   bough(-66, [-33, -102], 6),
   bough(-74, [33, -106], 6),
-  { ...stem(126, 6, 21, 0.72), width: 11 },
+  { ...stem(126, 6, 24, 0.72), width: 11 },
 ];
 
 const branches: Record<PlantStage, Branch[]> = {
   seed: [],
-  sprout: [stem(36, 2, 33, 1)],
+  sprout: [stem(36, 2, 38, 1)],
   seedling: [stem(66, 4, 37, 0.42)],
   sapling: [stem(102, 6, 46, 0.24)],
   youngTree,

@@ -11,7 +11,7 @@ const cost = formatPoints(trial.cost);
 export const trialProgress = (points: number) => `${Math.min(points, trial.cost)} / ${cost}`;
 
 export const useGardenText = defineText('garden', {
-  motto: { ko: '기록이 쌓일수록 나무가 자라요', en: 'Your tree grows with every record you keep' },
+  motto: { ko: '기록이 쌓일수록 나무가 자라요', en: 'Small habits grow a tree' },
   myPoints: { ko: '내 포인트', en: 'My points' },
   streak: { ko: '{{n}}일 연속 출석 중', en: '{{n}}-day streak' },
   noStreak: { ko: '출석으로 물을 주세요', en: 'Check in to water it' },
@@ -28,9 +28,9 @@ export const useGardenText = defineText('garden', {
   missions: { ko: '오늘의 미션', en: "Today's missions" },
   missionsReset: {
     ko: '미션은 자정에 새로 시작해요. 포인트는 그 전에 받아 주세요.',
-    en: 'Claim your points before missions reset at midnight KST.',
+    en: 'Claim by midnight KST, when missions reset.',
   },
-  checkin: { ko: '오늘의 출석', en: 'Daily check-in' },
+  checkin: { ko: '오늘의 출석', en: 'Daily visit' },
   debate: { ko: '토론 마치기', en: 'Finish a debate' },
   note: { ko: '메모 남기기', en: 'Write a note' },
   checkIn: { ko: '출석하기', en: 'Check in' },

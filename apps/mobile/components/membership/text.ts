@@ -19,11 +19,11 @@ export const useMembershipText = defineText('membership', {
   needsPaidTier: { ko: '심층 분석은 Pro부터 쓸 수 있어요', en: 'Deep analysis starts with Pro' },
   refills: { ko: '{{day}}에 {{n}}회가 다시 채워져요', en: 'You get {{n}} more on {{day}}' },
   debatesBenefit: {
-    ko: `매달 토론 최대 ${quotas.premium.debates}회`,
-    en: `Up to ${quotas.premium.debates} debates a month`,
+    ko: `매달 토론 ${quotas.pro.debates}회부터 ${quotas.premium.debates}회까지`,
+    en: `${quotas.pro.debates} to ${quotas.premium.debates} debates a month`,
   },
-  analysesBenefit: { ko: '종목과 내 포트폴리오 심층 분석', en: 'Deep analysis of stocks and your portfolio' },
-  prechatBenefit: { ko: '사회자에게 무제한 질문', en: 'Unlimited questions to the moderator' },
+  analysesBenefit: { ko: '종목과 내 포트폴리오 심층 분석', en: 'Deep stock and portfolio analysis' },
+  prechatBenefit: { ko: '사회자에게 무제한 질문', en: 'Unlimited moderator questions' },
   askModerator: { ko: '사회자에게 물어보기', en: 'Ask the moderator' },
 });
 

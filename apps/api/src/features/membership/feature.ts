@@ -5,7 +5,7 @@ import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../feature';
 import { claimReward, readGarden } from './missions';
 import { readPointHistory } from './points';
-import { redeem, type BillingDeps } from './subscriptions';
+import { collectRenewals, redeem, type BillingDeps } from './subscriptions';
 import { startTrial } from './trial';
 
 export function membershipFeature(deps: BillingDeps): Feature {
@@ -28,5 +28,6 @@ export function membershipFeature(deps: BillingDeps): Feature {
       }),
       endpoint(redeemReceipt, ({ userId, body }) => redeem(deps, userId, body.receipt)),
     ],
+    jobs: [{ name: 'collect-renewals', cron: '*/30 * * * *', run: () => collectRenewals(deps) }],
   };
 }

@@ -1,4 +1,5 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { DAY_MS } from '@wontak/rules/seoul';
+import { and, between, eq, lt } from 'drizzle-orm';
 import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
 import { entitlements } from '../../db/schema/membership';
@@ -36,18 +37,48 @@ async function recordPurchase(db: Queryable, userId: string, purchase: VerifiedP
   if (!owned) throw receiptTaken();
 }
 
-export async function redeem({ db, clock, receiptVerifier }: BillingDeps, userId: string, receipt: string) {
-  if (!receiptVerifier) throw noBilling();
-  const purchase = await receiptVerifier.verify(receipt);
-  if (!purchase) throw receiptInvalid();
-  const now = clock.now();
-  if (purchase.expiresAt <= now) throw receiptExpired();
-
-  await db.transaction(async (transaction) => {
+const applyPurchase = (db: Queryable, userId: string, purchase: VerifiedPurchase, now: Date) =>
+  db.transaction(async (transaction) => {
     await lockEntitlements(transaction, userId);
     const before = await subscribedUntil(transaction, userId, now);
     await recordPurchase(transaction, userId, purchase);
     const after = await subscribedUntil(transaction, userId, now);
     if (after !== before) await postponeProDays(transaction, userId, after - before, now);
   });
+
+export async function redeem({ db, clock, receiptVerifier }: BillingDeps, userId: string, receipt: string) {
+  if (!receiptVerifier) throw noBilling();
+  const purchase = await receiptVerifier.verify(receipt);
+  if (!purchase) throw receiptInvalid();
+  const now = clock.now();
+  if (purchase.expiresAt <= now) throw receiptExpired();
+  await applyPurchase(db, userId, purchase, now);
+}
+
+/** A store may charge a little early, and goes on trying a declined card. */
+const RENEWAL_WINDOW = { earlyMs: DAY_MS, lateMs: 3 * DAY_MS };
+
+/** Asks the store about subscriptions near their end, so that a renewal does not wait for the app to be opened. */
+export async function collectRenewals({ db, clock, log, receiptVerifier }: BillingDeps) {
+  if (!receiptVerifier) return;
+  const now = clock.now().getTime();
+  const ending = await db
+    .select()
+    .from(entitlements)
+    .where(
+      between(
+        entitlements.endsAt,
+        new Date(now - RENEWAL_WINDOW.lateMs),
+        new Date(now + RENEWAL_WINDOW.earlyMs),
+      ),
+    );
+  for (const { userId, subscriptionId } of ending) {
+    if (!subscriptionId) continue;
+    try {
+      const purchase = await receiptVerifier.latest(subscriptionId);
+      if (purchase) await applyPurchase(db, userId, purchase, clock.now());
+    } catch (error) {
+      log.error({ error }, 'a renewal could not be checked');
+    }
+  }
 }

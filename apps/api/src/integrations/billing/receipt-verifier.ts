@@ -12,4 +12,6 @@ export interface VerifiedPurchase {
 export interface ReceiptVerifier {
   /** Gives undefined for a receipt that the store did not issue, and rejects when the store cannot be asked. */
   verify(receipt: string): Promise<VerifiedPurchase | undefined>;
+  /** The newest purchase of a subscription that is still running. */
+  latest(subscriptionId: string): Promise<VerifiedPurchase | undefined>;
 }
