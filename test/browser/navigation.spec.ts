@@ -56,14 +56,14 @@ test('language and theme outlast a reload', async ({ page, user }) => {
   await page.goto('/account');
   await expect(shown(page, user.email)).toBeVisible();
   await expect(page.getByTestId('tier-card')).toContainText('Free');
-  await button(page, /^Theme/).click();
+  await button(page, 'Settings').click();
   await page.getByRole('radio', { name: 'Dark' }).click();
-  await button(page, /^Language/).click();
   await page.getByRole('radio', { name: '한국어' }).click();
-  await expect(heading(page, '계정')).toBeVisible();
+  await expect(heading(page, '설정')).toBeVisible();
   await expectAccessible(page);
 
   await page.reload();
+  await button(page, '뒤로').click();
   await expect(heading(page, '계정')).toBeVisible();
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
 });

@@ -13,3 +13,7 @@ function watchClock(onChange: () => void) {
 
 /** Today in Seoul, kept current on a screen that stays open overnight. */
 export const useToday = () => useSyncExternalStore(watchClock, () => seoulDay(new Date()));
+
+/** Whether the device's clock has yet to reach this instant. */
+export const useIsBefore = (instant?: string | null) =>
+  useSyncExternalStore(watchClock, () => !!instant && Date.now() < Date.parse(instant));

@@ -22,7 +22,7 @@ const losses = [
 export function DeleteAccountSheet(sheet: Pick<SheetProps, 'open' | 'onClose'>) {
   const t = useDeletionText();
   const dispatch = useAppDispatch();
-  const subscribed = meQuery.useQuery({}).data?.tierSource === 'subscription';
+  const subscribed = meQuery.useQuery({}, { skip: !sheet.open }).data?.tierSource === 'subscription';
 
   async function confirm() {
     await dispatch(deleteAccount());

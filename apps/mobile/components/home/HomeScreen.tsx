@@ -3,6 +3,7 @@ import { countUnreadAlerts } from '@wontak/contracts/alerts';
 import { listConversations } from '@wontak/contracts/conversations';
 import { listRevisits } from '@wontak/contracts/follow-up';
 import { getGarden } from '@wontak/contracts/garden';
+import { getNotice } from '@wontak/contracts/notices';
 import { formatDayWithWeekday } from '@wontak/rules/format-date';
 import { meQuery } from '@/lib/queries/account';
 import { useRefresh } from '@/lib/store/use-refresh';
@@ -11,6 +12,7 @@ import { useToday } from '@/lib/use-today';
 import { AlertBell } from '../alerts/AlertBell';
 import { RevisitCard } from '../follow-up/RevisitCard';
 import { CheckInCard } from '../garden/CheckInCard';
+import { NoticePopup } from '../notice/NoticePopup';
 import { useShellText } from '../shell/text';
 import { TabHeader } from '../ui/Headers';
 import { OfflineNotice } from '../ui/OfflineNotice';
@@ -18,9 +20,10 @@ import { Screen } from '../ui/Screen';
 import { ScreenScroll } from '../ui/ScreenScroll';
 import { NewDebateCard } from './NewDebateCard';
 import { RecentDebates } from './RecentDebates';
+import { WebVersionLink } from './WebVersionLink';
 
 /** What the cards read. Each card fetches for itself, so that one failure leaves the others standing. */
-const shownRoutes = [getMe, countUnreadAlerts, listConversations, listRevisits, getGarden];
+const shownRoutes = [getMe, countUnreadAlerts, listConversations, listRevisits, getGarden, getNotice];
 
 export function HomeScreen() {
   const shell = useShellText();
@@ -36,7 +39,9 @@ export function HomeScreen() {
         <RevisitCard />
         <CheckInCard />
         <RecentDebates />
+        <WebVersionLink />
       </ScreenScroll>
+      <NoticePopup />
     </Screen>
   );
 }

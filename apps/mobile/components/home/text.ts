@@ -6,6 +6,7 @@ export const useHomeText = defineText('home', {
   left: { ko: '{{n}}회 남음', en: '{{n}} left' },
   newDebate: { ko: '새 토론', en: 'New debate' },
   recent: { ko: '최근 토론', en: 'Recent debates' },
+  openWeb: { ko: '웹 버전 열기', en: 'Open web version' },
   meetCast: { ko: '원탁에 앉는 AI를 소개해요', en: 'Meet the AI at the table' },
   risk: {
     ko: '내 계좌가 얼마나 흔들릴 수 있는지 따져요',

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { size } from '@/constants/theme';
 import { openLegalPage } from '@/lib/platform/web-version';
@@ -8,19 +9,20 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useLegalText } from './text';
 
-export function LegalLinks({ withDisclaimer }: { withDisclaimer?: boolean }) {
+export function LegalLinks({ children }: { children?: ReactNode }) {
   const t = useLegalText();
   const { webUrl } = useServices();
   return (
     <Row wrap gap={0} justify="center">
       <SmallLink label={t('terms')} onPress={() => openLegalPage(webUrl, 'terms')} />
       <SmallLink label={t('privacy')} onPress={() => openLegalPage(webUrl, 'privacy')} />
-      {withDisclaimer && <SmallLink label={t('disclaimer')} onPress={() => router.push('/legal')} />}
+      <SmallLink label={t('disclaimer')} onPress={() => router.push('/legal')} />
+      {children}
     </Row>
   );
 }
 
-function SmallLink({ label, onPress }: { label: string; onPress(): void }) {
+export function SmallLink({ label, onPress }: { label: string; onPress(): void }) {
   return (
     <Touchable role="link" style={styles.link} onPress={onPress}>
       <Text variant="caption" color="muted" style={styles.label}>

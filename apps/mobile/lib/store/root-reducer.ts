@@ -13,6 +13,7 @@ import { repliesSlice } from '../offline/replies';
 import { replyPersistence } from '../offline/reply-storage';
 import type { Services } from '../services';
 import { api } from './api';
+import { closedNoticeSlice } from './closed-notice';
 import { connectionSlice } from './connection';
 import { debatesSlice } from './debates';
 import { paywallSlice } from './paywall';
@@ -29,6 +30,7 @@ export const rootReducer = combineSlices(
   sessionSlice,
   connectionSlice,
   paywallSlice,
+  closedNoticeSlice,
   runsSlice,
   debatesSlice,
   prechatsSlice,
