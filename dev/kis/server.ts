@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Clock } from '@wontak/api/clock';
 import { Hono } from 'hono';
+import { createCustomers } from '../brokers/customers';
+import { balanceCalls } from './calls/balances';
 import { krxPriceCalls } from './calls/krx-prices';
 import { krxReferenceCalls } from './calls/krx-reference';
 import { levelCalls } from './calls/levels';
@@ -10,7 +12,7 @@ import { createFaults } from './faults';
 import { createSampleMarket } from './market/sample-market';
 import { masterZip } from './master-files';
 import { refusal } from './refusals';
-import { createTokenDesk, OPERATOR_KEY } from './tokens';
+import { createTokenDesk } from './tokens';
 
 const callGroups = [krxPriceCalls, krxReferenceCalls, usPriceCalls, usReferenceCalls, levelCalls];
 
@@ -20,9 +22,10 @@ const holdsNextPageKey = (fields: object) =>
 /** KIS's Open API and master files, over an invented market. */
 export function createKisStandIn(clock: Clock) {
   const market = createSampleMarket(clock);
-  const tokens = createTokenDesk(clock, [OPERATOR_KEY]);
+  const customers = createCustomers('kis');
+  const tokens = createTokenDesk(clock, customers.secretOf);
   const faults = createFaults();
-  const served = callGroups.flatMap((group) => group(market));
+  const served = [...callGroups.flatMap((group) => group(market)), ...balanceCalls(customers)];
   const calls: { trId: string; query: Record<string, string> }[] = [];
   const app = new Hono();
 
@@ -63,6 +66,7 @@ export function createKisStandIn(clock: Clock) {
 
   return {
     app,
+    customers,
     /** Every data call so far, the refused ones too. */
     calls,
     tokenIssues: tokens.issues,

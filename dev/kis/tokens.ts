@@ -10,9 +10,10 @@ const SAME_TOKEN_MS = 6 * HOUR_MS;
 type Fields = Partial<Record<string, string>>;
 
 /** KIS's token rules. A token carries its own issue time and signature, so it outlives a restart. */
-export function createTokenDesk(clock: Clock, keys: (typeof OPERATOR_KEY)[]) {
+export function createTokenDesk(clock: Clock, customerSecretOf: (appKey: string) => string | undefined) {
   const issues: { appKey: string; askedAt: number; issuedAt: number }[] = [];
-  const secretOf = (appKey: string) => keys.find((key) => key.appKey === appKey)?.appSecret;
+  const secretOf = (appKey: string) =>
+    appKey === OPERATOR_KEY.appKey ? OPERATOR_KEY.appSecret : customerSecretOf(appKey);
 
   const tokenFor = (appKey: string, issuedAt: number) =>
     `${issuedAt}.${createHmac('sha512', appKey).update(String(issuedAt)).digest('base64url')}`;

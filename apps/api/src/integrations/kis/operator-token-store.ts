@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Core } from '../../core';
 import { kisTokens } from '../../db/schema/kis';
-import type { TokenStore } from './client/access-token';
+import type { TokenStore } from '../broker/token-keeper';
 
 /** Shares the operator's token among all processes. While it holds a connection it asks for no other. */
 export function createOperatorTokenStore({ db, secrets, log }: Core, keyHash: string): TokenStore {

@@ -1,5 +1,6 @@
 import pRetry from 'p-retry';
-import { createTokenKeeper, type TokenOptions } from './access-token';
+import { createTokenKeeper } from '../../broker/token-keeper';
+import { issueToken, type TokenOptions } from './access-token';
 import { KisError, type KisFault } from './kis-error';
 import { readCalls, type ReadCall } from './read-calls';
 import { send, type KisReply } from './send';
@@ -25,7 +26,7 @@ const retryOn = <Result>(fault: KisFault, schedule: typeof ONCE_MORE, attempt: (
 /** Makes the listed read calls with one key, the operator's or a user's. */
 export function createKisClient({ pace, timeoutMs = 4000, ...options }: KisClientOptions) {
   const { baseUrl, credentials } = options;
-  const tokens = createTokenKeeper(options, timeoutMs);
+  const tokens = createTokenKeeper(options, () => issueToken(options, timeoutMs));
 
   async function attempt(call: ReadCall, query: Query, continued: boolean) {
     const { path, trId } = readCalls[call];

@@ -20,6 +20,8 @@ export const readCalls = {
   usDividendDates: { trId: 'HHDFS78330900', path: `${OVERSEAS}/quotations/rights-by-ice` },
   usDividendAmounts: { trId: 'CTRGT011R', path: `${OVERSEAS}/quotations/period-rights` },
   worldLevels: { trId: 'FHKST03030100', path: `${OVERSEAS}/quotations/inquire-daily-chartprice` },
+  krxBalance: { trId: 'TTTC8434R', path: `${DOMESTIC}/trading/inquire-balance` },
+  usBalance: { trId: 'CTRP6504R', path: '/uapi/overseas-stock/v1/trading/inquire-present-balance' },
 } as const;
 
 export type ReadCall = keyof typeof readCalls;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { faultOf, KisError } from './kis-error';
 
-const NO_ROWS = 'KIOK0560';
+export const NO_ROWS = 'KIOK0560';
 
 const KisReply = z
   .looseObject({

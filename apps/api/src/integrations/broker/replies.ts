@@ -1,0 +1,26 @@
+import { canonicalSymbol } from '@wontak/contracts/common';
+import { mergeLots } from '@wontak/rules/money';
+import { z } from 'zod';
+import { BrokerError, type Position } from './broker';
+
+export const Decimal = z
+  .string()
+  .overwrite((text) => text.trim().replace(/^\+/, ''))
+  .regex(/^-?\d+(\.\d+)?$/);
+
+/** A reply that lacks a figure fails the sync. Read as zero, it would delete a holding. */
+export function readReply<Shape>(schema: z.ZodType<Shape>, reply: unknown) {
+  const parsed = schema.safeParse(reply);
+  if (parsed.success) return parsed.data;
+  throw new BrokerError('broker_unavailable', `UNREADABLE ${parsed.error.issues[0]?.path.join('.')}`);
+}
+
+/** Joins the lots of each stock, and leaves out what is sold. */
+export function toPositions(lots: Position[]): Position[] {
+  const held = lots.filter(({ quantity }) => Number(quantity) > 0);
+  return [...Map.groupBy(held, ({ symbol }) => canonicalSymbol(symbol))]
+    .flatMap(([symbol, [first, ...others]]) =>
+      first ? { ...first, ...mergeLots(first, ...others), symbol, name: first.name.trim() || symbol } : [],
+    )
+    .filter(({ quantity }) => quantity !== '0');
+}
