@@ -9,6 +9,7 @@ import { startInbox, type ReceivedMail } from './mail/inbox';
 import type { Pace } from './model/pace';
 import { createModelStandIn, modelSettingsAt } from './model/server';
 import { createOidcStandIn } from './oidc/server';
+import { createTossStandIn } from './toss/server';
 
 export interface StandInOptions {
   port?: number;
@@ -23,6 +24,7 @@ export async function startStandIns(
 ) {
   const inbox = await startInbox(onMail);
   const kis = createKisStandIn(clock);
+  const toss = createTossStandIn(clock);
   const store = createStoreStandIn(clock);
   const model = createModelStandIn(modelPace);
 
@@ -30,6 +32,7 @@ export async function startStandIns(
   const app = new Hono({ router: new TrieRouter() });
   app.route('/', store.app);
   app.route('/kis', kis.app);
+  app.route('/toss', toss.app);
   app.route('/model/v1', model.app);
   const server = await listen(app, { port, host: '127.0.0.1' });
   const url = `http://127.0.0.1:${server.port}`;
@@ -45,6 +48,7 @@ export async function startStandIns(
     model,
     oidc,
     store,
+    toss,
     settings: {
       SMTP_URL: inbox.url,
       MAIL_FROM: 'Wontak <no-reply@wontak.test>',
@@ -53,6 +57,8 @@ export async function startStandIns(
       KIS_MASTER_URL: `${url}/kis/master`,
       KIS_APP_KEY: OPERATOR_KEY.appKey,
       KIS_APP_SECRET: OPERATOR_KEY.appSecret,
+      TOSS_BASE_URL: `${url}/toss`,
+      OUTBOUND_IPS: '203.0.113.24',
     },
     async stop() {
       await Promise.all([server.close(), inbox.stop(), oidc.stop()]);

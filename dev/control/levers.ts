@@ -16,6 +16,7 @@ export function listLevers(standIns: StandIns, api: RunningApi, sampleMarket?: J
   const outages: Record<string, (down: boolean) => void> = {
     model: (down) => (down ? model.intercept(() => ({ status: 503 })) : model.heal()),
     kis: (down) => (down ? kis.fail('*') : kis.heal()),
+    toss: (down) => (down ? standIns.toss.fail('*') : standIns.toss.heal()),
     smtp: inbox.setDown,
     oidc: standIns.oidc.setDown,
   };

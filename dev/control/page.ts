@@ -1,5 +1,6 @@
 import { formatMoment } from '@wontak/rules/format-date';
 import { html } from 'hono/html';
+import type { Customers } from '../brokers/customers';
 import { signInCodeIn } from '../mail/inbox';
 import type { StandIns } from '../stand-ins';
 import type { Lever } from './lever';
@@ -25,7 +26,14 @@ const leverForm = ({ name, title, hint, examples }: Lever) => html`
   </form>
 `;
 
-export const controlPage = ({ clock, inbox }: StandIns, levers: Lever[]) => html`
+const brokerKeys = (customers: Customers) =>
+  customers.sampleKeys().map(({ broker, name, ...key }) => {
+    const lines = Object.entries(key).flatMap(([part, value]) => (value ? `${part}: ${value}` : []));
+    return html`<p><b>${broker}</b>, ${name}</p>
+      <pre>${lines.join('\n')}</pre>`;
+  });
+
+export const controlPage = ({ clock, kis, toss, inbox }: StandIns, levers: Lever[]) => html`
   <!doctype html>
   <html lang="en">
     <meta charset="utf-8" />
@@ -62,6 +70,8 @@ export const controlPage = ({ clock, inbox }: StandIns, levers: Lever[]) => html
       .reverse()
       .map((mail) => html`<p><b>${signInCodeIn(mail)}</b> ${mail.to}: ${mail.subject}</p>`)}
     ${levers.map(leverForm)}
+    <h2>Sample broker keys</h2>
+    ${[kis.customers, toss.customers].map(brokerKeys)}
     <script>
       addEventListener('submit', async (event) => {
         event.preventDefault();

@@ -15,6 +15,10 @@ export function controlRoutes(standIns: StandIns, levers: Lever[]) {
     return mail ? context.json(mail) : context.json({ error: 'No mail for that address' }, 404);
   });
 
+  app.get('/control/broker-keys', (context) =>
+    context.json({ kis: standIns.kis.customers.issueKey(), toss: standIns.toss.customers.issueKey() }),
+  );
+
   for (const lever of levers) {
     app.post(`/control/${lever.name}`, async (context) => {
       const given: unknown = JSON.parse((await context.req.text()) || '{}');

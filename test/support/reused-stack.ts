@@ -36,6 +36,7 @@ export function createReusedStack(options) {
     async giveBack() {
       if (spoiled) return stop();
       stack.standIns.oidc.setDown(false);
+      stack.standIns.toss.heal();
       stack.standIns.model.heal();
       stack.standIns.model.setPace({ chunkDelayMs: 0 });
     },

@@ -168,6 +168,29 @@ CREATE TABLE "notices" (
 	"withdrawn_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "broker_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"broker" text NOT NULL,
+	"account_hash" text NOT NULL,
+	"account_ending" text NOT NULL,
+	"key_hash" text NOT NULL,
+	"sealed_credentials" text NOT NULL,
+	"domestic_only" boolean NOT NULL,
+	"cash" jsonb NOT NULL,
+	"last_sync_at" timestamp (3) with time zone NOT NULL,
+	"fault" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "broker_tokens" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sealed_token" text,
+	"expires_at" timestamp (3) with time zone,
+	"leased_until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cash_balances" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"krw" numeric NOT NULL,
@@ -312,9 +335,12 @@ ALTER TABLE "mission_progress" ADD CONSTRAINT "mission_progress_user_id_users_id
 ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "usage_counters" ADD CONSTRAINT "usage_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notice_snoozes" ADD CONSTRAINT "notice_snoozes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broker_links" ADD CONSTRAINT "broker_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broker_tokens" ADD CONSTRAINT "broker_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_balances" ADD CONSTRAINT "cash_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_holdings" ADD CONSTRAINT "deleted_holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holdings" ADD CONSTRAINT "holdings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holdings" ADD CONSTRAINT "holdings_broker_link_id_broker_links_id_fk" FOREIGN KEY ("broker_link_id") REFERENCES "public"."broker_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "provider_tokens" ADD CONSTRAINT "provider_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "split_offers" ADD CONSTRAINT "split_offers_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -332,8 +358,11 @@ CREATE UNIQUE INDEX "conversations_one_running" ON "conversations" USING btree (
 CREATE INDEX "messages_conversation_id_position_index" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_ends_at_index" ON "entitlements" USING btree ("user_id","ends_at");--> statement-breakpoint
 CREATE INDEX "point_entries_user_id_created_at_id_index" ON "point_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "broker_links_user_id_account_hash_index" ON "broker_links" USING btree ("user_id","account_hash");--> statement-breakpoint
+CREATE INDEX "broker_tokens_user_id_index" ON "broker_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "holdings_user_id_index" ON "holdings" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "holdings_symbol_index" ON "holdings" USING btree ("symbol");--> statement-breakpoint
+CREATE INDEX "holdings_broker_link_id_index" ON "holdings" USING btree ("broker_link_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_invited_by_index" ON "users" USING btree ("invited_by");--> statement-breakpoint
 CREATE INDEX "watch_items_symbol_index" ON "watch_items" USING btree ("symbol");

@@ -1,5 +1,6 @@
 import { accountFeature } from './features/account/feature';
 import { alertsFeature } from './features/alerts/feature';
+import { brokersFeature } from './features/brokers/feature';
 import { conversationsFeature } from './features/conversations/feature';
 import { debatesFeature } from './features/debates/feature';
 import { dividendsFeature } from './features/dividends/feature';
@@ -25,6 +26,7 @@ export const listFeatures = (services: Services): Feature[] => [
   membershipFeature(services),
   portfolioFeature(services),
   splitsFeature(services),
+  brokersFeature(services),
   watchlistFeature({ ...services, followSplits: (quotes) => followSplits(services, quotes) }),
   dividendsFeature(services),
   conversationsFeature(services),

@@ -7,10 +7,12 @@ import { migrateDatabase } from './db/migrate';
 import { openRuns } from './features/conversations/runs/runs';
 import { createMarketData } from './features/market/market-data';
 import type { ReceiptVerifier } from './integrations/billing/receipt-verifier';
+import { createKisBroker } from './integrations/kis/kis-broker';
 import { createKisMarketSources } from './integrations/kis/kis-market-source';
 import { createOpenAiModel } from './integrations/model/openai-model';
 import { createOidcProvider } from './integrations/oidc/oidc-provider';
 import { createSmtpMailer } from './integrations/smtp/smtp-mailer';
+import { createTossBroker } from './integrations/toss/toss-broker';
 import { createLog } from './log';
 import { createSecrets } from './secrets';
 import type { Settings } from './settings';
@@ -36,6 +38,7 @@ export async function openServices(settings: Settings, { clock, logDestination, 
 
   return {
     ...core,
+    brokers: { kis: createKisBroker(core), toss: createTossBroker(core) },
     identityProviders: settings.OIDC_PROVIDERS.map(createOidcProvider),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     market: createMarketData(core, createKisMarketSources(core)),

@@ -64,6 +64,10 @@ const Settings = z.object({
   KIS_APP_KEY: z.string(),
   KIS_APP_SECRET: z.string(),
   KIS_PACE_MS: wholeNumber(100),
+
+  TOSS_BASE_URL: address,
+  /** The fixed addresses that brokers see this server call from. Toss users must allow them. */
+  OUTBOUND_IPS: commaList,
 });
 export type Settings = ReturnType<typeof readSettings>;
 

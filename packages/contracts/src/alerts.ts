@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BrokerId } from './brokers';
 import { Id, IdParams, Instant, pageOf, PlainDate } from './common';
 import { Condition } from './conditions';
 import { defineRoute } from './route';
@@ -13,7 +14,7 @@ export const AlertDetail = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('dividend'), exDate: PlainDate, amount: z.string().nullable() }),
   z.object({ type: z.literal('condition'), condition: Condition, value: z.number() }),
-  z.object({ type: z.literal('sync'), broker: z.enum(['kis', 'toss']), linkId: Id }),
+  z.object({ type: z.literal('sync'), broker: BrokerId, linkId: Id }),
 ]);
 export type AlertDetail = z.infer<typeof AlertDetail>;
 

@@ -15,8 +15,11 @@ export const manualRowOf = (holdings: Holding[], symbol: string, currency?: Curr
       (!currency || holding.currency === currency),
   );
 
+export const joinNotes = (...rows: { note: string }[]) =>
+  [...new Set(rows.map(({ note }) => note))].filter(Boolean).join('\n');
+
 /** Both lots at their weighted average cost, with both notes. */
 export const mergeHoldings = (held: NotedLot, added: NotedLot): NotedLot => ({
   ...mergeLots(held, added),
-  note: [...new Set([held.note, added.note])].filter(Boolean).join('\n'),
+  note: joinNotes(held, added),
 });

@@ -1,5 +1,6 @@
 import type { Alert, AlertDetail } from '@wontak/contracts/alerts';
 import type { Currency, Language } from '@wontak/contracts/common';
+import { brokerNames } from '@wontak/rules/brokers';
 import { conditionInWords, formatConditionValue } from '@wontak/rules/conditions';
 import { formatDay } from '@wontak/rules/format-date';
 import { formatMoney } from '@wontak/rules/format-number';
@@ -53,11 +54,6 @@ const condition: Wording<'condition'> = (detail, { name, language }) => {
     },
     en: { message: `${name}: a “wrong if” condition was met`, explanation: `“${stated}” (it was ${actual})` },
   }[language];
-};
-
-const brokerNames = {
-  kis: { ko: '한국투자증권', en: 'Korea Investment & Securities' },
-  toss: { ko: '토스증권', en: 'Toss Securities' },
 };
 
 const sync: Wording<'sync'> = ({ broker }, { language }) =>

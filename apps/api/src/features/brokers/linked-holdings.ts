@@ -71,12 +71,12 @@ export async function replaceLinkedHoldings(db: Queryable, link: LinkKey, statem
 export async function removeRepeatedHoldings(db: Queryable, link: LinkKey, ids: string[], now: Date) {
   const rows = await db.select().from(holdings).where(eq(holdings.userId, link.userId));
   const chosen = repeatsOf(rows, link.id).filter(({ own }) => ids.includes(own.id));
-  for (const [synced, repeats] of Map.groupBy(chosen, (repeat) => repeat.synced)) {
-    const note = joinNotes(synced, ...repeats.map(({ own }) => own));
+  const repeated = chosen.map(({ own }) => own);
+  for (const synced of new Set(chosen.map((repeat) => repeat.synced))) {
+    const note = joinNotes(synced, ...repeated.filter(({ symbol }) => symbol === synced.symbol));
     if (!noteFits(note)) throw notesTooLong({ name: synced.name });
     if (note !== synced.note)
       await db.update(holdings).set({ note, updatedAt: now }).where(eq(holdings.id, synced.id));
   }
-  const repeated = chosen.map(({ own }) => own);
   await removeRows(db, repeated);
 }

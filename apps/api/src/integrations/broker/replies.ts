@@ -17,10 +17,12 @@ export function readReply<Shape>(schema: z.ZodType<Shape>, reply: unknown) {
 
 /** Joins the lots of each stock, and leaves out what is sold. */
 export function toPositions(lots: Position[]): Position[] {
-  const held = lots.filter(({ quantity }) => Number(quantity) > 0);
-  return [...Map.groupBy(held, ({ symbol }) => canonicalSymbol(symbol))]
-    .flatMap(([symbol, [first, ...others]]) =>
-      first ? { ...first, ...mergeLots(first, ...others), symbol, name: first.name.trim() || symbol } : [],
-    )
-    .filter(({ quantity }) => quantity !== '0');
+  const positions = new Map<string, Position>();
+  for (const lot of lots.filter(({ quantity }) => Number(quantity) > 0)) {
+    const symbol = canonicalSymbol(lot.symbol);
+    const earlier = positions.get(symbol);
+    const merged = earlier ? mergeLots(earlier, lot) : mergeLots(lot);
+    positions.set(symbol, { ...lot, ...merged, symbol, name: lot.name.trim() || symbol });
+  }
+  return [...positions.values()].filter(({ quantity }) => quantity !== '0');
 }
