@@ -7,6 +7,7 @@ import { useTheme } from '@/lib/theme';
 import { InviteField } from '../invite/InviteField';
 import { useInviteText } from '../invite/text';
 import { useInviteEntry } from '../invite/use-invite-entry';
+import { LegalLinks } from '../legal/LegalLinks';
 import { CentredPage } from '../shell/CentredPage';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -81,6 +82,7 @@ export function SignInPage({ linkedCode, onAdmitted }: SignInPageProps) {
           onPress={() => invite.enter('')}
         />
       )}
+      <LegalLinks />
     </>
   );
 
