@@ -41,11 +41,11 @@ export const usePlansText = defineText('plans', {
   change: { ko: '{{plan}}으로 바꾸기', en: 'Switch to {{plan}}' },
   current: { ko: '{{plan}} 이용 중', en: 'You are on {{plan}}' },
   monthlyTerms: {
-    ko: '매월 자동으로 결제돼요. 스토어에서 언제든 해지할 수 있어요.',
+    ko: '매월 자동 결제되고, 스토어에서 해지할 수 있어요.',
     en: 'Billed every month until you cancel in the store.',
   },
   yearlyTerms: {
-    ko: '매년 자동으로 결제돼요. 스토어에서 언제든 해지할 수 있어요.',
+    ko: '매년 자동 결제되고, 스토어에서 해지할 수 있어요.',
     en: 'Billed every year until you cancel in the store.',
   },
   daysKept: {
