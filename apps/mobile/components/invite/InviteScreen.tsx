@@ -28,7 +28,7 @@ function FriendRow({ name, joinedAt, rewarded }: Friend) {
   return (
     <ListRow
       title={name}
-      subtitle={t('joinedOn', { day })}
+      subtitle={day}
       leading={<Badge initialOf={name} />}
       trailing={rewarded ? <Pill tone="positive" label={t('daysAdded')} /> : <Pill label={t('noReward')} />}
     />

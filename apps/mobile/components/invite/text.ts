@@ -4,7 +4,7 @@ import { defineText } from '@/lib/text/define-text';
 
 export const useInviteText = defineText('invite', {
   title: { ko: '친구 초대', en: 'Invite friends' },
-  offer: { ko: `친구도 나도 Pro ${DAYS}일`, en: `${DAYS} days of Pro for you both` },
+  offer: { ko: `친구도 나도 Pro ${DAYS}일`, en: `${DAYS} days of Pro each` },
   howItWorks: {
     ko: `친구가 내 코드로 가입할 때마다 ${DAYS}일씩 쌓여요.`,
     en: `Each friend who signs up with your code adds ${DAYS} more.`,
@@ -36,7 +36,6 @@ export const useInviteText = defineText('invite', {
     ko: '링크를 보내면 코드가 자동으로 입력돼요.',
     en: 'Your link fills in the code for them.',
   },
-  joinedOn: { ko: '{{day}} 가입', en: 'Joined {{day}}' },
   daysAdded: { ko: `+${DAYS}일`, en: `+${DAYS} days` },
   noReward: { ko: '혜택 없음', en: 'No reward' },
 

@@ -56,28 +56,27 @@ export function useSocialSignIn(invite: InviteEntry, onAdmitted: (admission: Adm
   }
 
   const comeBack = useEffectEvent(async () => {
-    try {
-      // With nothing stored, the code was meant for another device, and the server refuses it.
-      const { verifier = '', ...carried }: Partial<Departure> = JSON.parse(
-        (await AsyncStorage.getItem(DEPARTURE_KEY)) ?? '{}',
-      );
-      router.setParams(carried);
-      if (!code) return;
-      await AsyncStorage.removeItem(DEPARTURE_KEY);
-      onAdmitted(
-        await dispatch(
-          callBackend(finishSocialSignIn, { body: { code, verifier, inviteCode: carried.invite } }),
-        ),
-      );
-    } catch (error) {
-      router.setParams({ code: undefined });
-      setAttempt({ error });
-    }
+    // With nothing stored, the code was meant for another device, and the server refuses it.
+    const { verifier = '', ...carried }: Partial<Departure> = JSON.parse(
+      (await AsyncStorage.getItem(DEPARTURE_KEY)) ?? '{}',
+    );
+    router.setParams(carried);
+    if (!code) return;
+    await AsyncStorage.removeItem(DEPARTURE_KEY);
+    onAdmitted(
+      await dispatch(
+        callBackend(finishSocialSignIn, { body: { code, verifier, inviteCode: carried.invite } }),
+      ),
+    );
   });
   // Android may report its browser as closed just as the code arrives. The code wins, and is used once.
   const answer = code ?? failure;
   useEffect(() => {
-    if (answer) void comeBack();
+    if (!answer) return;
+    comeBack().catch((error: unknown) => {
+      router.setParams({ code: undefined });
+      setAttempt({ error });
+    });
   }, [answer]);
 
   const reason = SocialFailure.safeParse(failure).data;
