@@ -150,6 +150,7 @@ export function choicePage(label: string, language: Language, hasDebates?: boole
 export const formPostPage = (action: string, fields: URLSearchParams) => html`
   <!doctype html>
   <meta name="color-scheme" content="light dark" />
+  <link rel="icon" href="data:," />
   <body onload="document.forms[0].submit()">
     <form method="post" action="${action}">
       ${[...fields].map(([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`)}
