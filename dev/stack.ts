@@ -13,6 +13,8 @@ const localSettings = {
   HASH_SECRET: 'a secret for development and tests only',
   ENCRYPTION_KEY: 'de'.repeat(32),
   SIGN_INS_PER_IP_HOUR: '100000',
+  // The sample store has a port of its own.
+  WEB_CONNECT_ORIGINS: 'http://localhost:*,http://127.0.0.1:*',
   LOG_LEVEL: 'warn',
 };
 

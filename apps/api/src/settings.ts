@@ -24,8 +24,12 @@ const Settings = z.object({
   PORT: wholeNumber(8787),
   /** Where users reach this server. The web version is served from it. */
   PUBLIC_URL: address,
-  /** The folder of the exported web version. Unset, only the API is served. */
+  /** The folder of the exported web version. */
   WEB_ROOT: z.string().optional(),
+  /** Built into the app. The server reads it only to let the web version reach that host. */
+  EXPO_PUBLIC_SENTRY_DSN: address.optional(),
+  /** Other hosts that the web version may call, such as a billing service's. */
+  WEB_CONNECT_ORIGINS: commaList.default([]),
   CORS_ORIGINS: commaList.default([]),
   /** How many proxies stand in front of the server, each adding to X-Forwarded-For. */
   PROXY_HOPS: wholeNumber(0),

@@ -17,7 +17,8 @@ export async function startApi(settings: Settings, handedIn: HandedIn) {
     jobs.filter((job) => job.atStart),
     services.log,
   );
-  const server = await listen(createApp(services, endpoints), { port: settings.PORT });
+  const stopping = new AbortController();
+  const server = await listen(createApp(services, endpoints, stopping.signal), { port: settings.PORT });
   const scheduler = settings.RUN_JOBS ? await scheduleJobs(services, jobs) : undefined;
   services.log.info({ port: server.port }, 'listening');
 
@@ -27,6 +28,7 @@ export async function startApi(settings: Settings, handedIn: HandedIn) {
     endpoints,
     jobs,
     async stop(graceMs = 0) {
+      stopping.abort();
       // The port stays open while runs finish, since their receipts have yet to come in.
       await services.runs.drain(graceMs);
       await Promise.all([server.close(Math.min(graceMs, LAST_REPLIES_MS)), scheduler?.stop()]);

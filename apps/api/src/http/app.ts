@@ -1,24 +1,18 @@
 import { limits } from '@wontak/contracts/limits';
-import { sql } from 'drizzle-orm';
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import type { Core } from '../core';
 import { wasDeleted } from '../features/account/deletion';
 import { findSession } from '../features/sign-in/sessions';
 import { describeCaller, guardAccess } from './caller';
-import { notFound, serverFault, signedOut, tooLarge } from './common-refusals';
+import { notFound, serverFault, signedOut } from './common-refusals';
 import type { CallerVariables, Endpoint, Session } from './endpoint';
+import { healthChecks } from './health';
+import { limitBody } from './limit-body';
 import { Refusal } from './refusal';
+import { logRequests } from './request-log';
+import { neverCached, securityHeaders } from './security-headers';
 import { webVersion } from './web-version';
-
-const limitBody = (maxBytes: number) =>
-  bodyLimit({
-    maxSize: maxBytes,
-    onError() {
-      throw tooLarge({ maxBytes });
-    },
-  });
 
 async function refusalFor({ db, log }: Core, error: Error, session?: Session) {
   if (error instanceof Refusal) return error;
@@ -28,24 +22,20 @@ async function refusalFor({ db, log }: Core, error: Error, session?: Session) {
   return serverFault();
 }
 
-export function createApp(core: Core, endpoints: Endpoint[]) {
-  const { settings, db } = core;
+export function createApp(core: Core, endpoints: Endpoint[], stopping?: AbortSignal) {
+  const { settings, db, log } = core;
   const app = new Hono<CallerVariables>();
 
-  app.use(describeCaller(settings.PROXY_HOPS));
-  app.use('/v1/*', cors({ origin: settings.CORS_ORIGINS, maxAge: 7200 }));
+  app.use(securityHeaders(settings), describeCaller(settings.PROXY_HOPS));
+  app.use('/v1/*', neverCached, cors({ origin: settings.CORS_ORIGINS, maxAge: 7200 }));
 
-  app.get('/health', (context) =>
-    db.execute(sql`select 1`).then(
-      () => context.json({ status: 'ok' }),
-      () => context.json({ status: 'database unreachable' }, 503),
-    ),
-  );
+  app.route('/health', healthChecks(db, stopping));
 
   for (const { route, respond } of endpoints) {
     app.on(
       route.method,
       `/v1${route.path}`,
+      logRequests(log, `${route.method} ${route.path}`),
       guardAccess(route.access, (token) => findSession(core, token)),
       limitBody(route.upload?.maxBytes ?? limits.jsonBytes),
       respond,

@@ -7,8 +7,13 @@ interface FetchHandler {
   fetch: Parameters<typeof getRequestListener>[0];
 }
 
+// Longer than a load balancer's usual minute, so that it never reuses a connection that we are closing.
+const KEEP_ALIVE_MS = 75_000;
+
 export async function listen(app: FetchHandler, address: { port: number; host?: string }) {
-  const server = createServer(getRequestListener(app.fetch)).listen(address);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, getRequestListener(app.fetch)).listen(
+    address,
+  );
   await once(server, 'listening');
   return {
     port: (server.address() as AddressInfo).port,
