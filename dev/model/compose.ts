@@ -3,6 +3,7 @@ import { readDossier } from './dossier';
 import { writePrechatAnswer } from './prechat';
 import type { ChatRequest } from './protocol';
 import type { Task } from './read-prompt';
+import { writeReportSummary, writeSection } from './report/write-report';
 import { writeTurn } from './turn';
 import { weighEvidence, type Table } from './views';
 
@@ -27,5 +28,9 @@ export function composeReply(messages: ChatRequest['messages'], task: Task) {
       return writeConclusion(table, prompt);
     case 'prechat':
       return writePrechatAnswer(table);
+    case 'section':
+      return writeSection(table.dossier, task, prompt);
+    case 'summary':
+      return writeReportSummary(table.dossier, prompt);
   }
 }

@@ -1,4 +1,5 @@
 import { Analyst } from '@wontak/contracts/conversations';
+import { SectionName } from '@wontak/contracts/reports';
 import { z } from 'zod';
 import type { ChatRequest } from './protocol';
 
@@ -9,10 +10,12 @@ const Task = z.discriminatedUnion('kind', [
     round: z.coerce.number(),
     answers: Analyst.optional(),
   }),
-  z.object({ kind: z.enum(['conclusion', 'prechat']) }),
+  z.object({ kind: z.literal('section'), section: SectionName, finding: z.string().optional() }),
+  z.object({ kind: z.enum(['conclusion', 'prechat', 'summary']) }),
 ]);
 export type Task = z.infer<typeof Task>;
 export type TurnTask = Extract<Task, { kind: 'turn' }>;
+export type SectionTask = Extract<Task, { kind: 'section' }>;
 
 /** The lines between a tag and its closing tag. */
 export function readSection(prompt: string, tag: string) {

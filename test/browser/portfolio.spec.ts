@@ -63,11 +63,11 @@ test.describe(() => {
   }) => {
     await hold(user);
     await page.goto('/portfolio');
-    await expect(button(page, 'Debate a holding')).toBeEnabled();
+    await expect(button(page, 'Debate')).toBeEnabled();
     await readyForOffline(page);
 
     await page.context().setOffline(true);
-    await expect(button(page, 'Debate a holding · Offline')).toBeDisabled();
+    await expect(button(page, 'Debate · Offline')).toBeDisabled();
     await expect(rows(page)).toContainText('10 shares');
     await startAdding(page, disney.symbol);
     await enterLot(page, '2.5', '90');
@@ -125,7 +125,7 @@ test('a holding leads the picker, is shown as shared, and is weighed on the card
   await hold(user, { note: 'Parks' });
   await user.put('/cash', { krw: '1000000', usd: '0' });
   await page.goto('/portfolio');
-  await button(page, 'Debate a holding').click();
+  await button(page, 'Debate').click();
   await expect(firstResult(page)).toContainText('Held 58.3%');
   await firstResult(page).click();
 

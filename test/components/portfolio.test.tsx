@@ -96,7 +96,7 @@ test('a slow server gives way to Offline, and cash entered offline waits and is 
   await press('Retry');
 
   await setConnected(false);
-  expect(button('Debate a holding · Offline')).toBeDisabled();
+  expect(button('Debate · Offline')).toBeDisabled();
   await press(/Enter cash/);
   type('Dollars', '$1,200.5');
   await press('Save');

@@ -1,5 +1,6 @@
 import { accountFeature } from './features/account/feature';
 import { alertsFeature } from './features/alerts/feature';
+import { analysesFeature } from './features/analyses/feature';
 import { brokersFeature } from './features/brokers/feature';
 import { conversationsFeature } from './features/conversations/feature';
 import { debatesFeature } from './features/debates/feature';
@@ -32,6 +33,7 @@ export const listFeatures = (services: Services): Feature[] => [
   conversationsFeature(services),
   stockDetailFeature(services),
   debatesFeature({ ...services, portfolioOf: (userId) => readSnapshot(services, userId) }),
+  analysesFeature(services),
   followUpFeature(services),
   signInFeature(services),
   accountFeature({ ...services, revokeProviderTokens: (userId) => revokeProviderTokens(services, userId) }),

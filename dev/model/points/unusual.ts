@@ -2,7 +2,7 @@ import type { Dossier } from '../dossier';
 import { unusualExchanges as over } from '../exchanges/unusual';
 import { about } from './point';
 
-const isLeveraged = ({ isBasket, name }: Dossier) =>
+export const isLeveraged = ({ isBasket, name }: Dossier) =>
   isBasket && /레버리지|인버스|\b[23]X\b|ultra|leverage|inverse/i.test(name);
 
 export const unusualRiskPoints = about('risk', [

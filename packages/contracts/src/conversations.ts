@@ -5,6 +5,7 @@ import { WatchedCondition } from './conditions';
 import { FactSheet, Judgment } from './facts';
 import { Stock } from './market';
 import { PortfolioSnapshot } from './portfolio-snapshot';
+import { Outline, SectionName, Summary } from './reports';
 import { defineRoute } from './route';
 
 /** In speaking order. */
@@ -36,8 +37,9 @@ export type FailureCode = z.infer<typeof FailureCode>;
 export const Message = CitedText.extend({
   id: Id,
   speaker: Speaker,
-  /** 1 to 3 for the analysts; 0 for the opening and for pre-chat. */
+  /** 1 to 3 for the analysts; 0 for the opening and for pre-chat; in a report, the section's number. */
   round: z.number(),
+  section: SectionName.optional(),
   /** The colleague whose message of the round before this one answers. */
   answers: Analyst.nullable(),
   createdAt: Instant,
@@ -75,34 +77,50 @@ export const ConversationSummary = ConversationHead.extend({
 });
 export type ConversationSummary = z.infer<typeof ConversationSummary>;
 
+/** Only a deep analysis has an outline. */
+const ConversationSheet = FactSheet.extend({ outline: Outline.optional() });
+
 export const Conversation = ConversationHead.extend({
   language: Language,
   prechatId: Id.nullable(),
-  sheet: FactSheet,
+  sheet: ConversationSheet,
   contextSnapshot: PortfolioSnapshot,
   messages: z.array(Message),
   /** Null until the status is `done`. */
   conclusion: Conclusion.nullable(),
+  /** Of a deep analysis, once the status is `done`. Its sections are the messages. */
+  summary: Summary.optional(),
   withheldSentences: z.number(),
   tokens: z.object({ input: z.number(), output: z.number() }).optional(),
 });
 export type Conversation = z.infer<typeof Conversation>;
 
 /** The events that every conversation's stream shares. */
-export const StartedEvent = FactSheet.extend({ type: z.literal('started'), conversationId: Id });
-export const MessageEvent = Message.extend({ type: z.literal('message') });
-export const ClosingEvent = z.object({ type: z.literal('closing') });
-export const DoneEvent = z.object({ type: z.literal('done') });
-export const FailedEvent = z.object({ type: z.literal('failed'), code: FailureCode });
-export type RunEvent = z.infer<
-  typeof StartedEvent | typeof MessageEvent | typeof ClosingEvent | typeof DoneEvent | typeof FailedEvent
->;
+export const SpeechEvent = z.discriminatedUnion('type', [
+  ConversationSheet.extend({ type: z.literal('started'), conversationId: Id }),
+  // One checked sentence to append as it is. Its citations index its own text. The `message` replaces the deltas.
+  CitedText.extend({ type: z.literal('delta'), speaker: Speaker, round: z.number() }),
+  Message.extend({ type: z.literal('message') }),
+  z.object({ type: z.literal('done') }),
+  z.object({ type: z.literal('failed'), code: FailureCode }),
+]);
+
+/** Those of a conversation that is paid for on receipt. */
+export const RunEvent = z.discriminatedUnion('type', [
+  ...SpeechEvent.options,
+  z.object({ type: z.literal('closing') }),
+]);
+export type RunEvent = z.infer<typeof RunEvent>;
 
 /** Newest first. Pre-chats are not listed. */
 export const listConversations = defineRoute({
   method: 'GET',
   path: '/conversations',
-  query: z.object({ cursor: z.string().max(80).optional(), symbol: StockSymbol.optional() }),
+  query: z.object({
+    cursor: z.string().max(80).optional(),
+    symbol: StockSymbol.optional(),
+    kind: ConversationKind.optional(),
+  }),
   reply: pageOf(ConversationSummary),
 });
 

@@ -1,38 +1,17 @@
 import { z } from 'zod';
-import { CitedText } from './citations';
 import { Id, StockSymbol, typedText } from './common';
-import {
-  ClosingEvent,
-  Conclusion,
-  DoneEvent,
-  FailedEvent,
-  MessageEvent,
-  Speaker,
-  StartedEvent,
-} from './conversations';
+import { Conclusion, RunEvent, SpeechEvent } from './conversations';
 import { limits } from './limits';
 import { defineStream } from './route';
 
 export const ROUNDS = 3;
 
-/** One checked sentence to append as it is. Its citations index its own text. The `message` replaces the deltas. */
-const DeltaEvent = CitedText.extend({ type: z.literal('delta'), speaker: Speaker, round: z.number() });
 const ConclusionEvent = Conclusion.extend({ type: z.literal('conclusion') });
 
-export const PrechatEvent = z.discriminatedUnion('type', [
-  StartedEvent,
-  DeltaEvent,
-  MessageEvent,
-  DoneEvent,
-  FailedEvent,
-]);
+export const PrechatEvent = SpeechEvent;
 export type PrechatEvent = z.infer<typeof PrechatEvent>;
 
-export const DebateEvent = z.discriminatedUnion('type', [
-  ...PrechatEvent.options,
-  ClosingEvent,
-  ConclusionEvent,
-]);
+export const DebateEvent = z.discriminatedUnion('type', [...RunEvent.options, ConclusionEvent]);
 export type DebateEvent = z.infer<typeof DebateEvent>;
 
 /** Streams `started`, the user's own `message`, then the moderator's answer. It needs no receipt. */

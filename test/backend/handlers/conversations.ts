@@ -58,6 +58,7 @@ export const conversationHandlers = [
   handle(listConversations, ({ conversations }, { query }) => ({
     items: [...conversations.values()]
       .filter(({ kind, symbol }) => kind !== 'prechat' && (!query.symbol || symbol === query.symbol))
+      .filter(({ kind }) => !query.kind || kind === query.kind)
       .map((saved) => ({ ...saved, conditions: saved.conclusion?.conditions ?? [], changeSince: null }))
       .reverse(),
     next: null,

@@ -20,6 +20,12 @@ export interface ShareChoice {
   withPersonal: boolean;
 }
 
+/** A heading with its lines, or nothing when every line was left out. */
+export function block(heading: string, lines: string[], bullet = '') {
+  const kept = lines.filter(Boolean);
+  return kept.length ? [heading, ...kept.map((line) => bullet + line)].join('\n') : '';
+}
+
 interface ShareSheetProps {
   /** The text's first line. */
   heading: string;

@@ -8,23 +8,21 @@ import { beginDebate } from '@/lib/store/debate-calls';
 import { selectLiveDebate } from '@/lib/store/debates';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { prechatForgotten } from '@/lib/store/prechats';
-import type { Run } from '@/lib/store/runs';
+import { draftOf, type Run } from '@/lib/store/runs';
 import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
 import { ConversationMenu } from '../conversation/ConversationMenu';
 import { ConversationPlaceholder } from '../conversation/ConversationPlaceholder';
 import { DisclaimerFooter } from '../conversation/Disclaimer';
-import { FigureSource, openEvidence } from '../conversation/FigureSheet';
+import { FigureSource } from '../conversation/FigureSheet';
+import { ResultActions } from '../conversation/ResultActions';
 import { StartRunButton } from '../conversation/StartRunButton';
 import { StockHeader, useLiveQuote } from '../conversation/StockHeader';
-import { useConversationText } from '../conversation/text';
 import { useConversation } from '../conversation/use-conversation';
 import { ThreadSkeleton } from '../conversation/Waiting';
 import { DebateAgain } from '../follow-up/DebateAgain';
 import { useFollowUp } from '../follow-up/use-follow-up';
-import { Button } from '../ui/Button';
-import { Row } from '../ui/Flex';
-import { pageStyles, Screen } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
 import { DebateThread } from './DebateThread';
 import { ShareDebate } from './ShareDebate';
 import { useDebateText } from './text';
@@ -54,10 +52,10 @@ interface DebateProps {
   saved?: Conversation;
 }
 
-function Debate({ id, stock, shown: { status, failure, sheet, messages }, saved }: DebateProps) {
+function Debate({ id, stock, shown, saved }: DebateProps) {
+  const { status, failure, sheet, messages } = shown;
   const t = useDebateText();
   const common = useCommonText();
-  const conversationText = useConversationText();
   const dispatch = useAppDispatch();
   const { symbol } = stock;
   const quote = useLiveQuote(symbol);
@@ -84,7 +82,7 @@ function Debate({ id, stock, shown: { status, failure, sheet, messages }, saved 
       />
       <DebateThread
         sheet={sheet}
-        turns={turnsOf(messages, failure ? [] : live?.draft)}
+        turns={turnsOf(messages, draftOf(shown))}
         conclusion={conclusion}
         failure={failure}
         checking={status === 'checking'}
@@ -94,15 +92,7 @@ function Debate({ id, stock, shown: { status, failure, sheet, messages }, saved 
             {conclusion && standingOf(conclusion.conditions) !== 'watching' && (
               <DebateAgain symbol={symbol} />
             )}
-            <Row gap={10} align="stretch">
-              <Button
-                kind="outline"
-                label={conversationText('evidence')}
-                onPress={() => openEvidence(id)}
-                style={pageStyles.fill}
-              />
-              <Button label={conversationText('share')} onPress={share} style={pageStyles.fill} />
-            </Row>
+            <ResultActions id={id} onShare={share} />
           </>
         }
         retry={

@@ -10,7 +10,7 @@ import { sentencesOf } from '@wontak/rules/sentences';
 import { conversationQuery } from '@/lib/queries/conversations';
 import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
-import { ShareSheet, type ShareChoice } from '../conversation/ShareSheet';
+import { block, ShareSheet, type ShareChoice } from '../conversation/ShareSheet';
 import { useFollowUpText } from '../follow-up/text';
 import { useDebateText } from './text';
 import { stageOf, turnsOf } from './turns';
@@ -20,12 +20,6 @@ interface ShareDebateProps {
   debate: Conversation;
   conclusion: Conclusion;
   onClose(): void;
-}
-
-/** A heading with its lines, or nothing when every line was left out. */
-function block(heading: string, lines: string[], bullet = '') {
-  const kept = lines.filter(Boolean);
-  return kept.length ? [heading, ...kept.map((line) => bullet + line)].join('\n') : '';
 }
 
 export function ShareDebate({ title, debate, conclusion, onClose }: ShareDebateProps) {

@@ -8,6 +8,7 @@ import { useLanguage } from '@/lib/text/i18n';
 import { EarningsChart } from '../charts/EarningsChart';
 import { LineChart } from '../charts/LineChart';
 import { Card } from '../ui/Card';
+import { Column } from '../ui/Flex';
 import { Segmented } from '../ui/Segmented';
 import { useEvidenceText } from './text';
 
@@ -53,14 +54,14 @@ export function PriceCard({
   );
 }
 
-export function EarningsCard({ sheet, currency }: ChartCardProps) {
+export function EarningsByPeriod({ sheet, currency }: ChartCardProps) {
   const t = useEvidenceText();
   const periods = { quarter: sheet.quarters, year: sheet.years };
   const kinds = (['quarter', 'year'] as const).filter((kind) => periods[kind].length > 0);
   const [kind, setKind] = useState(kinds[0]);
   if (!kind) return null;
   return (
-    <Card gap={6}>
+    <Column gap={6}>
       <EarningsChart periods={periods[kind]} kind={kind} currency={currency} />
       {kinds.length > 1 && (
         <Segmented
@@ -71,6 +72,15 @@ export function EarningsCard({ sheet, currency }: ChartCardProps) {
           onChange={setKind}
         />
       )}
+    </Column>
+  );
+}
+
+export function EarningsCard({ sheet, currency }: ChartCardProps) {
+  if (!sheet.quarters.length && !sheet.years.length) return null;
+  return (
+    <Card>
+      <EarningsByPeriod sheet={sheet} currency={currency} />
     </Card>
   );
 }

@@ -47,7 +47,7 @@ export function EvidenceScreen() {
           <StackHeader
             title={t('title')}
             subtitle={common('asOf', { time: formatMoment(sheet.asOf, language) })}
-            backTo={state.saved?.kind === 'debate' ? `/debate/${id}` : undefined}
+            backTo={state.saved?.kind === 'debate' ? `/debate/${id}` : sheet.outline && `/analysis/${id}`}
           />
           <Evidence sheet={sheet} conditions={state.saved?.conclusion?.conditions ?? []} />
         </FigureSource>

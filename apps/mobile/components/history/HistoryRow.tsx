@@ -8,6 +8,7 @@ import { useAppSelector } from '@/lib/store/hooks';
 import { selectRun } from '@/lib/store/runs';
 import { useLanguage } from '@/lib/text/i18n';
 import { useToday } from '@/lib/use-today';
+import { useAnalysisText } from '../analysis/text';
 import { FollowUpLine } from '../follow-up/FollowUpLine';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
@@ -25,18 +26,27 @@ function useWhen(instant: Date) {
 }
 
 export const HistoryRow = memo(function HistoryRow({ conversation }: { conversation: ConversationSummary }) {
-  const { id, stock, symbol, status, judgment, createdAt } = conversation;
+  const { id, kind, stock, symbol, status, judgment, createdAt } = conversation;
   const language = useLanguage();
+  const analysisText = useAnalysisText();
   const when = useWhen(new Date(createdAt));
   // The phone knows of a dropped connection before the server does.
   const failedHere = useAppSelector((state) => selectRun(state, id)?.status === 'failed');
-  const name = stock ? stockName(stock, language) : (symbol ?? '');
+  const name = stock ? stockName(stock, language) : (symbol ?? analysisText('yourPortfolio'));
+  const isDebate = kind === 'debate';
   return (
     <ListRow
-      leading={<Badge initialOf={name} />}
+      leading={
+        isDebate ? (
+          <Badge initialOf={name} />
+        ) : (
+          <Badge tone="primary" icon={stock ? 'reader-outline' : 'pie-chart-outline'} />
+        )
+      }
       title={name}
       subtitle={
         <>
+          {!isDebate && `${analysisText('stockAnalysis')} · `}
           {when}
           {judgment ? <FollowUpLine {...conversation} /> : ` · ${seoulTime(new Date(createdAt))}`}
         </>
@@ -44,7 +54,7 @@ export const HistoryRow = memo(function HistoryRow({ conversation }: { conversat
       trailing={
         <StatusPill status={status === 'running' && failedHere ? 'failed' : status} judgment={judgment} />
       }
-      onPress={() => router.navigate(`/debate/${id}`)}
+      onPress={() => router.navigate(isDebate ? `/debate/${id}` : `/analysis/${id}`)}
     />
   );
 });

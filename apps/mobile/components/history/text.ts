@@ -8,8 +8,12 @@ export const useHistoryText = defineText('history', {
   failed: { ko: '중단됨', en: 'Failed' },
   done: { ko: '완료', en: 'Done' },
   empty: { ko: '아직 토론이 없어요', en: 'No debates yet' },
+  onlyAnalyses: {
+    ko: '아직 토론이 없어요. 심층 분석 리포트는 전체 보기에 있어요.',
+    en: 'No debates yet. Your deep analyses are under See all.',
+  },
   emptyHelp: {
-    ko: '토론은 결론과 함께 여기에 자동으로 저장돼요.',
-    en: 'Every debate is saved here, with its conclusion.',
+    ko: '토론과 심층 분석은 여기에 자동으로 저장돼요.',
+    en: 'Every debate and deep analysis is saved here.',
   },
 });

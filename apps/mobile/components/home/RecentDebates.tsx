@@ -1,21 +1,39 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { router } from 'expo-router';
+import { historyQuery } from '@/lib/queries/conversations';
 import { useCommonText } from '@/lib/text/common-text';
 import { HistoryRow } from '../history/HistoryRow';
+import { useHistoryText } from '../history/text';
 import { useHistory } from '../history/use-history';
-import { RowGroup } from '../ui/Card';
+import { Card, RowGroup } from '../ui/Card';
 import { SectionHeader } from '../ui/Headers';
 import { Loadable } from '../ui/Loadable';
+import { Text } from '../ui/Text';
 import { CastIntroduction } from './CastIntroduction';
 import { useHomeText } from './text';
 
 const SHOWN = 4;
 
+/** They are nearly always on History's first page, which the device has saved. */
+function useRecentDebates() {
+  const history = useHistory();
+  const listed = history.data?.filter(({ kind }) => kind === 'debate');
+  const crowdedOut = listed && listed.length < SHOWN && history.hasNextPage;
+  const asked = historyQuery.useInfiniteQuery(crowdedOut ? { query: { kind: 'debate' } } : skipToken);
+  return {
+    ...history,
+    data: (crowdedOut && asked.data?.pages[0]?.items) || listed,
+    isEmpty: history.data?.length === 0,
+  };
+}
+
 /** The latest debates or, before the first, who will hold them. */
 export function RecentDebates() {
   const t = useHomeText();
   const common = useCommonText();
-  const history = useHistory();
-  if (history.data?.length === 0) return <CastIntroduction />;
+  const historyText = useHistoryText();
+  const history = useRecentDebates();
+  if (history.isEmpty) return <CastIntroduction />;
   return (
     <>
       <SectionHeader
@@ -23,13 +41,19 @@ export function RecentDebates() {
         link={history.data && { label: common('seeAll'), onPress: () => router.navigate('/history') }}
       />
       <Loadable query={history}>
-        {(conversations) => (
-          <RowGroup>
-            {conversations.slice(0, SHOWN).map((conversation) => (
-              <HistoryRow key={conversation.id} conversation={conversation} />
-            ))}
-          </RowGroup>
-        )}
+        {(conversations) =>
+          conversations.length === 0 ? (
+            <Card>
+              <Text color="muted">{historyText('onlyAnalyses')}</Text>
+            </Card>
+          ) : (
+            <RowGroup>
+              {conversations.slice(0, SHOWN).map((conversation) => (
+                <HistoryRow key={conversation.id} conversation={conversation} />
+              ))}
+            </RowGroup>
+          )
+        }
       </Loadable>
     </>
   );

@@ -8,7 +8,6 @@ export const usePortfolioText = defineText('portfolio', {
   KRX: { ko: '국내', en: 'Korea' },
   US: { ko: '미국', en: 'US' },
   cash: { ko: '현금', en: 'Cash' },
-  debateHolding: { ko: '보유 종목 토론', en: 'Debate a holding' },
 
   noRate: {
     ko: '환율을 받지 못해 총자산과 비중을 계산할 수 없어요.',

@@ -19,7 +19,7 @@ const MARKER = 12;
 const mainMetrics: Metric[] = ['marketCap', 'per', 'pbr', 'dividendYield'];
 
 /** Where the price stands between the year's low and high. */
-function RangeTrack({ low, high, price }: Partial<Record<'low' | 'high' | 'price', number>>) {
+export function RangeTrack({ low, high, price }: Partial<Record<'low' | 'high' | 'price', number>>) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.track}>

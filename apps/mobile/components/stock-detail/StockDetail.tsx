@@ -51,7 +51,7 @@ export function StockDetail({ stock }: { stock: Stock }) {
   const polling = usePolling(QUOTES_EVERY_MS);
   const quotes = quotesQuery.useQuery({ query: { symbols: symbol } }, polling);
   const figures = keyFiguresQuery.useQuery({ params: { symbol } }, polling);
-  const history = historyQuery.useInfiniteQuery({ query: { symbol } });
+  const history = historyQuery.useInfiniteQuery({ query: { symbol, kind: 'debate' } });
   const debates = history.data?.pages.flatMap(({ items }) => items) ?? [];
   const [quote] = [...(quotes.data ?? []), ...useListed(symbol).quotes].sort(
     (a, b) => Date.parse(b.asOf) - Date.parse(a.asOf),

@@ -9,7 +9,7 @@ export function useStockSearch(q: string, { heldFirst = false }) {
   const online = useOnline();
   const search = stockSearchQuery.useQuery({ query: { q } });
   const wellKnown = stockSearchQuery.useQuery({ query: { q: '' } }).data ?? [];
-  const debated = useHistory().data?.flatMap(({ stock }) => stock ?? []) ?? [];
+  const debated = useHistory().data?.flatMap(({ kind, stock }) => (kind === 'debate' && stock) || []) ?? [];
   const positions = useSnapshot()?.positions ?? [];
   const held = positions.map<KnownStock>(({ englishName = null, ...position }) => ({
     ...position,

@@ -3,7 +3,7 @@ import { getMe } from '@wontak/contracts/account';
 import { askModerator, startDebate } from '@wontak/contracts/debates';
 import { failureOf, OFFLINE } from '../backend/failure';
 import { refetchRoutes } from './api';
-import { debateOpened, turnGrew } from './debates';
+import { debateOpened } from './debates';
 import { prechatEventCame, prechatForgotten, questionDropped, questionSent, selectPrechat } from './prechats';
 import { rationedStream } from './rationed-stream';
 import type { AppThunk } from './root-reducer';
@@ -24,7 +24,6 @@ export const beginDebate =
         { allowance: 'debates', symbol },
         (id, event) => {
           if (event.type === 'started') dispatch(debateOpened({ id, prechatId }));
-          if (event.type === 'delta') dispatch(turnGrew({ id, delta: event }));
         },
       ),
     ).catch((error) => {

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { FailureCode, Message } from '@wontak/contracts/conversations';
-import type { FactSheet } from '@wontak/contracts/facts';
+import type { Conversation, FailureCode, Message, RunEvent } from '@wontak/contracts/conversations';
 import { sessionEnded } from './session';
+
+type Delta = Extract<RunEvent, { type: 'delta' }>;
 
 /**
  * A conversation that this device is streaming. A failed one stays, because the server may not yet know
@@ -11,8 +12,10 @@ export interface Run {
   /** `checking`: the receipt has left, so only the server knows whether it counted. */
   status: 'running' | 'checking' | 'failed';
   failure: FailureCode | null;
-  sheet: FactSheet;
+  sheet: Conversation['sheet'];
   messages: Message[];
+  /** The sentences so far of the messages being written. */
+  draft: Delta[];
 }
 
 type OfRun<Payload = object> = PayloadAction<{ id: string } & Payload>;
@@ -21,11 +24,17 @@ export const runsSlice = createSlice({
   name: 'runs',
   initialState: {} as Record<string, Run>,
   reducers: {
-    runStarted(runs, { payload: { id, sheet } }: OfRun<{ sheet: FactSheet }>) {
-      runs[id] = { status: 'running', failure: null, sheet, messages: [] };
+    runStarted(runs, { payload: { id, sheet } }: OfRun<Pick<Run, 'sheet'>>) {
+      runs[id] = { status: 'running', failure: null, sheet, messages: [], draft: [] };
+    },
+    runGrew(runs, { payload: { id, delta } }: OfRun<{ delta: Delta }>) {
+      runs[id]?.draft.push(delta);
     },
     runSpoke(runs, { payload: { id, message } }: OfRun<{ message: Message }>) {
-      runs[id]?.messages.push(message);
+      const run = runs[id];
+      if (!run) return;
+      run.messages.push(message);
+      run.draft = run.draft.filter(({ round }) => round !== message.round);
     },
     runInDoubt(runs, { payload: { id } }: OfRun) {
       const run = runs[id];
@@ -45,5 +54,8 @@ export const runsSlice = createSlice({
   selectors: { selectRun: (runs, id: string) => runs[id] },
 });
 
-export const { runStarted, runSpoke, runInDoubt, runFailed, runReleased } = runsSlice.actions;
+export const { runStarted, runGrew, runSpoke, runInDoubt, runFailed, runReleased } = runsSlice.actions;
 export const { selectRun } = runsSlice.selectors;
+
+/** A failed run keeps only its finished messages. */
+export const draftOf = (shown: Run | Conversation) => ('draft' in shown && !shown.failure ? shown.draft : []);

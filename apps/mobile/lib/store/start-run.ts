@@ -8,7 +8,7 @@ import { callBackend } from './backend-calls';
 import { paywallOpened, type PaywallCause } from './paywall';
 import { isOverQuota, rationedStream } from './rationed-stream';
 import type { AppThunk } from './root-reducer';
-import { runFailed, runInDoubt, runReleased, runSpoke, runStarted, selectRun } from './runs';
+import { runFailed, runGrew, runInDoubt, runReleased, runSpoke, runStarted, selectRun } from './runs';
 
 const ASK_AGAIN_MS = 2000;
 
@@ -68,6 +68,7 @@ export const startRun =
           resolve(id);
         }
         if (!id) return;
+        if (event.type === 'delta') dispatch(runGrew({ id, delta: event }));
         if (event.type === 'message') dispatch(runSpoke({ id, message: event }));
         if (event.type === 'failed') dispatch(runFailed({ id, failure: event.code }));
         if (event.type === 'done') serverFinished = true;

@@ -11,6 +11,7 @@ import type {
 import type { FactSheet, Judgment } from '@wontak/contracts/facts';
 import type { Stock } from '@wontak/contracts/market';
 import type { PortfolioSnapshot } from '@wontak/contracts/portfolio-snapshot';
+import type { SectionName } from '@wontak/contracts/reports';
 import { sql } from 'drizzle-orm';
 import {
   date,
@@ -47,6 +48,8 @@ export const conversations = pgTable(
     prechatId: uuid().references((): AnyPgColumn => conversations.id, { onDelete: 'set null' }),
     sheet: json().$type<FactSheet>().notNull(),
     contextSnapshot: json().$type<PortfolioSnapshot>().notNull(),
+    /** A deep analysis stores it before the receipt: read it only once the status is `done`. */
+    summary: json().$type<CitedText[]>(),
     inputTokens: integer().notNull().default(0),
     outputTokens: integer().notNull().default(0),
     withheldSentences: integer().notNull().default(0),
@@ -79,6 +82,7 @@ export const messages = pgTable(
     position: integer().notNull(),
     speaker: text().$type<Speaker>().notNull(),
     round: integer().notNull(),
+    section: text().$type<SectionName>(),
     answers: text().$type<Analyst>(),
     text: text().notNull(),
     citations: json().$type<Citation[]>().notNull(),

@@ -1,10 +1,6 @@
 import type { CitedText } from '@wontak/contracts/citations';
+import { withoutLeadingSpace } from '@wontak/rules/sentences';
 import { shiftCitations } from './gate/gate';
-
-function withoutLeadingSpace({ text, citations }: CitedText): CitedText {
-  const trimmed = text.trimStart();
-  return { text: trimmed, citations: shiftCitations(citations, trimmed.length - text.length) };
-}
 
 const join = (sentences: CitedText[]) =>
   sentences.reduce(

@@ -1,4 +1,4 @@
-import type { Conversation, ConversationSummary } from '@wontak/contracts/conversations';
+import type { Conversation, ConversationKind, ConversationSummary } from '@wontak/contracts/conversations';
 import { percentChange } from '@wontak/rules/percent';
 import { and, desc, eq, ne, notExists, sql, type Placeholder } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -34,7 +34,7 @@ export const ownConversation = (userId: string | Placeholder, id: string | Place
 export async function listHistory(
   db: Queryable,
   userId: string,
-  { cursor, symbol }: { cursor?: string; symbol?: string },
+  { cursor, symbol, kind }: { cursor?: string; symbol?: string; kind?: ConversationKind },
 ): Promise<{ items: ConversationSummary[]; next: string | null }> {
   const rows = await db
     .select({ ...summaryColumns, latest: trustedPrices })
@@ -46,6 +46,7 @@ export async function listHistory(
         eq(conversations.userId, userId),
         ne(conversations.kind, 'prechat'),
         symbol ? eq(conversations.symbol, symbol) : undefined,
+        kind && eq(conversations.kind, kind),
         olderThan(conversations, cursor),
       ),
     )
@@ -81,6 +82,7 @@ const selectConversation = preparedOnce((db) =>
       prechatId: conversations.prechatId,
       sheet: conversations.sheet,
       contextSnapshot: conversations.contextSnapshot,
+      summary: conversations.summary,
       withheldSentences: conversations.withheldSentences,
       tokens: { input: conversations.inputTokens, output: conversations.outputTokens },
     })
@@ -97,9 +99,10 @@ export async function readConversation(db: Queryable, userId: string, id: string
     readMessages(db, id),
     row.judgment && readVerdict(db, id, row),
   ]);
-  const { price, ...conversation } = row;
+  const { price, summary, ...conversation } = row;
   return {
     ...conversation,
+    ...(summary && row.status === 'done' && { summary }),
     createdAt: row.createdAt.toISOString(),
     messages,
     conclusion: verdict ? toConclusion(verdict, row.language) : null,

@@ -38,8 +38,9 @@ const selectMessages = preparedOnce((db) =>
 
 export async function readMessages(db: Queryable, id: string): Promise<Message[]> {
   const rows = await selectMessages(db).execute({ id });
-  return rows.map(({ conversationId, position, createdAt, ...message }) => ({
+  return rows.map(({ conversationId, position, section, createdAt, ...message }) => ({
     ...message,
+    ...(section && { section }),
     createdAt: createdAt.toISOString(),
   }));
 }

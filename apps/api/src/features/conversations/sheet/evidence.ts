@@ -24,7 +24,7 @@ export interface Evidence {
   headlines?: Headline[];
   dividends?: DeclaredDividend[];
   splits?: Split[];
-  peers?: Pick<KeyFigures, 'per' | 'pbr'>[];
+  peers?: Pick<KeyFigures, 'symbol' | 'marketCap' | 'per' | 'pbr'>[];
 }
 
 export type PreviousDebate = NonNullable<FactSheet['previous']> & { sheet: FactSheet };

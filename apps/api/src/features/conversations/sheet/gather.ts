@@ -17,9 +17,9 @@ const HEAD_START_MS = 100;
 const PEERS = 4;
 
 /** One deadline for many calls. A call that fails or misses it gives undefined, and may still fill the cache. */
-function startDeadline({ log }: SheetDeps) {
+export function startDeadline({ log }: SheetDeps, ms = DEADLINE_MS) {
   let timer: NodeJS.Timeout | undefined;
-  const timeUp = new Promise<undefined>((resolve) => (timer = setTimeout(resolve, DEADLINE_MS, undefined)));
+  const timeUp = new Promise<undefined>((resolve) => (timer = setTimeout(resolve, ms, undefined)));
   return {
     inTime: <Value>(call: Promise<Value>) =>
       Promise.race([call, timeUp]).catch((error: unknown) => {

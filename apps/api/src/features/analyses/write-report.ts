@@ -1,0 +1,62 @@
+import type { CitedText } from '@wontak/contracts/citations';
+import type { RunEvent } from '@wontak/contracts/conversations';
+import { SUMMARY_LINES } from '@wontak/contracts/reports';
+import { withoutLeadingSpace } from '@wontak/rules/sentences';
+import type { Model } from '../../integrations/model/model';
+import { createBubble } from '../conversations/bubble';
+import { createGate } from '../conversations/gate/gate';
+import type { Run } from '../conversations/runs/live-run';
+import { speak, UnusableReply, type Voice } from '../conversations/speech';
+import { sectionPrompt, summaryPrompt, type Reading } from './prompts';
+import type { ReportBriefing } from './report-sheet';
+
+function gateFor({ sheet, portfolio, language }: ReportBriefing) {
+  const { outline, stock } = sheet;
+  if (outline.kind === 'stock') {
+    const notes = portfolio.positions.find(({ symbol }) => symbol === stock?.symbol)?.notes;
+    return createGate({ sheet, language, userTexts: notes ?? [] });
+  }
+  return createGate({
+    sheet,
+    language,
+    userTexts: outline.notes.map(({ text }) => text),
+    conditions: outline.judgments.flatMap(({ conditions }) => conditions),
+  });
+}
+
+/** All at once. One that fails lets the others finish, so that the failed report keeps them. */
+async function writeSections(voice: Voice, briefing: ReportBriefing, run: Run<RunEvent>) {
+  const readings = briefing.sheet.outline.sections.map(async (section, index): Promise<Reading> => {
+    const place = { speaker: 'moderator', round: index + 1 } as const;
+    const bubble = createBubble((delta) => run.send({ type: 'delta', ...place, ...delta }));
+    bubble.open();
+    await speak(voice, (retry) => sectionPrompt(briefing, section, retry), bubble);
+    const written = bubble.close();
+    run.say({ ...place, ...written, answers: null, section: section.name });
+    return { ...section, text: written.text };
+  });
+  await Promise.allSettled(readings);
+  return Promise.all(readings);
+}
+
+async function writeSummary(voice: Voice, briefing: ReportBriefing, readings: Reading[]) {
+  const lines = new Map<string, CitedText>();
+  const isWhole = () => lines.size >= SUMMARY_LINES;
+  await speak(
+    voice,
+    (retry) => summaryPrompt(briefing, readings, retry),
+    {
+      onSentence: (sentence) => lines.set(sentence.text.trim(), withoutLeadingSpace(sentence)),
+      onRestart: () => lines.clear(),
+    },
+    isWhole,
+  );
+  if (!isWhole()) throw new UnusableReply('The summary was cut short');
+  return [...lines.values()].slice(0, SUMMARY_LINES);
+}
+
+/** Says each section and returns the summary. It knows nothing of storage or HTTP. */
+export async function writeReport(model: Model, briefing: ReportBriefing, run: Run<RunEvent>) {
+  const voice = { model, gate: gateFor(briefing), tally: run.tally, signal: run.signal };
+  return writeSummary(voice, briefing, await writeSections(voice, briefing, run));
+}

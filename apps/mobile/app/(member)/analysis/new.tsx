@@ -1,0 +1,1 @@
+export { NewAnalysisScreen as default } from '@/components/analysis/NewAnalysisScreen';

@@ -1,0 +1,217 @@
+import type { Beat } from './line';
+
+const range: Beat = [
+  [
+    (f) => f.high52wGap > -1,
+    '주가는 52주 최고가에 닿아 있어, 좋은 소식은 값에 많이 담겨 있어요.',
+    'The price is at its 52-week high, so much good news is already in it.',
+  ],
+  [
+    (f) => f.low52wGap < 1,
+    '주가는 52주 최저가에 닿아 있어, 시장의 기대가 많이 낮아져 있어요.',
+    'The price is at its 52-week low, so the market expects little.',
+  ],
+  [
+    (f) => f.high52wGap > -10 && f.low52wGap > -3 * f.high52wGap,
+    '주가는 52주 최고가보다 {~high52wGap} 낮은 데 그쳐, 지난 1년 가운데 높은 자리예요.',
+    'The price is only {~high52wGap} below its 52-week high, near the top of its range.',
+  ],
+  [
+    true,
+    '주가는 52주 최고가보다 {~high52wGap} 낮고, 52주 최저가보다는 {~low52wGap} 높아요.',
+    'The price is {~high52wGap} below its 52-week high and {~low52wGap} above its 52-week low.',
+  ],
+];
+
+export const valuation: Beat[] = [
+  [
+    [
+      (f) => Number.isNaN(f.per),
+      '순이익이 없어 값은 자산으로만 가늠할 수 있어요.',
+      'With no net profit, the price can only be set against assets.',
+    ],
+    [
+      (f, { found }) => found('abovePeers') && f.operatingProfitGrowth >= 10,
+      '이익 성장에 동종 기업보다 높은 값이 붙어 있어요.',
+      'Its growth carries a premium over its peers.',
+    ],
+    [
+      (f, { found }) => found('abovePeers') && f.operatingProfitGrowth < 0,
+      '이익은 줄었는데 값은 동종 기업보다 높아요.',
+      'Profit has fallen, yet it is priced above its peers.',
+    ],
+    ['abovePeers', '동종 기업보다 높은 값을 받고 있어요.', 'It is priced above its peers.'],
+    [
+      (f, { found }) => found('belowPeers') && f.operatingProfitGrowth >= 5,
+      '이익은 늘었는데 값은 동종 기업보다 낮아요.',
+      'Profit has grown, yet it is priced below its peers.',
+    ],
+    [
+      (f, { found }) => found('belowPeers') && f.operatingProfitGrowth < 0,
+      '동종 기업보다 값이 낮지만, 이익도 줄고 있어요.',
+      'It is priced below its peers, and profit is shrinking too.',
+    ],
+    ['belowPeers', '동종 기업보다 낮은 값에 거래돼요.', 'It is priced below its peers.'],
+    ['nearPeers', '동종 기업과 비슷한 값에 거래돼요.', 'It is priced much like its peers.'],
+    [
+      true,
+      '견줄 동종 기업이 없어 자체 지표로만 봤어요.',
+      'With no peers to compare, its ratios stand alone.',
+    ],
+  ],
+  [
+    [true, 'PER은 {per:로}, 동종 기업 PER은 {peerPer:예요}.', "Its PER is {per} against peers' {peerPer}."],
+    [true, 'PBR은 {pbr:로}, 동종 기업 PBR은 {peerPbr:예요}.', "Its PBR is {pbr} against peers' {peerPbr}."],
+    [true, 'PER은 {per}, PBR은 {pbr:예요}.', 'Its PER is {per} and its PBR is {pbr}.'],
+    [true, 'PBR은 {pbr:예요}.', 'Its PBR is {pbr}.'],
+  ],
+  [
+    [
+      (f) => Number.isNaN(f.per),
+      '흑자로 돌아서는 시점이 늦어질수록 이 값의 근거는 약해져요.',
+      'The later profit arrives, the less this price has to stand on.',
+    ],
+    [
+      (f) => f.pbr < 1 && f.roe < 8,
+      '주가가 장부가치에 못 미치는 데에는 {roe}에 그친 ROE도 한몫해요.',
+      'It trades under book value, which an ROE of only {roe} helps to explain.',
+    ],
+    [
+      (f, { found }) => found('abovePeers') && f.roe >= 15,
+      'ROE {roe:가} 웃돈의 근거지만, 성장이 둔해지면 그 웃돈부터 줄어들기 쉬워요.',
+      'An ROE of {roe} supports the premium, but premiums shrink first when growth slows.',
+    ],
+    [
+      'abovePeers',
+      '이 차이는 앞으로 남들보다 더 잘해야 설명돼요.',
+      'That gap assumes it will outdo them from here.',
+    ],
+    [
+      (f, { found }) => found('belowPeers') && f.operatingProfitGrowth < 0,
+      '이익이 더 줄면 주가가 그대로여도 PER은 올라가요.',
+      'If profit falls further, the PER rises even at the same price.',
+    ],
+    [
+      'belowPeers',
+      '시장이 지금의 이익이 오래갈지 의심한다는 뜻일 수 있어요.',
+      "The market may doubt that today's profit will last.",
+    ],
+    [
+      (f) => f.dividendYield >= 2,
+      '배당수익률 {dividendYield}도 이 값을 받치는 요소예요.',
+      'A dividend yield of {dividendYield} also supports the price.',
+    ],
+    [
+      'nearPeers',
+      '웃돈도 할인도 크지 않아서, 값보다는 실적이 주가를 움직이기 쉬워요.',
+      'With little premium or discount, results matter more than the multiple.',
+    ],
+  ],
+  range,
+];
+
+export const performance: Beat[] = [
+  [
+    [
+      (f) => f.return1y > 3 && f.return3m < -3,
+      '길게는 올랐지만 최근에는 힘이 빠졌어요.',
+      'It has risen over the year but faded lately.',
+    ],
+    [
+      (f) => f.return1y < -3 && f.return3m > 3,
+      '길게는 내렸지만 최근에는 되오르고 있어요.',
+      'It has fallen over the year but recovered lately.',
+    ],
+    ['nearHigh', '지난 1년 가운데 높은 자리에 와 있어요.', "It stands near the top of its year's range."],
+    ['nearLow', '지난 1년 가운데 낮은 자리에 머물러 있어요.', "It sits near the bottom of its year's range."],
+    [true, '지난 1년의 가격 범위에서 중간쯤에 있어요.', "It stands around the middle of its year's range."],
+  ],
+  [
+    [
+      true,
+      '1년 수익률은 {return1y}, 3개월 수익률은 {return3m:예요}.',
+      'Its 1-year return is {return1y}, and its 3-month return is {return3m}.',
+    ],
+    [true, '1개월 수익률은 {return1m:예요}.', 'Its 1-month return is {return1m}.'],
+  ],
+  range,
+  [
+    [
+      (_, { isBasket }) => isBasket,
+      '무엇을 담았는지와 보수는 이 자료에 없어서, 운용사의 설명서에서 확인할 수 있어요.',
+      "What it holds and what it charges are not in this data; the issuer's documents list both.",
+    ],
+  ],
+];
+
+export const peers: Beat[] = [
+  [
+    [
+      (f, { found }) => found('marginLeads') && f.per < f.peerPer * 0.85,
+      '동종 기업보다 많이 남기는데 값은 더 낮아요.',
+      'It keeps more than most peers and is priced lower.',
+    ],
+    [
+      (f, { found }) => found('marginTrails') && f.per > f.peerPer * 1.2,
+      '동종 기업보다 적게 남기는데 값은 더 높아요.',
+      'It keeps less than most peers and is priced higher.',
+    ],
+    [
+      'marginLeads',
+      '비교한 기업 가운데 수익성이 앞서 있어요.',
+      'It is among the most profitable of the group.',
+    ],
+    [
+      'marginTrails',
+      '비교한 기업 가운데 수익성이 뒤처져 있어요.',
+      'It is among the least profitable of the group.',
+    ],
+    [
+      'marginMiddling',
+      '수익성은 비교한 기업 가운데 중간쯤이에요.',
+      'Its profitability is in the middle of the group.',
+    ],
+    [true, '실적 자료가 부족해 값만 견줘 봤어요.', 'With few results to hand, only prices can be compared.'],
+  ],
+  [
+    [
+      (f) => f.operatingMargin > f.richest,
+      '그다음으로 높은 {richest}의 영업이익률은 {richestFigure:예요}.',
+      'Next comes {richest}, with an operating margin of {richestFigure}.',
+    ],
+    [
+      true,
+      '가장 많이 남기는 {richest}의 영업이익률은 {richestFigure:예요}.',
+      '{richest} has an operating margin of {richestFigure}, the highest here.',
+    ],
+  ],
+  [
+    [
+      (f) => f.revenueGrowth > 0 && f.revenueGrowth > f.fastest,
+      '매출은 비교한 어느 곳보다 빠르게 늘었어요.',
+      'Its own sales grew faster than those of any peer.',
+    ],
+    [
+      (f) => f.fastest < 0 && f.revenueGrowth < 0,
+      '모두 매출이 줄어서, 부진은 업종 전체의 일로 보여요.',
+      'Sales fell at all of them, so the weakness looks sector-wide.',
+    ],
+    [
+      (f) => f.fastest > 0,
+      '성장에서는 {fastest}의 매출 증가율이 {fastestFigure:로} 가장 높아요.',
+      '{fastest} has revenue growth of {fastestFigure}, the fastest here.',
+    ],
+  ],
+  [
+    [
+      (f) => f.dearest > 2 * f.cheapest,
+      '{cheapest}의 PER은 {cheapestFigure}, {dearest}의 PER은 {dearestFigure:로} 차이가 커서 한 잣대로 재기는 어려워요.',
+      '{cheapest} has a PER of {cheapestFigure} and {dearest} has a PER of {dearestFigure}, so no one yardstick fits them all.',
+    ],
+    [
+      (f) => f.dearest > f.cheapest,
+      '{cheapest}의 PER은 {cheapestFigure}, {dearest}의 PER은 {dearestFigure:로} 나머지는 그 사이에 있어요.',
+      '{cheapest} has a PER of {cheapestFigure} and {dearest} has a PER of {dearestFigure}, with the other peers in between.',
+    ],
+  ],
+];
