@@ -10,6 +10,7 @@ import { EntryGate } from '../shell/Gate';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { TabHeader } from '../ui/Headers';
+import { Text } from '../ui/Text';
 import { ConsentPoints } from './ConsentPoints';
 import { useConsentText } from './text';
 
@@ -26,6 +27,9 @@ export function ConsentScreen() {
       <CentredPage>
         <TabHeader title={t('title')} subtitle={t('subtitle')} />
         <ConsentPoints />
+        <Text variant="small" color="muted" align="center">
+          {t('scope')}
+        </Text>
         {!!error && <Banner tone="danger" message={failureMessage(error)} />}
         <Button label={t('agree')} busy={isLoading} onPress={() => agree({})} />
         <Button kind="plain" tone="neutral" label={t('decline')} onPress={() => dispatch(endSession())} />

@@ -33,6 +33,10 @@ export const useConsentText = defineText('consent', {
     ko: '원탁은 어떤 AI 제공사와도 제휴하지 않았으며, 그 보증을 받지 않습니다.',
     en: 'No AI provider is affiliated with Wontak or endorses it.',
   },
+  scope: {
+    ko: '시작하면 만 14세 이상임을 확인하고, 위 내용과 이용약관, 개인정보 처리방침에 동의하게 돼요.',
+    en: 'By continuing you confirm that you are 14 or older, and accept the above, the terms and the privacy policy.',
+  },
   agree: { ko: '동의하고 시작하기', en: 'Agree and continue' },
   decline: { ko: '동의하지 않고 로그아웃', en: 'Decline and sign out' },
 });

@@ -13,7 +13,7 @@ export function LegalLinks({ children }: { children?: ReactNode }) {
   const t = useLegalText();
   const { webUrl } = useServices();
   return (
-    <Row wrap gap={0} justify="center">
+    <Row wrap gap={0} justify="center" style={styles.foot}>
       <SmallLink label={t('terms')} onPress={() => openLegalPage(webUrl, 'terms')} />
       <SmallLink label={t('privacy')} onPress={() => openLegalPage(webUrl, 'privacy')} />
       <SmallLink label={t('disclaimer')} onPress={() => router.push('/legal')} />
@@ -33,6 +33,8 @@ export function SmallLink({ label, onPress }: { label: string; onPress(): void }
 }
 
 const styles = StyleSheet.create({
+  // The touch targets already bring their own space.
+  foot: { marginTop: -4, marginBottom: -24 },
   link: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: 8 },
   label: { textDecorationLine: 'underline' },
 });
