@@ -10,6 +10,7 @@ import { followUpFeature } from './features/follow-up/feature';
 import { marketFeature } from './features/market/feature';
 import { membershipFeature } from './features/membership/feature';
 import { noticesFeature } from './features/notices/feature';
+import { photoFeature } from './features/photo/feature';
 import { portfolioFeature } from './features/portfolio/feature';
 import { readSnapshot } from './features/portfolio/read-portfolio';
 import { signInFeature } from './features/sign-in/feature';
@@ -27,6 +28,7 @@ export const listFeatures = (services: Services): Feature[] => [
   membershipFeature(services),
   portfolioFeature(services),
   splitsFeature(services),
+  photoFeature(services),
   brokersFeature(services),
   watchlistFeature({ ...services, followSplits: (quotes) => followSplits(services, quotes) }),
   dividendsFeature(services),

@@ -10,6 +10,7 @@ import type { ReceiptVerifier } from './integrations/billing/receipt-verifier';
 import { createKisBroker } from './integrations/kis/kis-broker';
 import { createKisMarketSources } from './integrations/kis/kis-market-source';
 import { createOpenAiModel } from './integrations/model/openai-model';
+import { createTesseractOcr } from './integrations/ocr/tesseract-ocr';
 import { createOidcProvider } from './integrations/oidc/oidc-provider';
 import { createSmtpMailer } from './integrations/smtp/smtp-mailer';
 import { createTossBroker } from './integrations/toss/toss-broker';
@@ -35,6 +36,7 @@ export async function openServices(settings: Settings, { clock, logDestination, 
   const secrets = createSecrets(settings.HASH_SECRET, settings.ENCRYPTION_KEY);
   const core: Core = { settings, db, clock, log, secrets };
   const runs = await openRuns(core);
+  const ocr = createTesseractOcr();
 
   return {
     ...core,
@@ -43,10 +45,12 @@ export async function openServices(settings: Settings, { clock, logDestination, 
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     market: createMarketData(core, createKisMarketSources(core)),
     model: createOpenAiModel(settings),
+    ocr,
     runs,
     receiptVerifier,
     async close() {
       await runs.close();
+      await ocr.close();
       await db.$client.end();
     },
   };

@@ -26,6 +26,7 @@ export function useHoldingDraft(market: Market, start: DraftStart) {
 
   return {
     ...typed,
+    market,
     currency,
     rules,
     change,

@@ -7,6 +7,7 @@ import { Sheet } from './Sheet';
 
 interface EditorSheetProps {
   title: string;
+  accessory?: ReactNode;
   /** Closing then asks first. */
   unsaved: boolean;
   busy?: boolean;
@@ -20,6 +21,7 @@ interface EditorSheetProps {
 /** A short form in a sheet. Its owner holds what was typed, and mounts it only while it is open. */
 export function EditorSheet({
   title,
+  accessory,
   unsaved,
   busy,
   problem,
@@ -32,7 +34,13 @@ export function EditorSheet({
   const [asking, setAsking] = useState(false);
   if (asking) return <DiscardSheet onKeep={() => setAsking(false)} onDiscard={onClose} />;
   return (
-    <Sheet open title={title} onShow={onShow} onClose={unsaved ? () => setAsking(true) : onClose}>
+    <Sheet
+      open
+      title={title}
+      accessory={accessory}
+      onShow={onShow}
+      onClose={unsaved ? () => setAsking(true) : onClose}
+    >
       {children}
       {!!problem && <Banner tone="danger" message={problem} />}
       <Button label={t('save')} busy={busy} onPress={unsaved ? onSave : onClose} />

@@ -50,6 +50,7 @@ export function createMarketData(core: Core, sources: MarketSources) {
     stock,
     requireStock,
     stocks,
+    listed: async () => (await listings.directory()).listed,
     search: async (query: string) => (await listings.directory()).search(query),
     peers: async (listing: Listing, count: number) => (await listings.directory()).peers(listing, count),
 

@@ -1,0 +1,77 @@
+import { boxAround, type Box } from '../../../integrations/ocr/geometry';
+import { figuresIn, type Figure } from './figures';
+import { meaningsOf, type Meaning } from './labels';
+import { runsOf } from './lists';
+import { isLatin, type Token, type TokenLine } from './tokens';
+
+export interface Label extends Box {
+  kind: 'label';
+  meanings: Meaning[];
+}
+
+/** Words that are no label: a stock's name or code, or something of no interest. */
+export interface Phrase extends Box {
+  kind: 'phrase';
+  tokens: Token[];
+}
+
+export type Item = Figure | Label | Phrase;
+
+export interface Line {
+  level: number;
+  items: Item[];
+}
+
+export const KRX_CODE = /^\W*A?(\d{4}[\dA-Z]{2})\W*$/;
+
+const hasLetters = ({ korean, english }: Token) => /[가-힣]/.test(korean) || /[a-z\d]/i.test(english);
+const isBareNumber = ({ korean, english }: Token) => !/[,.$+-]|\d%/.test(english) && !/\d[주원]/.test(korean);
+
+function toLabel(tokens: Token[]): Label {
+  const asKorean = meaningsOf(tokens.map(({ korean }) => korean).join(''));
+  const mixed = meaningsOf(tokens.map((token) => (isLatin(token) ? token.english : token.korean)).join(''));
+  // TIGER 미국 and KODEX 코스닥 begin names, though their Hangul alone would be a tag.
+  const hasLatinWord = tokens.some((token) => isLatin(token) && /^[A-Z]{2}/.test(token.english));
+  return { kind: 'label', ...boxAround(tokens), meanings: mixed.length || hasLatinWord ? mixed : asKorean };
+}
+
+function itemsIn(cell: Token[], opensLine: boolean): Item[] {
+  const read = cell
+    .map((token, index) => {
+      const isCode = opensLine && !index && KRX_CODE.test(token.english) && !/[주원]/.test(token.korean);
+      return { token, figures: isCode ? [] : figuresIn(token) };
+    })
+    .filter(({ token, figures }) => figures.length || hasLetters(token) || /…|\.\./.test(token.english));
+  const parts = runsOf(read, (word, previous) => word.figures.length + previous.figures.length > 0).map(
+    (run) => {
+      const tokens = run.map(({ token }) => token);
+      return { tokens, items: run[0].figures.length ? run[0].figures : [toLabel(tokens)] };
+    },
+  );
+
+  let phraseEnd =
+    parts.findLastIndex(({ items: [item] }) => item?.kind === 'label' && !item.meanings.length) + 1;
+  // A name may end in a number, as KODEX 200 does, and its code may follow.
+  while (phraseEnd && parts[phraseEnd]?.tokens.every(isBareNumber)) phraseEnd++;
+  const tokens = parts.slice(0, phraseEnd).flatMap((part) => part.tokens);
+  const rest = parts.slice(phraseEnd).flatMap((part): Item[] => part.items);
+  return tokens.length ? [{ kind: 'phrase', ...boxAround(tokens), tokens }, ...rest] : rest;
+}
+
+/** Gives each figure the meaning of the label to its left. 손익/수익률 serves two figures. */
+function withSideLabels(items: Item[]) {
+  let waiting: Meaning[] = [];
+  return items.map((item) => {
+    if (item.kind === 'figure') return { ...item, meaning: item.meaning ?? waiting.shift() };
+    if (item.kind === 'label') waiting = item.meanings.filter((meaning) => meaning !== 'tag');
+    return item;
+  });
+}
+
+export const toLine = ({ level, cells }: TokenLine): Line => ({
+  level,
+  items: withSideLabels(cells.flatMap((cell, index) => itemsIn(cell, index === 0))),
+});
+
+export const itemsOf = <Kind extends Item['kind']>(kind: Kind, ...lines: Line[]) =>
+  lines.flatMap(({ items }) => items).filter((item): item is Item & { kind: Kind } => item.kind === kind);

@@ -1,0 +1,1 @@
+export { PhotoImportScreen as default } from '@/components/photo/PhotoImportScreen';
