@@ -1,0 +1,1 @@
+export { ReplaceKeyScreen as default } from '@/components/brokers/ReplaceKeyScreen';
