@@ -1,3 +1,4 @@
+import { listBrokerLinks } from '@wontak/contracts/brokers';
 import { deleteHolding, getPortfolio, saveCash, saveHolding, saveNote } from '@wontak/contracts/portfolio';
 import { handle, notFound } from '../handle';
 import { sheetOf } from './market';
@@ -5,6 +6,7 @@ import { sheetOf } from './market';
 const now = () => new Date().toISOString();
 
 export const portfolioHandlers = [
+  handle(listBrokerLinks, () => []),
   handle(getPortfolio, ({ holdings, cash, sheets, usdKrw }) => {
     const symbols = new Set([...holdings.values()].map(({ symbol }) => symbol));
     const quotes = [...symbols].flatMap((symbol) => sheets.get(symbol)?.quote ?? []);

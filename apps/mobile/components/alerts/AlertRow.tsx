@@ -24,7 +24,7 @@ const looks = {
 function subjectOf({ detail, symbol, conversationId }: Alert): Href {
   if (detail.type === 'price') return `/stock/${symbol}`;
   if (detail.type === 'dividend') return `/dividends?month=${detail.exDate.slice(0, 7)}`;
-  return detail.type === 'condition' ? `/debate/${conversationId}` : '/portfolio';
+  return detail.type === 'condition' ? `/debate/${conversationId}` : `/brokers/${detail.linkId}`;
 }
 
 export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }) {

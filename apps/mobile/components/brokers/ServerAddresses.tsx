@@ -13,13 +13,14 @@ import { useKeyText } from './text';
 export function ServerAddresses() {
   const t = useKeyText();
   const styles = useStyles();
+  const setup = brokerSetupQuery.useQuery({});
 
   async function copy(address: string) {
     if (await setStringAsync(address)) showToast(t('copied'));
   }
 
   return (
-    <Loadable query={brokerSetupQuery.useQuery({})} skeleton={<Skeleton height={60} />}>
+    <Loadable query={setup} skeleton={<Skeleton height={60} />}>
       {({ serverAddresses }) =>
         serverAddresses.map((address) => (
           <Row key={address} style={styles.address}>

@@ -1,3 +1,4 @@
+import { listBrokerLinks } from '@wontak/contracts/brokers';
 import { getPortfolio } from '@wontak/contracts/portfolio';
 import { listSplitOffers } from '@wontak/contracts/splits';
 import { sortHoldings } from '@wontak/rules/holding-order';
@@ -5,6 +6,7 @@ import { useMemo, useState } from 'react';
 import { useAppSelector } from '@/lib/store/hooks';
 import { useRefresh } from '@/lib/store/use-refresh';
 import { useLanguage } from '@/lib/text/i18n';
+import { SyncNotice } from '../brokers/SyncNotice';
 import { SplitOffers } from '../splits/SplitOffers';
 import { Loadable } from '../ui/Loadable';
 import { OfflineNotice } from '../ui/OfflineNotice';
@@ -20,7 +22,7 @@ import { PortfolioHeader } from './PortfolioHeader';
 import { PortfolioSkeleton, SummaryCard } from './SummaryCard';
 import { useValuedPortfolio } from './use-valued-portfolio';
 
-const shownRoutes = [getPortfolio, listSplitOffers];
+const shownRoutes = [getPortfolio, listSplitOffers, listBrokerLinks];
 
 export function PortfolioScreen() {
   const language = useLanguage();
@@ -59,6 +61,7 @@ export function PortfolioScreen() {
               <>
                 <OfflineNotice />
                 <SummaryCard portfolio={portfolio} />
+                <SyncNotice />
                 <SplitOffers holdings={portfolio.holdings} />
                 {portfolio.rows.length ? <HoldingsHeader order={order} /> : <NoHoldings />}
               </>
