@@ -35,7 +35,7 @@ const watched = [
   { symbol: 'TSLA', below: 1.2 },
 ];
 
-/** In the sample market these come out Negative, Neutral and Positive. */
+/** Falling, fading and rising in the sample market, so that the judgments differ. */
 const debated = ['035720', 'NVDA', '005930'];
 
 export async function bodyOf(call: ReturnType<ApiClient['get']>) {
