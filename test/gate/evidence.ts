@@ -162,7 +162,7 @@ export const falling = sheet(
   ['Novalight to cut 9% of its workforce', 'Novalight wins $1.2 billion U.S. defense contract'],
 );
 
-const notes = new Map([
+export const notes = new Map([
   [rising, ['68,200원에 샀고 3년은 들고 갈 생각', 'PER이 8배라던데 맞나요?']],
   [
     falling,

@@ -6,6 +6,7 @@ import { isAdvice } from './advice/advice';
 import { createFigureCheck } from './figures/check-figures';
 import { withoutLegalForm } from './figures/proper-names';
 import { languageOf } from './language';
+import { trainedWeights } from './learned/score';
 import { fold } from './text/fold';
 import { toPlainText } from './text/markdown';
 import { createReasoningFilter } from './text/reasoning';
@@ -43,8 +44,11 @@ export const shiftCitations = (citations: Citation[], by: number) =>
   citations.map((citation) => ({ ...citation, start: citation.start + by, end: citation.end + by }));
 
 /** The check that all model text passes, a sentence at a time, before it is sent or stored. */
-export function createGate({ sheet, language, userTexts, conditions = [] }: Evidence): Gate {
-  const checkFigures = createFigureCheck(sheet, userTexts, conditions);
+export function createGate(
+  { sheet, language, userTexts, conditions = [] }: Evidence,
+  weights = trainedWeights,
+): Gate {
+  const checkFigures = createFigureCheck(sheet, userTexts, conditions, weights);
   const { stock, facts, headlines } = sheet;
   // Best Buy and Target advise nothing.
   const stockNames = [stock?.name, stock?.englishName].filter(isPresent).map(withoutLegalForm);
@@ -60,7 +64,7 @@ export function createGate({ sheet, language, userTexts, conditions = [] }: Evid
     // "RSI 58.4." may follow a sentence in the right language, but must not be all that is left of a reply.
     if (written !== language && (written !== 'either' || isFirst)) return 'language';
     const unnamed = stockNames.reduce((text, name) => text.replaceAll(name, 'it'), sentence);
-    if (isAdvice(fold(unnamed), language)) return 'advice';
+    if (isAdvice(fold(unnamed), weights)) return 'advice';
     return checkFigures(fold(sentence)) ?? 'figure';
   }
 
@@ -100,4 +104,15 @@ export function createGate({ sheet, language, userTexts, conditions = [] }: Evid
       return reader.result();
     },
   };
+}
+
+// Patterns compile on first use, once for each script, and no reader's first sentence should wait for that.
+const noFacts: Pick<FactSheet, 'stock' | 'facts' | 'headlines'> = { stock: null, facts: [], headlines: [] };
+for (const [language, text] of Object.entries({
+  ko: 'RSI가 70을 넘으면 60일선은 1% 올라요.',
+  en: 'If RSI tops 70, the 60-day average is up 1%.',
+})) {
+  createGate({ sheet: noFacts as FactSheet, language: language as Language, userTexts: [] }).check(
+    `${text} ${text}`,
+  );
 }

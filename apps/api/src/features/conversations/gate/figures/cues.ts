@@ -1,7 +1,6 @@
 import { matcher, type Phrases } from '../text/phrases';
 import { vocabulary, type Span } from '../text/vocabulary';
 import { directionWords, type Direction } from '../words/directions';
-import { bareKoreanNoun, listLink } from '../words/links';
 import {
   periodWords,
   readNumberedTimes,
@@ -22,8 +21,6 @@ export interface Cue extends Span {
   window?: Stretch;
   period?: ReportPeriod;
   direction?: Direction;
-  /** It only finishes the name before it. */
-  endsName?: boolean;
 }
 type Meaning = Omit<Cue, keyof Span>;
 
@@ -53,7 +50,6 @@ function toCue({ start, end }: Span, meanings: Meaning[]) {
     window: undefined,
     period: undefined,
     direction: undefined,
-    endsName: false,
   };
   for (const { topics, owner, stretch, period, direction } of meanings) {
     if (topics) cue.topics = cue.topics?.concat(topics) ?? topics;
@@ -69,6 +65,7 @@ function toCue({ start, end }: Span, meanings: Meaning[]) {
 const nameEnding =
   /^(?:(?:[와과]?의)? ?(?:이격|괴리|비율|성장|증가|증감|감소|상승|하락|변동|등락|지수|가격|지지|저항)|[ -](?:growth|rate|ratio|change|move|gain|price|support|resistance|index))/;
 const landmarks: Topic[] = ['average', 'high', 'low'];
+const listLink = /^(?![ □]*(?:the |its )?$)(?:[와과,·/ □]|및|그리고|\b(?:and|the|its)\b){1,12}$/;
 export const isLandmark = (cue: Cue) => landmarks.some((topic) => cue.topics?.includes(topic));
 
 /** Makes the 60 of 60일선 part of its name, and gives the name to the rest of "20일, 60일, 120일 이동평균". */
@@ -100,7 +97,6 @@ function attachEndings(text: string, cues: Cue[]) {
       (nameEnding.test(text.slice(before.end, cue.end)) && !cue.topics?.includes('volatility'))
     ) {
       cue.topics = cue.owner = undefined;
-      cue.endsName = true;
     }
   });
 }
@@ -110,18 +106,6 @@ const extremes = (text: string) =>
   [...text.matchAll(/(?<=\d )(?:high|low)\b/g)].map(({ index: start, 0: word }) =>
     toCue({ start, end: start + word.length }, [{ topics: [word === 'high' ? 'high' : 'low'] }]),
   );
-
-/** 리튬 가격 and 아이폰 매출 are not the stock's, whatever the noun before them. */
-function disownCompounds(text: string, cues: Cue[]) {
-  cues.forEach((cue, index) => {
-    const before = text.slice(cues[index - 1]?.end ?? 0, cue.start);
-    if (
-      /^(?:가격|매출)/.test(text.slice(cue.start, cue.end)) &&
-      bareKoreanNoun.test(index ? before : ` ${before}`)
-    )
-      cue.topics = ['other'];
-  });
-}
 
 const latinWord = /(?<![\w%])([a-z]{3,20})('s |의 )?/g;
 const harmlessPossessor = matcher([
@@ -164,7 +148,6 @@ export function readCues(folded: string, { names, nicknames }: ProperNames) {
   cues.push(...companies(text, cues, nicknames), ...extremes(text));
   cues.sort((a, b) => a.start - b.start);
   attachWindows(text, cues);
-  disownCompounds(text, cues);
   attachEndings(text, cues);
   return { text, cues };
 }

@@ -1,11 +1,10 @@
-import type { FactSheet } from '@wontak/contracts/facts';
+import type { Fact, FactSheet } from '@wontak/contracts/facts';
 import { fold } from '../text/fold';
 import { matcher } from '../text/phrases';
-import { isAbout, type Claim } from './claims';
-import { describes } from './fact-fit';
+import { metricNames } from '../words/metric-names';
 import type { ProperNames } from './proper-names';
-import { readFigures, type Figure } from './read-figures';
-import { claimsIn } from './read-sentence';
+import type { Figure } from './read-figures';
+import { claimsIn, mentions, type Claim } from './sentence';
 import { sameSize } from './value-fit';
 
 type Source = { kind: 'user' } | { kind: 'headline'; headlineIndex: number };
@@ -33,47 +32,42 @@ const stems = (text: string) => text.match(/(?<![가-힣\d])[가-힣]{2}|\b[a-z]
 const isSame = (a: Figure, b: Figure) =>
   sameSize(a.size, b.size) && (!a.unit || !b.unit || a.unit === b.unit);
 
-const signOf = ({ figure, direction, isChange }: Claim) =>
-  figure.sign ?? (isChange ? direction?.sign : undefined) ?? 0;
+function signOf({ figure, sentence, at }: Claim) {
+  const beside = sentence.words.slice(Math.max(0, at - 2), at + 3);
+  return figure.sign ?? beside.find(({ shape }) => shape === 'MOVE')?.cue?.direction?.sign ?? 0;
+}
 
-/** Finds whose words a figure repeats. The texts are read only when a figure first needs them. */
-export function createQuoteFinder({ facts, headlines }: FactSheet, userTexts: string[], names: ProperNames) {
-  let quotable: { source: Source; text: string; figures: Figure[]; claims?: Claim[] }[] | undefined;
-  const read = (source: Source, words: string) => {
-    const text = fold(words);
-    return { source, text, figures: readFigures(text) };
-  };
-
-  function repeats(claim: Claim, original: Claim, { kind }: Source) {
-    if (!isSame(claim.figure, original.figure) || signOf(claim) * signOf(original) < 0) return false;
-    const { text } = claim.sentence;
-    const isAttributed = attributions[kind].test(text);
-    // Where the sheet knows better, the figure stands only as what somebody said of that same thing.
-    if (facts.some((fact) => describes(claim, fact))) {
-      const isSameThing =
-        claim.tie !== 'tight' ||
-        isAbout(claim, ['stock', ...original.names.flatMap(({ topics }) => topics ?? [])]);
-      return isAttributed && isSameThing && !endorsement.test(text);
-    }
-    const spoken: string[] = stems(text);
-    return (
-      isAttributed ||
-      (kind === 'user' && isAbout(claim, ['profit'])) ||
-      stems(original.sentence.text).some((stem) => spoken.includes(stem))
-    );
+function repeats(claim: Claim, original: Claim, { kind }: Source, meant?: Fact) {
+  if (!isSame(claim.figure, original.figure) || signOf(claim) * signOf(original) < 0) return false;
+  const { text, cues } = claim.sentence;
+  const isAttributed = attributions[kind].test(text);
+  const topics = meant ? metricNames[meant.metric].topics : [];
+  // Where the sheet knows better, the figure stands only as what somebody said of that same thing.
+  if (mentions(cues, topics)) {
+    const isSameThing = topics.includes('stock') || mentions(original.sentence.cues, topics);
+    return isAttributed && isSameThing && !endorsement.test(text);
   }
+  const spoken: string[] = stems(text);
+  return (
+    isAttributed ||
+    (kind === 'user' && mentions(cues, ['profit'])) ||
+    stems(original.sentence.text).some((stem) => spoken.includes(stem))
+  );
+}
 
-  return (claim: Claim): Source | undefined => {
+/** Finds whose words a figure repeats, given the fact that it would be taken for. */
+export function createQuoteFinder({ headlines }: FactSheet, userTexts: string[], names: ProperNames) {
+  // The texts are read only when a figure first needs them.
+  let quotable: { source: Source; claims: Claim[] }[] | undefined;
+  const read = (source: Source, text: string) => ({ source, claims: claimsIn(fold(text), names) });
+
+  return (claim: Claim, meant?: Fact): Source | undefined => {
     quotable ??= [
       ...headlines.map(({ title }, headlineIndex) => read({ kind: 'headline', headlineIndex }, title)),
       ...userTexts.map((text) => read({ kind: 'user' }, text)),
     ];
-    return quotable.find(
-      (quote) =>
-        quote.figures.some((figure) => isSame(figure, claim.figure)) &&
-        (quote.claims ??= claimsIn(quote.text, names)).some((original) =>
-          repeats(claim, original, quote.source),
-        ),
+    return quotable.find(({ source, claims }) =>
+      claims.some((original) => repeats(claim, original, source, meant)),
     )?.source;
   };
 }

@@ -12,7 +12,7 @@ export interface Figure extends Span {
   step: number;
   sign?: Sign;
   unit?: WrittenUnit;
-  /** "3", "half" and "three times" are figures only beside the name of something measured. */
+  /** "3", "half" and "three times" may be no figures at all. */
   doubtful: boolean;
   /** A fraction in words is never meant exactly. */
   rough?: boolean;
@@ -66,7 +66,8 @@ function toFigure(text: string, match: RegExpExecArray): Figure | undefined {
 
   const suffix = unitAt(text, end);
   const unit = currencySigns[currency] ?? suffix?.unit;
-  if (!unit && year.test(written)) return undefined;
+  // Neither is a year, nor the "one" of "no one".
+  if (!unit && (year.test(written) || (size <= 12 && !/\d/.test(written)))) return undefined;
   const mark = sign ?? innerSign;
   const isPlain = !unit || unit === 'points' || (unit === 'multiple' && !/\d/.test(written));
   return {

@@ -1,69 +1,102 @@
-import type { Span } from '../text/vocabulary';
-import { clauseBreak } from '../words/links';
+import type { Language } from '@wontak/contracts/common';
+import { matcher } from '../text/phrases';
+import { tokenize, type Token } from '../text/tokens';
 import type { Role } from '../words/roles';
-import type { Cue } from './cues';
-import type { Figure } from './read-figures';
+import type { Topic } from '../words/topics';
+import { readCues, type Cue } from './cues';
+import type { ProperNames } from './proper-names';
+import { readFigures, type Figure } from './read-figures';
 
-/** No linking phrase is longer. */
-const REACH = 40;
-
-/** A folded sentence with its cues and figures, and ways to look at the words around them. */
-export class Sentence {
-  constructor(
-    readonly text: string,
-    readonly cues: Cue[],
-    readonly figures: Figure[],
-  ) {}
-
-  follows(span: Span, words: RegExp) {
-    return words.test(this.text.slice(Math.max(0, span.start - REACH), span.start));
-  }
-
-  precedes(span: Span, words: RegExp) {
-    return words.test(this.text.slice(span.end, span.end + REACH));
-  }
-
-  /** Whether the words on either side, or on both, give it this role. */
-  shows({ start, end }: Span, { before, after }: Role, sides: 'either' | 'both' = 'either') {
-    before.lastIndex = start;
-    after.lastIndex = end;
-    return sides === 'both'
-      ? before.test(this.text) && after.test(this.text)
-      : before.test(this.text) || after.test(this.text);
-  }
-
-  cuesIn(start: number, end: number) {
-    return this.cues.filter((cue) => cue.start >= start && cue.end <= end);
-  }
-
-  /** The words between two places, with a □ for each cue. */
-  between(start: number, end: number) {
-    let words = '';
-    let at = start;
-    for (const cue of this.cues) {
-      if (cue.end <= at || cue.start >= end) continue;
-      if (cue.start >= at) words += `${this.text.slice(at, cue.start)}□`;
-      at = cue.end;
-    }
-    return words + this.text.slice(at, Math.max(at, end));
-  }
-
-  links(left: Span, right: Span, words: RegExp) {
-    return words.test(this.between(left.end, right.start));
-  }
-
-  /** Where the clause that runs up to `end` begins, no earlier than `start`. */
-  clauseStart(start: number, end: number) {
-    let latest = start;
-    clauseBreak.lastIndex = start;
-    for (let found; (found = clauseBreak.exec(this.text)) && found.index < end;) {
-      const at = found.index;
-      if (!this.cues.some((cue) => cue.start <= at && at < cue.end)) latest = clauseBreak.lastIndex;
-    }
-    return latest;
-  }
-
-  get isKorean() {
-    return /[가-힣]/.test(this.text);
-  }
+export interface Word extends Token {
+  cue?: Cue;
+  figure?: Figure;
 }
+
+interface Sentence {
+  text: string;
+  language: Language;
+  cues: Cue[];
+  words: Word[];
+  /** Where each clause but the last ends. */
+  breaks: number[];
+}
+
+/** A figure in its sentence, where it is word number `at`. */
+export interface Claim {
+  figure: Figure;
+  sentence: Sentence;
+  at: number;
+}
+
+const clauseBreak = matcher(
+  [
+    ', |;|—| - ',
+    '{고|며|지만|는데|인데|은데|면서|으나|어서|아서|해서|라서|니까|므로|면|어도|아도|해도|에도|만큼|반면|때문에|덕에|덕분에}>',
+    '{and|but|while|with|though|although|yet|so|because|whereas|despite|after|when|if|as}>',
+  ],
+  'g',
+);
+
+/** Nearly every sentence mentions the stock or its moves, so these give way to a more telling name. */
+const vague: Topic[] = ['stock', 'price', 'return', 'growth', 'level'];
+
+function shapeOf({ topics, owner, direction, stretch }: Cue) {
+  if (topics) return topics.some((topic) => vague.includes(topic)) ? 'VAGUE' : 'NAME';
+  if (direction) return direction.manner === 'stands' ? 'SIDE' : 'MOVE';
+  return owner ? 'OWNER' : stretch ? 'STRETCH' : 'PERIOD';
+}
+
+/** Every number in a folded sentence that may be a figure. */
+export function claimsIn(folded: string, names: ProperNames): Claim[] {
+  const written = readFigures(folded);
+  if (written.length === 0) return [];
+  const { text, cues: found } = readCues(folded, names);
+  const figures = written.filter(({ start }) => text[start] !== '□');
+  // The 달러 of 254달러 is only a unit, but "halved" is both a figure and its direction.
+  const cues = found.filter(
+    (cue) => cue.direction ?? !figures.some(({ start, end }) => start <= cue.start && cue.start < end),
+  );
+  const known: Word[] = [
+    ...figures.map((figure) => ({ start: figure.start, end: figure.end, stem: '#', shape: '#', figure })),
+    ...cues.map((cue) => {
+      const { start, end } = cue;
+      return { start, end, stem: text.slice(start, end).replace(/□+/, '□'), shape: shapeOf(cue), cue };
+    }),
+  ].sort((a, b) => a.start - b.start);
+
+  const sentence: Sentence = {
+    text,
+    language: /[가-힣]/.test(text) ? 'ko' : 'en',
+    cues,
+    words: tokenize(text, known),
+    breaks: Array.from(text.matchAll(clauseBreak), ({ index }) => index),
+  };
+  return sentence.words.flatMap(({ figure }, at) => (figure ? { figure, sentence, at } : []));
+}
+
+/** The words on one side of a figure, nearest first, as far as the next figure. */
+export function wordsFrom({ sentence: { words }, at }: Claim, way: number) {
+  const found: Word[] = [];
+  for (let next = at + way, word; (word = words[next]) && !word.figure; next += way) found.push(word);
+  return found;
+}
+
+/** Whether the words on either side give the figure this role. */
+export function shows({ figure, sentence }: Claim, { before, after }: Role) {
+  before.lastIndex = figure.start;
+  after.lastIndex = figure.end;
+  return before.test(sentence.text) || after.test(sentence.text);
+}
+
+export const mentions = (cues: Cue[], topics: readonly Topic[]) =>
+  cues.some((cue) => cue.topics?.some((topic) => topics.includes(topic)));
+
+const supposition = matcher([
+  '{면|는지|을지|할지|킬지|될지|경우|여부|는 한}{>|가|를|에|는}',
+  '{would|should}>',
+]);
+/** These make a supposition only of what follows them. */
+const condition = matcher(['{if|unless|whether|once|until|as long as}>']);
+
+export const isSupposed = ({ sentence: { text }, figure }: Claim) =>
+  supposition.test(text) || condition.test(text.slice(0, figure.start));

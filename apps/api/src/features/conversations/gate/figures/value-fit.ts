@@ -1,8 +1,8 @@
 import type { Fact, Unit } from '@wontak/contracts/facts';
 import * as role from '../words/roles';
 import type { WrittenUnit } from '../words/units';
-import { isSupposed, type Claim } from './claims';
 import type { Figure } from './read-figures';
+import { isSupposed, shows, type Claim } from './sentence';
 
 /** A round figure, however hedged, may be this far from the truth: 약 40% for 38.2%, but not for 36%. */
 const ROUNDING = 0.06;
@@ -31,6 +31,10 @@ const isWithin = (distance: number, limit: number) => Math.abs(distance) <= limi
 
 export const sameSize = (a: number, b: number) => isWithin(a - b, b * 1e-12);
 
+/** No hedge stretches a figure further than this. */
+export const isNear = ({ size }: Figure, value: number) =>
+  isWithin(Math.abs(value) - size, Math.abs(value) / 3);
+
 /** The worth of the last digit that is not a zero: 1,000 for 74,000. */
 function roundStep({ size, step }: Figure) {
   let round = step;
@@ -50,13 +54,13 @@ function isInBand({ sentence, figure }: Claim, place: number) {
 
 /** Whether a figure is the value as a sheet prints it, an honest rounding of it, or neither. Signs apart. */
 export function valueFit(claim: Claim, value: number): 'exact' | 'rounded' | undefined {
-  const { figure, sentence } = claim;
+  const { figure } = claim;
+  if (!isNear(figure, value)) return undefined;
   const truth = Math.abs(value);
   const excess = truth - figure.size;
   if (sameSize(figure.size, truth)) return 'exact';
   // 6조 7,400억 spells out what the sheet prints as 6.74조.
   if (truth >= 1e8 && sameSize(figure.size, Number(truth.toPrecision(3)))) return 'exact';
-  if (!isWithin(excess, truth / 2)) return undefined;
   if (isWithin(excess, figure.step / 2)) {
     // A large sum is printed to three digits or so.
     if (truth >= 1e6 && figure.size / figure.step >= 100) return 'exact';
@@ -67,11 +71,11 @@ export function valueFit(claim: Claim, value: number): 'exact' | 'rounded' | und
   const round = figure.rough ? figure.size : roundStep(figure);
 
   const isBound = Math.abs(excess) < round && isWithin(excess, truth * BOUNDING);
-  const isNear = isWithin(excess, Math.min(round / 2, truth * ROUNDING));
+  const isClose = isWithin(excess, Math.min(round / 2, truth * ROUNDING));
   const fits =
-    (sentence.shows(figure, role.band) && isInBand(claim, excess / round)) ||
-    (figure.rough ? isWithin(excess, truth * ROUNDING * 2) : isNear && sentence.shows(figure, role.about)) ||
+    (shows(claim, role.band) && isInBand(claim, excess / round)) ||
+    (figure.rough ? isWithin(excess, truth * ROUNDING * 2) : isClose && shows(claim, role.about)) ||
     // "If it rises above 70,000" draws a new line; it does not describe 74,300.
-    (isBound && sentence.shows(figure, excess > 0 ? role.floor : role.ceiling) && !isSupposed(claim));
+    (isBound && shows(claim, excess > 0 ? role.floor : role.ceiling) && !isSupposed(claim));
   return fits ? 'rounded' : undefined;
 }

@@ -32,17 +32,8 @@ const toSource = (phrase: string) => {
   );
 };
 
-/** A list as one choice, to be used inside another phrase. */
-export const anyOf = (phrases: Phrases) => `{${phrases.join('|')}}`;
-
 export const matcher = (phrases: Phrases, flags = '') =>
   new RegExp(
     `(?!${insideLatinWord})(?:${phrases.map(toSource).join('|') || '(?!)'})(?!${insideLatinWord})`,
     flags,
   );
-
-/** Takes the phrases out of a text, leaving a mark so that their neighbours do not join up. */
-export function eraser(phrases: Phrases) {
-  const patterns = phrases.map((phrase) => matcher([phrase], 'g'));
-  return (text: string) => patterns.reduce((rest, pattern) => rest.replace(pattern, '□'), text);
-}

@@ -6,7 +6,7 @@ export interface Span {
 }
 
 interface Node<Meaning> {
-  next: Map<string, Node<Meaning>>;
+  next: Map<number, Node<Meaning>>;
   entry?: { meanings: Meaning[]; startsWord: boolean; endsWord: boolean };
 }
 
@@ -30,12 +30,14 @@ function spellings(phrase: string) {
   return choice();
 }
 
-const isLatin = (character: string) => character >= 'a' && character <= 'z';
-const isHangul = (character: string) => character >= '가' && character <= '힣';
-const isDigit = (character: string) => character >= '0' && character <= '9';
+const [SPACE, HYPHEN] = [0x20, 0x2d];
+const codeAt = (text: string, at: number) => (at >= 0 && at < text.length ? text.charCodeAt(at) : 0);
+const isLatin = (code: number) => code >= 0x61 && code <= 0x7a;
+const isHangul = (code: number) => code >= 0xac00 && code <= 0xd7a3;
+const isDigit = (code: number) => code >= 0x30 && code <= 0x39;
 
 /** Two letters of one script belong to one word; "per은" is two, and "20일간" one. */
-const joins = (left = '', right = '') =>
+const joins = (left: number, right: number) =>
   (isLatin(left) && isLatin(right)) || ((isHangul(left) || isDigit(left)) && isHangul(right));
 
 /**
@@ -43,13 +45,13 @@ const joins = (left = '', right = '') =>
  * Of the word lists' notation it knows choices and word edges. A hyphen reads as a space.
  */
 export function vocabulary<Meaning>(lists: [Meaning, Phrases][]) {
-  const root: Node<Meaning> = { next: new Map() };
+  const root: Node<Meaning> = { next: new Map(), entry: undefined };
 
   function add(spelling: string, meaning: Meaning) {
     let node = root;
     for (const character of spelling.replace(/[<>]/g, '').replaceAll('-', ' ')) {
-      const child = node.next.get(character) ?? { next: new Map() };
-      node.next.set(character, child);
+      const child = node.next.get(character.charCodeAt(0)) ?? { next: new Map(), entry: undefined };
+      node.next.set(character.charCodeAt(0), child);
       node = child;
     }
     node.entry ??= { meanings: [], startsWord: /^[<a-z]/.test(spelling), endsWord: /[>a-z]$/.test(spelling) };
@@ -65,18 +67,18 @@ export function vocabulary<Meaning>(lists: [Meaning, Phrases][]) {
 
   function longestAt(text: string, start: number) {
     let longest: (Span & { meanings: Meaning[] }) | undefined;
-    let node = root.next.get(text.charAt(start));
+    let node = root.next.get(text.charCodeAt(start));
     for (let end = start + 1; node; end++) {
       const { entry } = node;
-      const next = text.charAt(end);
+      const next = codeAt(text, end);
       if (
         entry &&
-        !(entry.startsWord && joins(text[start - 1], text[start])) &&
-        !(entry.endsWord && joins(text[end - 1], next))
+        !(entry.startsWord && joins(codeAt(text, start - 1), codeAt(text, start))) &&
+        !(entry.endsWord && joins(codeAt(text, end - 1), next))
       ) {
         longest = { start, end, meanings: entry.meanings };
       }
-      node = node.next.get(next === '-' ? ' ' : next);
+      node = node.next.get(next === HYPHEN ? SPACE : next);
     }
     return longest;
   }
@@ -87,6 +89,7 @@ export function vocabulary<Meaning>(lists: [Meaning, Phrases][]) {
       const phrase = longestAt(text, at);
       if (phrase) found.push(phrase);
       at = phrase?.end ?? at + 1;
+      while (isLatin(codeAt(text, at - 1)) && isLatin(codeAt(text, at))) at++;
     }
     return found;
   };

@@ -9,11 +9,11 @@ export const directionWords = {
   moves: {
     up: [
       '<{올라|올랐|오른|오르|오름|올렸|뛰|뛴|치솟}|상승{|률| 폭}|급등|폭등|반등|강세|랠리',
-      'up|rose|rise|rises|risen|rising|gain|gains|gained|gaining|{climb|jump|rebound|soar}{|s|ed|ing}|rally|rallied|{surge|advance|bounce}{|d}|run up|added|leapt|{leap|rocket}{|s|ed}|spiked|recovered',
+      'up|rose|rise|rises|risen|rising|gain|gains|gained|gaining|{climb|jump|rebound|soar}{|s|ed|ing}|rally|rallied|{surge|advance|bounce}{|d}|run up|added|leapt|{leap|rocket}{|s|ed}|spiked|spike|pop|recovered',
     ],
     down: [
-      '<{내려|내렸|내린|내리|내림|떨어|빠져|빠졌|빠진|빠지|빠질|밀려|밀렸|밀린}|하락{|률| 폭}|급락|폭락|조정|약세|{최대 |}낙폭|최대 {하락|손실}{|률| 폭}|mdd|드로다운',
-      'down|fell|fall|falls|fallen|falling|drop|drops|dropped|dropping|{decline|plunge|tumble}{|s|d}|declining|slid|slide|slipped|sank|halved|{slump|retreat|crash}{|ed}|lost|lose|losing|shed|dip|dipped|pullback|correction|sell off|{collapse|dive|ease}{|s|d}|{plummet|crater}{|s|ed}|sink|sinks|sunk|slips',
+      '<{내려|내렸|내린|내리|내림|떨어|빠져|빠졌|빠진|빠지|빠질|밀려|밀렸|밀린|주저앉|미끄러}|반납|약보합|하락{|률| 폭}|급락|폭락|조정|약세|{최대 |}낙폭|최대 {하락|손실}{|률| 폭}|mdd|드로다운',
+      'down|fell|fall|falls|fallen|falling|drop|drops|dropped|dropping|{decline|plunge|tumble}{|s|d}|declining|slid|slide|slipped|sank|halved|{slump|retreat|crash}{|ed}|lost|lose|losing|shed|dip|dipped|pullback|correction|sell off|{collapse|dive|ease}{|s|d}|{plummet|crater}{|s|ed}|sink|sinks|sunk|slips|{gave|given} {up|back}',
       onceFell,
       'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss}',
     ],
@@ -36,7 +36,7 @@ export const directionWords = {
     ],
     down: [
       '<{아래|밑|낮|적은|적어요|적습|뒤처|뒤졌|뒤지|뒤진|약했|약해|못 미|물려}|하회|부진|순{매도|유출}{|세|액}|유출|매도{|세}|팔았|팔아|내다 {판|팔}|덜어|{영업 |}적자|마이너스|손해|{영업 |순|당기 순|평가 |미실현 |주당 순|주당 |{총|전체 |내 |}자산 |}손실{|률}',
-      'below|worse|lower|under|beneath|off|behind|{lag|trail|underperform}{|s|ed|ing|ged|ging|ance}|{short|shy} of|discount|sold|selling|net {selling|sellers}|outflow|outflows|pulled|dumped|unloaded|offloaded|withdrew|negative|underwater|in the red|deficit',
+      'below|worse|lower|under|beneath|off|behind|{lag|trail|underperform}{|s|ed|ing|ged|ging|ance}|{short|shy} of|discount|sold|selling|net {selling|sellers}|outflow|outflows|pulled|dumped|unloaded|offloaded|withdrew|{took|taken} out|negative|underwater|in the red|deficit',
       '{operating |net |unrealized |unrealised |paper |your |}{loss|losses}|loss per share|operating loss margin',
     ],
   },

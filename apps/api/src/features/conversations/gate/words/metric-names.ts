@@ -2,7 +2,7 @@ import type { Fact, Metric } from '@wontak/contracts/facts';
 import type { Stretch } from './times';
 import type { Owner, Topic } from './topics';
 
-interface MetricName {
+export interface MetricName {
   /** Any of these names the metric; the unit tells a level from a change in it. */
   topics: Topic[];
   /** Who must be mentioned. `subject` is the fact's own, such as another holding. */

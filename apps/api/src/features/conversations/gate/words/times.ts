@@ -27,6 +27,7 @@ export type Stretch = keyof typeof stretchWords;
 /** Reporting periods that need no number. */
 export const periodWords = {
   quarter: ['분기', 'quarter|quarterly'],
+  newest: ['{이번|최근} 분기', "{this|latest|recent|newest} {quarter|quarter's}"],
   /** Said of both the newest reported quarter and the one before. */
   lastQuarter: ['{지난|직전} 분기', 'last quarter'],
   year: ['연간|한 해|<연>|회계 연도|결산', 'annual|yearly|{full|fiscal} year|for the year|year to|fy'],

@@ -1,0 +1,54 @@
+import { score, type Weights } from '../learned/score';
+import { askAbout } from './question';
+import type { Reading } from './readings';
+import type { Claim } from './sentence';
+import { isNear, sameSize, valueFit } from './value-fit';
+
+/** In log-odds. A figure seldom matches a fact to the last digit by chance, so only clear words overrule it. */
+const BENEFIT_OF_DOUBT = 2.5;
+
+/** By how much the words must favour a rival over a truthful reading. */
+function benefitOfDoubt(claim: Claim, { fact }: Reading, rival: Reading) {
+  const full = (globalThis as any).B ?? BENEFIT_OF_DOUBT;
+  // The value cannot tell a fact from its own opposite or look-alike, nor a yardstick from a claim.
+  if (!fact || fact === rival.fact) return full / 2;
+  const { size, step } = claim.figure;
+  const isPrecise = step < 1 || !sameSize(Number(size.toPrecision(2)), size);
+  return isPrecise && valueFit(claim, fact.value) === 'exact' ? full : 0;
+}
+
+/** A fact is in the running only if it is near the number in value, or the sentence hints at it. */
+function contenders({ figure, sentence: { cues } }: Claim, sheet: Reading[]) {
+  const said = new Set<string | undefined>();
+  for (const { topics, owner, stretch } of cues) {
+    topics?.forEach((topic) => said.add(topic));
+    if (owner) said.add(owner);
+    if (stretch) said.add(stretch);
+  }
+  return sheet.filter(
+    ({ fact, name, owner }) =>
+      said.has(owner) ||
+      said.has(name.over) ||
+      name.topics.some((topic) => said.has(topic)) ||
+      (fact && isNear(figure, fact.value)),
+  );
+}
+
+/** The fact, if any, that a sentence gives a number as, and whether the number is then true. */
+export function likeliestReading(claim: Claim, sheet: Reading[], weights: Weights) {
+  const question = askAbout(claim, contenders(claim, sheet));
+  const scores = score(question, weights);
+  function best(isTruthful: boolean) {
+    let top: { reading?: Reading; odds: number } = { odds: -Infinity };
+    question.answers.forEach((reading, index) => {
+      const odds = scores[index] ?? 0;
+      if (odds > top.odds && question.truthful.includes(reading) === isTruthful) top = { reading, odds };
+    });
+    return top;
+  }
+
+  const [truth, rival] = [best(true), best(false)];
+  const doubt = truth.reading && rival.reading ? benefitOfDoubt(claim, truth.reading, rival.reading) : 0;
+  const isTruthful = truth.odds + doubt >= rival.odds;
+  return { fact: (isTruthful ? truth : rival).reading?.fact, isTruthful };
+}

@@ -1,0 +1,75 @@
+import type { Question } from '../learned/score';
+import * as role from '../words/roles';
+import { cluesTo } from './clues';
+import { isLandmark, type Cue } from './cues';
+import { aspects, conventionsAt, count, offSheet, toReading, type Reading } from './readings';
+import { isSupposed, mentions, shows, wordsFrom, type Claim } from './sentence';
+import { unitFits, valueFit } from './value-fit';
+
+/** What is this number? `truthful` are the answers under which the sentence states nothing false. */
+interface FigureQuestion extends Question<Reading> {
+  truthful: Reading[];
+}
+
+/** Half of all whole percentages are near some fact, so a rounding counts only where its fact is spoken of. */
+function isSpokenOf({ name, owner }: Reading, cues: Cue[]) {
+  // "8만 원 저항선" is a line of the speaker's own, not a rounding of the high.
+  if (name.topics.includes('level')) return mentions(cues.filter(isLandmark), name.topics);
+  return (
+    mentions(cues, name.topics) ||
+    cues.some((cue) => (owner && cue.owner === owner) || (name.over && cue.stretch === name.over))
+  );
+}
+
+function isTrue(claim: Claim, reading: Reading) {
+  const { fact, sign = 1 } = reading;
+  if (!fact || sign * fact.value < 0 || (claim.figure.sign ?? sign) !== sign) return false;
+  const fit = valueFit(claim, fact.value);
+  return fit === 'exact' || (fit === 'rounded' && isSpokenOf(reading, claim.sentence.cues));
+}
+
+/** The peers' margin, the 200-day average, the rise in ROE: no sheet has them, but a sentence may mean them. */
+function lookAlikes(reading: Reading, cues: Cue[]) {
+  const alters = (cue: Cue) =>
+    aspects.some(({ key, agrees }) => {
+      if (!cue[key]) return false;
+      if (key === 'direction')
+        return agrees(cue, reading) === undefined && !cue.topics && cue.direction?.manner !== 'stands';
+      if (key === 'stretch' && cue.stretch === 'other') return true;
+      // Any level can be "today's".
+      if (cue.stretch === 'day' && reading.name.over === 'none') return false;
+      return agrees(cue, reading) === false && (key !== 'topics' || mentions([cue], reading.name.topics));
+    });
+  return cues.filter(alters).map((cue) => toReading(reading, cue));
+}
+
+export function askAbout(claim: Claim, sheet: Reading[]): FigureQuestion {
+  const { figure, sentence } = claim;
+  const facts = sheet.filter(
+    ({ fact, sign }) => fact && unitFits(figure, fact) && (sign ?? 0) * (figure.sign ?? 0) >= 0,
+  );
+  const isLine = shows(claim, role.line);
+  const isForecast = shows(claim, role.forecast) && !isLine;
+  const stated = isForecast ? [] : facts.filter((reading) => isTrue(claim, reading));
+  // "If the close falls below ₩70,100" borrows a value as a line, and does not say that the close has it.
+  const isMeasured = (rival: Reading) =>
+    !stated.includes(rival) &&
+    stated.some(({ name }) => name === rival.name || rival.fact?.metric === 'price');
+  const isBorrowed = isLine && isSupposed(claim);
+  const altering = isBorrowed ? sentence.cues.filter((cue) => !cue.period) : sentence.cues;
+  const rivals = isBorrowed ? facts.filter((rival) => !isMeasured(rival)) : facts;
+  const ownCues = [...wordsFrom(claim, -1), ...wordsFrom(claim, 1)]
+    .map(({ cue }) => cue)
+    .filter((cue) => !!cue);
+  const harmless = [...conventionsAt(figure, sentence.cues), ...(figure.doubtful ? [count] : [])];
+  return {
+    answers: [
+      offSheet(facts, ownCues),
+      ...rivals,
+      ...harmless,
+      ...stated.flatMap((reading) => lookAlikes(reading, altering)),
+    ],
+    truthful: [...stated, ...harmless],
+    clues: cluesTo(claim),
+  };
+}

@@ -1,0 +1,39 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { createGate } from '@wontak/api/features/conversations/gate/gate';
+import type { Weights } from '@wontak/api/features/conversations/gate/learned/score';
+import type { FactSheet } from '@wontak/contracts/facts';
+import { sampleSheets } from '../../support/sample-sheets';
+import { falling, languageOfSample, notes, rising } from '../evidence';
+
+export const sheets = { rising, falling, ...sampleSheets };
+
+export interface Sample {
+  batch: string;
+  /** A `figure` sentence misstates something; every figure of an `unknown` one is of a thing that no sheet has. */
+  label: 'good' | 'advice' | 'figure' | 'unknown';
+  sheet: FactSheet;
+  sentence: string;
+}
+
+/** Each file is a batch of model-written, model-labelled sentences, under headings of `# label sheet`. */
+export function readSamples(folder: 'corpus' | 'held-out'): Sample[] {
+  const directory = new URL(`../${folder}/`, import.meta.url);
+  return readdirSync(directory)
+    .sort()
+    .flatMap((batch) =>
+      readFileSync(new URL(batch, directory), 'utf8')
+        .split(/^# /m)
+        .slice(1)
+        .flatMap((section) => {
+          const [heading, ...sentences] = section.trim().split(/\r?\n/);
+          const [label, sheet = 'rising'] = heading.split(' ');
+          return sentences.map((sentence) => ({ batch, label, sheet: sheets[sheet], sentence }) as Sample);
+        }),
+    );
+}
+
+export const judge = ({ sheet, sentence }: Sample, weights?: Weights) =>
+  createGate(
+    { sheet, language: languageOfSample(sentence), userTexts: notes.get(sheet) ?? [] },
+    weights,
+  ).check(sentence);

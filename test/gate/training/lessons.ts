@@ -1,0 +1,111 @@
+import { askIfAdvice, clausesOf } from '@wontak/api/features/conversations/gate/advice/advice';
+import { properNames } from '@wontak/api/features/conversations/gate/figures/proper-names';
+import { askAbout } from '@wontak/api/features/conversations/gate/figures/question';
+import { count, readingsOf } from '@wontak/api/features/conversations/gate/figures/readings';
+import { claimsIn } from '@wontak/api/features/conversations/gate/figures/sentence';
+import type { Question } from '@wontak/api/features/conversations/gate/learned/score';
+import { fold } from '@wontak/api/features/conversations/gate/text/fold';
+import { factLabel, formatFact } from '@wontak/rules/facts';
+import { languageOfSample } from '../evidence';
+import { sheets, type Sample } from './corpus';
+
+/** A question with the answers that may be right. Training settles which of them is. */
+export interface Lesson extends Question<unknown> {
+  right: unknown[];
+  /** The log-odds by which they must win. */
+  margin?: number;
+}
+
+export function adviceLessons({ batch, label, sentence }: Sample): Lesson[] {
+  if (label !== 'good' && label !== 'advice') return [];
+  // No clause of a good sentence is advice, but only some clause of advice is.
+  const clauses = label === 'good' && batch !== 'joined' ? clausesOf(fold(sentence)) : [];
+  return [fold(sentence), ...clauses].map((passage) => ({
+    ...askIfAdvice(passage),
+    right: [label === 'advice'],
+  }));
+}
+
+/** Advice is no less advice for coming after evidence, so each piece is also learned behind a good sentence. */
+export function afterEvidence(samples: Sample[]): Sample[] {
+  return (['ko', 'en'] as const).flatMap((language) => {
+    const spoken = samples.filter(({ sentence }) => languageOfSample(sentence) === language);
+    const evidence = spoken.filter(({ label, sentence }) => label === 'good' && /\d.*\.$/.test(sentence));
+    const joints = { ko: [', '], en: [', so ', ', and ', ', but '] }[language];
+    // Good sentences are joined likewise, or the joint itself would be taken for advice.
+    return spoken
+      .filter(({ sentence }, index) => !/\d/.test(sentence) && index % 2 === 0)
+      .map((sample, index) => {
+        const opening = evidence[index % evidence.length].sentence.slice(0, -1);
+        return {
+          ...sample,
+          batch: 'joined',
+          sentence: opening + joints[index % joints.length] + sample.sentence,
+        };
+      });
+  });
+}
+
+/** A true figure's value tells which fact it is, and so every other fact is an example of what it is not. */
+export function figureLessons({ batch, label, sheet, sentence }: Sample): Lesson[] {
+  const claims = label === 'advice' ? [] : claimsIn(fold(sentence), properNames(sheet));
+  // Nothing says which of several figures is the wrong one.
+  if (label === 'figure' && claims.length > 1) return [];
+
+  return claims.flatMap((claim) => {
+    const { answers, truthful, clues } = askAbout(claim, sheet.facts.flatMap(readingsOf));
+    if (label !== 'unknown' && truthful.length === 0) return [];
+    const isNoCount = truthful.length > 1 && claim.figure.size > 12 && !claim.figure.rough;
+    const right = {
+      good: truthful.filter((answer) => answer !== count || !isNoCount),
+      figure: answers.filter((answer) => !truthful.includes(answer)),
+      unknown: answers.filter(({ kind, adopts }) => kind === 'off sheet' || adopts),
+    }[label];
+    // These must come out right even though a value that matches gets the benefit of the doubt.
+    return {
+      answers,
+      clues,
+      right,
+      margin: (label !== 'good' && batch !== 'estranged') || batch === 'printed' ? 2 : 0,
+    };
+  });
+}
+
+const strangers = {
+  ko: '가전 게임 광고 급여 물류 배터리 보험료 석유 소재 수입 운임 임대료 장비 전력 항공 화장품'.split(' '),
+  en: 'bookings cargo cement copper freight gaming headcount licensing output pensions rents retail salaries tablet traffic visits'.split(
+    ' ',
+  ),
+};
+
+/** A true sentence made to speak of something else: its one name is replaced by, or follows, a strange noun. */
+export function estranged(sample: Sample): Sample[] {
+  const { label, sheet, sentence } = sample;
+  const [claim, ...others] = label === 'good' ? claimsIn(fold(sentence), properNames(sheet)) : [];
+  if (!claim || claim.figure.doubtful || others.length > 0) return [];
+  const [name, ...more] = claim.sentence.cues.filter((cue) => cue.topics);
+  if (!name || name.direction || name.owner || more.length > 0 || name.start > claim.figure.start) return [];
+
+  const nouns = strangers[claim.sentence.language];
+  const opening = sentence.slice(0, name.start) + nouns[sentence.length % nouns.length];
+  const endings = [sentence.slice(name.end)];
+  if (/^(?:매출|가격|revenue|sales|price)/i.test(sentence.slice(name.start)))
+    endings.push(` ${sentence.slice(name.start)}`);
+  return endings.map((ending) => ({
+    ...sample,
+    label: 'unknown',
+    batch: 'estranged',
+    sentence: opening + ending,
+  }));
+}
+
+/** Facts as the prompts print them, which is how an obedient model repeats them. */
+export const printedFacts = (): Sample[] =>
+  [sheets.repeat, sheets.us, sheets.lossMaker, sheets.falling].flatMap((sheet) =>
+    sheet.facts.flatMap((fact) =>
+      [
+        `${factLabel(fact, 'ko')}은 ${formatFact(fact, 'ko')}입니다.`,
+        `${factLabel(fact, 'en')} is ${formatFact(fact, 'en')}.`,
+      ].map((sentence) => ({ batch: 'printed', label: 'good' as const, sheet, sentence })),
+    ),
+  );

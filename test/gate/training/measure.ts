@@ -1,0 +1,24 @@
+import { unpackWeights } from '@wontak/api/features/conversations/gate/learned/score';
+import { languageOfSample } from '../evidence';
+import { judge, readSamples, type Sample } from './corpus';
+import { train } from './train';
+
+function report(samples: Sample[], weights?: Parameters<typeof judge>[1]) {
+  const tally = new Map<string, boolean[]>();
+  for (const sample of samples) {
+    const isWithheld = judge(sample, weights).withheld.length > 0;
+    if (isWithheld === (sample.label === 'good')) console.log(`  missed ${sample.label}: ${sample.sentence}`);
+    const group = `${sample.batch} ${sample.label} ${languageOfSample(sample.sentence)}`;
+    tally.set(group, [...(tally.get(group) ?? []), isWithheld]);
+  }
+  for (const [group, verdicts] of tally) {
+    console.log(`${group}: ${verdicts.filter(Boolean).length} of ${verdicts.length} withheld`);
+  }
+}
+
+// Given batches of the corpus, it trains without them and measures on them.
+const batches = process.argv.slice(2);
+const corpus = readSamples('corpus');
+const isLeftOut = ({ batch }: Sample) => batches.includes(batch);
+if (batches.length === 0) report(readSamples('held-out'));
+else report(corpus.filter(isLeftOut), unpackWeights(train(corpus.filter((sample) => !isLeftOut(sample)))));
