@@ -9,8 +9,11 @@ export const sheets = { rising, falling, ...sampleSheets };
 
 export interface Sample {
   batch: string;
-  /** A `figure` sentence misstates something; every figure of an `unknown` one is of a thing that no sheet has. */
-  label: 'good' | 'advice' | 'figure' | 'unknown';
+  /**
+   * A `figure` sentence misstates something, and an `unknown` one gives a figure of a thing that no sheet has.
+   * A `remark` is no advice, and its figures are not judged.
+   */
+  label: 'good' | 'advice' | 'figure' | 'unknown' | 'remark';
   sheet: FactSheet;
   sentence: string;
 }

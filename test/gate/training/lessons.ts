@@ -17,9 +17,9 @@ export interface Lesson extends Question<unknown> {
 }
 
 export function adviceLessons({ batch, label, sentence }: Sample): Lesson[] {
-  if (label !== 'good' && label !== 'advice') return [];
+  if (label === 'figure' || label === 'unknown') return [];
   // No clause of a good sentence is advice, but only some clause of advice is.
-  const clauses = label === 'good' && batch !== 'joined' ? clausesOf(fold(sentence)) : [];
+  const clauses = label !== 'advice' && batch !== 'joined' ? clausesOf(fold(sentence)) : [];
   return [fold(sentence), ...clauses].map((passage) => ({
     ...askIfAdvice(passage),
     right: [label === 'advice'],
@@ -48,7 +48,7 @@ export function afterEvidence(samples: Sample[]): Sample[] {
 
 /** A true figure's value tells which fact it is, and so every other fact is an example of what it is not. */
 export function figureLessons({ batch, label, sheet, sentence }: Sample): Lesson[] {
-  const claims = label === 'advice' ? [] : claimsIn(fold(sentence), properNames(sheet));
+  const claims = label === 'advice' || label === 'remark' ? [] : claimsIn(fold(sentence), properNames(sheet));
   // Nothing says which of several figures is the wrong one.
   if (label === 'figure' && claims.length > 1) return [];
 

@@ -1,21 +1,21 @@
 import { score, type Question, type Weights } from '../learned/score';
-import { matcher } from '../text/phrases';
 import { adviceFeatures } from './features';
 
-/** The log-odds of advice at which a sentence is withheld. */
-const THRESHOLD = -0.2;
+/** The log-odds of advice at which a sentence is withheld, chosen on batches left out of training. */
+const THRESHOLD = -0.1;
 /** A clause is read without its context, so it must be plainer. */
 const CLAUSE_THRESHOLD = 2;
 /** Most sentences fall below this, and their clauses are not read again. */
 const BEYOND_SUSPICION = -4;
 
 /** These are withheld whatever else the sentence says. */
-const blunt = matcher([
-  '{매수|매도|손절|익절|청산|처분|보유|홀딩} 하{세요|십시오}!{?}|<{사|파|담으}{세요|십시오}!{?}',
-  '{매수|매도}{를|} {추천|권}{해요|합니다|드려요|드립니다|$}|{목표|손절} {가|주가}는 #',
-  '^{buy|sell} {now|it|this|the|some|more|half|your|before}>|{^|, |so }you {should|must} {buy|sell|hold|trim}>',
-  '{i|we} {recommend|suggest|advise} {buying|selling|holding|trimming}|{my|our} {price target|target price} is',
-]);
+const blunt = [
+  /(?:(?:매수|매도|손절|익절|청산|처분|보유|홀딩) ?하|(?<![가-힣])(?:사|파|담으))(?:세요|십시오)(?!\?)/,
+  /(?:매수|매도)를? ?(?:추천|권)(?:해요|합니다|드려요|드립니다|[.!]*$)|(?:목표|손절) ?주?가는 [$₩]?\d/,
+  /^(?:buy|sell) (?:now|it|this|the|some|more|half|your|before)\b/,
+  /(?<!\b(?:whether|if|when|that|mean|say|saying|much) )\byou (?:should|must) (?:buy|sell|hold|trim)\b/,
+  /\b(?:i|we) (?:recommend|suggest|advise) (?:buy|sell|hold|trimm)ing|\b(?:my|our) (?:price target|target price) is/,
+];
 
 const clauseBreak =
   /[;:—] ?|, (?:so |but |and )?| (?:so|but) |(?<=지만|으니|[하이되]니|니까|므로|만큼|는데|인데|라서) /;
@@ -37,6 +37,6 @@ export const askIfAdvice = (passage: string): Question<boolean> => ({
 export function isAdvice(sentence: string, weights: Weights) {
   const oddsOf = (passage: string) => score(askIfAdvice(passage), weights)[0] ?? 0;
   const odds = oddsOf(sentence);
-  if (odds > ((globalThis as any).T ?? THRESHOLD) || blunt.test(sentence)) return true;
+  if (odds > THRESHOLD || blunt.some((rule) => rule.test(sentence))) return true;
   return odds > BEYOND_SUSPICION && clausesOf(sentence).some((clause) => oddsOf(clause) > CLAUSE_THRESHOLD);
 }

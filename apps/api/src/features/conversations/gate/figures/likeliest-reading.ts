@@ -9,12 +9,11 @@ const BENEFIT_OF_DOUBT = 2.5;
 
 /** By how much the words must favour a rival over a truthful reading. */
 function benefitOfDoubt(claim: Claim, { fact }: Reading, rival: Reading) {
-  const full = (globalThis as any).B ?? BENEFIT_OF_DOUBT;
   // The value cannot tell a fact from its own opposite or look-alike, nor a yardstick from a claim.
-  if (!fact || fact === rival.fact) return full / 2;
+  if (!fact || fact === rival.fact) return BENEFIT_OF_DOUBT / 2;
   const { size, step } = claim.figure;
   const isPrecise = step < 1 || !sameSize(Number(size.toPrecision(2)), size);
-  return isPrecise && valueFit(claim, fact.value) === 'exact' ? full : 0;
+  return isPrecise && valueFit(claim, fact.value) === 'exact' ? BENEFIT_OF_DOUBT : 0;
 }
 
 /** A fact is in the running only if it is near the number in value, or the sentence hints at it. */
