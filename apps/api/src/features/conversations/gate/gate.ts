@@ -11,6 +11,7 @@ import { fold } from './text/fold';
 import { toPlainText } from './text/markdown';
 import { createReasoningFilter } from './text/reasoning';
 import { createSentenceSplitter } from './text/sentences';
+import { ownerOfFact } from './words/metric-names';
 
 type Reason = 'figure' | 'advice' | 'language';
 
@@ -51,7 +52,13 @@ export function createGate(
   const checkFigures = createFigureCheck(sheet, userTexts, conditions, weights);
   const { stock, facts, headlines } = sheet;
   // Best Buy and Target advise nothing.
-  const stockNames = [stock?.name, stock?.englishName].filter(isPresent).map(withoutLegalForm);
+  const stockNames = facts
+    .filter((fact) => ownerOfFact(fact) === fact.subject)
+    .flatMap(({ subject, englishSubject }) => [subject, englishSubject])
+    .concat(stock?.name, stock?.englishName ?? undefined)
+    .filter(isPresent)
+    .map(withoutLegalForm)
+    .sort((a, b) => b.length - a.length);
   const untranslated = [
     ...headlines.flatMap(({ title, outlet }) => [title, outlet]),
     ...facts.map(({ subject }) => subject),
