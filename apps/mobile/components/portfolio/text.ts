@@ -54,6 +54,11 @@ export const usePortfolioText = defineText('portfolio', {
   },
 
   add: { ko: '자산 추가', en: 'Add to portfolio' },
+  addByPhoto: { ko: '사진으로 등록', en: 'Add from a photo' },
+  addByPhotoHelp: {
+    ko: '증권사 앱의 잔고 스크린샷을 읽어요',
+    en: "We read screenshots of your broker's app",
+  },
   addByHand: { ko: '종목 직접 입력', en: 'Add manually' },
   addByHandHelp: {
     ko: '종목을 찾아 수량과 평단가를 적어요',

@@ -1,4 +1,6 @@
 import { router } from 'expo-router';
+import { useOnline } from '@/lib/store/hooks';
+import { useCommonText } from '@/lib/text/common-text';
 import { useBrokersText } from '../brokers/text';
 import type { MenuItem } from '../ui/MenuSheet';
 import { usePortfolioText } from './text';
@@ -7,12 +9,21 @@ import { usePortfolioText } from './text';
 export function useWaysToAdd(): MenuItem[] {
   const t = usePortfolioText();
   const brokersText = useBrokersText();
+  const common = useCommonText();
+  const online = useOnline();
   return [
     {
       icon: 'create-outline',
       label: t('addByHand'),
       detail: t('addByHandHelp'),
       onPress: () => router.navigate('/holding/new'),
+    },
+    {
+      icon: 'images-outline',
+      label: online ? t('addByPhoto') : `${t('addByPhoto')} · ${common('offline')}`,
+      detail: t('addByPhotoHelp'),
+      disabled: !online,
+      onPress: () => router.navigate('/holding/photo'),
     },
     {
       icon: 'link-outline',
