@@ -23,8 +23,8 @@ export const concentration: Beat[] = [
     ],
     [
       true,
-      '{largest} 비중이 {largestFigure}이고, 나머지는 현금이에요.',
-      '{largest} makes up {largestFigure} of your assets, and no other holding shares the load.',
+      '{largest} 비중이 {largestFigure}이고, 함께 계산된 다른 종목은 없어요.',
+      '{largest} makes up {largestFigure} of your assets, and is the only stock counted here.',
     ],
   ],
   [
@@ -66,11 +66,7 @@ export const sectors: Beat[] = [
       '업종 구성은 ETF가 무엇을 담았는지에 달려 있어요.',
       'Your sector mix depends on what the funds hold.',
     ],
-    [
-      (f) => f.sector + f.nextSector >= 60,
-      '한 업종이 압도하지는 않지만, 두 업종에 모여 있어요.',
-      'No sector dominates, but two hold most of the money.',
-    ],
+    ['twoSectorsHeavy', '자산이 두 업종에 모여 있어요.', 'Most of the money is in two sectors.'],
     [
       true,
       '어느 한 업종에 크게 기대고 있지는 않아요.',
@@ -99,7 +95,7 @@ export const sectors: Beat[] = [
       'The names differ, but both are technology, and tend to move on the same news.',
     ],
     [
-      'oneSectorHeavy',
+      (_, { found }) => found('oneSectorHeavy', 'twoSectorsHeavy'),
       '업황이 꺾이면 같은 업종의 종목은 한꺼번에 밀리기 쉬워요.',
       'When an industry turns down, its stocks tend to fall together.',
     ],
@@ -112,7 +108,7 @@ export const sectors: Beat[] = [
   [
     [
       (f) => f.fundWeight >= 5,
-      'ETF 비중 {fundWeight:는} 속을 나누지 않아서, 실제 업종 쏠림은 이보다 클 수 있어요.',
+      'ETF 비중 {fundWeight:는} 업종별로 나누지 않아서, 실제 업종 쏠림은 이보다 클 수 있어요.',
       'Funds have a weight of {fundWeight} and are not broken down, so the true overlap may be larger.',
     ],
   ],
@@ -128,7 +124,7 @@ export const currency: Beat[] = [
     [
       'mostlyDollars',
       '환율이 큰 종목 하나만큼 계좌를 움직여요.',
-      'The exchange rate moves your account as a large holding would.',
+      'The exchange rate is a major force in your account.',
     ],
     [
       'bothCurrencies',
@@ -184,7 +180,7 @@ export const cash: Beat[] = [
     ],
     ['ampleCash', '하락을 받아 줄 현금이 넉넉해요.', 'There is ample cash to cushion a fall.'],
     ['someCash', '현금이 어느 정도 완충 역할을 해요.', 'Cash gives the account some cushion.'],
-    [true, '하락을 받아 줄 현금이 얇아요.', 'There is little cash to cushion a fall.'],
+    [true, '하락을 받아 줄 현금이 적어요.', 'There is little cash to cushion a fall.'],
   ],
   [
     [
@@ -211,12 +207,12 @@ export const cash: Beat[] = [
   [
     [
       'ampleCash',
-      '그 대신 시장이 오를 때는 그만큼 덜 따라가요.',
+      '그 대신 시장이 오를 때는 계좌의 오름폭도 그만큼 작아요.',
       'In return, it trails when the market rises.',
     ],
     [
       (f) => f.cashWeight > 0,
-      '가까운 시일에 쓸 돈이 이 안에 들어오는지가 살펴볼 요인이에요.',
+      '머지않아 쓸 돈을 이 현금으로 감당할 수 있는지가 살펴볼 요인이에요.',
       'Whether it covers what you will soon need is a factor to consider.',
     ],
   ],

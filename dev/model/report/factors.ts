@@ -9,7 +9,7 @@ const overturned: Wording = [
   'The {judgment} judgment on {stock} has met its wrong-if condition, so its reasons deserve another look.',
 ];
 const watched: Wording = [
-  '{stock}의 {judgment} 판단은 {condition} 틀린 것이 돼요.',
+  '{stock}의 {judgment} 판단은 {condition} 틀린 것으로 봐요.',
   'The {judgment} judgment on {stock} is wrong if {condition}.',
 ];
 

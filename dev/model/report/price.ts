@@ -12,7 +12,7 @@ const range: Beat = [
     'The price is at its 52-week low, so the market expects little.',
   ],
   [
-    (f) => f.high52wGap > -10 && f.low52wGap > -3 * f.high52wGap,
+    (f) => f.high52wGap > -10 && (f.price - f.low52w) / (f.high52w - f.low52w) >= 0.7,
     '주가는 52주 최고가보다 {~high52wGap} 낮은 데 그쳐, 지난 1년 가운데 높은 자리예요.',
     'The price is only {~high52wGap} below its 52-week high, near the top of its range.',
   ],
@@ -55,14 +55,28 @@ export const valuation: Beat[] = [
     ['nearPeers', '동종 기업과 비슷한 값에 거래돼요.', 'It is priced much like its peers.'],
     [
       true,
-      '견줄 동종 기업이 없어 자체 지표로만 봤어요.',
-      'With no peers to compare, its ratios stand alone.',
+      '기준으로 삼을 동종 기업 PER이 없어 자체 지표로만 봤어요.',
+      'With no peer norm for PER, its ratios stand alone.',
     ],
   ],
   [
-    [true, 'PER은 {per:로}, 동종 기업 PER은 {peerPer:예요}.', "Its PER is {per} against peers' {peerPer}."],
-    [true, 'PBR은 {pbr:로}, 동종 기업 PBR은 {peerPbr:예요}.', "Its PBR is {pbr} against peers' {peerPbr}."],
+    [
+      'abovePeers',
+      'PER이 {per:로} 동종 기업 {peerPer:를} 웃돌아요.',
+      "Its PER is {per} against peers' {peerPer}.",
+    ],
+    [
+      'belowPeers',
+      'PER이 {per:로} 동종 기업 {peerPer:를} 밑돌아요.',
+      "Its PER is {per} against peers' {peerPer}.",
+    ],
+    [
+      'nearPeers',
+      'PER이 {per:로} 동종 기업 {peerPer}와 차이가 작아요.',
+      "Its PER is {per} against peers' {peerPer}.",
+    ],
     [true, 'PER은 {per}, PBR은 {pbr:예요}.', 'Its PER is {per} and its PBR is {pbr}.'],
+    [true, 'PBR은 {pbr}이고, 동종 기업 PBR은 {peerPbr:예요}.', "Its PBR is {pbr} against peers' {peerPbr}."],
     [true, 'PBR은 {pbr:예요}.', 'Its PBR is {pbr}.'],
   ],
   [
@@ -70,6 +84,16 @@ export const valuation: Beat[] = [
       (f) => Number.isNaN(f.per),
       '흑자로 돌아서는 시점이 늦어질수록 이 값의 근거는 약해져요.',
       'The later profit arrives, the less this price has to stand on.',
+    ],
+    [
+      (f, { found }) => found('abovePeers') && f.pbr < f.peerPbr,
+      '다만 PBR은 {pbr:로} 동종 기업 {peerPbr}보다 낮아서, 어느 잣대로 재느냐에 따라 답이 갈려요.',
+      "Its PBR of {pbr} is lower than peers' {peerPbr}, so the answer depends on the yardstick.",
+    ],
+    [
+      (f, { found }) => found('belowPeers') && f.pbr > f.peerPbr,
+      '다만 PBR은 {pbr:로} 동종 기업 {peerPbr}보다 높아서, 어느 잣대로 재느냐에 따라 답이 갈려요.',
+      "Its PBR of {pbr} is higher than peers' {peerPbr}, so the answer depends on the yardstick.",
     ],
     [
       (f) => f.pbr < 1 && f.roe < 8,
@@ -158,12 +182,12 @@ export const peers: Beat[] = [
     ],
     [
       'marginLeads',
-      '비교한 기업 가운데 수익성이 앞서 있어요.',
+      '비교한 기업 가운데 수익성이 좋은 편이에요.',
       'It is among the most profitable of the group.',
     ],
     [
       'marginTrails',
-      '비교한 기업 가운데 수익성이 뒤처져 있어요.',
+      '비교한 기업 가운데 수익성이 낮은 편이에요.',
       'It is among the least profitable of the group.',
     ],
     [
@@ -176,13 +200,13 @@ export const peers: Beat[] = [
   [
     [
       (f) => f.operatingMargin > f.richest,
-      '그다음으로 높은 {richest}의 영업이익률은 {richestFigure:예요}.',
-      'Next comes {richest}, with an operating margin of {richestFigure}.',
+      '이 종목의 영업이익률은 {operatingMargin:로} 가장 높고, 그다음인 {richest}의 영업이익률은 {richestFigure:예요}.',
+      'Its operating margin is {operatingMargin}, the best here, while {richest} has a margin of {richestFigure}.',
     ],
     [
       true,
-      '가장 많이 남기는 {richest}의 영업이익률은 {richestFigure:예요}.',
-      '{richest} has an operating margin of {richestFigure}, the highest here.',
+      '이 종목의 영업이익률은 {operatingMargin}이고, 가장 많이 남기는 {richest}의 영업이익률은 {richestFigure:예요}.',
+      'Its operating margin is {operatingMargin}, while {richest} has a margin of {richestFigure}, the best here.',
     ],
   ],
   [

@@ -11,9 +11,9 @@ const results: Clause[] = [
   ['lossMaking', -1, '본업은 적자를 내고 있', 'The business is losing money'],
 ];
 const prices: Clause[] = [
-  ['abovePeers', -1, '값은 동종 기업보다 높아요', 'it is priced above its peers'],
-  ['nearPeers', 0, '값은 동종 기업과 비슷해요', 'it is priced much like its peers'],
-  ['belowPeers', 1, '값은 동종 기업보다 낮아요', 'it is priced below its peers'],
+  ['abovePeers', -1, 'PER은 동종 기업보다 높아요', 'its PER is above the peer norm'],
+  ['nearPeers', 0, 'PER은 동종 기업과 비슷해요', 'its PER is close to the peer norm'],
+  ['belowPeers', 1, 'PER은 동종 기업보다 낮아요', 'its PER is below the peer norm'],
 ];
 
 const resultsAndPrice: Beat = results.flatMap(([result, resultLean, ko, en]): Beat => [
@@ -118,7 +118,7 @@ export const portfolioSummary: Beat[] = [
       'The account leans heavily on a few stocks.',
     ],
     [
-      'oneSectorHeavy',
+      (_, { found }) => found('oneSectorHeavy', 'twoSectorsHeavy'),
       '종목은 나뉘어 있지만, 업종은 한쪽에 몰려 있어요.',
       'The stocks are spread out, but their sectors are not.',
     ],
@@ -132,7 +132,12 @@ export const portfolioSummary: Beat[] = [
   ],
   [
     [
-      'oneSectorHeavy',
+      (f, { found }) => found('oneStockHeavy') && found('oneSectorHeavy') && f.sector > f.largest,
+      '{largest} 비중이 {largestFigure}, {sector} 업종 비중이 {sectorFigure:예요}.',
+      '{largest} makes up {largestFigure} of your assets, and the {sector} sector makes up {sectorFigure}.',
+    ],
+    [
+      (_, { found }) => found('oneSectorHeavy') && !found('oneStockHeavy'),
       '{sector} 업종 비중이 {sectorFigure:로} 가장 커요.',
       'The {sector} sector makes up {sectorFigure} of your assets.',
     ],

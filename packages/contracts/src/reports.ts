@@ -28,7 +28,7 @@ export const Finding = z.enum([
   ...(['marginLeads', 'marginMiddling', 'marginTrails'] as const),
   ...(['flagged', 'wideSwings', 'usualSwings', 'smallSwings'] as const),
   ...(['oneStockHeavy', 'fewStocksHeavy', 'fundLed', 'spreadOut'] as const),
-  ...(['oneSectorHeavy', 'sectorsMixed'] as const),
+  ...(['oneSectorHeavy', 'twoSectorsHeavy', 'sectorsMixed'] as const),
   ...(['mostlyDollars', 'bothCurrencies', 'mostlyWon'] as const),
   ...(['ampleCash', 'someCash', 'thinCash', 'noCash'] as const),
   ...(['overturned', 'watching'] as const),

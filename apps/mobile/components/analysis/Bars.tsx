@@ -11,13 +11,9 @@ import { Touchable } from '../ui/Touchable';
 
 /** `share` runs from 0 to 1. The figure beside it says the same in words. */
 export function Bar({ share, tone }: { share: number; tone: Tone }) {
-  const theme = useTheme();
+  const backgroundColor = stockColor(useTheme(), tone);
   return (
-    <View aria-hidden style={[styles.bar, { backgroundColor: theme.colors.well }]}>
-      {share > 0 && (
-        <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor: stockColor(theme, tone) }]} />
-      )}
-    </View>
+    share > 0 && <View aria-hidden style={[styles.bar, { width: `${share * 100}%`, backgroundColor }]} />
   );
 }
 
@@ -38,8 +34,8 @@ export function WeightRow({ name, detail, weight, scale, tone, leadsOn, onPress 
   return (
     <Frame style={styles.row} {...(onPress && { onPress })}>
       <Row>
-        <Row fill wrap gap={6} align="baseline" style={styles.names}>
-          <Text weight="semibold" color={onPress ? 'heading' : 'muted'} numberOfLines={1}>
+        <Row fill wrap gap={0} align="baseline">
+          <Text weight="semibold" color={onPress ? 'heading' : 'muted'} numberOfLines={1} style={styles.name}>
             {name}
           </Text>
           {!!detail && (
@@ -78,7 +74,9 @@ export function SplitBar({
         <Text variant="title" tabular color={tone}>{`${part} ${formatWeight(weight)}`}</Text>
         <Text variant="small" tabular color="muted">{`${rest} ${formatWeight(100 - weight)}`}</Text>
       </Row>
-      <Bar share={weight / 100} tone={tone} />
+      <View style={[styles.bar, { backgroundColor: useTheme().colors.well }]}>
+        <Bar share={weight / 100} tone={tone} />
+      </View>
     </Column>
   );
 }
@@ -94,5 +92,5 @@ export function Footnote({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   bar: { height: 8, minWidth: 4, borderRadius: radius.pill },
   row: { minHeight: size.touch, justifyContent: 'center', gap: 4, paddingVertical: 6 },
-  names: { rowGap: 0 },
+  name: { marginRight: 6 },
 });

@@ -4,6 +4,7 @@ import { radius } from '@/constants/theme';
 import { useLanguage } from '@/lib/text/i18n';
 import { themedStyles } from '@/lib/theme';
 import { useExplainFigure } from '../conversation/FigureSheet';
+import { useIsCramped } from '../market/use-is-cramped';
 import { Row } from '../ui/Flex';
 import { changeColor } from '../ui/PriceChange';
 import { Text } from '../ui/Text';
@@ -20,6 +21,7 @@ interface KeyFigure {
 export function KeyFigures({ sheet, figures }: { sheet: FactSheet; figures: KeyFigure[] }) {
   const language = useLanguage();
   const styles = useStyles();
+  const cramped = useIsCramped();
   const explain = useExplainFigure();
   const known = figures.flatMap<KeyFigure & { fact: Fact }>((figure) => {
     const fact = findFact(sheet, figure.id);
@@ -32,7 +34,7 @@ export function KeyFigures({ sheet, figures }: { sheet: FactSheet; figures: KeyF
         <Touchable
           key={id}
           onPress={() => explain({ kind: 'fact', factId: id })}
-          style={[styles.tile, known.length % 2 === 0 && styles.half]}
+          style={[styles.tile, known.length % 2 ? cramped && styles.tight : styles.half]}
         >
           <Text variant="caption" color="muted">
             {label ?? metrics[id].label[language]}
@@ -60,5 +62,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.field,
     backgroundColor: colors.page,
   },
+  tight: { minWidth: '26%', paddingHorizontal: 7 },
   half: { flexBasis: '40%' },
 }));

@@ -23,8 +23,8 @@ interface ExhibitProps {
   outline: PortfolioOutline;
 }
 
-/** Never under half of the assets, so that a small weight cannot fill its bar. */
-const scaleFor = (weights: number[]) => Math.max(50, ...weights);
+/** A small weight must not look large for being the largest. */
+const scaleFor = (weights: number[]) => Math.max(30, ...weights);
 
 function Concentration({ sheet, outline: { largest, stockCount, rest } }: ExhibitProps) {
   const t = useAnalysisText();

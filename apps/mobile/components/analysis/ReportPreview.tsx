@@ -1,12 +1,11 @@
 import type { Stock } from '@wontak/contracts/market';
 import { plannedSections, sectionWords } from '@wontak/rules/reports';
 import { stockName } from '@wontak/rules/stock-name';
-import { StyleSheet } from 'react-native';
 import { useLanguage } from '@/lib/text/i18n';
+import { useTheme } from '@/lib/theme';
 import { Badge } from '../ui/Badge';
 import { Banner } from '../ui/Banner';
-import { RowGroup } from '../ui/Card';
-import { Column } from '../ui/Flex';
+import { Card, RowGroup } from '../ui/Card';
 import { SectionHeader } from '../ui/Headers';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -21,10 +20,11 @@ export function ReportPreview({ stock }: { stock: Stock | null }) {
   const shorter = whyShorter(stock);
   return (
     <>
-      <Column gap={4} style={styles.pitch}>
+      <Card gap={4} style={{ backgroundColor: useTheme().tint('primary') }}>
         <Text variant="title">{stock ? stockName(stock, language) : t('yourPortfolio')}</Text>
-        <Text color="muted">{t(stock ? 'stockPitch' : 'portfolioPitch')}</Text>
-      </Column>
+        <Text>{t(stock ? 'stockPitch' : 'portfolioPitch')}</Text>
+      </Card>
+      {shorter && <Banner tone="neutral" icon="information-circle-outline" message={t(shorter)} />}
       <SectionHeader title={t('contents')} />
       <RowGroup>
         <ListRow leading={<Badge icon="reader-outline" />} title={t('summary')} subtitle={t('summaryHelp')} />
@@ -37,9 +37,6 @@ export function ReportPreview({ stock }: { stock: Stock | null }) {
           />
         ))}
       </RowGroup>
-      {shorter && <Banner tone="neutral" icon="information-circle-outline" message={t(shorter)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ pitch: { paddingTop: 6 } });

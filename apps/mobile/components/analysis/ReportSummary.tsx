@@ -3,6 +3,7 @@ import type { ReportSection, SectionName } from '@wontak/contracts/reports';
 import { formatMoment } from '@wontak/rules/format-date';
 import { findingWords, sectionWords } from '@wontak/rules/reports';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
 import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
@@ -12,12 +13,14 @@ import { AiLabel } from '../conversation/Disclaimer';
 import { Entrance } from '../conversation/Entrance';
 import { WaitingDots } from '../conversation/Waiting';
 import { Column, Row } from '../ui/Flex';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { toneOf } from './looks';
 import { Points } from './Reading';
 import { useAnalysisText } from './text';
+
+/** In characters. A longer first line is set smaller. */
+const LONGEST_TITLE = { ko: 40, en: 70 };
 
 interface ReportSummaryProps {
   asOf: string;
@@ -51,7 +54,7 @@ export function ReportSummary({ asOf, sections, written, summary = [], onOpenSec
         {gist ? (
           <Entrance isNew={isNew} announcement={gist.text}>
             <Column gap={10} testID="report-summary">
-              <Text variant="title">
+              <Text variant={gist.text.length > LONGEST_TITLE[language] ? 'headline' : 'title'}>
                 <CitedWords {...gist} />
               </Text>
               <Points sentences={rest} />
@@ -63,7 +66,11 @@ export function ReportSummary({ asOf, sections, written, summary = [], onOpenSec
               <Text variant="title">{stage}</Text>
               <WaitingDots tone="primary" size={6} />
             </Row>
-            <ProgressBar label={stage} share={(written + 1) / (sections.length + 2)} />
+            <Row aria-hidden gap={4}>
+              {[...sections, 'summary'].map((_, step) => (
+                <View key={step} style={[styles.step, step < written && styles.done]} />
+              ))}
+            </Row>
             <Text color="muted">{t('chartsReady')}</Text>
           </Column>
         )}
@@ -98,6 +105,8 @@ const useStyles = themedStyles(({ colors, tint }) => ({
   },
   // About the height of the three lines, so that little moves under the reader when they come.
   lines: { minHeight: 112, justifyContent: 'center' },
+  step: { flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: tint('primary', 0.28) },
+  done: { backgroundColor: colors.primary },
   finding: {
     flexGrow: 1,
     flexBasis: '40%',

@@ -66,10 +66,11 @@ export function AgainstPeers({ sheet }: { sheet: FactSheet }) {
 }
 
 export function YearRange({ sheet }: { sheet: FactSheet }) {
+  const t = useAnalysisText();
   const language = useLanguage();
   const explain = useExplainFigure();
-  const [low, high] = [findFact(sheet, 'low52w'), findFact(sheet, 'high52w')];
-  if (!low || !high) return null;
+  const [low, price, high] = ['low52w', 'price', 'high52w'].map((id) => findFact(sheet, id));
+  if (!low || !price || !high) return null;
   const end = (fact: Fact) => (
     <FigureCell
       label={factLabel(fact, language)}
@@ -78,12 +79,22 @@ export function YearRange({ sheet }: { sheet: FactSheet }) {
     />
   );
   return (
-    <Row gap={16}>
-      {end(low)}
-      <RangeTrack low={low.value} high={high.value} price={sheet.quote?.price} />
-      {end(high)}
-    </Row>
+    <Column gap={2}>
+      <Row wrap justify="space-between">
+        <Text variant="small" weight="semibold">
+          {t('yearRange')}
+        </Text>
+        <Text variant="small" weight="semibold" color="primary" tabular>
+          {t('priceThen', { price: formatFact(price, language) })}
+        </Text>
+      </Row>
+      <Row gap={12}>
+        {end(low)}
+        <RangeTrack low={low.value} high={high.value} price={price.value} />
+        {end(high)}
+      </Row>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ ratio: { gap: 2 }, side: { width: '24%', maxWidth: 84 } });
+const styles = StyleSheet.create({ ratio: { gap: 2 }, side: { width: '26%', maxWidth: 84 } });

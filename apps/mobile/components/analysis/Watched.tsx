@@ -9,10 +9,8 @@ import { radius } from '@/constants/theme';
 import { useLanguage } from '@/lib/text/i18n';
 import { themedStyles } from '@/lib/theme';
 import { useDebateText } from '../debate/text';
-import { stateLooks } from '../follow-up/looks';
 import { RowGroup } from '../ui/Card';
 import { Column } from '../ui/Flex';
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { useAnalysisText } from './text';
@@ -40,7 +38,6 @@ export function Watched({ outline: { judgments, notes } }: { outline: PortfolioO
       <Group
         title={t('conditions')}
         rows={judgments.map(({ stock, judgment, conditions, conversationId }) => {
-          const { icon, tone } = stateLooks[standingOf(conditions)];
           const lines = conditions.map(({ state, assetImpact, ...condition }) => {
             const impact =
               assetImpact !== null &&
@@ -53,7 +50,7 @@ export function Watched({ outline: { judgments, notes } }: { outline: PortfolioO
           return (
             <ListRow
               key={stock.symbol}
-              leading={<Icon name={icon} size={18} color={tone} />}
+              titleColor={standingOf(conditions) === 'met' ? 'caution' : 'heading'}
               title={`${stockName(stock, language)} · ${judgmentWords[judgment][language]}`}
               subtitle={lines.join('\n')}
               onPress={() => router.navigate(`/debate/${conversationId}`)}
@@ -66,7 +63,6 @@ export function Watched({ outline: { judgments, notes } }: { outline: PortfolioO
         rows={notes.map(({ stock, text }) => (
           <ListRow
             key={stock.symbol}
-            leading={<Icon name="create-outline" size={18} color="muted" />}
             title={stockName(stock, language)}
             subtitle={text}
             onPress={() => router.navigate(`/prechat/${stock.symbol}`)}

@@ -26,7 +26,14 @@ const favourable: Finding[] = [
 ];
 const worrying: Finding[] = [
   ...(['profitDown', 'lossMaking', 'marginTrails', 'flagged', 'wideSwings'] as const),
-  ...(['oneStockHeavy', 'fewStocksHeavy', 'oneSectorHeavy', 'thinCash', 'overturned'] as const),
+  ...([
+    'oneStockHeavy',
+    'fewStocksHeavy',
+    'oneSectorHeavy',
+    'twoSectorsHeavy',
+    'thinCash',
+    'overturned',
+  ] as const),
 ];
 
 /** A price or a currency is neither good nor bad, and a colour would read as advice. */

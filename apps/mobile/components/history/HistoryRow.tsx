@@ -46,7 +46,7 @@ export const HistoryRow = memo(function HistoryRow({ conversation }: { conversat
       title={name}
       subtitle={
         <>
-          {!isDebate && `${analysisText('stockAnalysis')} · `}
+          {!isDebate && status !== 'done' && `${analysisText('stockAnalysis')} · `}
           {when}
           {judgment ? <FollowUpLine {...conversation} /> : ` · ${seoulTime(new Date(createdAt))}`}
         </>

@@ -7,14 +7,14 @@ import { useHistoryText } from './text';
 const looks = {
   running: { tone: 'primary', icon: 'ellipsis-horizontal' },
   failed: { tone: 'danger', icon: 'alert-circle-outline' },
-  done: { tone: 'neutral', icon: 'checkmark' },
+  done: { tone: 'primary' },
 } as const;
 
-/** The judgment once there is one, and until then the status. */
+/** The status, and once it is done, a debate's judgment or the word for an analysis. */
 export function StatusPill({ status, judgment }: Pick<ConversationSummary, 'status' | 'judgment'>) {
   const t = useHistoryText();
   const language = useLanguage();
   if (status === 'done' && judgment)
     return <Pill tone={judgment} label={judgmentWords[judgment][language]} />;
-  return <Pill {...looks[status]} label={t(status)} />;
+  return <Pill {...looks[status]} label={t(status === 'done' ? 'analysis' : status)} />;
 }

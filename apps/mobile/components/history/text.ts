@@ -6,7 +6,7 @@ export const useHistoryText = defineText('history', {
   yesterday: { ko: '어제', en: 'Yesterday' },
   running: { ko: '진행 중', en: 'Running' },
   failed: { ko: '중단됨', en: 'Failed' },
-  done: { ko: '완료', en: 'Done' },
+  analysis: { ko: '심층 분석', en: 'Analysis' },
   empty: { ko: '아직 토론이 없어요', en: 'No debates yet' },
   onlyAnalyses: {
     ko: '아직 토론이 없어요. 심층 분석 리포트는 전체 보기에 있어요.',

@@ -78,7 +78,7 @@ export function sectionPrompt(
     finding &&
       `The reader sees it marked "${findingWords[finding][language]}", above a chart of its figures.`,
     name !== 'factors' &&
-      'Write three or four sentences in one paragraph, with at most four figures. The first is the point of ' +
+      'Write three or four sentences in one paragraph, with at most five figures. The first is the point of ' +
         'the section, short and without a figure.',
     retry && secondTry,
   ];

@@ -53,7 +53,7 @@ function sectionsOf(sheet: StockSheet, peers: NamedStock[]) {
     );
   }
 
-  const againstPeers = figure('per') / figure('peerPer') || figure('pbr') / figure('peerPbr');
+  const againstPeers = figure('per') / figure('peerPer');
   const placeInRange = (figure('price') - figure('low52w')) / (figure('high52w') - figure('low52w'));
   const margins = peers.flatMap((peer) => factOfStock(sheet, 'operatingMargin', peer)?.value ?? []);
   const shareOutdone =
@@ -73,7 +73,7 @@ function sectionsOf(sheet: StockSheet, peers: NamedStock[]) {
         }
       : has('high52w') && {
           name: 'performance',
-          finding: graded(placeInRange, [0.75, 'nearHigh'], [0.25, 'midRange'], [0, 'nearLow']),
+          finding: graded(placeInRange, [0.7, 'nearHigh'], [0.3, 'midRange'], [0, 'nearLow']),
         },
     peers.length >= FEWEST_PEERS && {
       name: 'peers',
