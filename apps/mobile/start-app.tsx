@@ -6,7 +6,8 @@ import type { ReactNode } from 'react';
 import { AppProviders } from './components/shell/AppProviders';
 import { Column } from './components/ui/Flex';
 import type { Services } from './lib/services';
-import { routes } from './routes';
+
+const routes = require.context('./app', true, /\.tsx$/);
 
 /** `banner` stands at the top of every screen. */
 export function startApp(services: Services, banner?: ReactNode) {

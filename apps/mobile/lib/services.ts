@@ -9,6 +9,8 @@ export interface Services {
   billing?: BillingService;
   /** The address of the web version. */
   webUrl: string;
+  /** Told of a screen that failed to draw. Without it, nobody is. */
+  reportCrash?(error: unknown): void;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

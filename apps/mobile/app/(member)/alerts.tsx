@@ -1,1 +1,3 @@
-export { AlertsScreen as default } from '@/components/alerts/AlertsScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('AlertsScreen');

@@ -1,1 +1,3 @@
-export { DividendsScreen as default } from '@/components/dividends/DividendsScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('DividendsScreen');

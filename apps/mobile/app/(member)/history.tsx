@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/components/history/HistoryScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('HistoryScreen');

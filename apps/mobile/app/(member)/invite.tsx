@@ -1,1 +1,3 @@
-export { InviteScreen as default } from '@/components/invite/InviteScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('InviteScreen');

@@ -1,1 +1,3 @@
-export { PickerScreen as default } from '@/components/stocks/PickerScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PickerScreen');

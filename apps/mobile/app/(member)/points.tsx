@@ -1,1 +1,3 @@
-export { PointsScreen as default } from '@/components/garden/PointsScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PointsScreen');

@@ -1,1 +1,3 @@
-export { SearchScreen as default } from '@/components/market/SearchScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('SearchScreen');

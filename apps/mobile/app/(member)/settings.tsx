@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/account/SettingsScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('SettingsScreen');

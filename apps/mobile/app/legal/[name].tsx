@@ -1,1 +1,3 @@
-export { LegalScreen as default } from '@/components/legal/LegalScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('LegalScreen');

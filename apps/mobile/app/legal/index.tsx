@@ -1,1 +1,3 @@
-export { DisclaimerScreen as default } from '@/components/legal/DisclaimerScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('DisclaimerScreen');

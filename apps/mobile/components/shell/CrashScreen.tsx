@@ -1,4 +1,6 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
+import { useServices } from '@/lib/services';
 import { api } from '@/lib/store/api';
 import { useAppDispatch } from '@/lib/store/hooks';
 import { useCommonText } from '@/lib/text/common-text';
@@ -7,10 +9,12 @@ import { EmptyState } from '../ui/EmptyState';
 import { CentredPage } from './CentredPage';
 import { useShellText } from './text';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const t = useShellText();
   const common = useCommonText();
   const dispatch = useAppDispatch();
+  const { reportCrash } = useServices();
+  useEffect(() => reportCrash?.(error), [reportCrash, error]);
 
   function startOver() {
     // A cached reply may be what the screen choked on.

@@ -1,11 +1,18 @@
 import { Stack } from 'expo-router';
 import { PaywallSheet } from '../membership/PaywallSheet';
+import { Row } from '../ui/Flex';
+import { useIsWide } from '../ui/use-is-wide';
 import { MemberGate } from './Gate';
+import { SideRail } from './SideRail';
 
 export function MemberLayout() {
+  const wide = useIsWide();
   return (
     <MemberGate>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Row fill gap={0} align="stretch">
+        {wide && <SideRail />}
+        <Stack screenOptions={{ headerShown: false }} />
+      </Row>
       <PaywallSheet />
     </MemberGate>
   );

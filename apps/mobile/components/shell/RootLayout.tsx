@@ -1,11 +1,13 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTheme } from '@/lib/theme';
 import { Toasts } from '../ui/Toasts';
+import { fetchLaterScreensWhenIdle } from './later-screen';
 
 export function RootLayout() {
   const { colors, scheme } = useTheme();
-  // The navigator paints behind a screen while it slides in or loads.
+  useEffect(() => fetchLaterScreensWhenIdle(), []);
+  // The navigator paints behind a screen while it slides in.
   const navigatorTheme = useMemo(
     () => ({
       ...DefaultTheme,

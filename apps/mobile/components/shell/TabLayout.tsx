@@ -1,17 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useWindowDimensions } from 'react-native';
-import { size } from '@/constants/theme';
-import { BottomBar, SideRail } from './TabBar';
+import { useIsWide } from '../ui/use-is-wide';
+import { BottomBar } from './BottomBar';
 import { tabs } from './tabs';
 
 export function TabLayout() {
-  const wide = useWindowDimensions().width >= size.sideRailFrom;
-  const Bar = wide ? SideRail : BottomBar;
+  const hasSideRail = useIsWide();
   return (
-    <Tabs
-      tabBar={(bar) => <Bar {...bar} />}
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-    >
+    <Tabs tabBar={(bar) => !hasSideRail && <BottomBar {...bar} />} screenOptions={{ headerShown: false }}>
       {tabs.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />
       ))}

@@ -12,6 +12,12 @@ export const useShellText = defineText('shell', {
     ko: '주소가 바뀌었거나 잘못 입력됐을 수 있어요.',
     en: 'The link may be out of date or mistyped.',
   },
+  outdated: { ko: '새로 고침이 필요해요', en: 'Wontak needs to reload' },
+  outdatedHelp: {
+    ko: '그 사이 새 버전이 나온 것 같아요. 저장된 기록은 그대로 있어요.',
+    en: 'A new version seems to be out. Everything you saved is still there.',
+  },
+  reload: { ko: '새로 고침', en: 'Reload' },
   crashed: { ko: '화면을 표시하지 못했어요', en: 'This screen could not be shown' },
   crashedHelp: {
     ko: '저장된 기록은 그대로 있어요. 다시 시도해 주세요.',

@@ -1,20 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, radius, size, space } from '@/constants/theme';
 import { useCommonText } from '@/lib/text/common-text';
 import { themedStyles } from '@/lib/theme';
 import { Row } from './Flex';
 import { Text } from './Text';
+import { useEntrance } from './use-entrance';
+import { useIsWide } from './use-is-wide';
 
 export interface SheetProps {
   open: boolean;
@@ -48,15 +41,12 @@ function SheetPanel({ onClose, title, accessory, children }: Omit<SheetProps, 'o
   const t = useCommonText();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const wide = useWindowDimensions().width >= size.sideRailFrom;
-  const shown = useSharedValue(0);
-  useEffect(() => {
-    shown.set(withTiming(1, { duration: motion.mediumMs, easing: Easing.out(Easing.cubic) }));
-  }, [shown]);
-  const fade = useAnimatedStyle(() => ({ opacity: shown.get() }));
-  const rise = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - shown.get()) * (wide ? 24 : 320) }],
-  }));
+  const wide = useIsWide();
+  const shown = useEntrance();
+  const fade = { opacity: shown };
+  const rise = {
+    transform: [{ translateY: shown.interpolate({ inputRange: [0, 1], outputRange: [wide ? 24 : 320, 0] }) }],
+  };
 
   return (
     <KeyboardAvoidingView

@@ -14,6 +14,8 @@ export interface TextProps extends NativeTextProps {
 
 const sizes = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
+  // In a row, a browser would otherwise never let the text be narrower than its longest word.
+  shrinkable: { minWidth: 0 },
   regular: { fontFamily: fontFamilies.regular },
   semibold: { fontFamily: fontFamilies.semibold },
   bold: { fontFamily: fontFamilies.bold },
@@ -30,6 +32,7 @@ export function Text({ variant = 'body', weight, color, align, tabular, style, .
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={variant === 'hero' ? 1.3 : 2}
       style={[
+        styles.shrinkable,
         sizes[variant],
         styles[weight ?? (isHeading ? 'bold' : 'regular')],
         align && styles[align],

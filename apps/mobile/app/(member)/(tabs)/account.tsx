@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/components/account/AccountScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('AccountScreen');

@@ -1,1 +1,3 @@
-export { GardenScreen as default } from '@/components/garden/GardenScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('GardenScreen');

@@ -1,1 +1,3 @@
-export { MarketScreen as default } from '@/components/market/MarketScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('MarketScreen');

@@ -1,1 +1,3 @@
-export { PortfolioScreen as default } from '@/components/portfolio/PortfolioScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PortfolioScreen');

@@ -1,1 +1,3 @@
-export { AnalysisScreen as default } from '@/components/analysis/AnalysisScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('AnalysisScreen');

@@ -1,1 +1,3 @@
-export { NewAnalysisScreen as default } from '@/components/analysis/NewAnalysisScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('NewAnalysisScreen');

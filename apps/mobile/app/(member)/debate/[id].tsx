@@ -1,1 +1,3 @@
-export { DebateScreen as default } from '@/components/debate/DebateScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('DebateScreen');

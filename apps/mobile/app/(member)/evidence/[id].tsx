@@ -1,1 +1,3 @@
-export { EvidenceScreen as default } from '@/components/evidence/EvidenceScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('EvidenceScreen');

@@ -1,1 +1,3 @@
-export { EditHoldingScreen as default } from '@/components/portfolio/EditHoldingScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('EditHoldingScreen');

@@ -1,1 +1,3 @@
-export { AddHoldingScreen as default } from '@/components/portfolio/AddHoldingScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('AddHoldingScreen');

@@ -1,1 +1,3 @@
-export { PrechatScreen as default } from '@/components/prechat/PrechatScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PrechatScreen');

@@ -1,1 +1,3 @@
-export { StockDetailScreen as default } from '@/components/stock-detail/StockDetailScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('StockDetailScreen');
