@@ -28,7 +28,8 @@ async function writeServiceWorker(folder: string) {
     swDest: join(folder, 'service-worker.js'),
     globDirectory: folder,
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json', '**/*.{map,gz,br}'],
+    // Sentry is fetched only at a crash.
+    globIgnores: ['metadata.json', '**/sentry-*.js', '**/*.{map,gz,br}'],
     maximumFileSizeToCacheInBytes: 10_000_000,
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     directoryIndex: null,

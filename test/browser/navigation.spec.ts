@@ -74,7 +74,10 @@ test('the page follows a dark system before any script has run', async ({ page }
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'light dark');
 });
 
-test('the tabs become a side rail on a wide screen', async ({ page, user: _ }) => {
+test('on a wide screen the tabs become a side rail, which stays beside a pushed screen', async ({
+  page,
+  user: _,
+}) => {
   const topOfHomeTab = async () => (await tab(page, 'Home').boundingBox())?.y;
   await page.goto('/');
   await expect.poll(topOfHomeTab).toBeGreaterThan(700);
@@ -82,4 +85,30 @@ test('the tabs become a side rail on a wide screen', async ({ page, user: _ }) =
   await expect.poll(topOfHomeTab).toBeLessThan(200);
   await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
   await expectAccessible(page);
+
+  await tab(page, 'Account').click();
+  await button(page, 'Settings').click();
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await expect(tab(page, 'Account')).toHaveAttribute('aria-selected', 'true');
+  await tab(page, 'Market').click();
+  await expect(heading(page, 'Market')).toBeVisible();
+  await expect(page).toHaveURL('/market');
+});
+
+test('a screen whose code cannot be had says why, and then opens', async ({ page, context, user: _ }) => {
+  const code = '**/later-screens-*.js';
+  await page.route(code, (route) => route.fulfill({ status: 404 }));
+  await page.goto('/settings');
+  await Promise.all([page.waitForEvent('load'), button(page, 'Reload').click()]);
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Home')).toBeVisible();
+
+  await context.route('**', (route) => route.abort());
+  await page.unroute(code);
+  await tab(page, 'Account').click();
+  await expect(shown(page, 'Check your connection and try again.')).toBeVisible();
+  // The API stays away, so that nothing but the button can bring the screen.
+  await page.route(code, (route) => route.continue());
+  await button(page, 'Retry').click();
+  await expect(heading(page, 'Account')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { Language } from '@wontak/contracts/common';
-import { useTranslation } from 'react-i18next';
-import { i18n } from './i18n';
+import { useMemo } from 'react';
+import { i18n, useLanguage } from './i18n';
 
 // A value named `count` would switch on i18next's plurals.
 type Values = Record<string, string | number> & { count?: never };
@@ -18,6 +18,10 @@ export function defineText<Key extends string>(
     i18n.addResourceBundle(language, namespace, Object.fromEntries(entries));
   }
   return function useText() {
-    return useTranslation(namespace).t as (key: Key, values?: Values) => string;
+    const language = useLanguage();
+    return useMemo(
+      () => i18n.getFixedT(language, namespace) as (key: Key, values?: Values) => string,
+      [language],
+    );
   };
 }

@@ -1,13 +1,13 @@
 import type { Language } from '@wontak/contracts/common';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 export const deviceLanguage = (): Language => (getLocales()[0]?.languageCode === 'ko' ? 'ko' : 'en');
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: deviceLanguage(),
   resources: {},
   initAsync: false,
@@ -23,4 +23,9 @@ i18n.services.formatter?.add(
 
 export const currentLanguage = () => i18n.language as Language;
 
-export const useLanguage = () => useTranslation().i18n.language as Language;
+function watchLanguage(onChange: () => void) {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+export const useLanguage = () => useSyncExternalStore(watchLanguage, currentLanguage);

@@ -1,1 +1,3 @@
-export { LinkScreen as default } from '@/components/brokers/LinkScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('LinkScreen');

@@ -1,1 +1,3 @@
-export { BrokersScreen as default } from '@/components/brokers/BrokersScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('BrokersScreen');

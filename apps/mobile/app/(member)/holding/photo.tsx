@@ -1,1 +1,3 @@
-export { PhotoImportScreen as default } from '@/components/photo/PhotoImportScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PhotoImportScreen');

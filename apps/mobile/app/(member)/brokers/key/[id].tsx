@@ -1,1 +1,3 @@
-export { ReplaceKeyScreen as default } from '@/components/brokers/ReplaceKeyScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ReplaceKeyScreen');

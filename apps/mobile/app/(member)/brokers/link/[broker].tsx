@@ -1,1 +1,3 @@
-export { NewLinkScreen as default } from '@/components/brokers/NewLinkScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('NewLinkScreen');
