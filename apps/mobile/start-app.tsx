@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './lib/configure-zod';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
