@@ -21,7 +21,7 @@ export const wordClasses = {
   ],
   HOLDING: [
     '비중|포지션|물량|보유{량|분}|수량|투자금|현금|평단|포트폴리오|계좌|여윳돈|여유 자금|총알|실탄|예금|채권|<돈',
-    'position{|s}|stake|exposure|holdings|allocation|portfolio|money|cash|capital|savings|bonds|dry powder|the table|elsewhere',
+    'position{|s}|stake|exposure|holdings|{other|largest|one|each|single} holding|allocation|portfolio|money|cash|capital|savings|bonds|dry powder|the table|elsewhere',
   ],
   STOCK: ['주가|주식|종목', 'stock|shares|share price|price|name'],
   TARGET: [
@@ -94,7 +94,7 @@ export const wordClasses = {
   ],
   TALK: [
     '질문|물으|메모|궁금|여부|<몫|본인|결정|요인|관건|핵심|토론|<뜻|의미|슬기|너울|새움|동의|인정|지적|반론|주장|판단|입장|중립|긍정|부정|말씀',
-    'asked|question|whether|decision|decide|yours|factor{|s}|matters|means|debate|seulgi|neoul|saeum|agree|concede|grant|argue|argument|claim|point|stance|my {view|mind}|neutral|positive|negative|mentioned|said|say|tell',
+    'asked|question|whether|decision|decide|yours|factor{|s}{| to consider}|matters|means|debate|seulgi|neoul|saeum|agree|concede|grant|argue|argument|claim|point|stance|my {view|mind}|neutral|positive|negative|mentioned|said|say|tell',
   ],
   DENIAL: [
     '않|없|<못|아니|아닙|아닌|어려|어렵',
