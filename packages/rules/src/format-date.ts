@@ -23,6 +23,10 @@ export function formatDay(day: string, language: Language, { withYear = false } 
   return `${formatMonth(day, 'en')} ${dayOfMonth}${withYear ? `, ${day.slice(0, 4)}` : ''}`;
 }
 
+/** The day in Seoul on which an instant falls. */
+export const formatDayOf = (instant: Date | string, language: Language, options?: { withYear: boolean }) =>
+  formatDay(seoulDay(new Date(instant)), language, options);
+
 /** 1월 7일 목요일 or Thu, Jan 7. */
 export function formatDayWithWeekday(day: string, language: Language) {
   const weekday = weekdayNames[language][weekdayOf(day)];

@@ -1,10 +1,10 @@
 import type { Fact, FactSheet, Metric } from '@wontak/contracts/facts';
 import { findFact, formatFact, metrics } from '@wontak/rules/facts';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { radius } from '@/constants/theme';
 import { useLanguage } from '@/lib/text/i18n';
 import { themedStyles } from '@/lib/theme';
 import { useExplainFigure } from '../conversation/FigureSheet';
-import { useIsCramped } from '../market/use-is-cramped';
 import { Row } from '../ui/Flex';
 import { changeColor } from '../ui/PriceChange';
 import { Text } from '../ui/Text';

@@ -1,8 +1,7 @@
 import type { FactSheet, Judgment } from '@wontak/contracts/facts';
 import { judgmentWords } from '@wontak/rules/cast';
 import { findFact, formatFact } from '@wontak/rules/facts';
-import { formatDay } from '@wontak/rules/format-date';
-import { seoulDay } from '@wontak/rules/seoul';
+import { formatDayOf } from '@wontak/rules/format-date';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { radius } from '@/constants/theme';
@@ -52,7 +51,7 @@ export function SinceLastDebate({ previous, judgment, sheet }: SinceLastDebatePr
         onPress={() => router.push(`/debate/${previous.conversationId}`)}
         style={styles.cells}
       >
-        <Cell label={formatDay(seoulDay(new Date(previous.at)), language)}>{word(previous.judgment)}</Cell>
+        <Cell label={formatDayOf(previous.at, language)}>{word(previous.judgment)}</Cell>
         <Cell label={t('thisTime')}>{word(judgment)}</Cell>
         {change && (
           <Cell label={t('priceMove')}>

@@ -9,7 +9,7 @@ export function DebateAgain({ symbol }: { symbol: string }) {
       kind="tinted"
       icon="refresh"
       label={t('debateAgain')}
-      onPress={() => router.push(`/prechat/${symbol}`)}
+      onPress={() => router.navigate(`/prechat/${symbol}`)}
     />
   );
 }

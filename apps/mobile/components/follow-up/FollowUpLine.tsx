@@ -29,7 +29,7 @@ export function FollowUpLine({
       )}
       {hasMoved || standing !== 'watching' ? '\n' : ' · '}
       {standing === 'watching' ? (
-        t(open === 1 ? 'watchingOne' : 'watching', { open })
+        t('watching', { open })
       ) : (
         <Text variant="small" weight="semibold" color={tone}>
           <Icon name={icon} size={12} color={tone} /> {t(standing)}

@@ -1,12 +1,11 @@
 import type { FactSheet } from '@wontak/contracts/facts';
 import type { FollowUp } from '@wontak/contracts/follow-up';
 import type { Quote } from '@wontak/contracts/market';
-import { formatDay } from '@wontak/rules/format-date';
+import { formatDay, formatDayOf } from '@wontak/rules/format-date';
 import { formatMoney, formatPercent } from '@wontak/rules/format-number';
 import { percentChange } from '@wontak/rules/percent';
-import { seoulDay } from '@wontak/rules/seoul';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { radius, type ColorName } from '@/constants/theme';
 import { useLanguage } from '@/lib/text/i18n';
 import { themedStyles } from '@/lib/theme';
@@ -17,9 +16,6 @@ import { changeColor, PriceChange } from '../ui/PriceChange';
 import { Text } from '../ui/Text';
 import { useFollowUpText } from './text';
 
-/** Under this, two six-digit prices and the index do not fit side by side at full size. */
-const ROOMY_WIDTH = 360;
-
 interface CellProps {
   label: string;
   figure?: string | null;
@@ -28,7 +24,7 @@ interface CellProps {
 }
 
 function Cell({ label, figure, color = 'heading', children }: CellProps) {
-  const narrow = useWindowDimensions().width < ROOMY_WIDTH;
+  const narrow = useIsCramped();
   return (
     <Column accessible gap={2} style={useStyles().cell}>
       <Text variant="caption" color="muted">
@@ -64,7 +60,7 @@ export function ThenAndNow({ sheet, quote, followUp }: ThenAndNowProps) {
     <>
       <Row testID="then-and-now" wrap gap={6} align="flex-start" style={useStyles().cells}>
         <Cell label={t('then')} figure={money(priceThen)}>
-          {formatDay(seoulDay(new Date(sheet.asOf)), language)}
+          {formatDayOf(sheet.asOf, language)}
         </Cell>
         <Cell label={t('now')} figure={latest && money(latest.price)}>
           {latest && <PriceChange variant="caption" weight="semibold" decimals={1} percent={move} />}

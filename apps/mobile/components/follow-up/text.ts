@@ -26,8 +26,10 @@ export const useFollowUpText = defineText('follow-up', {
   },
 
   since: { ko: '이후', en: 'Since' },
-  watchingOne: { ko: '조건 1개 지켜보는 중', en: '1 open condition' },
-  watching: { ko: '조건 {{open}}개 지켜보는 중', en: '{{open}} open conditions' },
+  watching: {
+    ko: '조건 {{open}}개 지켜보는 중',
+    en: '{{open, counted(one: open condition; other: open conditions)}}',
+  },
   met: { ko: '판단이 어긋났어요', en: 'No longer holds' },
   held: { ko: '판단이 유지됐어요', en: 'Held to the end' },
   unchecked: { ko: '확인하지 못했어요', en: 'Not checked' },

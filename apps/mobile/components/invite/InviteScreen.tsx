@@ -1,7 +1,6 @@
 import { getMe } from '@wontak/contracts/account';
 import { getInvites, type Friend } from '@wontak/contracts/invites';
-import { formatDay } from '@wontak/rules/format-date';
-import { seoulDay } from '@wontak/rules/seoul';
+import { formatDayOf } from '@wontak/rules/format-date';
 import { invitesQuery } from '@/lib/queries/invites';
 import { useRefresh } from '@/lib/store/use-refresh';
 import { useLanguage } from '@/lib/text/i18n';
@@ -24,7 +23,7 @@ const shownRoutes = [getMe, getInvites];
 
 function FriendRow({ name, joinedAt, rewarded }: Friend) {
   const t = useInviteText();
-  const day = formatDay(seoulDay(new Date(joinedAt)), useLanguage(), { withYear: true });
+  const day = formatDayOf(joinedAt, useLanguage(), { withYear: true });
   return (
     <ListRow
       title={name}

@@ -16,7 +16,7 @@ export function LegalLinks({ children }: { children?: ReactNode }) {
     <Row wrap gap={0} justify="center" style={styles.foot}>
       <SmallLink label={t('terms')} onPress={() => openLegalPage(webUrl, 'terms')} />
       <SmallLink label={t('privacy')} onPress={() => openLegalPage(webUrl, 'privacy')} />
-      <SmallLink label={t('disclaimer')} onPress={() => router.push('/legal')} />
+      <SmallLink label={t('disclaimer')} onPress={() => router.navigate('/legal')} />
       {children}
     </Row>
   );

@@ -1,11 +1,11 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { size } from '@/constants/theme';
 import { Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useMarketText } from './text';
-import { useIsCramped } from './use-is-cramped';
 
 /** Four cells in a row, or two by two where that would not fit. */
 export function FigureCells({ children }: { children: ReactNode }) {

@@ -3,6 +3,7 @@ import type { MarketOverview } from '@wontak/contracts/market-overview';
 import { formatNumber } from '@wontak/rules/format-number';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { Sparkline } from '../charts/Sparkline';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
@@ -11,7 +12,6 @@ import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { FigureCell, FigureCells } from './FigureCells';
 import { useMarketText } from './text';
-import { useIsCramped } from './use-is-cramped';
 import { useTimeLabel } from './use-time-label';
 
 const GAP = 10;

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useShellText } from '@/components/shell/text';
 import { useDividendText } from '../dividends/text';
 import { useStockText } from '../stocks/text';
 import { TabHeader } from '../ui/Headers';
@@ -16,24 +17,27 @@ export function MarketHeader({
   current: boolean;
 }) {
   const t = useMarketText();
+  const shell = useShellText();
+  const dividends = useDividendText();
+  const stocks = useStockText();
   const { asOf } = useTimeLabel();
   const parts = status
     ? [current && t(status.session, { market: t(status.market) }), status.asOf && asOf(status.asOf)]
     : [];
   return (
     <TabHeader
-      title={t('title')}
+      title={shell('market')}
       subtitle={parts.filter(Boolean).join('\u00a0· ') || '\u00a0'}
       actions={
         <>
           <IconButton
             icon="calendar-outline"
-            label={useDividendText()('title')}
+            label={dividends('title')}
             onPress={() => router.navigate('/dividends')}
           />
           <IconButton
             icon="search-outline"
-            label={useStockText()('search')}
+            label={stocks('search')}
             onPress={() => router.navigate('/search')}
           />
         </>

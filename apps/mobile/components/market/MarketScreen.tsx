@@ -4,6 +4,7 @@ import { getMarketOverview } from '@wontak/contracts/market-overview';
 import { getWatchlist } from '@wontak/contracts/watchlist';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { marketOverviewQuery } from '@/lib/queries/market-overview';
 import { useOnline } from '@/lib/store/hooks';
 import { QUOTES_EVERY_MS, usePolling } from '@/lib/store/use-polling';
@@ -25,7 +26,6 @@ import { Levels, LevelsSkeleton } from './Levels';
 import { MarketHeader } from './MarketHeader';
 import { QuoteRow } from './QuoteRow';
 import { useMarketText } from './text';
-import { useIsCramped } from './use-is-cramped';
 import { useTimeLabel } from './use-time-label';
 
 const routes = [getMarketOverview, getWatchlist];

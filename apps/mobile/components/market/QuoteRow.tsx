@@ -3,6 +3,7 @@ import { formatMoney } from '@wontak/rules/format-number';
 import { stockName } from '@wontak/rules/stock-name';
 import { router } from 'expo-router';
 import { memo } from 'react';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { useLanguage } from '@/lib/text/i18n';
 import { useStockText } from '../stocks/text';
 import { Badge } from '../ui/Badge';
@@ -11,7 +12,6 @@ import { ListRow } from '../ui/ListRow';
 import { PriceChange } from '../ui/PriceChange';
 import { Text } from '../ui/Text';
 import { useMarketText } from './text';
-import { useIsCramped } from './use-is-cramped';
 
 interface QuoteRowProps {
   stock: Stock;

@@ -1,7 +1,6 @@
 import { defineText } from '@/lib/text/define-text';
 
 export const useMarketText = defineText('market', {
-  title: { ko: '시장', en: 'Market' },
   KRX: { ko: '국내', en: 'Korea' },
   US: { ko: '미국', en: 'US' },
   pre: { ko: '{{market}} 개장 전', en: '{{market}} pre-market' },

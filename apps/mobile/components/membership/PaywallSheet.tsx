@@ -1,8 +1,8 @@
 import type { User } from '@wontak/contracts/account';
 import type { Allowance } from '@wontak/contracts/membership';
 import { allowanceOf } from '@wontak/rules/allowance';
-import { formatDay } from '@wontak/rules/format-date';
-import { nextSeoulDayStart, seoulDay } from '@wontak/rules/seoul';
+import { formatDayOf } from '@wontak/rules/format-date';
+import { nextSeoulDayStart } from '@wontak/rules/seoul';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { meQuery } from '@/lib/queries/account';
@@ -86,8 +86,8 @@ function Renewal({ user, allowance }: { user: User; allowance: Allowance }) {
   const language = useLanguage();
   const { limit } = allowanceOf(user, allowance);
   if (limit === 0 || limit === Infinity) return null;
-  const renewsAt = allowance === 'prechat' ? nextSeoulDayStart(new Date()) : new Date(user.usageRenewsAt);
-  const day = formatDay(seoulDay(renewsAt), language);
+  const renewsAt = allowance === 'prechat' ? nextSeoulDayStart(new Date()) : user.usageRenewsAt;
+  const day = formatDayOf(renewsAt, language);
   return <Banner tone="primary" icon="calendar-outline" message={t('refills', { day, n: limit })} />;
 }
 

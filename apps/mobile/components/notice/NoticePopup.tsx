@@ -1,6 +1,6 @@
 import { SNOOZE_DAYS, type Notice } from '@wontak/contracts/notices';
-import { formatDay } from '@wontak/rules/format-date';
-import { DAY_MS, seoulDay } from '@wontak/rules/seoul';
+import { formatDayOf } from '@wontak/rules/format-date';
+import { DAY_MS } from '@wontak/rules/seoul';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -62,7 +62,7 @@ function NoticeSheet({ notice: { version, title, body, publishedAt } }: { notice
     >
       <Text>{body[language]}</Text>
       <Text variant="small" color="muted">
-        {t('dated', { day: formatDay(seoulDay(new Date(publishedAt)), language) })}
+        {t('dated', { day: formatDayOf(publishedAt, language) })}
       </Text>
       <Row wrap align="stretch" style={styles.actions}>
         <Button kind="outline" label={t('hide', { n: SNOOZE_DAYS })} style={styles.action} onPress={hide} />

@@ -1,18 +1,13 @@
 import { formatWeight } from '@wontak/rules/allocation';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { radius } from '@/constants/theme';
 import { Column, Row } from '../ui/Flex';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { usePortfolioText } from './text';
-
-/** True on a small phone, or with large text. */
-export function useCramped() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < 360;
-}
 
 interface AssetRowProps {
   testID: string;
@@ -40,7 +35,7 @@ export function AssetRow({
   ...touch
 }: AssetRowProps) {
   const t = usePortfolioText();
-  const cramped = useCramped();
+  const cramped = useIsCramped();
   return (
     <Touchable style={styles.row} {...touch}>
       {!cramped && <View style={styles.badge}>{badge}</View>}

@@ -59,7 +59,7 @@ export function PortfolioScreen() {
             <PortfolioHeader portfolio={portfolio} onEditCash={editCash} />
             {portfolio && (
               <>
-                <OfflineNotice />
+                <OfflineNotice asOf={query.fulfilledTimeStamp} />
                 <SummaryCard portfolio={portfolio} />
                 <SyncNotice />
                 <SplitOffers holdings={portfolio.holdings} />

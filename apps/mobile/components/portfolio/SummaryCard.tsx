@@ -1,4 +1,5 @@
 import { formatLargeMoney, formatMoney } from '@wontak/rules/format-number';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { useLanguage } from '@/lib/text/i18n';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Flex';
@@ -7,7 +8,6 @@ import { Skeleton, SkeletonRows } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { AllocationBar } from './AllocationBar';
 import { PriceGaps } from './PriceGaps';
-import { useCramped } from './AssetRow';
 import { SummaryActions } from './SummaryActions';
 import { usePortfolioText } from './text';
 import { useFigures } from './use-figures';
@@ -46,7 +46,7 @@ export function SummaryCard({ portfolio }: { portfolio: ValuedPortfolio }) {
 
 function Total({ won }: { won: number }) {
   const language = useLanguage();
-  const fitsLarge = won < (useCramped() ? 1e8 : 1e10);
+  const fitsLarge = won < (useIsCramped() ? 1e8 : 1e10);
   return (
     <Text variant={fitsLarge ? 'hero' : 'title'} tabular>
       {(won < 1e12 ? formatMoney : formatLargeMoney)(won, 'KRW', language)}

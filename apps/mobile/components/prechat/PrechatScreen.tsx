@@ -1,6 +1,7 @@
 import type { Stock } from '@wontak/contracts/market';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
+import { NoSuchStock } from '@/components/stocks/NoSuchStock';
 import { isMissing } from '@/lib/backend/failure';
 import { stockQuery } from '@/lib/queries/market';
 import { askQuestion, beginDebateAfterPrechat } from '@/lib/store/debate-calls';
@@ -19,7 +20,6 @@ import { SharedContextCard } from '../portfolio/SharedContextCard';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Screen, ScreenSection } from '../ui/Screen';
 import { WatchToggle } from '../watchlist/WatchToggle';
@@ -40,16 +40,7 @@ export function PrechatScreen() {
         <Prechat key={symbol} stock={query.currentData} />
       ) : (
         <PendingPage title={symbol} query={query} skeleton={<ThreadSkeleton />}>
-          {isMissing(query.error) && (
-            <EmptyState
-              icon="search-outline"
-              tone="neutral"
-              title={t('noSuchStock')}
-              message={t('noSuchStockHelp')}
-            >
-              <Button label={t('pickAnother')} onPress={() => router.dismissTo('/pick')} />
-            </EmptyState>
-          )}
+          {isMissing(query.error) && <NoSuchStock label={t('pickAnother')} search="/pick" />}
         </PendingPage>
       )}
       <DisclaimerFooter />

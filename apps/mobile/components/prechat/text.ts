@@ -18,11 +18,6 @@ export const usePrechatText = defineText('prechat', {
   },
   thinking: { ko: '가온이 자료를 살펴보고 있어요', en: 'Gaon is looking at the data' },
   unanswered: { ko: '답을 받지 못했어요. {{reason}}', en: 'No answer came. {{reason}}' },
-  noSuchStock: { ko: '찾을 수 없는 종목이에요', en: 'This stock was not found' },
-  noSuchStockHelp: {
-    ko: '종목 코드가 틀렸거나 상장폐지됐을 수 있어요.',
-    en: 'The symbol may be wrong, or no longer listed.',
-  },
   pickAnother: { ko: '다른 종목 고르기', en: 'Pick another stock' },
   startDebate: { ko: '토론 시작', en: 'Start debate' },
   newChat: { ko: '새 대화', en: 'New chat' },

@@ -3,6 +3,7 @@ import { getQuotes, type Stock } from '@wontak/contracts/market';
 import { getPortfolio } from '@wontak/contracts/portfolio';
 import { getCloses, getKeyFigures } from '@wontak/contracts/stock-detail';
 import { stockName } from '@wontak/rules/stock-name';
+import { useListingLine } from '@/components/stocks/use-listing-line';
 import { historyQuery } from '@/lib/queries/conversations';
 import { quotesQuery } from '@/lib/queries/market';
 import { keyFiguresQuery } from '@/lib/queries/stock-detail';
@@ -13,7 +14,6 @@ import { useLanguage } from '@/lib/text/i18n';
 import { FigureSource } from '../conversation/FigureSheet';
 import { HistoryRow } from '../history/HistoryRow';
 import { useMarketText } from '../market/text';
-import { useStockText } from '../stocks/text';
 import { Banner } from '../ui/Banner';
 import { SectionHeader, StackHeader } from '../ui/Headers';
 import { OfflineNotice } from '../ui/OfflineNotice';
@@ -31,12 +31,10 @@ import { useListed } from './use-listed';
 const routes = [getQuotes, getCloses, getKeyFigures, getPortfolio, listConversations];
 
 function Header({ stock }: { stock: Stock }) {
-  const t = useStockText();
-  const kind = stock.kind === 'common' ? [] : [t(stock.kind)];
   return (
     <StackHeader
       title={stockName(stock, useLanguage())}
-      subtitle={[stock.symbol, t(stock.exchange), ...kind].join(' · ')}
+      subtitle={useListingLine(stock)}
       actions={<WatchToggle stock={stock} />}
       backTo="/market"
     />

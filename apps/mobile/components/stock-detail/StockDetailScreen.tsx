@@ -1,11 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
+import { NoSuchStock } from '@/components/stocks/NoSuchStock';
 import { isMissing } from '@/lib/backend/failure';
 import { stockQuery } from '@/lib/queries/market';
 import { PendingPage } from '../conversation/PendingPage';
 import { useMarketText } from '../market/text';
-import { usePrechatText } from '../prechat/text';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { QuoteSkeleton } from './QuoteHero';
@@ -13,7 +11,6 @@ import { StockDetail } from './StockDetail';
 import { useListed } from './use-listed';
 
 export function StockDetailScreen() {
-  const prechat = usePrechatText();
   const market = useMarketText();
   const { symbol } = useLocalSearchParams<{ symbol: string }>();
   const query = stockQuery.useQuery({ params: { symbol } });
@@ -35,16 +32,7 @@ export function StockDetailScreen() {
             </>
           }
         >
-          {isMissing(query.error) && (
-            <EmptyState
-              icon="search-outline"
-              tone="neutral"
-              title={prechat('noSuchStock')}
-              message={prechat('noSuchStockHelp')}
-            >
-              <Button label={market('findStock')} onPress={() => router.dismissTo('/search')} />
-            </EmptyState>
-          )}
+          {isMissing(query.error) && <NoSuchStock label={market('findStock')} search="/search" />}
         </PendingPage>
       )}
     </Screen>

@@ -1,10 +1,9 @@
 import { limits } from '@wontak/contracts/limits';
 import { useRef } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
-import { size } from '@/constants/theme';
+import { type TextInput } from 'react-native';
+import { ClearButton } from '@/components/ui/ClearButton';
 import { Icon } from '../ui/Icon';
 import { TextField } from '../ui/TextField';
-import { Touchable } from '../ui/Touchable';
 import { useStockText } from './text';
 
 export function SearchField({ value, onChange }: { value: string; onChange(text: string): void }) {
@@ -30,24 +29,8 @@ export function SearchField({ value, onChange }: { value: string; onChange(text:
       maxLength={limits.searchCharacters}
       value={value}
       leading={<Icon name="search" color="muted" />}
-      trailing={
-        !!value && (
-          <Touchable aria-label={t('clear')} style={styles.clear} onPress={clear}>
-            <Icon name="close-circle" color="muted" />
-          </Touchable>
-        )
-      }
+      trailing={!!value && <ClearButton label={t('clear')} onPress={clear} />}
       onChangeText={onChange}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  clear: {
-    width: size.touch,
-    height: size.touch,
-    marginRight: -12,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

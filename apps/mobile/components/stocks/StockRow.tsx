@@ -5,13 +5,13 @@ import { Badge } from '../ui/Badge';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { useStockText } from './text';
+import { useListingLine } from './use-listing-line';
 
 /** A listing with its ticker, its market and any flag that the exchange has put on it. */
 export function StockRow({ stock, ...row }: { stock: KnownStock } & Partial<ListRowProps>) {
   const t = useStockText();
   const name = stockName(stock, useLanguage());
-  const { symbol, market, exchange = market, kind = 'common' } = stock;
-  const details = [symbol, t(exchange), ...(kind === 'common' ? [] : [t(kind)])];
+  const listing = useListingLine(stock);
   const flags = stock.flags?.map((flag) => t(flag)).join(' · ');
   return (
     <ListRow
@@ -19,7 +19,7 @@ export function StockRow({ stock, ...row }: { stock: KnownStock } & Partial<List
       title={name}
       subtitle={
         <>
-          {details.join(' · ')}
+          {listing}
           {!!flags && (
             <Text variant="small" weight="semibold" color="caution">
               {`\n${flags}`}

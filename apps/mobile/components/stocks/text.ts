@@ -13,6 +13,11 @@ export const useStockText = defineText('stocks', {
     en: 'You are offline, so only stocks on this device are listed.',
   },
   results: { ko: '검색 결과', en: 'Results' },
+  noSuchStock: { ko: '찾을 수 없는 종목이에요', en: 'This stock was not found' },
+  noSuchStockHelp: {
+    ko: '종목 코드가 틀렸거나 상장폐지됐을 수 있어요.',
+    en: 'The symbol may be wrong, or no longer listed.',
+  },
   noMatch: { ko: '맞는 종목이 없어요', en: 'No stocks found' },
   noMatchHelp: {
     ko: '국내와 미국 상장 종목을 찾을 수 있어요. 삼성전자, ㅅㅅㅈㅈ, AAPL처럼 입력해 보세요.',

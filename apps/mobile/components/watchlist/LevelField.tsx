@@ -3,6 +3,7 @@ import { formatPercent } from '@wontak/rules/format-number';
 import { percentChange } from '@wontak/rules/percent';
 import { isReached, levelAt, levelRule, readLevel, type LevelName } from '@wontak/rules/price-alerts';
 import { StyleSheet } from 'react-native';
+import { ClearButton } from '@/components/ui/ClearButton';
 import { size } from '@/constants/theme';
 import { useLanguage } from '@/lib/text/i18n';
 import { AmountField } from '../ui/AmountField';
@@ -13,7 +14,6 @@ import { Icon } from '../ui/Icon';
 import { PriceChange } from '../ui/PriceChange';
 import { pageStyles } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { useWatchlistText } from './text';
 
 const sides = {
@@ -90,13 +90,7 @@ export function LevelField({
           !!typed && (
             <Row gap={0}>
               {gap && <PriceChange percent={gap.percent} decimals={1} weight="semibold" />}
-              <Touchable
-                aria-label={t('clear', { field: label })}
-                onPress={() => onChange('')}
-                style={styles.clear}
-              >
-                <Icon name="close-circle" size={18} color="muted" />
-              </Touchable>
+              <ClearButton label={t('clear', { field: label })} onPress={() => onChange('')} />
             </Row>
           )
         }
@@ -106,13 +100,4 @@ export function LevelField({
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { minHeight: size.touch },
-  clear: {
-    width: size.touch,
-    height: size.touch,
-    marginRight: -12,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+const styles = StyleSheet.create({ heading: { minHeight: size.touch } });
