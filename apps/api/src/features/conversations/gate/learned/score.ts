@@ -1,5 +1,5 @@
 import type { Feature } from './feature';
-import trained from './weights.json';
+import trained from './weights.json' with { type: 'json' };
 
 /** Something seen in a sentence. Its features weigh for an answer by how it bears on it: "names it", say. */
 export interface Clue<Answer> {
