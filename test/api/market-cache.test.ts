@@ -52,6 +52,37 @@ test('1,000 subjects take two queries cold, one on another instance, and none wa
   expect(await countQueries(() => cache.readMany(feed, numbers(1000)))).toBe(0);
 });
 
+test("one user's long list holds up nobody else's stock, even one that is on the list", async () => {
+  const [cache, feed] = [newInstance(), newFeed()];
+  let answerList;
+  const listAnswered = new Promise((resolve) => (answerList = resolve));
+  feed.fetch.mockImplementation(async (_, subjects) =>
+    subjects.length > 1 ? listAnswered.then(() => subjects) : subjects,
+  );
+  const list = cache.readMany(feed, numbers(1000));
+  await vi.waitFor(() => expect(feed.fetch).toHaveBeenCalled(), 10_000);
+  expect(feed.fetch).toHaveBeenCalledTimes(2);
+  expect(await cache.read(feed, 999)).toMatchObject({ value: 999, stale: false });
+
+  answerList();
+  expect((await list).map(({ value }) => value)).toEqual(numbers(1000));
+});
+
+test("a user's many requests go to the feed three at a time, and another user's does not wait", async () => {
+  const [eager, other] = [await stack.signIn(), await stack.signIn()];
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  const longCloses = vi.spyOn(stack.api.services.market, 'longCloses').mockReturnValue(answered);
+  const requests = numbers(10).map(() => eager.get('/stocks/005930/closes?span=3y'));
+  await vi.waitFor(() => expect(longCloses.mock.calls.length).toBeGreaterThanOrEqual(3), 10_000);
+  expect((await other.get('/stocks/AAPL/closes')).status).toBe(200);
+  const underWay = longCloses.mock.calls.length;
+
+  answer([]);
+  expect((await Promise.all(requests)).map(({ status }) => status)).toEqual(Array(10).fill(200));
+  expect(underWay).toBe(3);
+});
+
 test('a failed batch costs only its own subjects', async () => {
   const feed = newFeed();
   feed.fetch.mockRejectedValueOnce(new Error('down'));

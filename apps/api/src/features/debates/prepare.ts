@@ -37,7 +37,9 @@ export async function prepareBriefing(
     prechatId ? readPrechat(db, userId, symbol, prechatId) : undefined,
     requireAllowance(db, userId, allowance, clock.now()),
   ]);
-  const sheet = await buildStockSheet(deps, { symbol, portfolio, previous });
+  const sheet = await deps.market.queuedFor(userId, () =>
+    buildStockSheet(deps, { symbol, portfolio, previous }),
+  );
   const briefing: Briefing = { sheet, portfolio, prechat: prechat?.messages ?? [], language };
   return { briefing, prechat };
 }

@@ -13,7 +13,9 @@ export function marketFeature({ market, clock }: Core & { market: MarketData }):
     endpoints: [
       endpoint(searchStocks, async ({ query }) => (await market.search(query.q)).map(toStock)),
       endpoint(getStock, async ({ params }) => toStock(await market.requireStock(params.symbol))),
-      endpoint(getQuotes, async ({ query }) => [...(await market.quotes(query.symbols)).values()]),
+      endpoint(getQuotes, ({ userId, query }) =>
+        market.queuedFor(userId, async () => [...(await market.quotes(query.symbols)).values()]),
+      ),
       endpoint(getMarketOverview, () => readOverview(market, clock.now())),
     ],
     jobs: [

@@ -12,6 +12,7 @@ import { unknownStock } from './refusals';
 import { createShareHistory } from './share-history';
 import { createStockData } from './stock-data';
 import { createUsStatements } from './us-statements';
+import { createUserQueues } from './user-queues';
 
 /** A feed that hangs must not keep the server from starting. */
 const PREPARE_WAIT_MS = 15_000;
@@ -46,6 +47,8 @@ export function createMarketData(core: Core, sources: MarketSources) {
   }
 
   return {
+    /** Wraps the reads of any request in which the user names the stock. */
+    queuedFor: createUserQueues(),
     calendar,
     stock,
     requireStock,

@@ -9,12 +9,16 @@ import { readKeyFigures } from './key-figures';
 export function stockDetailFeature({ market, clock }: Core & { market: MarketData }): Feature {
   return {
     endpoints: [
-      endpoint(getCloses, async ({ params, query }) => {
-        const stock = await market.requireStock(params.symbol);
-        return query.span === '3y' ? market.longCloses(stock) : toCloses(await market.candles(stock));
-      }),
-      endpoint(getKeyFigures, async ({ params }) =>
-        readKeyFigures(market, await market.requireStock(params.symbol), clock.now()),
+      endpoint(getCloses, ({ userId, params, query }) =>
+        market.queuedFor(userId, async () => {
+          const stock = await market.requireStock(params.symbol);
+          return query.span === '3y' ? market.longCloses(stock) : toCloses(await market.candles(stock));
+        }),
+      ),
+      endpoint(getKeyFigures, ({ userId, params }) =>
+        market.queuedFor(userId, async () =>
+          readKeyFigures(market, await market.requireStock(params.symbol), clock.now()),
+        ),
       ),
     ],
   };

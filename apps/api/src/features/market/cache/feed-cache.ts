@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@wontak/rules/seoul';
+import pLimit from 'p-limit';
 import type { Core } from '../../../core';
 import type { MarketSource, MarketSources } from '../../../integrations/kis/market-source';
 import { marketUnavailable } from '../refusals';
@@ -10,6 +11,8 @@ const USER_WAIT_MS = 1500;
 /** With no last value to fall back on. The app gives up after 15 seconds. */
 const USER_FIRST_WAIT_MS = 12_000;
 const JOB_WAIT_MS = 10 * MINUTE_MS;
+/** Sent all at once, the calls for one large portfolio would fill the users' queue for ten seconds. */
+const LONG_LISTS = { over: 60, batchesAtOnce: 2 };
 /** One user's long list must fill neither the users' queue (`urgent`) nor the jobs'. */
 const AT_HAND = { urgent: 8, underWay: 40, waitMs: 600 };
 /** An entry from further in the future was fetched before the clock was set back. */
@@ -43,14 +46,24 @@ interface Cached<Value> {
   stale: boolean;
 }
 
-const createLane = () => ({ fetching: createFlights(), unsaved: createFlights() });
+const createLane = (source: MarketSource, batchesAtOnce = Infinity) => ({
+  source,
+  inTurn: pLimit(batchesAtOnce),
+  fetching: createFlights(),
+  unsaved: createFlights(),
+});
+type Lane = ReturnType<typeof createLane>;
 
 export function createFeedCache(core: Core, sources: MarketSources) {
   const { clock, log } = core;
   const store = createEntryStore(core);
   const backOff = createBackOff(clock);
-  // Kept apart, so that a user never waits on a call that is queued behind a job's thousands.
-  const lanes = { interactive: createLane(), background: createLane() };
+  // Kept apart, so that a debate never waits on a call that is queued behind a long list's or a job's.
+  const lanes = {
+    interactive: createLane(sources.interactive),
+    longLists: createLane(sources.interactive, LONG_LISTS.batchesAtOnce),
+    background: createLane(sources.background),
+  };
 
   const isFresh = (entry: Entry | undefined, at: number, now: number) =>
     entry !== undefined && at < entry.freshUntil.getTime() && entry.fetchedAt.getTime() < now + CLOCK_SKEW_MS;
@@ -81,32 +94,29 @@ export function createFeedCache(core: Core, sources: MarketSources) {
   }
 
   /** Never rejects. However many batches there are, they are written in one query. */
-  async function renew<Subject>(
-    feed: Feed<Subject, unknown>,
-    subjects: Subject[],
-    lane: keyof MarketSources,
-  ) {
+  async function renew<Subject>(feed: Feed<Subject, unknown>, subjects: Subject[], lane: Lane) {
     const arrivals = (feed.batches?.(subjects) ?? subjects.map((subject) => [subject])).map((batch) => {
-      const arrival = fetchBatch(feed, sources[lane], batch);
-      lanes[lane].fetching.add(batch.map(feed.key), arrival);
+      const arrival = lane.inTurn(() => fetchBatch(feed, lane.source, batch));
+      lane.fetching.add(batch.map(feed.key), arrival);
       return arrival;
     });
     const saved = Promise.all(arrivals)
       .then((batches) => store.share(batches.flat()))
       .catch((error: unknown) => log.warn({ error }, 'market cache not saved'));
-    lanes[lane].unsaved.add(subjects.map(feed.key), saved);
+    lane.unsaved.add(subjects.map(feed.key), saved);
     await saved;
   }
 
   async function catchUp<Subject>(feed: Feed<Subject, unknown>, subjects: Subject[], options: ReadOptions) {
     const { background, waitMs = background ? JOB_WAIT_MS : USER_WAIT_MS, aheadMs = 0 } = options;
-    const lane = background ? 'background' : 'interactive';
-    const flights = lanes[lane].fetching;
     let now = clock.now().getTime();
     const isExpired = (subject: Subject) => !isFresh(store.held(feed.key(subject)), now + aheadMs, now);
 
     const expired = subjects.filter(isExpired);
     if (!expired.length) return;
+    const usersLane = subjects.length > LONG_LISTS.over ? lanes.longLists : lanes.interactive;
+    const lane = background ? lanes.background : usersLane;
+    const flights = lane.fetching;
     await store.recall(expired.map(feed.key).filter((key) => !flights.has(key)));
 
     now = clock.now().getTime();
