@@ -3,15 +3,19 @@ import { pino, type DestinationStream, type Logger } from 'pino';
 
 export type Log = Logger;
 
+/** A model server's refusal may echo the whole prompt, which begins with our own rules. */
+const MESSAGE_LENGTH = 400;
+
 /** Keeps only what is safe: a failed query's own message lists its parameters, which are users' data. */
 function describeError(thrown: unknown): object {
   const error = thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
   if (!(error instanceof Error)) return { message: String(error) };
+  const message = error.message.slice(0, MESSAGE_LENGTH);
   return {
     type: error.name,
     code: 'code' in error ? error.code : undefined,
-    message: error.message,
-    stack: error.stack,
+    message,
+    stack: error.stack?.replace(error.message, () => message),
     cause: error.cause ? describeError(error.cause) : undefined,
   };
 }
