@@ -44,3 +44,15 @@ test("leaves out a sentence for the user's figure alone, whatever its words", ()
   ];
   expect(strip({ text, citations })).toBe('It is 14.1%.');
 });
+
+test('leaves out a note on another holding, and a holding whose name contains this one', () => {
+  const snapshot = portfolioOfSample('heldHeavily');
+  const other = { symbol: '005935', name: '삼성전자우', notes: ['어머니 수술비, 영업이익률 보고 있어요'] };
+  const strip = personalFilter({
+    sheet: sampleSheets.heldHeavily,
+    contextSnapshot: { ...snapshot, positions: [...snapshot.positions, other] },
+  });
+  const text =
+    '어머니 수술비가 걸려 있어요. 삼성전자우도 같이 움직여요. 삼성전자 영업이익률은 오르고 있어요.';
+  expect(strip({ text, citations: [] })).toBe('삼성전자 영업이익률은 오르고 있어요.');
+});

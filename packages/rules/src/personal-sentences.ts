@@ -1,7 +1,7 @@
 import type { CitedText } from '@wontak/contracts/citations';
 import type { Conversation } from '@wontak/contracts/conversations';
 import { cast } from './cast';
-import { findFact } from './facts';
+import { findFact, metrics } from './facts';
 import { sentencesOf } from './sentences';
 
 const colleagues = Object.values(cast).map(({ en }) => en.name);
@@ -22,11 +22,19 @@ const aboutTheReader = [
 
 /** How many letters in a row make an echo of the user's own words. A Hangul syllable carries more. */
 const ECHO_LENGTH = { hangul: 4, other: 11 };
+/** Notes on other holdings are many and seldom quoted, so a short match with one is more likely chance. */
+const DISTANT_ECHO_LENGTH = { hangul: 5, other: 13 };
+/** A prompt holds the notes of this many other holdings, the largest first. */
+export const OTHER_HOLDINGS_NOTED = 10;
 
 const letters = (text: string) => text.toLowerCase().replace(/[^0-9a-z가-힣]/g, '');
 
-function fragmentsOf(text: string) {
-  const length = /[가-힣]/.test(text) ? ECHO_LENGTH.hangul : ECHO_LENGTH.other;
+const factLabels = Object.values(metrics)
+  .flatMap(({ label }) => [label.ko, label.en].map(letters))
+  .join(' ');
+
+function fragmentsOf(text: string, { hangul, other } = ECHO_LENGTH) {
+  const length = /[가-힣]/.test(text) ? hangul : other;
   return Array.from({ length: text.length - length + 1 }, (_, start) => text.slice(start, start + length));
 }
 
@@ -43,11 +51,20 @@ export function personalFilter(
   const ownNames = sheet.stock ? namesOf(sheet.stock) : [];
   const withoutOwnName = (text: string) =>
     ownNames.reduce((rest, name) => rest.replaceAll(name, ''), letters(text));
+  const own = positions.find(({ symbol }) => symbol === sheet.stock?.symbol);
+  const others = positions.filter((position) => position !== own);
+  const otherNames = others.flatMap(namesOf);
+  // With 카카오 taken out of a sentence, 카카오뱅크 would no longer be found in it.
+  const longerNames = otherNames.filter((name) => withoutOwnName(name) !== name && !ownNames.includes(name));
   const giveaways = [
-    ...positions.filter(({ symbol }) => symbol !== sheet.stock?.symbol).flatMap(namesOf),
-    ...[...(positions.find(({ symbol }) => symbol === sheet.stock?.symbol)?.notes ?? []), ...questions]
-      .map(withoutOwnName)
-      .flatMap(fragmentsOf),
+    ...otherNames,
+    ...[...(own?.notes ?? []), ...questions].flatMap((text) => fragmentsOf(withoutOwnName(text))),
+    ...others
+      .filter(({ notes }) => notes.length)
+      .slice(0, OTHER_HOLDINGS_NOTED)
+      .flatMap(({ notes }) => notes)
+      .flatMap((note) => fragmentsOf(withoutOwnName(note), DISTANT_ECHO_LENGTH))
+      .filter((fragment) => !factLabels.includes(fragment)),
   ];
 
   function isPersonal({ text, citations }: CitedText) {
@@ -59,6 +76,7 @@ export function personalFilter(
           : citation.kind === 'user',
       ) ||
       aboutTheReader.some((words) => words.test(text)) ||
+      longerNames.some((name) => letters(text).includes(name)) ||
       giveaways.some((giveaway) => written.includes(giveaway))
     );
   }
