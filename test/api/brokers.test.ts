@@ -344,6 +344,13 @@ test("another user can reach nothing of a link, and a sealed key opens in no oth
   expect((await other.sync()).status).toBe(500);
 });
 
+test('a clock that is set back does not lock a key', async () => {
+  stack.clock.advanceDays(1);
+  const { sync } = await linked(toss.customers.issueKey());
+  stack.clock.advanceDays(-1);
+  expect((await sync()).status).toBe(200);
+});
+
 test('link attempts and syncs are limited', async () => {
   const { user, sync } = await linked(kis.customers.issueKey());
   const attempt = () => user.post('/broker/links', { broker: 'toss', appKey: 'a', appSecret: 'b' });

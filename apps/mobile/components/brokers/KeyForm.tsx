@@ -2,7 +2,8 @@ import type { BrokerId } from '@wontak/contracts/brokers';
 import type { KeyField } from '@wontak/rules/broker-key';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { View, type LayoutChangeEvent, type ScrollView, type TextInput } from 'react-native';
+import { space } from '@/constants/theme';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -28,7 +29,19 @@ interface KeyFormProps {
 export function KeyForm({ broker, fields, submitLabel, send, onKept }: KeyFormProps) {
   const t = useKeyText();
   const inputs = useRef<Partial<Record<KeyField, TextInput | null>>>({});
-  const focus = (field: KeyField) => inputs.current[field]?.focus();
+  const page = useRef<ScrollView>(null);
+  const tops = useRef({ card: 0, appKey: 0, appSecret: 0, accountNumber: 0 });
+
+  function noteTop(part: KeyField | 'card', { nativeEvent }: LayoutChangeEvent) {
+    tops.current[part] = nativeEvent.layout.y;
+  }
+
+  // Focus alone shows the field, but can leave its message under the button or the keyboard.
+  function focus(field: KeyField) {
+    inputs.current[field]?.focus();
+    page.current?.scrollTo({ y: tops.current.card + tops.current[field] - space.betweenCards });
+  }
+
   const { typed, busy, keptLinkId, byField, problem, existingLinkId, change, submit } = useKeyForm(
     fields,
     send,
@@ -52,25 +65,26 @@ export function KeyForm({ broker, fields, submitLabel, send, onKept }: KeyFormPr
   );
   return (
     <>
-      <ScreenScroll>
+      <ScreenScroll ref={page}>
         <SectionHeader title={t('getKey')} />
         <KeyGuide broker={broker} />
         <SectionHeader title={t('enterKey')} />
-        <Card>
+        <Card onLayout={(event) => noteTop('card', event)}>
           {fields.map((field, index) => {
             const next = fields[index + 1];
             return (
-              <KeyInput
-                key={field}
-                ref={(input) => void (inputs.current[field] = input)}
-                broker={broker}
-                field={field}
-                value={typed[field] ?? ''}
-                error={byField?.[field]}
-                enterKeyHint={next ? 'next' : 'done'}
-                onChangeText={(text) => change(field, text)}
-                onSubmitEditing={next ? () => focus(next) : submit}
-              />
+              <View key={field} onLayout={(event) => noteTop(field, event)}>
+                <KeyInput
+                  ref={(input) => void (inputs.current[field] = input)}
+                  broker={broker}
+                  field={field}
+                  value={typed[field] ?? ''}
+                  error={byField?.[field]}
+                  enterKeyHint={next ? 'next' : 'done'}
+                  onChangeText={(text) => change(field, text)}
+                  onSubmitEditing={next ? () => focus(next) : submit}
+                />
+              </View>
             );
           })}
         </Card>

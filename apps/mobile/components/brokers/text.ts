@@ -22,7 +22,7 @@ export const useBrokersText = defineText('brokers', {
     en: 'It goes to our server once and is never stored on this device.',
   },
   erased: { ko: '해제하면 바로 지워요', en: 'Deleted when you unlink' },
-  erasedHelp: { ko: '키와 가져온 종목이 함께 삭제돼요.', en: 'The holdings that it brought go with it.' },
+  erasedHelp: { ko: '키와 가져온 종목이 함께 삭제돼요.', en: 'Its holdings are deleted too.' },
 
   account: { ko: '계좌 ••••{{ending}}', en: 'Account ••••{{ending}}' },
   status: { ko: '상태', en: 'Status' },
@@ -40,8 +40,8 @@ export const useBrokersText = defineText('brokers', {
     en: 'This account seems to have no overseas trading, so only Korean stocks were read.',
   },
   rowsKept: {
-    ko: '보유 종목은 마지막 동기화 때 그대로예요.',
-    en: 'Your holdings stay as they were at the last sync.',
+    ko: '보유 종목은 그대로예요.',
+    en: 'Your holdings are unchanged.',
   },
   syncNow: { ko: '지금 동기화', en: 'Sync now' },
   synced: { ko: '동기화했어요', en: 'Synced' },
@@ -64,8 +64,8 @@ export const useBrokersText = defineText('brokers', {
 
   brokerSynced: { ko: '증권사 종목은 {{time}}에 동기화했어요', en: 'Broker synced {{time}}' },
   brokerFailed: {
-    ko: '{{broker}} 동기화에 실패해 {{time}} 잔고를 보여 드려요.',
-    en: 'Sync with {{broker}} failed. Its holdings date from {{time}}.',
+    ko: '{{broker}} 동기화에 실패했어요.\n잔고는 {{time}} 기준이에요.',
+    en: 'Sync with {{broker}} failed.\nLast synced {{time}}.',
   },
   manage: { ko: '관리', en: 'Manage' },
   check: { ko: '확인', en: 'Check' },
@@ -74,7 +74,7 @@ export const useBrokersText = defineText('brokers', {
 export const useKeyText = defineText('brokerKey', {
   getKey: { ko: '키 발급받기', en: 'Get your key' },
   kis1: {
-    ko: '한국투자증권 홈페이지나 앱에서 Open API(KIS Developers)를 신청해요.',
+    ko: '한국투자증권 홈페이지나 앱에서 KIS\u00a0Developers(Open\u00a0API)를 신청해요.',
     en: "Apply for the Open API (KIS Developers) on the broker's site or app.",
   },
   kis2: {
@@ -117,7 +117,7 @@ export const useOfferText = defineText('brokerOffers', {
     ko: '전에 등록한 종목이 이 계좌에도 있어요. 다른 계좌의 주식이라면 선택을 풀어 주세요.',
     en: 'You added them earlier, and this account has them too. Untick any that you hold elsewhere.',
   },
-  notesMove: { ko: '메모는 증권사 종목으로 옮겨 드려요.', en: "Notes move to the broker's rows." },
+  notesMove: { ko: '메모는 증권사 종목에 남겨요.', en: "Notes move to the broker's rows." },
   keepRows: { ko: '그대로 두기', en: 'Keep all' },
   remove: { ko: '{{n}}개 지우기', en: 'Remove {{n}}' },
   removed: { ko: '겹치는 종목을 지웠어요', en: 'Repeats removed' },

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { BrokerId, BrokerKey } from '@wontak/contracts/brokers';
 import { HOUR_MS, MINUTE_MS } from '@wontak/rules/seoul';
-import { and, eq, lte, notExists } from 'drizzle-orm';
+import { and, eq, gt, lte, notExists, or } from 'drizzle-orm';
 import type { Core } from '../../core';
 import { brokerLinks, brokerTokens } from '../../db/schema/portfolio';
 import { BrokerError, type Broker, type BrokerConnection } from '../../integrations/broker/broker';
@@ -24,13 +24,16 @@ async function leaseKey({ db, clock }: Core, userId: string, keyHash: string) {
   for (let waitedMs = 0; waitedMs < LONGEST_WAIT_MS; waitedMs += LEASE_POLL_MS) {
     const now = clock.now();
     const lease = { userId, leasedUntil: new Date(now.getTime() + LEASE_MS) };
+    // A lease that ends implausibly late was taken before the clock was set back.
+    const implausible = new Date(now.getTime() + 2 * LEASE_MS);
+    const isFree = or(lte(brokerTokens.leasedUntil, now), gt(brokerTokens.leasedUntil, implausible));
     const { rowCount } = await db
       .insert(brokerTokens)
       .values({ keyHash, ...lease })
       .onConflictDoUpdate({
         target: brokerTokens.keyHash,
         set: lease,
-        setWhere: lte(brokerTokens.leasedUntil, now),
+        setWhere: isFree,
       });
     if (rowCount) {
       const stillOurs = and(
