@@ -42,7 +42,7 @@ export function KeyForm({ broker, fields, submitLabel, send, onKept }: KeyFormPr
     page.current?.scrollTo({ y: tops.current.card + tops.current[field] - space.betweenCards });
   }
 
-  const { typed, busy, keptLinkId, byField, problem, existingLinkId, change, submit } = useKeyForm(
+  const { typed, busy, keptLinkId, byField, problem, isBlocked, existingLinkId, change, submit } = useKeyForm(
     fields,
     send,
     focus,
@@ -53,6 +53,11 @@ export function KeyForm({ broker, fields, submitLabel, send, onKept }: KeyFormPr
   useEffect(() => {
     if (keptLinkId) leave(keptLinkId);
   }, [keptLinkId]);
+
+  // The address to allow is in the guide.
+  useEffect(() => {
+    if (isBlocked) page.current?.scrollTo({ y: 0 });
+  }, [isBlocked]);
 
   const openExisting = existingLinkId && (
     <Button

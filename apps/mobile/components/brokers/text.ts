@@ -7,8 +7,8 @@ export const useBrokersText = defineText('brokers', {
   linkedAccounts: { ko: '연결한 계좌', en: 'Linked accounts' },
   choose: { ko: '어느 증권사를 쓰시나요?', en: 'Choose your broker' },
   linkAnother: { ko: '계좌 더 연결하기', en: 'Link another account' },
-  kisNeeds: { ko: 'Open API 키와 계좌번호가 필요해요', en: 'With an Open API key and account number' },
-  tossNeeds: { ko: 'Open API 키와 허용 IP 등록이 필요해요', en: 'With an Open API key and an allowed IP' },
+  kisNeeds: { ko: 'API 키와 계좌번호로 연결해요', en: 'With an API key and account number' },
+  tossNeeds: { ko: 'API 키와 허용 IP로 연결해요', en: 'With an API key and an allowed IP' },
 
   safeguards: { ko: '키는 이렇게 다뤄요', en: 'How your key is treated' },
   readOnly: { ko: '원탁은 조회만 해요', en: 'Wontak only reads' },
@@ -62,7 +62,7 @@ export const useBrokersText = defineText('brokers', {
   gone: { ko: '연결되지 않은 계좌예요', en: 'This account is not linked' },
   goneHelp: { ko: '이미 연결을 해제했을 수 있어요.', en: 'It may have been unlinked.' },
 
-  brokerSynced: { ko: '증권사 종목은 {{time}}에 동기화했어요', en: 'Broker synced {{time}}' },
+  brokerSynced: { ko: '증권사 잔고 {{time}} 기준', en: 'Broker synced {{time}}' },
   brokerFailed: {
     ko: '{{broker}} 동기화에 실패했어요.\n잔고는 {{time}} 기준이에요.',
     en: 'Sync with {{broker}} failed.\nLast synced {{time}}.',

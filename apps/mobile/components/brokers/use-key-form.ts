@@ -12,6 +12,7 @@ interface Attempt {
   byField?: Partial<Record<KeyField, string>>;
   /** One that is no field's fault. */
   problem?: string;
+  isBlocked?: boolean;
   existingLinkId?: string | number;
 }
 
@@ -45,9 +46,9 @@ export function useKeyForm(fields: KeyField[], send: SendKey, focus: (field: Key
       setAttempt({ busy: true, keptLinkId: (await send(typed)).credentialRef });
     } catch (error) {
       const problem = failureMessage(error);
-      const { values } = failureOf(error);
+      const { code, values } = failureOf(error);
       if (!blame((field) => (field === values?.field ? problem : undefined)))
-        setAttempt({ problem, existingLinkId: values?.linkId });
+        setAttempt({ problem, isBlocked: code === 'blocked_address', existingLinkId: values?.linkId });
     }
   }
 
