@@ -1,5 +1,6 @@
 import type { PhotoRow } from '@wontak/contracts/photo';
 import Big from 'big.js';
+import { setImmediate } from 'node:timers/promises';
 import type { Listing } from '../../integrations/kis/market-source';
 import type { Page } from '../../integrations/ocr/ocr';
 import { toStock } from '../market/to-stock';
@@ -8,12 +9,13 @@ import { nameIndexOf, type NameIndex } from './names/name-index';
 import type { Phrase } from './parse/lines';
 import type { ReadLot } from './parse/lot';
 import { parsePage } from './parse/parse-page';
-import { setImmediate } from 'node:timers/promises';
 
 const ESTIMATE_DECIMALS = { KRW: 0, USD: 2 };
 
-const decimal = (amount: number | undefined, decimals = 6) =>
-  amount ? Big(amount).round(decimals).toFixed() : null;
+function decimal(amount = 0, decimals = 6) {
+  const rounded = Big(amount).round(decimals);
+  return rounded.gt(0) ? rounded.toFixed() : null;
+}
 
 function toRow(phrases: Phrase[], lot: ReadLot, index: NameIndex): PhotoRow {
   const fits = ({ market }: Listing) => market === 'US' || lot.currency !== 'USD';

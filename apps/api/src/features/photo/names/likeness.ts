@@ -21,10 +21,11 @@ function spells(read: ReadName, plain: string) {
 
 /** Where the screen cut the name short, its beginning counts. */
 export function isExact(read: ReadName, { plain, hangul }: KnownName) {
-  const couldBe = hangul
-    ? read.hangul.includes(hangul.slice(0, 4))
-    : read.english.startsWith(plain.slice(0, 3));
-  if (!couldBe) return false;
+  // These rule out nearly every listing cheaply.
+  if (!(plain < '가' ? read.english : read.korean).startsWith(plain.charAt(0))) return false;
+  if (!read.hangul.includes(hangul.slice(0, 2))) return false;
+  if (read.isCut ? !hangul.includes(read.hangul.slice(3, -3)) : !read.hangul.includes(hangul.slice(-2)))
+    return false;
   if (!read.isCut) return spells(read, plain);
   return [...plain].some((_, length) => length >= SHORTEST_CUT_NAME && spells(read, plain.slice(0, length)));
 }
@@ -36,22 +37,24 @@ const byShape = (text: string) => text.replace(/[56c801l]/g, (letter) => LOOKALI
 export const codeDistance = (read: string, symbol: string) =>
   distance(byShape(read.toLowerCase()), byShape(symbol.toLowerCase())) / symbol.length;
 
+/** Brokers shorten long names, so what a name has beyond the end of the reading counts for little. */
+function slipsBetween(seen: string, name: string, isCut: boolean) {
+  const inItsStart = distance(seen, name.slice(0, seen.length));
+  if (name.length <= seen.length) return inItsStart;
+  return Math.min(distance(seen, name), inItsStart + (isCut ? 0 : seen.length / 4));
+}
+
 /** From 0 for the same letters to about 1 for nothing in common. */
 export function nameDistance(read: ReadName, known: KnownName) {
-  // Brokers shorten long names, so what a name has beyond the end of the reading counts for little.
-  const apart = (seen: string, name: string) =>
-    Math.min(
-      distance(seen, name),
-      distance(seen, name.slice(0, seen.length)) + (read.isCut ? 0 : 0.25 * seen.length),
-    );
-  if (!(known.hangul ? read.hangul : read.english)) return 1;
-  if (!known.hangul) return apart(read.english, known.latin) / read.english.length + (read.isLatin ? 0 : 0.4);
+  const [seen, name] = known.hangul ? [read.hangul, known.hangul] : [read.english, known.latin];
+  if (!seen || name.length < seen.length / 2) return 1;
+  if (!known.hangul) return read.isLatin ? slipsBetween(seen, name, read.isCut) / seen.length : 1;
   // The English reading holds the name's Latin letters among what it made of the Hangul.
   const latinMissing =
     distance(read.english, known.latin) - Math.max(0, read.english.length - known.latin.length);
   const marksLeft = Math.max(0, read.latin.length - known.latin.length) / 2;
   const strayLetters =
     known.latin.length > 1 ? Math.min(2, Math.max(0, read.hangul.length - known.hangul.length)) : 0;
-  const slips = apart(read.hangul, known.hangul) - strayLetters + latinMissing + marksLeft;
+  const slips = slipsBetween(seen, name, read.isCut) - strayLetters + latinMissing + marksLeft;
   return slips / (read.hangul.length + read.latin.length);
 }

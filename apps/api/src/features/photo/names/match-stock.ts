@@ -40,40 +40,61 @@ function nearest(reads: ReadName[], names: KnownName[]) {
   return listingsOf(near.sort((a, b) => a.rank - b.rank));
 }
 
+/** Two lines that together spell a listing are one name that has wrapped. */
+function unwrapped(texts: Token[][], names: KnownName[]) {
+  const [first, second, ...rest] = texts;
+  return first && second && named([...first, ...second], names).length
+    ? [[...first, ...second], ...rest]
+    : texts;
+}
+
+/** The stock that both lines would name, were the second the misread rest of the first. */
+function longerName([first = [], second = []]: Token[][], names: KnownName[]) {
+  return readName(second).isLatin ? undefined : nearest([readName([...first, ...second])], names)[0];
+}
+
+function codedIn(tokens: Token[], { isName, isOnlyText }: { isName: boolean; isOnlyText: boolean }) {
+  return tokens.flatMap(codesIn).flatMap(({ symbol, isClear }) => {
+    if (/^\d/.test(symbol)) return { symbol, isBelieved: isClear };
+    // KT and GS are names in Seoul before they are tickers in New York.
+    if (isName) return [];
+    return { symbol, isBelieved: isClear && tokens.length === 1 && (symbol.length > 2 || isOnlyText) };
+  });
+}
+
 /** Only a code or an exact name makes a stock certain, and only when nothing else on the row names another. */
 export function matchStock(phrases: Phrase[], index: NameIndex, fits: (listing: Listing) => boolean) {
   const names = index.names.filter(({ listing }) => fits(listing));
-  const texts = phrases.map(({ tokens }) => withoutTags(tokens)).filter((tokens) => tokens.length);
+  const texts = unwrapped(
+    phrases.map(({ tokens }) => tokens),
+    names,
+  ).map((tokens) => ({ bare: withoutTags(tokens), exact: named(tokens, names) }));
+  const bare = texts.map((text) => text.bare).filter((tokens) => tokens.length);
   const reads = [
-    ...texts,
-    ...texts.filter((tokens) => tokens.length > 1).map((tokens) => tokens.slice(0, -1)),
+    ...bare,
+    ...bare.filter((tokens) => tokens.length > 1).map((tokens) => tokens.slice(0, -1)),
   ].map(readName);
 
-  const byName = phrases.map(({ tokens }) => named(tokens, names));
-  const codes = phrases.flatMap(({ tokens }, place) => {
-    // KT and GS are names in Seoul before they are tickers in New York.
-    if (byName[place]?.length) return [];
-    const bare = withoutTags(tokens);
-    return bare.flatMap(codesIn).flatMap(({ symbol, isClear }) => {
-      const known = index.bySymbol.get(symbol) ?? [];
-      const standsAlone = bare.length === 1 && (symbol.length > 2 || phrases.length === 1);
-      const isBelieved = isClear && (standsAlone || /^\d/.test(symbol));
-      const isBacked = nearest(reads, known).length > 0;
-      return listingsOf(known)
-        .filter(fits)
-        .map((listing) => ({ listing, isBelieved, isBacked }));
-    });
-  });
-
-  const exact = byName.flat();
-  const agreed = codes.filter(({ listing }) => exact.includes(listing));
-  const believed = listingsOf(codes.filter(({ isBelieved }) => isBelieved));
-  const candidates = agreed.length ? listingsOf(agreed) : [...new Set([...believed, ...exact])];
+  const exact = texts.flatMap((text) => text.exact);
+  const codes = texts
+    .flatMap((text) => codedIn(text.bare, { isName: text.exact.length > 0, isOnlyText: texts.length === 1 }))
+    .flatMap(({ symbol, isBelieved }) =>
+      (index.bySymbol.get(symbol) ?? []).map((known) => ({ ...known, isBelieved })),
+    )
+    .filter(({ listing }) => fits(listing));
+  const agreed = listingsOf(codes).filter((listing) => exact.includes(listing));
+  const candidates = agreed.length
+    ? agreed
+    : [...new Set([...listingsOf(codes.filter(({ isBelieved }) => isBelieved)), ...exact])];
+  const rival = agreed.length ? undefined : longerName(bare, names);
   const name = reads[0]?.shown ?? '';
-  if (candidates.length === 1) return { name, certain: candidates[0], suggestions: candidates };
+  const [only] = candidates;
+  if (candidates.length === 1 && (rival ?? only) === only)
+    return { name, certain: only, suggestions: candidates };
 
   const likely = new Set([
-    ...listingsOf(codes.filter(({ isBacked }) => isBacked)),
+    ...(rival ? [rival] : []),
+    ...nearest(reads, codes),
     ...candidates.sort((a, b) => prominenceOf(b) - prominenceOf(a)),
     ...nearest(reads, names),
     ...listingsOf(codes),

@@ -20,6 +20,8 @@ const GUESSES: [Role, number][] = [
 ];
 /** When nothing else decides, the average that the screen states is the one to keep. */
 const STATED_AVERAGE = -0.3;
+/** It takes an exact sum, and not one that fits but for fees, to move a quantity's point. */
+const QUANTITY_DOUBT = 3;
 
 export const currencyOf = ({ unit }: Figure) => (unit === 'KRW' || unit === 'USD' ? unit : undefined);
 
@@ -28,7 +30,13 @@ function rolesOf({ meaning, unit, sign }: Figure): [Role, number][] {
   if (unit === 'percent') return [['rate', 0]];
   if (meaning === 'quantity') return [];
   if (meaning) return [[meaning, meaning === 'average' ? STATED_AVERAGE : 0]];
-  return sign ? [['profit', 0]] : GUESSES;
+  if (!sign) return GUESSES;
+  return unit
+    ? [['profit', 0]]
+    : [
+        ['profit', 0],
+        ['rate', 0.2],
+      ];
 }
 
 /** All that a figure could say of the cost and the value. */
@@ -72,7 +80,13 @@ export const quantityClaims = (figures: Figure[], claims: Claim[]): Claim[] => [
     if (!isStated && (meaning || unit || sign)) return [];
     return figure.readings
       .filter(({ amount }) => amount > 0)
-      .map((reading): Claim => ({ ...reading, figure, role: 'quantity', isGuess: !isStated }));
+      .map((reading): Claim => ({
+        ...reading,
+        doubt: QUANTITY_DOUBT * reading.doubt,
+        figure,
+        role: 'quantity',
+        isGuess: !isStated,
+      }));
   }),
   ...workedOutQuantities(claims),
 ];

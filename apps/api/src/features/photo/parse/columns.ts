@@ -31,8 +31,11 @@ export function columnsOf(header: Line[]) {
   return columns;
 }
 
-/** Tabs and the labels of a summary look like a header, but leave no column for a name. */
-export function hasRoomFor(name: Box, columns: Column[]) {
+/** Tabs and the labels of a summary look like a header, but leave a name neither a column nor a line of its own. */
+export function hasRoomFor(name: Box, line: Line, columns: Column[]) {
+  const has = (...wanted: Meaning[]) =>
+    columns.some(({ meanings }) => wanted.some((meaning) => meanings.includes(meaning)));
+  if (!itemsOf('figure', line).length && has('quantity') && has('average', 'cost', 'value')) return true;
   const first = bestOf(columns, ({ box }) => -box.left);
   return (
     !first ||

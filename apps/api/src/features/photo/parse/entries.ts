@@ -54,7 +54,7 @@ function placeLines(lines: Line[]): PlacedLine[] {
     .flatMap((run) => {
       const name = headers.has(run[0]) ? undefined : nameOn(run[0]);
       if (headers.has(run[0])) columns = columnsOf(run);
-      else if (name && !hasRoomFor(name, columns)) columns = [];
+      else if (name && !hasRoomFor(name, run[0], columns)) columns = [];
       return run.map((line) => ({ ...line, columns, isNamed: !!name }));
     })
     .map((line, index, all) => {

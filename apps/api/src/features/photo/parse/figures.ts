@@ -55,7 +55,7 @@ function unitOf(korean: string, english: string): Figure['unit'] {
   return english.includes('%') && !/\d[가-힣]/.test(korean) ? 'percent' : undefined;
 }
 
-function toFigure(token: Token): Figure | undefined {
+export function toFigure(token: Token): Figure | undefined {
   const { english } = token;
   const korean = withPlainUnit(token.korean);
   const { before = '', after = korean.replace(/[^가-힣]/g, '') } = KOREAN_FIGURE.exec(korean)?.groups ?? {};
@@ -80,13 +80,4 @@ function toFigure(token: Token): Figure | undefined {
   const mark = /^\(?([-+])/.exec(english)?.[1] ?? /[-+]/.exec(before)?.[0];
   const sign = mark === undefined ? undefined : mark === '+' ? 1 : -1;
   return { kind: 'figure', ...boxAround([token]), readings, unit, sign, meaning };
-}
-
-/** None for a word, and two for +1,200원(3.4%). */
-export function figuresIn(token: Token): Figure[] {
-  const [korean, english] = [token.korean, token.english].map((text) => text.split(/(?<=\d.*)(?=\([-+]?\d)/));
-  const figures = Array.from({ length: Math.max(korean?.length ?? 0, english?.length ?? 0) }, (_, part) =>
-    toFigure({ ...token, korean: korean?.[part] ?? '', english: english?.[part] ?? '' }),
-  );
-  return figures[0] ? figures.filter((figure) => figure !== undefined) : [];
 }

@@ -1,5 +1,5 @@
 import { boxAround, type Box } from '../../../integrations/ocr/geometry';
-import { figuresIn, type Figure } from './figures';
+import { toFigure, type Figure } from './figures';
 import { meaningsOf, type Meaning } from './labels';
 import { runsOf } from './lists';
 import { isLatin, type Token, type TokenLine } from './tokens';
@@ -39,22 +39,19 @@ function itemsIn(cell: Token[], opensLine: boolean): Item[] {
   const read = cell
     .map((token, index) => {
       const isCode = opensLine && !index && KRX_CODE.test(token.english) && !/[주원]/.test(token.korean);
-      return { token, figures: isCode ? [] : figuresIn(token) };
+      return { token, figure: isCode ? undefined : toFigure(token) };
     })
-    .filter(({ token, figures }) => figures.length || hasLetters(token) || /…|\.\./.test(token.english));
-  const parts = runsOf(read, (word, previous) => word.figures.length + previous.figures.length > 0).map(
-    (run) => {
-      const tokens = run.map(({ token }) => token);
-      return { tokens, items: run[0].figures.length ? run[0].figures : [toLabel(tokens)] };
-    },
-  );
+    .filter(({ token, figure }) => figure || hasLetters(token) || /…|\.\./.test(token.english));
+  const parts = runsOf(read, (word, previous) => !!(word.figure ?? previous.figure)).map((run) => {
+    const tokens = run.map(({ token }) => token);
+    return { tokens, item: run[0].figure ?? toLabel(tokens) };
+  });
 
-  let phraseEnd =
-    parts.findLastIndex(({ items: [item] }) => item?.kind === 'label' && !item.meanings.length) + 1;
+  let phraseEnd = parts.findLastIndex(({ item }) => item.kind === 'label' && !item.meanings.length) + 1;
   // A name may end in a number, as KODEX 200 does, and its code may follow.
   while (phraseEnd && parts[phraseEnd]?.tokens.every(isBareNumber)) phraseEnd++;
   const tokens = parts.slice(0, phraseEnd).flatMap((part) => part.tokens);
-  const rest = parts.slice(phraseEnd).flatMap((part): Item[] => part.items);
+  const rest = parts.slice(phraseEnd).map(({ item }) => item);
   return tokens.length ? [{ kind: 'phrase', ...boxAround(tokens), tokens }, ...rest] : rest;
 }
 
@@ -62,9 +59,12 @@ function itemsIn(cell: Token[], opensLine: boolean): Item[] {
 function withSideLabels(items: Item[]) {
   let waiting: Meaning[] = [];
   return items.map((item) => {
-    if (item.kind === 'figure') return { ...item, meaning: item.meaning ?? waiting.shift() };
     if (item.kind === 'label') waiting = item.meanings.filter((meaning) => meaning !== 'tag');
-    return item;
+    if (item.kind !== 'figure') return item;
+    // In 10주 보유, the label follows its figure.
+    if (waiting[0] === 'quantity' && item.unit && item.unit !== 'shares' && waiting.length > 1)
+      waiting.shift();
+    return { ...item, meaning: item.meaning ?? waiting.shift() };
   });
 }
 

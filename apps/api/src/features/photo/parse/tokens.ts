@@ -35,19 +35,22 @@ const confidenceOf = (words: Word[]) =>
   words.reduce((sum, { confidence }) => sum + confidence / words.length, 0);
 const fromLeft = (a: Span, b: Span) => a.left - b.left;
 
+/** A word's bounds often run on over the next. */
+const clipped = (words: Word[]) =>
+  words.map((word, index) => ({
+    ...word,
+    right: Math.max(word.left + 1, Math.min(word.right, words[index + 1]?.left ?? Infinity)),
+  }));
+
 /** The English reader sets the words' bounds, because the Korean one cuts them into syllables. */
 function pairUp({ korean, english, ...cell }: Cell): Token[] {
-  const places = english.toSorted(fromLeft).map((word, index, all) => ({
-    // A word's box sometimes runs on over the next.
-    box: { ...word, right: Math.min(word.right, all[index + 1]?.left ?? Infinity) },
-    english: [word],
-    korean: [] as Word[],
-  }));
+  const places = clipped(english).map((word) => ({ box: word, english: [word], korean: [] as Word[] }));
   let last: (typeof places)[number] | undefined;
-  for (const word of korean) {
+  for (const word of clipped(korean)) {
     const isUnit = /^[원주]$/.test(word.text) && /\d$/.test(textOf(last?.korean ?? []));
-    const nearest = bestOf(places, ({ box }) => overlapOf(box, word));
-    if (last && isUnit && overlapOf(last.box, word) > -heightOf(cell)) last.korean.push(word);
+    const ahead = places.filter(({ box }) => box.left >= (last?.box.left ?? -Infinity));
+    const nearest = bestOf(ahead, ({ box }) => overlapOf(box, word));
+    if (last && (isUnit || word.left <= last.box.left)) last.korean.push(word);
     else if (nearest && overlapOf(nearest.box, word) > 0) (last = nearest).korean.push(word);
     else if (/[가-힣\d]/.test(word.text)) places.push((last = { box: word, english: [], korean: [word] }));
   }
@@ -81,12 +84,28 @@ function pairUp({ korean, english, ...cell }: Cell): Token[] {
   });
 }
 
+/** 7주·평균 and +1,200원(3.4%) are two words each. */
+function unglued(token: Token): Token[] {
+  const korean = token.korean.split(/(?<=\d[주원])(?=[ㆍ·|/~+-].)|(?<=\d.*)(?=\([-+]?\d)/);
+  const english = token.english.split(
+    korean.length > 1 ? /(?<=\d[^(]*)(?<!\()(?=[(+-].)/ : /(?<=\d.*)(?=\([-+]?\d)/,
+  );
+  return Array.from({ length: Math.max(korean.length, english.length) }, (_, part) => ({
+    ...token,
+    korean: korean[part] ?? '',
+    english: english[part] ?? '',
+  }));
+}
+
 export function toTokenLines(page: Page): TokenLine[] {
   const textHeight = usualHeight(page);
   return runsOf(
     page.toSorted((a, b) => middleOf(a) - middleOf(b)),
     (cell, previous) => middleOf(cell) - middleOf(previous) > LINE_STEP * textHeight,
-  ).map((line) => ({ level: middleOf(line[0]) / textHeight, cells: line.toSorted(fromLeft).map(pairUp) }));
+  ).map((line) => ({
+    level: middleOf(line[0]) / textHeight,
+    cells: line.toSorted(fromLeft).map((cell) => pairUp(cell).flatMap(unglued)),
+  }));
 }
 
 /** Whether the word is in Latin letters, and not Hangul that the English reader made letters of. */
