@@ -33,7 +33,7 @@ test('a row with an unknown symbol blocks Confirm until it is fixed or removed',
   const overlapping = [await screenshotOfRows(0, 2), await screenshotOfRows(2, 4)];
   await choose(page, 'Choose other screenshots', overlapping[0], Buffer.from('no image'), overlapping[1]);
   await expect(shown(page, '5 holdings found')).toBeVisible({ timeout: 45_000 });
-  await expect(shown(page, /Screenshot 3: That file does not open/)).toBeVisible();
+  await expect(shown(page, /Screenshot 2: That file does not open/)).toBeVisible();
   await expect(rows.filter({ hasText: '005930' })).toContainText('Replaces 7 shares');
   await expect(rows.filter({ hasText: '000660' })).toContainText('Estimated cost');
   await expect(rows.filter({ hasText: 'Unknown symbol' })).toHaveCount(2);

@@ -194,7 +194,7 @@ describe('names', () => {
   test.for([
     ['삼성전쟈', '005930'],
     ['KODEX 200 TR', '069500'],
-    ['하이닉스', '000660'],
+    ['카카요', '035720'],
     ['삼성전자 005935', '005935'],
   ])('%s is only a suggestion', async ([name, symbol]) => {
     const row = await rowNamed(name);

@@ -11,9 +11,9 @@ import { Loadable } from '../ui/Loadable';
 import { OnlineButton } from '../ui/OnlineButton';
 import { Screen, ScreenSection } from '../ui/Screen';
 import { ScreenScroll } from '../ui/ScreenScroll';
-import { Skeleton } from '../ui/Skeleton';
+import { Skeleton, SkeletonRows } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-import { PhotoIntro } from './PhotoIntro';
+import { PhotoIntro, PhotoTips } from './PhotoIntro';
 import { ReviewList } from './ReviewList';
 import { ScreenshotsCard } from './ScreenshotsCard';
 import { usePhotoText } from './text';
@@ -43,6 +43,7 @@ export function PhotoImportScreen() {
       {screenshots.all.length ? (
         <ReviewList
           header={<ScreenshotsCard {...screenshots} rowCount={found.length} />}
+          placeholder={screenshots.reading ? <SkeletonRows rows={5} /> : <PhotoTips />}
           rows={rows}
           removedCount={found.length - rows.length}
           onEdit={edit}

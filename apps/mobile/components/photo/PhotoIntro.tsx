@@ -39,6 +39,22 @@ function PhoneDrawing() {
   );
 }
 
+export function PhotoTips() {
+  const t = usePhotoText();
+  return (
+    <RowGroup>
+      {tips.map(([tip, icon]) => (
+        <ListRow
+          key={tip}
+          leading={<Badge icon={icon} tone="primary" />}
+          title={t(tip)}
+          subtitle={t(`${tip}Help`)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
 export function PhotoIntro() {
   const t = usePhotoText();
   return (
@@ -54,16 +70,7 @@ export function PhotoIntro() {
           </Text>
         </Column>
       </Card>
-      <RowGroup>
-        {tips.map(([tip, icon]) => (
-          <ListRow
-            key={tip}
-            leading={<Badge icon={icon} tone="primary" />}
-            title={t(tip)}
-            subtitle={t(`${tip}Help`)}
-          />
-        ))}
-      </RowGroup>
+      <PhotoTips />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReviewRow, RowEdits } from '@wontak/rules/photo-review';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { SectionHeader } from '../ui/Headers';
@@ -12,6 +12,8 @@ import { usePhotoText } from './text';
 
 interface ReviewListProps {
   header: ReactNode;
+  /** Stands in for the rows while there are none. */
+  placeholder: ReactElement;
   rows: ReviewRow[];
   removedCount: number;
   onEdit(edits: RowEdits, id: string): void;
@@ -19,7 +21,7 @@ interface ReviewListProps {
 }
 
 /** The rows that block saving come first. */
-export function ReviewList({ header, rows, removedCount, onEdit, onPutBack }: ReviewListProps) {
+export function ReviewList({ header, placeholder, rows, removedCount, onEdit, onPutBack }: ReviewListProps) {
   const t = usePhotoText();
   const [open, setOpen] = useState<{ id: string; inSearch?: boolean }>();
   const openRow = rows.find(({ id }) => id === open?.id);
@@ -34,6 +36,7 @@ export function ReviewList({ header, rows, removedCount, onEdit, onPutBack }: Re
           </>
         }
         items={[...rows.filter(({ problem }) => problem), ...rows.filter(({ problem }) => !problem)]}
+        placeholder={placeholder}
         keyExtractor={({ id }) => id}
         groups={{
           of: ({ problem }) => t(problem ? 'toFix' : 'ready'),

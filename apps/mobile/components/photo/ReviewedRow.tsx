@@ -32,7 +32,7 @@ function Marks({ problem, costEstimated, earlier, keptApart, isRepeated }: Revie
       {problem && <Pill tone="caution" label={t(problem)} />}
       {isRepeated && <Pill tone="caution" label={t('repeated')} />}
       {!!replaced && <Pill tone="primary" label={t('updates', { shares: replaced })} />}
-      {costEstimated && <Pill label={t('estimated')} />}
+      {costEstimated && !problem && <Pill label={t('estimated')} />}
     </Row>
   );
 }

@@ -5,12 +5,12 @@ export const usePhotoText = defineText('photo', {
   intro: { ko: '잔고 화면을 캡처해 주세요', en: 'Screenshot your holdings' },
   introHelp: {
     ko: '증권사 앱 화면에서 종목과 수량, 평단가를 읽어요.',
-    en: "We read each stock, its quantity and its average cost from your broker's app.",
+    en: "We read stocks, quantities and costs from your broker's app.",
   },
   showQuantity: { ko: '수량이 보이는 화면으로', en: 'Show the quantities' },
   showQuantityHelp: {
     ko: '평단가가 없으면 손익으로 계산해요.',
-    en: 'A missing cost is worked out from P/L.',
+    en: 'We can work out a missing cost.',
   },
   several: { ko: '종목이 많으면 여러 장으로', en: 'Pick several at once' },
   severalHelp: { ko: '겹치는 종목은 한 번만 담아요.', en: 'Rows that overlap count once.' },

@@ -24,6 +24,10 @@ export interface Screenshot {
   outcome?: Outcome;
 }
 
+/** The others make way when more are picked. */
+const isOfUse = ({ outcome }: Screenshot) =>
+  !outcome || ('rows' in outcome ? outcome.rows > 0 : outcome.canRetry);
+
 const pickImages = () =>
   launchImageLibraryAsync({
     allowsMultipleSelection: true,
@@ -75,7 +79,8 @@ export function useScreenshots(onRows: (rows: PhotoRow[]) => void) {
     retry: (screenshot: Screenshot) => settle(screenshot),
     pick: () =>
       pickImages().then(
-        ({ assets }) => setAll((earlier) => [...earlier, ...(assets ?? []).map((image) => ({ image }))]),
+        ({ assets }) =>
+          assets && setAll((earlier) => [...earlier.filter(isOfUse), ...assets.map((image) => ({ image }))]),
         () => showToast(t('notOpened')),
       ),
   };

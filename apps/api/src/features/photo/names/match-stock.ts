@@ -1,4 +1,5 @@
 import type { Listing } from '../../../integrations/kis/market-source';
+import { boxAround, overlapOf } from '../../../integrations/ocr/geometry';
 import { prominenceOf } from '../../market/listings/prominence';
 import type { Phrase } from '../parse/lines';
 import type { Token } from '../parse/tokens';
@@ -40,17 +41,22 @@ function nearest(reads: ReadName[], names: KnownName[]) {
   return listingsOf(near.sort((a, b) => a.rank - b.rank));
 }
 
+/** The first two texts as one, if the second stands under the first. */
+function asOneName([first = [], second = []]: Token[][]) {
+  const [upper, lower] = [boxAround(first), boxAround(second)];
+  return lower.top > upper.bottom && overlapOf(upper, lower) > 0 ? [...first, ...second] : undefined;
+}
+
 /** Two lines that together spell a listing are one name that has wrapped. */
 function unwrapped(texts: Token[][], names: KnownName[]) {
-  const [first, second, ...rest] = texts;
-  return first && second && named([...first, ...second], names).length
-    ? [[...first, ...second], ...rest]
-    : texts;
+  const whole = asOneName(texts);
+  return whole && exactly(whole, names).length ? [whole, ...texts.slice(2)] : texts;
 }
 
 /** The stock that both lines would name, were the second the misread rest of the first. */
-function longerName([first = [], second = []]: Token[][], names: KnownName[]) {
-  return readName(second).isLatin ? undefined : nearest([readName([...first, ...second])], names)[0];
+function longerName(texts: Token[][], names: KnownName[]) {
+  const whole = asOneName(texts);
+  return whole && !readName(texts[1] ?? []).isLatin ? nearest([readName(whole)], names)[0] : undefined;
 }
 
 function codedIn(tokens: Token[], { isName, isOnlyText }: { isName: boolean; isOnlyText: boolean }) {
