@@ -186,7 +186,7 @@ export const cash: Beat[] = [
     [
       'noCash',
       '계좌에 예수금이 따로 있다면 이 리포트의 비중은 실제보다 크게 나온 거예요.',
-      'If you do have cash in the account, the weights in this report are overstated.',
+      'Cash that was never entered would mean that the true weights are smaller.',
     ],
     [
       'ampleCash',

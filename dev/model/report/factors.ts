@@ -76,14 +76,14 @@ const general: Beat[] = [
   ],
   [
     [
-      (_, { found }) => found('oneStockHeavy', 'fewStocksHeavy'),
+      (f) => f.largest >= 25,
       '가장 큰 {largest}에 나쁜 소식이 나오는 날에는 계좌 전체가 함께 흔들려요.',
       'On a day of bad news for {largest}, the whole account moves with it.',
     ],
     [
       true,
-      '시장 전체가 내리는 날에는 여러 종목에 나눈 계좌도 함께 내려요.',
-      'When the whole market falls, a well-spread account falls too.',
+      '시장 전체가 내리는 날에는 어떤 종목을 담았든 계좌도 함께 내리기 쉬워요.',
+      'When the whole market falls, most stocks fall with it, whatever the mix.',
     ],
   ],
   [

@@ -1,4 +1,8 @@
+import type { Figures } from '../read-figures';
 import type { Beat } from './line';
+
+const hasNoProfit = (f: Figures) =>
+  Number.isNaN(f.per) && (f.eps < 0 || f.netIncome < 0 || f.netIncomeYear < 0);
 
 const range: Beat = [
   [
@@ -26,7 +30,7 @@ const range: Beat = [
 export const valuation: Beat[] = [
   [
     [
-      (f) => Number.isNaN(f.per),
+      hasNoProfit,
       '순이익이 없어 값은 자산으로만 가늠할 수 있어요.',
       'With no net profit, the price can only be set against assets.',
     ],
@@ -52,6 +56,11 @@ export const valuation: Beat[] = [
       'It is priced below its peers, and profit is shrinking too.',
     ],
     ['belowPeers', '동종 기업보다 낮은 값에 거래돼요.', 'It is priced below its peers.'],
+    [
+      (_, { shareClass }) => shareClass === 'preferred',
+      '우선주는 의결권이 없어 보통주보다 값이 낮은 일이 많아요.',
+      'With no vote, a preferred share is often priced below the common stock.',
+    ],
     ['nearPeers', '동종 기업과 비슷한 값에 거래돼요.', 'It is priced much like its peers.'],
     [
       true,
@@ -81,9 +90,9 @@ export const valuation: Beat[] = [
   ],
   [
     [
-      (f) => Number.isNaN(f.per),
+      hasNoProfit,
       '흑자로 돌아서는 시점이 늦어질수록 이 값의 근거는 약해져요.',
-      'The later profit arrives, the less this price has to stand on.',
+      'The price rests on hopes of profit in later years.',
     ],
     [
       (f, { found }) => found('abovePeers') && f.pbr < f.peerPbr,
@@ -97,7 +106,7 @@ export const valuation: Beat[] = [
     ],
     [
       (f) => f.pbr < 1 && f.roe < 8,
-      '주가가 장부가치에 못 미치는 데에는 {roe}에 그친 ROE도 한몫해요.',
+      'ROE가 {roe:로} 낮은 점이 주가가 장부가치에 못 미치는 이유로 보여요.',
       'It trades under book value, which an ROE of only {roe} helps to explain.',
     ],
     [
@@ -107,8 +116,8 @@ export const valuation: Beat[] = [
     ],
     [
       'abovePeers',
-      '이 차이는 앞으로 남들보다 더 잘해야 설명돼요.',
-      'That gap assumes it will outdo them from here.',
+      '그만큼 시장의 기대가 커서, 실적이 기대에 못 미칠 때 주가도 더 민감해요.',
+      'The market expects more of it than of its peers.',
     ],
     [
       (f, { found }) => found('belowPeers') && f.operatingProfitGrowth < 0,

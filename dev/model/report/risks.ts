@@ -87,9 +87,14 @@ export const risks: Beat[] = [
       'Its weight is {weight} of your assets, and if that fall recurred, your total assets would lose {~drawdownImpact}.',
     ],
     [
-      (f) => Math.abs(f.usdKrwChange3m) >= 0.1,
+      (f) => Math.abs(f.usdKrwChange3m) >= 1,
       '환율도 석 달 동안 {~usdKrwChange3m} <usdKrwChange3m?올라|내려>, 원화로 본 성과는 주가와 다를 수 있어요.',
       'The exchange rate also <usdKrwChange3m?rose|fell> {~usdKrwChange3m} in three months, so a result in won can differ from the chart.',
+    ],
+    [
+      (f) => f.usdKrw > 0,
+      '달러로 거래되는 종목이라 원화로 본 성과는 환율에도 달려 있어요.',
+      'It trades in dollars, so a result in won also depends on the exchange rate.',
     ],
     [
       (f) => f.weight < 10,

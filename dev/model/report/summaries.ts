@@ -25,14 +25,29 @@ const resultsAndPrice: Beat = results.flatMap(([result, resultLean, ko, en]): Be
       `${en}, ${enLink} ${enPrice}.`,
     ];
   }),
+  [
+    (f, { found }) => found(result) && f.high52wGap <= -25,
+    `${ko}고, 주가는 고점에서 많이 내려와 있어요.`,
+    `${en}, and the price is far below its high.`,
+  ],
+  [
+    (f, { found }) => found(result) && f.high52wGap > -8,
+    `${ko}고, 주가는 고점 가까이에 있어요.`,
+    `${en}, and the price is close to its high.`,
+  ],
   [result, `${ko}어요.`, `${en}.`],
 ]);
 
 export const stockSummary: Beat[] = [
   [
     [
+      (_, { flags }) => flags.includes('halted'),
+      '거래가 정지돼 있고, 주가는 정지 전의 값이에요.',
+      'Trading is halted, and the price dates from before the halt.',
+    ],
+    [
       'flagged',
-      '거래소의 지정이 다른 어떤 숫자보다 앞서는 종목이에요.',
+      '거래소가 주의를 알린 종목이에요.',
       "The exchange's flag comes before any other figure here.",
     ],
     ...resultsAndPrice,
@@ -92,7 +107,7 @@ export const stockSummary: Beat[] = [
     ],
     [
       true,
-      '지난 1년의 최대 낙폭 {maxDrawdown:는} 함께 살펴볼 요인이에요.',
+      '지난 1년의 최대 낙폭이 {maxDrawdown}였다는 점도 살펴볼 요인이에요.',
       'Its deepest fall in a year was {maxDrawdown}, a factor to consider.',
     ],
     [true, '위험을 잴 기록이 짧다는 점이 살펴볼 요인이에요.', 'Its short record is the factor to consider.'],
@@ -126,7 +141,7 @@ export const portfolioSummary: Beat[] = [
     [
       (f) => f.cashWeight >= 50,
       '현금이 중심이라 주가에 덜 흔들리는 계좌예요.',
-      'The account is mostly cash, so prices move it little.',
+      'Most of the account is in cash.',
     ],
     [true, '종목과 업종 모두 큰 쏠림이 없는 계좌예요.', 'No one stock or sector dominates the account.'],
   ],

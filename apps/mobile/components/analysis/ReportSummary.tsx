@@ -109,7 +109,7 @@ const useStyles = themedStyles(({ colors, tint }) => ({
   done: { backgroundColor: colors.primary },
   finding: {
     flexGrow: 1,
-    flexBasis: '40%',
+    flexBasis: 116,
     minHeight: size.touch,
     paddingHorizontal: 12,
     paddingVertical: 8,

@@ -44,7 +44,8 @@ export function Watched({ outline: { judgments, notes } }: { outline: PortfolioO
               t('assetImpact', { percent: formatPercent(assetImpact, { signed: true }) });
             const aside = state === 'met' ? debateText('met') : impact;
             return (
-              conditionInWords(condition, language) + (aside ? ` (${aside.replaceAll(' ', '\u00a0')})` : '')
+              `• ${conditionInWords(condition, language)}` +
+              (aside ? ` (${aside.replaceAll(' ', '\u00a0')})` : '')
             );
           });
           return (

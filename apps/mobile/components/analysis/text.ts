@@ -40,7 +40,7 @@ export const useAnalysisText = defineText('analysis', {
   earlier: { ko: '지난 리포트', en: 'Earlier reports' },
   emptyTitle: { ko: '분석할 보유 종목이 없어요', en: 'No holdings to analyze' },
   emptyHelp: {
-    ko: '종목을 하나만 추가해도 분석할 수 있어요. 이용 횟수는 차감되지 않았어요.',
+    ko: '종목을 하나만 추가해도 분석할 수 있어요.\n이용 횟수는 차감되지 않았어요.',
     en: 'Add one holding and the report can begin. No quota was used.',
   },
 
