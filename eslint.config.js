@@ -2,11 +2,26 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const missingFromHermes = ['PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
-  object: 'Intl',
-  property,
-  message: 'Hermes lacks it, and neither Jest nor Chromium would notice.',
-}));
+const missingFromHermes = [
+  ...Object.entries({
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+    ],
+    Array: ['fromAsync'],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+    Promise: ['try', 'withResolvers'],
+    RegExp: ['escape'],
+    crypto: ['getRandomValues', 'randomUUID', 'subtle'],
+  }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+  ...['formatToParts', 'throwIfAborted', 'toSorted'].map((property) => ({ property })),
+].map((api) => ({ ...api, message: 'A phone may lack it, and neither Jest nor Chromium would notice.' }));
 
 // The type checker and dependency-cruiser already resolve every import, and far faster.
 const importResolution = [
@@ -38,6 +53,7 @@ export default defineConfig(
   },
   {
     files: ['apps/mobile/**', 'packages/**'],
+    ignores: ['**/*.test.ts', '**/*.web.*'],
     rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
   },
   {

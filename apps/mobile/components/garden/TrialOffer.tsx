@@ -1,15 +1,15 @@
 import { trial } from '@wontak/rules/garden';
 import { router } from 'expo-router';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { Button } from '../ui/Button';
 import { trialProgress, useGardenText } from './text';
-import { TrialButton } from './TrialButton';
 
-const look = { kind: 'tinted', icon: 'leaf-outline' } as const;
+const look = { kind: 'tinted', tone: 'positive', icon: 'leaf-outline' } as const;
 
 /** The paywall's second way on: the trial or, with too few points, the way to earn them. */
-export function TrialOffer({ points, onLeave }: { points: number; onLeave(): void }) {
+export function TrialOffer({ points, onTry, onLeave }: { points: number; onTry(): void; onLeave(): void }) {
   const t = useGardenText();
-  if (points >= trial.cost) return <TrialButton points={points} label={t('trialForPoints')} {...look} />;
+  if (points >= trial.cost) return <OnlineButton label={t('trialForPoints')} onPress={onTry} {...look} />;
 
   function openGarden() {
     onLeave();
@@ -18,11 +18,6 @@ export function TrialOffer({ points, onLeave }: { points: number; onLeave(): voi
   }
 
   return (
-    <Button
-      tone="positive"
-      label={t('earnTrial', { progress: trialProgress(points) })}
-      onPress={openGarden}
-      {...look}
-    />
+    <Button label={t('earnTrial', { progress: trialProgress(points) })} onPress={openGarden} {...look} />
   );
 }

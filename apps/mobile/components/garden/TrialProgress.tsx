@@ -1,5 +1,7 @@
 import { formatMoment } from '@wontak/rules/format-date';
 import { trial } from '@wontak/rules/garden';
+import { useState } from 'react';
+import { OnlineButton } from '@/components/ui/OnlineButton';
 import { meQuery } from '@/lib/queries/account';
 import { useLanguage } from '@/lib/text/i18n';
 import { Banner } from '../ui/Banner';
@@ -7,12 +9,13 @@ import { Row } from '../ui/Flex';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { formatPoints, trialProgress, useGardenText } from './text';
-import { TrialButton } from './TrialButton';
+import { TrialQuestion } from './TrialQuestion';
 
 export function TrialProgress({ points }: { points: number }) {
   const t = useGardenText();
   const language = useLanguage();
   const { data: user } = meQuery.useQuery({});
+  const [asking, setAsking] = useState(false);
   const subscribed = user?.tierSource === 'subscription';
   const proUntil = !subscribed && user?.tierExpiresAt;
   const missing = trial.cost - points;
@@ -42,12 +45,14 @@ export function TrialProgress({ points }: { points: number }) {
           {obstacle}
         </Text>
       ) : (
-        <TrialButton
-          points={points}
+        <OnlineButton
+          tone="positive"
           kind={proUntil ? 'tinted' : 'filled'}
           label={t(proUntil ? 'extendTrial' : 'startTrial')}
+          onPress={() => setAsking(true)}
         />
       )}
+      {asking && <TrialQuestion points={points} onClose={() => setAsking(false)} />}
     </>
   );
 }

@@ -4,7 +4,8 @@ import { allowanceOf } from '@wontak/rules/allowance';
 import { formatDayOf } from '@wontak/rules/format-date';
 import { nextSeoulDayStart } from '@wontak/rules/seoul';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { TrialQuestion } from '@/components/garden/TrialQuestion';
 import { meQuery } from '@/lib/queries/account';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { paywallClosed, type PaywallCause } from '@/lib/store/paywall';
@@ -48,6 +49,7 @@ function OpenPaywall({ allowance, symbol }: PaywallCause) {
   const standing = user && allowanceOf(user, allowance);
   const canStillAsk = user && allowance === 'debates' && allowanceOf(user, 'prechat').left > 0;
   const inPrechat = usePathname().startsWith('/prechat/');
+  const [askingTrial, setAskingTrial] = useState(false);
   const close = () => dispatch(paywallClosed());
   useCarryOn({ allowance, symbol }, standing?.left);
 
@@ -55,6 +57,9 @@ function OpenPaywall({ allowance, symbol }: PaywallCause) {
     close();
     if (!inPrechat) router.navigate(symbol ? `/prechat/${symbol}` : '/pick');
   }
+
+  if (askingTrial && user)
+    return <TrialQuestion points={user.points} onClose={() => setAskingTrial(false)} />;
 
   return (
     <Sheet
@@ -70,7 +75,9 @@ function OpenPaywall({ allowance, symbol }: PaywallCause) {
           <Plans suggested={user?.tier === 'pro' ? 'premium' : 'pro'} />
         </>
       )}
-      {user?.tier === 'free' && <TrialOffer points={user.points} onLeave={close} />}
+      {user?.tier === 'free' && (
+        <TrialOffer points={user.points} onTry={() => setAskingTrial(true)} onLeave={close} />
+      )}
       <Row justify="space-evenly" gap={0} wrap>
         {canStillAsk && (
           <Button kind="plain" icon="mic-outline" label={t('askModerator')} onPress={askModerator} />

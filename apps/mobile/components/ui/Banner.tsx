@@ -5,6 +5,7 @@ import { useTheme } from '@/lib/theme';
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
   message: string;
@@ -16,6 +17,7 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'caution', icon = 'alert-circle-outline', action }: BannerProps) {
   const { tint } = useTheme();
+  useAnnouncement(tone === 'danger' && message);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}

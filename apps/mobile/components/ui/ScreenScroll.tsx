@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
   RefreshControl,
@@ -11,6 +11,7 @@ import { space } from '@/constants/theme';
 import { useTheme } from '@/lib/theme';
 import { RowGroupSlice } from './Card';
 import { pageStyles } from './Screen';
+import { useFieldInView } from './use-field-in-view';
 
 interface Refreshable {
   onRefresh?(): unknown;
@@ -37,12 +38,16 @@ function usePullToRefresh(onRefresh: Refreshable['onRefresh']) {
 
 /** A scrolling column of cards. */
 export function ScreenScroll({
+  ref,
   onRefresh,
   contentContainerStyle,
   ...rest
 }: ScrollViewProps & Refreshable & { ref?: Ref<ScrollView> }) {
+  const fieldInView = useFieldInView();
+  useImperativeHandle(ref, () => fieldInView.ref.current as ScrollView);
   return (
     <ScrollView
+      {...fieldInView}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
       contentContainerStyle={[

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { motion, radius, size, space } from '@/constants/theme';
+import { radius, size, space } from '@/constants/theme';
 import { useCommonText } from '@/lib/text/common-text';
 import { themedStyles } from '@/lib/theme';
 import { Row } from './Flex';
 import { Text } from './Text';
 import { useEntrance } from './use-entrance';
+import { useFieldInView } from './use-field-in-view';
 import { useIsWide } from './use-is-wide';
+import { useSheetTurn } from './use-sheet-turn';
 
 export interface SheetProps {
   open: boolean;
@@ -21,8 +23,12 @@ export interface SheetProps {
 }
 
 /** Rises from the bottom on a phone, and is a centred dialog on a wide screen. */
-export function Sheet({ open, onShow, ...panel }: SheetProps) {
-  if (!open) return null;
+export function Sheet({ open, ...sheet }: SheetProps) {
+  return open ? <OpenSheet {...sheet} /> : null;
+}
+
+function OpenSheet({ onShow, ...panel }: Omit<SheetProps, 'open'>) {
+  if (!useSheetTurn()) return null;
   return (
     <Modal
       transparent
@@ -42,6 +48,7 @@ function SheetPanel({ onClose, title, accessory, children }: Omit<SheetProps, 'o
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  const fieldInView = useFieldInView();
   const shown = useEntrance();
   const fade = { opacity: shown };
   const rise = {
@@ -59,6 +66,7 @@ function SheetPanel({ onClose, title, accessory, children }: Omit<SheetProps, 'o
       <Animated.View style={[styles.panel, wide && styles.dialog, rise]}>
         {!wide && <View style={styles.handle} />}
         <ScrollView
+          {...fieldInView}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: space.gutter + insets.bottom }]}
         >

@@ -5,6 +5,7 @@ import { radius, size } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/lib/theme';
 import { Column } from './Flex';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -33,6 +34,7 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
   const note = error || hint;
+  useAnnouncement(error);
   return (
     <Column gap={6}>
       {!hideLabel && (
