@@ -106,8 +106,8 @@ describe('sharing', () => {
     expect(preview).not.toMatch(/58\.3|assets/);
   });
 
-  test('sends the full text as a file, with the position only when asked', async () => {
-    const { user } = await openSaved();
+  test('sends the full text as a file, with the position only when asked, and deletes it with the session', async () => {
+    const { user, backend } = await openSaved();
     await press('Share');
     await user.press(screen.getByRole('radio', { name: 'Full text' }));
     expect(screen.getByTestId('share-preview')).toHaveTextContent(/Volatility is/);
@@ -117,6 +117,10 @@ describe('sharing', () => {
     await press('Share');
     const [[uri]] = jest.mocked(shareAsync).mock.calls;
     expect(await new File(uri).text()).toMatch(/58\.3% of all assets.*not investment advice/s);
+
+    backend.records.token = 'another';
+    await letTimePass(16_000);
+    expect(new File(uri).exists).toBe(false);
   });
 });
 

@@ -2,6 +2,7 @@ import { openSession } from '@wontak/api/features/sign-in/sessions';
 import { onTestFinished, vi } from 'vitest';
 
 vi.mock('expo/fetch', () => ({ fetch }));
+vi.mock('expo-file-system', () => ({ Directory: class {}, Paths: {} }));
 vi.mock('expo-localization', () => ({ getLocales: () => [] }));
 
 const never = new Promise(() => undefined);

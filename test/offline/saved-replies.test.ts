@@ -1,6 +1,7 @@
 import { getMe } from '@wontak/contracts/account';
 import { getConversation, listConversations } from '@wontak/contracts/conversations';
 import { getStock } from '@wontak/contracts/market';
+import { getPortfolio } from '@wontak/contracts/portfolio';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { stackForFile } from '../support/file-stack';
@@ -54,13 +55,41 @@ test('past the size limit the oldest replies go, and the portfolio stays', async
     app.dispatch(
       app.replySaved(user.id, getStock, { params: { symbol } }, '가'.repeat(characters), Date.now() + at),
     );
-  for (const [at, symbol] of ['A', 'B', 'C', 'D'].entries()) save(symbol, 300_000, at);
-  save('TOO.LARGE', 700_000, 9);
+  for (const [at, symbol] of ['A', 'B', 'C', 'D'].entries()) save(symbol, 900_000, at);
+  save('TOO.LARGE', 2_300_000, 9);
 
-  const stored = () => [...device.disk.keys()].flatMap((key) => key.split(user.id)[1] ?? []).sort();
+  const stored = () =>
+    [...device.disk.keys()]
+      .flatMap((key) => key.split(user.id)[1] ?? [])
+      .filter((name) => !name.includes('#'))
+      .sort();
   await until(() =>
     expect(stored()).toEqual(['/conversations', '/me', '/portfolio', '/stocks/C', '/stocks/D']),
   );
+});
+
+test('1,000 stocks with full Korean notes open after a restart, from values that Android can read', async () => {
+  const user = await stack.signIn();
+  const lot = { symbol: '005930', market: 'KRX', quantity: '1', avgCost: '1', currency: 'KRW' };
+  await user.put(`/holdings/${crypto.randomUUID()}`, { ...lot, note: '가나다📈'.repeat(100) });
+  const { body } = await user.get('/portfolio');
+  const thousand = ([row]) => Array.from({ length: 1000 }, (_, n) => ({ ...row, symbol: `${100_000 + n}` }));
+  const large = { ...body, holdings: thousand(body.holdings), quotes: thousand(body.quotes) };
+
+  const device = createDevice(stack, user);
+  const app = await device.open();
+  const parts = () => [...device.disk].flatMap(([key, text]) => (key.includes('/portfolio') ? text : []));
+  await until(() => expect(parts()).toHaveLength(1));
+  device.connected = false;
+  app.dispatch(app.replySaved(user.id, getPortfolio, {}, large));
+  await until(() => expect(JSON.parse(parts().join('')).value.holdings).toHaveLength(1000));
+  expect(parts().every((part) => part.isWellFormed() && Buffer.byteLength(part) < 1_900_000)).toBe(true);
+
+  const reopened = await app.restart();
+  expect(reopened.saved(getPortfolio, {})).toEqual(large);
+
+  await reopened.dispatch(reopened.clearDevice());
+  expect(parts()).toEqual([]);
 });
 
 // If this fails, phones would lose what they hold at the next update. See docs/offline.md.

@@ -5,8 +5,7 @@ import { stockName } from '@wontak/rules/stock-name';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { beginDebate } from '@/lib/store/debate-calls';
-import { selectLiveDebate } from '@/lib/store/debates';
-import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { useAppDispatch } from '@/lib/store/hooks';
 import { prechatForgotten } from '@/lib/store/prechats';
 import { draftOf, type Run } from '@/lib/store/runs';
 import { useCommonText } from '@/lib/text/common-text';
@@ -53,16 +52,14 @@ interface DebateProps {
 }
 
 function Debate({ id, stock, shown, saved }: DebateProps) {
-  const { status, failure, sheet, messages } = shown;
+  const { status, failure, sheet, messages, prechatId } = shown;
   const t = useDebateText();
   const common = useCommonText();
   const dispatch = useAppDispatch();
   const { symbol } = stock;
   const quote = useLiveQuote(symbol);
-  const live = useAppSelector((state) => selectLiveDebate(state, id));
   const [sharing, setSharing] = useState(false);
   const share = () => setSharing(true);
-  const prechatId = (live ?? saved)?.prechatId ?? null;
   const { followUp, conclusion } = useFollowUp(saved);
   const title = t('debateOn', { stock: stockName(stock, useLanguage()) });
 

@@ -1,8 +1,9 @@
 import { refetchRoutes } from '../store/api';
 import type { AppThunk } from '../store/root-reducer';
 import { Edit, editsRemoved, editsUpdated } from './edits';
-import { storedRecords, takingTurns } from './records';
+import { storedRecords } from './records';
 import { writeMakingRoom } from './reply-storage';
+import { takingTurns } from './taking-turns';
 
 // Browser tabs share the stored queue, so it is the truth and the store follows it.
 const records = storedRecords('wontak.edit:', Edit);

@@ -4,13 +4,13 @@ import { z } from 'zod';
 import { addressOf, type CallInput } from '../backend/address';
 import { deviceCleared, ownerConfirmed, selectUserId, type OwnerState } from './owner';
 
-// Android cannot read back a value over 2 MB, and Safari gives a site room for 2.6 million characters.
-export const replyLimits = { bytesEach: 1_900_000, bytes: 2_200_000, count: 400 };
+// Safari gives a site room for 2.6 million characters.
+export const replyLimits = { characters: 2_200_000, count: 400 };
 
 export const SavedReply = z.object({
   version: z.literal(1),
   savedAt: z.number(),
-  bytes: z.number(),
+  characters: z.number(),
   /** The only reply of its route, such as the portfolio. These are the last to make room. */
   essential: z.boolean(),
   value: z.unknown(),
@@ -32,9 +32,9 @@ export const mostNeededFirst = (replies: Replies) =>
 
 function keepWithinLimits(replies: Replies) {
   const room = { ...replyLimits };
-  for (const [key, { bytes }] of mostNeededFirst(replies)) {
-    if (room.count > 0 && bytes <= Math.min(room.bytes, room.bytesEach)) {
-      room.bytes -= bytes;
+  for (const [key, { characters }] of mostNeededFirst(replies)) {
+    if (room.count > 0 && characters <= room.characters) {
+      room.characters -= characters;
       room.count -= 1;
     } else delete replies[key];
   }
@@ -47,11 +47,11 @@ export const repliesSlice = createSlice({
     replySaved: {
       prepare(userId: string, route: Route, input: object, value: unknown, savedAt: number = Date.now()) {
         const key = replyKey(userId, route, input);
-        const bytes = new TextEncoder().encode(JSON.stringify(value)).length;
+        const characters = JSON.stringify(value).length;
         const reply: SavedReply = {
           version: 1,
           savedAt,
-          bytes,
+          characters,
           essential: key === userId + route.path,
           value,
         };

@@ -1,6 +1,7 @@
 import type { PersistConfig } from 'redux-persist';
-import { storedRecords, takingTurns } from './records';
+import { storedRecords } from './records';
 import { mostNeededFirst, SavedReply, type Replies } from './replies';
+import { takingTurns } from './taking-turns';
 
 const records = storedRecords('wontak.reply:', SavedReply);
 const inTurn = takingTurns();

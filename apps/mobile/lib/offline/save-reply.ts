@@ -1,6 +1,7 @@
-import { addListener, createAction, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createAction, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Route, RouteInput } from '@wontak/contracts/route';
 import { failureOf } from '../backend/failure';
+import { waitUntil } from '../store/wait-until';
 import { selectSentEdits, type Edit, type EditsState } from './edits';
 import { selectUserId } from './owner';
 import { replyForgotten, replyKey, replySaved, selectSavedReply, type RepliesState } from './replies';
@@ -24,14 +25,7 @@ const whenUserIsKnown =
   (token: string | null): SavingThunk<Promise<string | null>> =>
   async (dispatch, getState) => {
     const hasEnded = () => !token || getState().session.token !== token;
-    const isDecided = () => hasEnded() || selectUserId(getState()) !== null;
-    if (!isDecided()) {
-      await new Promise((resume) =>
-        dispatch(
-          addListener({ predicate: isDecided, effect: (_, { unsubscribe }) => resume(unsubscribe()) }),
-        ),
-      );
-    }
+    await dispatch(waitUntil(() => hasEnded() || selectUserId(getState()) !== null));
     return hasEnded() ? null : selectUserId(getState());
   };
 

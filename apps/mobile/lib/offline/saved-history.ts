@@ -3,10 +3,16 @@ import { failureOf } from '../backend/failure';
 import { deleteConversationMutation, dropFromCachedHistory, wholeHistory } from '../queries/conversations';
 import { callBackend } from '../store/backend-calls';
 import type { AppThunk, RootState, StartListening } from '../store/root-reducer';
-import { replyLimits, replySaved, selectSavedReply } from './replies';
+import { replyLimits, replySaved, selectSavedReply, type RepliesState } from './replies';
 import { saveDeletion, saveWhenAnswered } from './save-reply';
 
-const AHEAD = { count: 50, bytes: replyLimits.bytes / 2 };
+const MOST_FETCHED_AHEAD = 50;
+
+/** Half of what the essential replies leave, so that beside a huge portfolio the debates do not push each other out. */
+function selectRoomAhead({ replies }: RepliesState) {
+  const essential = Object.values(replies).filter((reply) => reply.essential);
+  return essential.reduce((room, { characters }) => room - characters, replyLimits.characters) / 2;
+}
 
 const selectHistory = (state: RootState) => selectSavedReply(state, listConversations, wholeHistory)?.value;
 const selectConversation = (state: RootState, id: string) =>
@@ -26,9 +32,9 @@ const fetchMissing =
   async (dispatch, getState) => {
     const listed = selectHistory(getState());
     const ended = listed?.items.filter(({ status }) => status !== 'running') ?? [];
-    let bytes = 0;
-    for (const { id } of ended.slice(0, AHEAD.count)) {
-      if (signal.aborted || bytes > AHEAD.bytes || selectHistory(getState()) !== listed) return;
+    let room = selectRoomAhead(getState());
+    for (const { id } of ended.slice(0, MOST_FETCHED_AHEAD)) {
+      if (signal.aborted || room < 0 || selectHistory(getState()) !== listed) return;
       if (!selectConversation(getState(), id)) {
         const input = { params: { id } };
         const answer = dispatch(callBackend(getConversation, input));
@@ -36,7 +42,7 @@ const fetchMissing =
         const failure = await answer.then(() => undefined, failureOf);
         if (failure && failure.status !== 404) return;
       }
-      bytes += selectConversation(getState(), id)?.bytes ?? 0;
+      room -= selectConversation(getState(), id)?.characters ?? 0;
     }
   };
 

@@ -20,7 +20,11 @@ export function createStore(services: Services) {
         .concat(api.middleware),
   });
   const persistor = persistStore(store, null, async () => {
-    const [token] = await Promise.all([sessionToken.read(), store.dispatch(readStoredEdits())]);
+    // A keychain that cannot be read must lead to Sign-in, not hold the splash screen for ever.
+    const [token] = await Promise.all([
+      sessionToken.read().catch(() => null),
+      store.dispatch(readStoredEdits()),
+    ]);
     store.dispatch(token ? sessionStarted(token) : sessionWasAbsent());
   });
   return { store, persistor };

@@ -1,14 +1,13 @@
-import { addListener } from '@reduxjs/toolkit';
 import { getMe } from '@wontak/contracts/account';
 import { askModerator, startDebate } from '@wontak/contracts/debates';
 import { failureOf, OFFLINE } from '../backend/failure';
 import { refetchRoutes } from './api';
-import { debateOpened } from './debates';
 import { prechatEventCame, prechatForgotten, questionDropped, questionSent, selectPrechat } from './prechats';
 import { rationedStream } from './rationed-stream';
 import type { AppThunk } from './root-reducer';
 import { selectSessionStatus } from './session';
 import { startRun } from './start-run';
+import { waitUntil } from './wait-until';
 
 // Deleting a debate, perhaps on another device, takes its pre-chat along.
 const prechatIsGone = (error: unknown) => failureOf(error).code === 'prechat_not_found';
@@ -18,14 +17,7 @@ export const beginDebate =
   (symbol: string, prechatId: string | null): AppThunk<Promise<string>> =>
   (dispatch) =>
     dispatch(
-      startRun(
-        startDebate,
-        { body: { symbol, prechatId } },
-        { allowance: 'debates', symbol },
-        (id, event) => {
-          if (event.type === 'started') dispatch(debateOpened({ id, prechatId }));
-        },
-      ),
+      startRun(startDebate, { body: { symbol, prechatId } }, { allowance: 'debates', symbol }, prechatId),
     ).catch((error) => {
       if (prechatIsGone(error)) dispatch(prechatForgotten({ symbol, id: prechatId }));
       throw error;
@@ -36,16 +28,7 @@ export const beginDebateAfterPrechat =
   (symbol: string): AppThunk<Promise<string>> =>
   async (dispatch, getState) => {
     const chat = () => selectPrechat(getState(), symbol);
-    if (chat().sending) {
-      await new Promise((resume) =>
-        dispatch(
-          addListener({
-            predicate: () => !chat().sending,
-            effect: (_, { unsubscribe }) => resume(unsubscribe()),
-          }),
-        ),
-      );
-    }
+    await dispatch(waitUntil(() => !chat().sending));
     return dispatch(beginDebate(symbol, chat().id));
   };
 

@@ -2,6 +2,7 @@ import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { getMe } from '@wontak/contracts/account';
 import { followStore } from '../billing/purchases';
 import { startOfflineEffects } from '../offline/effects';
+import { deleteCachedFiles } from '../platform/cached-files';
 import { sessionToken } from '../platform/session-token';
 import type { Services } from '../services';
 import { api } from './api';
@@ -22,6 +23,7 @@ export function createEffects({ billing }: Services, flush: () => Promise<unknow
     async effect(_, { dispatch }) {
       dispatch(api.util.resetApiState());
       await sessionToken.clear();
+      deleteCachedFiles();
     },
   });
 

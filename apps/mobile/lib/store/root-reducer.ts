@@ -15,7 +15,6 @@ import type { Services } from '../services';
 import { api } from './api';
 import { closedNoticeSlice } from './closed-notice';
 import { connectionSlice } from './connection';
-import { debatesSlice } from './debates';
 import { paywallSlice } from './paywall';
 import { prechatsSlice } from './prechats';
 import { preferencesSlice } from './preferences';
@@ -32,7 +31,6 @@ export const rootReducer = combineSlices(
   paywallSlice,
   closedNoticeSlice,
   runsSlice,
-  debatesSlice,
   prechatsSlice,
   editsSlice,
   {

@@ -13,6 +13,7 @@ export interface Run {
   status: 'running' | 'checking' | 'failed';
   failure: FailureCode | null;
   sheet: Conversation['sheet'];
+  prechatId: string | null;
   messages: Message[];
   /** The sentences so far of the messages being written. */
   draft: Delta[];
@@ -24,8 +25,8 @@ export const runsSlice = createSlice({
   name: 'runs',
   initialState: {} as Record<string, Run>,
   reducers: {
-    runStarted(runs, { payload: { id, sheet } }: OfRun<Pick<Run, 'sheet'>>) {
-      runs[id] = { status: 'running', failure: null, sheet, messages: [], draft: [] };
+    runStarted(runs, { payload: { id, sheet, prechatId } }: OfRun<Pick<Run, 'sheet' | 'prechatId'>>) {
+      runs[id] = { status: 'running', failure: null, sheet, prechatId, messages: [], draft: [] };
     },
     runGrew(runs, { payload: { id, delta } }: OfRun<{ delta: Delta }>) {
       runs[id]?.draft.push(delta);

@@ -42,15 +42,14 @@ const settleRun =
 
 /**
  * Starts a conversation that ends in a receipt, and follows it in the store whatever the screens do.
- * Resolves with its id once it has begun, and rejects when it is refused. `onEvent` gets every event,
- * for those that are particular to the route.
+ * Resolves with its id once it has begun, and rejects when it is refused.
  */
 export const startRun =
   <R extends StreamRoute>(
     route: R,
     input: RouteInput<R>,
     paywall: PaywallCause,
-    onEvent?: (id: string, event: RouteEvent<R>) => void,
+    prechatId: string | null = null,
   ): AppThunk<Promise<string>> =>
   (dispatch) =>
     new Promise((resolve, reject) => {
@@ -63,7 +62,7 @@ export const startRun =
         if (event.type === 'started') {
           const { type, conversationId, ...sheet } = event;
           id = conversationId;
-          dispatch(runStarted({ id, sheet }));
+          dispatch(runStarted({ id, sheet, prechatId }));
           dispatch(refetchRoutes(listConversations));
           resolve(id);
         }
@@ -76,7 +75,6 @@ export const startRun =
           receiptSent = true;
           void dispatch(settleRun(id, paywall));
         }
-        onEvent?.(id, received);
       }
 
       function streamEnded(error: unknown = new BackendError(OFFLINE)) {
