@@ -54,6 +54,7 @@ test('a repeat debate sets the earlier judgment beside the new one', async () =>
 test('a cited figure explains itself, and leads on to the evidence', async () => {
   const { user } = await openSaved();
   await user.press(card().getByRole('button', { name: '14.1%' }));
+  await letTimePass(250);
   for (const words of ['Operating margin', 'Q3 2026', 'Matches the data', 'Company financial statements'])
     expect(screen.getByText(words)).toBeOnTheScreen();
 
