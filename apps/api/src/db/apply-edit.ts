@@ -1,7 +1,7 @@
-import { sql } from 'drizzle-orm';
 import { hash } from 'node:crypto';
 import type { Database, Queryable } from './connect';
 import { appliedEdits } from './schema/edits';
+import { takeTurn } from './take-turn';
 
 export interface Editor {
   userId: string;
@@ -18,7 +18,7 @@ export const applyEdit = (
   change: (transaction: Queryable) => Promise<unknown>,
 ) =>
   db.transaction(async (transaction) => {
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('edits'), hashtext(${userId}))`);
+    await takeTurn(transaction, 'edits', userId);
     if (editKey) {
       const { rowCount } = await transaction
         .insert(appliedEdits)

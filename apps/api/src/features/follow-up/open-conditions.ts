@@ -3,6 +3,7 @@ import { DAY_MS } from '@wontak/rules/seoul';
 import { and, eq, gt, isNull, lt, or, sql } from 'drizzle-orm';
 import type { Database, Queryable } from '../../db/connect';
 import { conditions, conversations } from '../../db/schema/conversations';
+import { takeTurn } from '../../db/take-turn';
 import { raiseAlerts, type NewAlert } from '../alerts/raise';
 
 /** Late data can still settle a condition that could not be checked. */
@@ -68,7 +69,7 @@ export interface Finding extends Pick<WatchedCondition, 'id' | 'state' | 'readin
 /** Only the instance whose update finds a condition still open raises its alert. */
 export const saveFindings = (db: Database, symbol: string, findings: Finding[], now: Date) =>
   db.transaction(async (transaction) => {
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('conditions'), hashtext(${symbol}))`);
+    await takeTurn(transaction, 'conditions', symbol);
     const { rows } = await transaction.execute<{ alert: NewAlert | null }>(sql`
       update ${conditions} open set
         state = found.state,

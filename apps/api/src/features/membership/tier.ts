@@ -3,6 +3,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { preparedOnce } from '../../db/prepared';
 import { entitlements } from '../../db/schema/membership';
+import { takeTurn } from '../../db/take-turn';
 
 const runningEntitlements = preparedOnce((db) =>
   db
@@ -25,7 +26,7 @@ export const readStanding = async (db: Queryable, userId: string, now: Date) =>
 
 /** Makes changes to one user's entitlements take turns, until the transaction ends. */
 export const lockEntitlements = (transaction: Queryable, userId: string) =>
-  transaction.execute(sql`select pg_advisory_xact_lock(hashtext('entitlements'), hashtext(${userId}))`);
+  takeTurn(transaction, 'entitlements', userId);
 
 /** When the last of these ends, in milliseconds, or now if there is none. */
 export const coveredUntil = (running: { endsAt: Date }[], now: Date) =>

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
 import { watchItems } from '../../db/schema/watchlist';
+import { takeTurn } from '../../db/take-turn';
 import { raiseAlerts, type NewAlert } from '../alerts/raise';
 import type { MarketData } from '../market/market-data';
 
@@ -53,7 +54,7 @@ export async function sweepPrices({ db, clock, market, followSplits }: Watchlist
 
   await db.transaction(async (transaction) => {
     // A second sweep waits here, and then finds the crossings already noted.
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('wontak price sweep'))`);
+    await takeTurn(transaction, 'price sweep');
     for (const side of sides)
       await raiseAlerts(transaction, await noteCrossings(transaction, side, quotes), clock.now());
   });

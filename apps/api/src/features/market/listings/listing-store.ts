@@ -3,6 +3,7 @@ import { max, ne, not, sql } from 'drizzle-orm';
 import type { Core } from '../../../core';
 import { onlyRow } from '../../../db/only-row';
 import { listings } from '../../../db/schema/market';
+import { takeTurn } from '../../../db/take-turn';
 import type { Listing, MarketSource } from '../../../integrations/kis/market-source';
 import { marketUnavailable } from '../refusals';
 import { createLocalCopy } from '../local-copy';
@@ -42,7 +43,7 @@ export function createListingStore(core: Core, source: MarketSource) {
     assertComplete(loaded, (await copy.reload()).listed);
     const loadedAt = clock.now();
     await db.transaction(async (transaction) => {
-      await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('wontak listings'))`);
+      await takeTurn(transaction, 'listings');
       await transaction.execute(sql`
         insert into ${listings} (symbol, listing, delisted, loaded_at)
         select distinct on (1) value->>'symbol', value, false, ${loadedAt}::timestamptz
