@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createFeedCache } from '@wontak/api/features/market/cache/feed-cache';
-import { inGroupsOf } from '@wontak/api/features/market/in-groups';
+import { inGroupsOf } from '@wontak/api/lib/in-groups';
 import { HOUR_MS, MINUTE_MS } from '@wontak/rules/seoul';
 import { expect, test, vi } from 'vitest';
 import { stackForFile } from '../support/file-stack';

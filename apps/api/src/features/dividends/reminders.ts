@@ -1,6 +1,6 @@
 import { addDays, seoulDay } from '@wontak/rules/seoul';
+import { inGroupsOf } from '../../lib/in-groups';
 import { raiseAlerts } from '../alerts/raise';
-import { inGroupsOf } from '../market/in-groups';
 import type { PortfolioDeps } from '../portfolio/read-portfolio';
 import { followedSymbols, followersOf } from './followers';
 

@@ -2,10 +2,10 @@ import type { Market } from '@wontak/contracts/common';
 import { Condition } from '@wontak/contracts/conditions';
 import type { Quote } from '@wontak/contracts/market';
 import { addDays, daysBetween, MINUTE_MS, seoulDay } from '@wontak/rules/seoul';
+import pLimit from 'p-limit';
 import type { Listing } from '../../integrations/kis/market-source';
+import { memoize } from '../../lib/memoize';
 import { splitsSinceDebate, toWatchedCondition } from '../conversations/since-debate';
-import { inGroupsOf } from '../market/in-groups';
-import { memoize } from '../market/memoize';
 import { readTrustedPrices } from '../splits/follow-splits';
 import { inspect } from '../splits/inspect';
 import type { SplitDeps } from '../splits/record-split';
@@ -23,7 +23,7 @@ import {
 const FINAL_AFTER_MS = 20 * MINUTE_MS;
 /** How long past its end date a condition waits for missing data before it is shown as unchecked. */
 const GRACE_DAYS = 2;
-const AT_ONCE = 5;
+const STOCKS_AT_ONCE = 5;
 const background = { background: true };
 
 function createPeriods({ market: { calendar } }: SplitDeps, market: Market, now: Date) {
@@ -142,5 +142,5 @@ export async function checkConditions(deps: SplitDeps) {
       periods: periodsIn(listing.market),
       now,
     }).catch((error: unknown) => log.error({ error, symbol: listing.symbol }, 'conditions not checked'));
-  for (const group of inGroupsOf(AT_ONCE, due)) await Promise.all(group.map(check));
+  await pLimit(STOCKS_AT_ONCE).map(due, check);
 }

@@ -1,7 +1,7 @@
 import type { Command } from '../../commands/command';
 import type { Statements } from '../../integrations/kis/market-source';
 import { openFactFiles } from '../../integrations/sec/fact-files';
-import { inGroupsOf } from './in-groups';
+import { inGroupsOf } from '../../lib/in-groups';
 import type { MarketData } from './market-data';
 
 const FILES_PER_SAVE = 100;

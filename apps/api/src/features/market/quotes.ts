@@ -2,11 +2,11 @@ import { Market } from '@wontak/contracts/common';
 import type { Quote } from '@wontak/contracts/market';
 import { MINUTE_MS } from '@wontak/rules/seoul';
 import type { Listing, Price } from '../../integrations/kis/market-source';
+import { inGroupsOf } from '../../lib/in-groups';
+import { memoize } from '../../lib/memoize';
 import type { Feed, FeedCache, ReadOptions } from './cache/feed-cache';
 import { pricedAt, sessionExpiry } from './cache/freshness';
 import type { TradingCalendar } from './calendar/trading-calendar';
-import { inGroupsOf } from './in-groups';
-import { memoize } from './memoize';
 
 const LIFETIMES = { pre: MINUTE_MS, regular: 15_000, after: MINUTE_MS };
 /** Fills the provider's calls in both markets, and is all that one failed call can cost. */

@@ -1,18 +1,18 @@
 import type { Quote } from '@wontak/contracts/market';
 import { DAY_MS, seoulDay } from '@wontak/rules/seoul';
 import { sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { Queryable } from '../../db/connect';
 import { trustedPrices } from '../../db/schema/splits';
-import { inGroupsOf } from '../market/in-groups';
 import { carriesOn, inspect } from './inspect';
 import type { SplitDeps } from './record-split';
 
-const AT_ONCE = 10;
+const STOCKS_AT_ONCE = 10;
 /** Sorts a stock that was never seen before all others. */
-const NEW = -1;
+const NEVER_SEEN = -1;
 
 /** How many stocks' candles one run may read, at two calls each. */
-interface Allowance {
+interface InspectionBudget {
   /** Quotes that do not carry on from the last. Any more are held for this run. */
   suspects?: number;
   /** Stocks that give no cause for doubt, but are new or, with `daily`, have not had their daily inspection. */
@@ -44,7 +44,7 @@ const saveTrustedPrices = (db: Queryable, quotes: (Quote & { inspectedAt?: Date 
 export async function followSplits(
   deps: SplitDeps,
   quotes: Quote[],
-  { suspects = 20, routine = 5, daily = false, background = true }: Allowance = {},
+  { suspects = 20, routine = 5, daily = false, background = true }: InspectionBudget = {},
 ) {
   const now = deps.clock.now();
   const fresh = quotes.filter(({ stale }) => !stale);
@@ -55,9 +55,11 @@ export async function followSplits(
   );
   const doubted = new Set(fresh.filter((quote) => !carriesOn(quote, lastSeen.get(quote.symbol))));
   const inspectedAt = ({ symbol }: Quote) =>
-    lastSeen.has(symbol) ? Number(lastSeen.get(symbol)?.inspectedAt) : NEW;
+    lastSeen.has(symbol) ? Number(lastSeen.get(symbol)?.inspectedAt) : NEVER_SEEN;
   const due = fresh
-    .filter((quote) => !doubted.has(quote) && inspectedAt(quote) <= (daily ? now.getTime() - DAY_MS : NEW))
+    .filter(
+      (quote) => !doubted.has(quote) && inspectedAt(quote) <= (daily ? now.getTime() - DAY_MS : NEVER_SEEN),
+    )
     .sort((a, b) => inspectedAt(a) - inspectedAt(b));
 
   const cleared = new Set<Quote>();
@@ -69,8 +71,8 @@ export async function followSplits(
     );
     if (history) cleared.add(quote);
   }
-  for (const group of inGroupsOf(AT_ONCE, [...[...doubted].slice(0, suspects), ...due.slice(0, routine)]))
-    await Promise.all(group.map(settle));
+  const toInspect = [...doubted].slice(0, suspects).concat(due.slice(0, routine));
+  await pLimit(STOCKS_AT_ONCE).map(toInspect, settle);
 
   const trusted = fresh.filter((quote) => cleared.has(quote) || !doubted.has(quote));
   await saveTrustedPrices(

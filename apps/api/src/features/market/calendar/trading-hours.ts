@@ -2,7 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import type { Market } from '@wontak/contracts/common';
 import type { TradingSession } from '@wontak/contracts/market';
 import { MINUTE_MS } from '@wontak/rules/seoul';
-import { memoize } from '../memoize';
+import { memoize } from '../../../lib/memoize';
 import { isWeekend, seekDay, THURSDAY, weekdayOnOrAfter } from './day-rules';
 import { krxHolidays } from './krx-holidays';
 import { usEarlyCloses, usHolidays } from './us-holidays';

@@ -1,5 +1,5 @@
 import type { Listing } from '../../../integrations/kis/market-source';
-import { memoize } from '../memoize';
+import { memoize } from '../../../lib/memoize';
 import { sizeOf } from './prominence';
 
 /** 005935 belongs to 005930, and BAC.B to BAC. */

@@ -1,5 +1,5 @@
 import { disassemble } from 'es-hangul';
-import { memoize } from '../memoize';
+import { memoize } from '../../../lib/memoize';
 
 const HANGUL = /[가-힣ㄱ-ㅣ]/g;
 const SYLLABLE = /[가-힣]/g;
