@@ -2,9 +2,9 @@
 const featureLayers = [
   ['market', 'alerts', 'notices'],
   ['membership'],
-  ['portfolio', 'watchlist'],
+  ['portfolio'],
   ['splits'],
-  ['brokers', 'photo', 'conversations', 'dividends'],
+  ['brokers', 'photo', 'conversations', 'dividends', 'watchlist'],
   ['debates', 'analyses', 'stock-detail'],
   ['follow-up', 'sign-in', 'account'],
 ];

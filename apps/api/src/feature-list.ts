@@ -16,7 +16,6 @@ import { readSnapshot } from './features/portfolio/read-portfolio';
 import { signInFeature } from './features/sign-in/feature';
 import { revokeProviderTokens } from './features/sign-in/provider-tokens';
 import { splitsFeature } from './features/splits/feature';
-import { followSplits } from './features/splits/follow-splits';
 import { watchlistFeature } from './features/watchlist/feature';
 import { stockDetailFeature } from './features/stock-detail/feature';
 import type { Services } from './services';
@@ -30,7 +29,7 @@ export const listFeatures = (services: Services): Feature[] => [
   splitsFeature(services),
   photoFeature(services),
   brokersFeature(services),
-  watchlistFeature({ ...services, followSplits: (quotes) => followSplits(services, quotes) }),
+  watchlistFeature(services),
   dividendsFeature(services),
   conversationsFeature(services),
   stockDetailFeature(services),

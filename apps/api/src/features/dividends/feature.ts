@@ -2,11 +2,11 @@ import { getDividends } from '@wontak/contracts/dividends';
 import { seoulMonth } from '@wontak/rules/seoul';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../feature';
-import type { PortfolioDeps } from '../portfolio/read-portfolio';
+import type { MarketDeps } from '../market/market-data';
 import { readDividendMonth } from './read-month';
 import { remindOfExDates } from './reminders';
 
-export function dividendsFeature(deps: PortfolioDeps): Feature {
+export function dividendsFeature(deps: MarketDeps): Feature {
   return {
     endpoints: [
       endpoint(getDividends, ({ userId, query }) =>

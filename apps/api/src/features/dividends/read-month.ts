@@ -1,14 +1,14 @@
 import type { DividendMonth } from '@wontak/contracts/dividends';
 import { isInReach } from '@wontak/rules/dividends';
+import type { MarketDeps } from '../market/market-data';
 import { orMissing } from '../market/refusals';
-import type { PortfolioDeps } from '../portfolio/read-portfolio';
 import { followedBy } from './followers';
 import { inSharesOfToday } from './restate';
 
 const RATE_WAIT = { waitMs: 0, firstWaitMs: 600 };
 
 export async function readDividendMonth(
-  deps: PortfolioDeps,
+  deps: MarketDeps,
   userId: string,
   month: string,
 ): Promise<DividendMonth> {

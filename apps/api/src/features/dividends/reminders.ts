@@ -1,14 +1,14 @@
 import { addDays, seoulDay } from '@wontak/rules/seoul';
 import { inGroupsOf } from '../../lib/in-groups';
 import { raiseAlerts } from '../alerts/raise';
-import type { PortfolioDeps } from '../portfolio/read-portfolio';
+import type { MarketDeps } from '../market/market-data';
 import { followedSymbols, followersOf } from './followers';
 
 /** Jobs share one queue to the feed, and price alerts must not wait behind thousands of these calls. */
 const STOCKS_AT_ONCE = 20;
 
 /** Tells whoever holds or watches a stock that it goes ex-dividend on Seoul's tomorrow. */
-export async function remindOfExDates({ db, market, clock }: PortfolioDeps) {
+export async function remindOfExDates({ db, market, clock }: MarketDeps) {
   const tomorrow = addDays(seoulDay(clock.now()), 1);
   const stocks = await market.stocks(await followedSymbols(db));
   for (const group of inGroupsOf(STOCKS_AT_ONCE, [...stocks.values()])) {

@@ -2,8 +2,8 @@ import type { DividendEvent } from '@wontak/contracts/dividends';
 import Big from 'big.js';
 import { daysAround } from '../market/daily-series';
 import { ratioSince } from '../market/find-splits';
+import type { MarketDeps } from '../market/market-data';
 import { RECENT_DAYS } from '../market/share-history';
-import type { PortfolioDeps } from '../portfolio/read-portfolio';
 import { readSplits } from '../splits/share-basis';
 
 const AMOUNT_DECIMALS = 6;
@@ -12,7 +12,7 @@ const AMOUNT_DECIMALS = 6;
  * The feed leaves amounts from before a split as they were, yet they are multiplied by today's quantity.
  * Recent splits are on record. Older ones are looked up, and until then the stock is `unchecked` and left out.
  */
-export async function inSharesOfToday({ db, market, clock }: PortfolioDeps, events: DividendEvent[]) {
+export async function inSharesOfToday({ db, market, clock }: MarketDeps, events: DividendEvent[]) {
   const recordedFrom = daysAround(clock.now(), RECENT_DAYS).from;
   const older = events.filter(({ exDate, quantity }) => quantity !== null && exDate < recordedFrom);
   const [recorded, lookedUp] = await Promise.all([

@@ -6,9 +6,9 @@ import pLimit from 'p-limit';
 import type { Listing } from '../../integrations/kis/market-source';
 import { memoize } from '../../lib/memoize';
 import { splitsSinceDebate, toWatchedCondition } from '../conversations/since-debate';
+import type { MarketDeps } from '../market/market-data';
 import { readTrustedPrices } from '../splits/follow-splits';
 import { inspect } from '../splits/inspect';
-import type { SplitDeps } from '../splits/record-split';
 import { readSplits } from '../splits/share-basis';
 import { judgeByCloses, judgeByResults } from './judge';
 import {
@@ -26,7 +26,7 @@ const GRACE_DAYS = 2;
 const STOCKS_AT_ONCE = 5;
 const background = { background: true };
 
-function createPeriods({ market: { calendar } }: SplitDeps, market: Market, now: Date) {
+function createPeriods({ market: { calendar } }: MarketDeps, market: Market, now: Date) {
   const lastSessionAt = (at: Date) => calendar.lastCompletedSession(market, at).date;
   const final = lastSessionAt(new Date(now.getTime() - FINAL_AFTER_MS));
   // Debates of one day share their period, so the calendar is asked once for all of them.
@@ -53,7 +53,7 @@ interface Check {
 }
 
 /** By date. Undefined when the feed fails or a split cannot be ruled out. */
-async function readCloses(deps: SplitDeps, { listing, quote, periods }: Check, due: DueCondition[]) {
+async function readCloses(deps: MarketDeps, { listing, quote, periods }: Check, due: DueCondition[]) {
   const [since] = due.flatMap((condition) => periods.of(condition).sessions[0] ?? []).sort();
   if (!since) return new Map<string, never>();
   if (!quote || quote.stale) return undefined;
@@ -64,13 +64,13 @@ async function readCloses(deps: SplitDeps, { listing, quote, periods }: Check, d
 }
 
 /** Undefined when the feed fails, which the market cache has logged. */
-const readQuarters = ({ market }: SplitDeps, listing: Listing) =>
+const readQuarters = ({ market }: MarketDeps, listing: Listing) =>
   market.statements(listing, background).then(
     (statements) => statements?.quarters ?? [],
     () => undefined,
   );
 
-async function checkStock(deps: SplitDeps, check: Check) {
+async function checkStock(deps: MarketDeps, check: Check) {
   const { listing, periods, now } = check;
   const { symbol } = listing;
   const due = await readDueConditions(deps.db, symbol, periods.final, now);
@@ -121,7 +121,7 @@ async function checkStock(deps: SplitDeps, check: Check) {
 }
 
 /** Reads each stock once a session, and looks at every close since each debate, so a missed run loses nothing. */
-export async function checkConditions(deps: SplitDeps) {
+export async function checkConditions(deps: MarketDeps) {
   const { db, clock, market, log } = deps;
   const now = clock.now();
   const periodsIn = memoize((name: Market) => createPeriods(deps, name, now));

@@ -1,12 +1,12 @@
 import { getFollowUp, listRevisits, markRevisited } from '@wontak/contracts/follow-up';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../feature';
-import type { SplitDeps } from '../splits/record-split';
+import type { MarketDeps } from '../market/market-data';
 import { checkConditions } from './check-conditions';
 import { readFollowUp } from './read-follow-up';
 import { markSeen, readRevisits } from './revisits';
 
-export const followUpFeature = (deps: SplitDeps): Feature => ({
+export const followUpFeature = (deps: MarketDeps): Feature => ({
   endpoints: [
     endpoint(getFollowUp, ({ userId, params }) => readFollowUp(deps, userId, params.id)),
     endpoint(listRevisits, ({ userId }) => readRevisits(deps.db, userId)),

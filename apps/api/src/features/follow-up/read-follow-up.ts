@@ -7,25 +7,25 @@ import { notFound } from '../../http/common-refusals';
 import { readConditionRows } from '../conversations/conclusions';
 import { ownConversation } from '../conversations/history';
 import { priceSinceDebate, splitsSinceDebate, toWatchedCondition } from '../conversations/since-debate';
+import type { MarketDeps } from '../market/market-data';
 import { followSplits, readTrustedPrices } from '../splits/follow-splits';
-import type { SplitDeps } from '../splits/record-split';
 import { readSplits } from '../splits/share-basis';
 
 /** The live price or, while the feed fails or a split is in doubt, the last one that was trusted. */
-async function readLatest(deps: SplitDeps, symbol: string) {
+async function readLatest(deps: MarketDeps, symbol: string) {
   const quotes = await deps.market.quotes([symbol]);
   await followSplits(deps, [...quotes.values()], { background: false });
   return (await readTrustedPrices(deps.db, [symbol])).get(symbol);
 }
 
 // An index that has stopped updating would be compared over a shorter time than the stock.
-const readIndexMove = ({ market }: SplitDeps, { code, level }: NonNullable<FactSheet['index']>) =>
+const readIndexMove = ({ market }: MarketDeps, { code, level }: NonNullable<FactSheet['index']>) =>
   market.index(code).then(
     (now) => (now.stale ? null : { code, changePercent: percentChange(level, now.level) }),
     () => null,
   );
 
-export async function readFollowUp(deps: SplitDeps, userId: string, id: string): Promise<FollowUp> {
+export async function readFollowUp(deps: MarketDeps, userId: string, id: string): Promise<FollowUp> {
   const { db } = deps;
   const [debate] = await db
     .select({

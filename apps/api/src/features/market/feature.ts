@@ -1,14 +1,13 @@
 import { getQuotes, getStock, searchStocks } from '@wontak/contracts/market';
 import { getMarketOverview } from '@wontak/contracts/market-overview';
-import type { Core } from '../../core';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../feature';
 import { importSecCommand } from './import-sec';
-import type { MarketData } from './market-data';
+import type { MarketDeps } from './market-data';
 import { readOverview } from './overview';
 import { toStock } from './to-stock';
 
-export function marketFeature({ market, clock }: Core & { market: MarketData }): Feature {
+export function marketFeature({ market, clock }: MarketDeps): Feature {
   return {
     endpoints: [
       endpoint(searchStocks, async ({ query }) => (await market.search(query.q)).map(toStock)),

@@ -100,3 +100,7 @@ export function createMarketData(core: Core, sources: MarketSources) {
 }
 
 export type MarketData = ReturnType<typeof createMarketData>;
+
+export interface MarketDeps extends Core {
+  market: MarketData;
+}

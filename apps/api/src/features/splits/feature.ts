@@ -6,12 +6,12 @@ import { holdings } from '../../db/schema/portfolio';
 import { watchItems } from '../../db/schema/watchlist';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../feature';
+import type { MarketDeps } from '../market/market-data';
 import { followSplits } from './follow-splits';
 import { answerOffer, readOffers } from './offers';
-import type { SplitDeps } from './record-split';
 
 /** Every stock that is held, watched or was debated. It also keeps the prices in History current. */
-async function followAllStocks(deps: SplitDeps) {
+async function followAllStocks(deps: MarketDeps) {
   const { db, market } = deps;
   const followed = await union(
     db.select({ symbol: holdings.symbol }).from(holdings),
@@ -23,7 +23,7 @@ async function followAllStocks(deps: SplitDeps) {
   await followSplits(deps, [...quotes.values()], { suspects: 500, routine: 30, daily: true });
 }
 
-export function splitsFeature(deps: SplitDeps): Feature {
+export function splitsFeature(deps: MarketDeps): Feature {
   const { db, clock, market } = deps;
   return {
     endpoints: [

@@ -4,8 +4,8 @@ import { sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { Queryable } from '../../db/connect';
 import { trustedPrices } from '../../db/schema/splits';
+import type { MarketDeps } from '../market/market-data';
 import { carriesOn, inspect } from './inspect';
-import type { SplitDeps } from './record-split';
 
 const STOCKS_AT_ONCE = 10;
 /** Sorts a stock that was never seen before all others. */
@@ -42,7 +42,7 @@ const saveTrustedPrices = (db: Queryable, quotes: (Quote & { inspectedAt?: Date 
 
 /** Applies any split behind these quotes, and returns those that are safe to compare with stored prices. */
 export async function followSplits(
-  deps: SplitDeps,
+  deps: MarketDeps,
   quotes: Quote[],
   { suspects = 20, routine = 5, daily = false, background = true }: InspectionBudget = {},
 ) {

@@ -2,8 +2,9 @@ import type { Quote } from '@wontak/contracts/market';
 import type { Listing } from '../../integrations/kis/market-source';
 import type { ReadOptions } from '../market/cache/feed-cache';
 import { SMALLEST_SPLIT, timesApart } from '../market/find-splits';
+import type { MarketDeps } from '../market/market-data';
 import type { ShareHistory } from '../market/share-history';
-import { recordSplit, type SplitDeps, type TrustedPrice } from './record-split';
+import { recordSplit, type TrustedPrice } from './record-split';
 import { isNearerOldPrice } from './share-basis';
 
 const JUMP = 1.15;
@@ -23,7 +24,7 @@ export function carriesOn(quote: Quote, seen: TrustedPrice | undefined) {
 }
 
 /** A KRX price list may give yesterday's close as it was, while the stock's own quote has the base price. */
-async function basePrice({ market }: SplitDeps, listing: Listing, quote: Quote, options: ReadOptions) {
+async function basePrice({ market }: MarketDeps, listing: Listing, quote: Quote, options: ReadOptions) {
   if (quote.market !== 'KRX' || !hasJumped(quote)) return quote.previousClose ?? quote.price;
   const figures = await market.keyFigures(listing, options).catch(() => null);
   return figures?.stale ? null : figures?.previousClose;
@@ -47,7 +48,7 @@ interface Inspection extends ReadOptions {
 }
 
 /** Records the splits in a stock's candles. Returns its history, or undefined while its quote is in doubt. */
-export async function inspect(deps: SplitDeps, quote: Quote, { seen, since, ...options }: Inspection) {
+export async function inspect(deps: MarketDeps, quote: Quote, { seen, since, ...options }: Inspection) {
   const listing = await deps.market.requireStock(quote.symbol);
   const [history, base] = await Promise.all([
     deps.market.shareHistory(listing, since, options),

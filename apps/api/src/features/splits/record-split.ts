@@ -2,18 +2,13 @@ import type { Quote } from '@wontak/contracts/market';
 import { levelRule } from '@wontak/rules/price-alerts';
 import { DAY_MS } from '@wontak/rules/seoul';
 import { and, eq, lte, sql, type AnyColumn, type SQL } from 'drizzle-orm';
-import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
 import { splits, type trustedPrices } from '../../db/schema/splits';
 import { watchItems } from '../../db/schema/watchlist';
 import type { FoundSplit } from '../market/find-splits';
-import type { MarketData } from '../market/market-data';
+import type { MarketDeps } from '../market/market-data';
 import { offerAdjustment } from './offers';
 import { countsOldShares, nearerOldPrice, isNearerOldPrice, type RecordedSplit } from './share-basis';
-
-export interface SplitDeps extends Core {
-  market: MarketData;
-}
 
 export type TrustedPrice = typeof trustedPrices.$inferSelect;
 
@@ -37,7 +32,7 @@ function rescaleLevels(db: Queryable, split: RecordedSplit, { price, currency, a
 
 /** Whoever stores the split also applies it, in the same transaction, so that happens once. */
 export async function recordSplit(
-  { db, clock, market }: SplitDeps,
+  { db, clock, market }: MarketDeps,
   { plain, ...found }: FoundSplit,
   quote: Quote,
   seen: TrustedPrice | undefined,

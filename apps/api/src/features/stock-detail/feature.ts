@@ -1,12 +1,11 @@
 import { getCloses, getKeyFigures } from '@wontak/contracts/stock-detail';
-import type { Core } from '../../core';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../feature';
 import { toCloses } from '../market/daily-series';
-import type { MarketData } from '../market/market-data';
+import type { MarketDeps } from '../market/market-data';
 import { readKeyFigures } from './key-figures';
 
-export function stockDetailFeature({ market, clock }: Core & { market: MarketData }): Feature {
+export function stockDetailFeature({ market, clock }: MarketDeps): Feature {
   return {
     endpoints: [
       endpoint(getCloses, ({ userId, params, query }) =>

@@ -2,10 +2,11 @@ import { getWatchlist, unwatchStock, watchStock } from '@wontak/contracts/watchl
 import { applyEdit } from '../../db/apply-edit';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../feature';
+import type { MarketDeps } from '../market/market-data';
 import { readItems, removeItem, writeItem } from './items';
-import { sweepPrices, type WatchlistDeps } from './sweep';
+import { sweepPrices } from './sweep';
 
-export function watchlistFeature(deps: WatchlistDeps): Feature {
+export function watchlistFeature(deps: MarketDeps): Feature {
   const { db, clock, market } = deps;
   return {
     endpoints: [

@@ -1,18 +1,12 @@
 import type { Quote } from '@wontak/contracts/market';
 import { isNotNull, or, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
 import { watchItems } from '../../db/schema/watchlist';
 import { takeTurn } from '../../db/take-turn';
 import { raiseAlerts, type NewAlert } from '../alerts/raise';
-import type { MarketData } from '../market/market-data';
-
-export interface WatchlistDeps extends Core {
-  market: MarketData;
-  /** Rescales the levels of any stock that has split, and returns the quotes that are safe to compare with them. */
-  followSplits(quotes: Quote[]): Promise<Quote[]>;
-}
+import type { MarketDeps } from '../market/market-data';
+import { followSplits } from '../splits/follow-splits';
 
 const sides = [
   { direction: 'above', level: sql`alert_above`, reached: sql`above_reached`, reaches: sql`>=` },
@@ -42,14 +36,15 @@ async function noteCrossings(db: Queryable, side: (typeof sides)[number], quotes
   }));
 }
 
-export async function sweepPrices({ db, clock, market, followSplits }: WatchlistDeps) {
+export async function sweepPrices(deps: MarketDeps) {
+  const { db, clock, market } = deps;
   const watched = await db
     .selectDistinct({ symbol: watchItems.symbol })
     .from(watchItems)
     .where(or(isNotNull(watchItems.alertAbove), isNotNull(watchItems.alertBelow)));
   const symbols = watched.map(({ symbol }) => symbol);
   const fetched = await market.quotes(symbols, { background: true });
-  const quotes = await followSplits([...fetched.values()].filter(({ stale }) => !stale));
+  const quotes = await followSplits(deps, [...fetched.values()]);
   if (!quotes.length) return;
 
   await db.transaction(async (transaction) => {
