@@ -1,7 +1,7 @@
 import type { DividendMonth } from '@wontak/contracts/dividends';
 import { isInReach } from '@wontak/rules/dividends';
+import { readDollarRate } from '../market/dollar-rate';
 import type { MarketDeps } from '../market/market-data';
-import { orMissing } from '../market/refusals';
 import { followedBy } from './followers';
 import { inSharesOfToday } from './restate';
 
@@ -16,9 +16,9 @@ export async function readDividendMonth(
   const reach = market.dividendMonths();
   const quantities = await followedBy(db, userId);
   const asked = isInReach(month, reach) ? [...quantities.keys()] : [];
-  const [records, rate] = await Promise.all([
+  const [records, usdKrw] = await Promise.all([
     market.stocks(asked).then((stocks) => market.dividendsAtHand([...stocks.values()])),
-    orMissing(market.latestRate('USD', RATE_WAIT)),
+    readDollarRate(market, RATE_WAIT),
   ]);
 
   const declared = records.flatMap(({ stock: { symbol, name, englishName, currency }, dividends }) =>
@@ -41,6 +41,6 @@ export async function readDividendMonth(
     events,
     stocks: { total: quantities.size, pending, unavailable: asked.length - pending - known },
     asOf: fetchTimes.length ? new Date(Math.min(...fetchTimes)).toISOString() : null,
-    usdKrw: rate ? { rate: rate.level, asOf: rate.asOf, stale: rate.stale } : null,
+    usdKrw,
   };
 }

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { daysAround } from '../market/daily-series';
 import { ratioSince } from '../market/find-splits';
 import type { MarketDeps } from '../market/market-data';
-import { RECENT_DAYS } from '../market/share-history';
+import { RECENT_SPLIT_DAYS } from '../market/share-history';
 import { readSplits } from '../splits/share-basis';
 
 const AMOUNT_DECIMALS = 6;
@@ -13,7 +13,7 @@ const AMOUNT_DECIMALS = 6;
  * Recent splits are on record. Older ones are looked up, and until then the stock is `unchecked` and left out.
  */
 export async function inSharesOfToday({ db, market, clock }: MarketDeps, events: DividendEvent[]) {
-  const recordedFrom = daysAround(clock.now(), RECENT_DAYS).from;
+  const recordedFrom = daysAround(clock.now(), RECENT_SPLIT_DAYS).from;
   const older = events.filter(({ exDate, quantity }) => quantity !== null && exDate < recordedFrom);
   const [recorded, lookedUp] = await Promise.all([
     readSplits(db, events),

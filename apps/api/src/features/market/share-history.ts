@@ -15,8 +15,8 @@ import {
   type FoundSplit,
 } from './find-splits';
 
-/** What one call to the provider holds. */
-export const RECENT_DAYS = 139;
+/** How far back splits are routinely looked for: what one call to the provider holds. */
+export const RECENT_SPLIT_DAYS = 139;
 const LIFETIMES = { pre: MINUTE_MS, regular: MINUTE_MS, after: MINUTE_MS, closed: 5 * MINUTE_MS };
 
 export interface ShareHistory {
@@ -53,7 +53,7 @@ export function createShareHistory(
     fetch: oneByOne((source, stock) => fetchHistory(source, stock, days)),
     freshUntil: ({ market }, fetchedAt) => sessionExpiry(calendar, market, fetchedAt, LIFETIMES),
   });
-  const [recent, year] = [historyFeed(RECENT_DAYS), historyFeed(HISTORY_DAYS)];
+  const [recent, year] = [historyFeed(RECENT_SPLIT_DAYS), historyFeed(HISTORY_DAYS)];
 
   const splitsOfYear: Feed<Listing, FoundSplit[]> = {
     key: ({ symbol }) => `splits:${symbol}`,
@@ -73,7 +73,7 @@ export function createShareHistory(
 
     /** Back to `since`, or a year at most. Undefined when the feed fails, since a last value could hide a split. */
     async read(stock: Listing, since: string | undefined, options?: ReadOptions) {
-      const feed = since && since < daysAround(clock.now(), RECENT_DAYS).from ? year : recent;
+      const feed = since && since < daysAround(clock.now(), RECENT_SPLIT_DAYS).from ? year : recent;
       const [cached] = await cache.readMany(feed, [stock], options);
       return cached?.stale ? undefined : cached?.value;
     },

@@ -18,7 +18,8 @@ interface HoldingKey {
   id: string;
 }
 
-const ownHolding = ({ userId, id }: HoldingKey) => and(eq(holdings.userId, userId), eq(holdings.id, id));
+export const ownHolding = ({ userId, id }: HoldingKey) =>
+  and(eq(holdings.userId, userId), eq(holdings.id, id));
 
 const wasDeleted = async (db: Queryable, { userId, id }: HoldingKey) =>
   (await db.$count(deletedHoldings, and(eq(deletedHoldings.userId, userId), eq(deletedHoldings.id, id)))) > 0;

@@ -3,6 +3,7 @@ import { accountOf, toSnapshot } from '@wontak/rules/weights';
 import { and, eq } from 'drizzle-orm';
 import type { Core } from '../../core';
 import { holdings } from '../../db/schema/portfolio';
+import { readDollarRate } from '../market/dollar-rate';
 import type { MarketData } from '../market/market-data';
 import { readCash } from './cash';
 
@@ -28,19 +29,12 @@ export async function readHoldings(
   });
 }
 
-// The market cache has logged the fault. Without a rate, dollar values show as unavailable.
-const readDollarRate = (market: MarketData, worthWaiting: boolean) =>
-  market.exchangeRate('USD', worthWaiting ? {} : { waitMs: 0 }).then(
-    ({ level, asOf, stale }) => ({ rate: level, asOf, stale }),
-    () => null,
-  );
-
 export async function readPortfolio(deps: PortfolioDeps, userId: string): Promise<Portfolio> {
   const [held, cash] = await Promise.all([readHoldings(deps, userId), readCash(deps.db, userId)]);
   const holdsDollars = cash.usd !== '0' || held.some(({ market }) => market === 'US');
   const [quotes, usdKrw] = await Promise.all([
     deps.market.quotes(held.map(({ symbol }) => symbol)),
-    readDollarRate(deps.market, holdsDollars),
+    readDollarRate(deps.market, holdsDollars ? {} : { waitMs: 0 }),
   ]);
   return { holdings: held, cash, quotes: [...quotes.values()], usdKrw };
 }

@@ -8,6 +8,7 @@ import { holdings } from '../../db/schema/portfolio';
 import { splitOffers } from '../../db/schema/splits';
 import { notFound } from '../../http/common-refusals';
 import type { MarketData } from '../market/market-data';
+import { ownHolding } from '../portfolio/holdings';
 import { countsOldShares, nearerOldPrice, type RecordedSplit } from './share-basis';
 
 const standingOffer = and(
@@ -66,7 +67,7 @@ export async function readOffers(db: Queryable, market: MarketData, userId: stri
 
 /** Runs inside `applyEdit`. */
 export async function answerOffer(db: Queryable, userId: string, id: string, accept: boolean, now: Date) {
-  const own = and(eq(holdings.userId, userId), eq(holdings.id, id));
+  const own = ownHolding({ userId, id });
   if (!(await db.$count(holdings, own))) throw notFound();
   const [offer] = await standingOffers(db, userId, id);
   if (offer && accept)
