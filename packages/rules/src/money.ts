@@ -21,14 +21,11 @@ export const roundMoney = (amount: Big, currency: Currency) =>
 
 export const costOf = ({ quantity, avgCost }: Lot) => Big(quantity).times(avgCost);
 
-const lotOf = (quantity: Big, cost: Big): Lot => ({
-  quantity: quantity.round(LOT_DECIMALS).toFixed(),
-  avgCost: cost.div(quantity).round(LOT_DECIMALS).toFixed(),
-});
-
 /** Purchases in one currency as one lot, at their weighted average cost. */
-export const mergeLots = (...lots: [Lot, ...Lot[]]) =>
-  lotOf(sum(lots.map(({ quantity }) => quantity)), sum(lots.map(costOf)));
-
-/** `ratio` is the new shares for each old one: 10 for a 10-for-1 split, 0.2 for a 1-for-5. */
-export const lotAfterSplit = (lot: Lot, ratio: number) => lotOf(Big(lot.quantity).times(ratio), costOf(lot));
+export function mergeLots(...lots: [Lot, ...Lot[]]): Lot {
+  const shares = sum(lots.map(({ quantity }) => quantity));
+  return {
+    quantity: shares.round(LOT_DECIMALS).toFixed(),
+    avgCost: sum(lots.map(costOf)).div(shares).round(LOT_DECIMALS).toFixed(),
+  };
+}

@@ -1,7 +1,8 @@
 import { PortfolioSnapshot } from '@wontak/contracts/portfolio-snapshot';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { lotAfterSplit, mergeLots, sumDecimals } from './money';
+import { mergeLots, sumDecimals } from './money';
+import { lotAfterSplit } from './splits';
 import { emptySnapshot, toSnapshot, valuePortfolio } from './weights';
 
 const now = new Date('2027-01-07T05:00:00Z');
@@ -171,7 +172,8 @@ describe('lots', () => {
   });
 
   it("Chaewon's one share at $631.60 splits into ten", () => {
-    expect(lotAfterSplit({ quantity: '1', avgCost: '631.60' }, 10)).toEqual({
+    const held = { quantity: '1', avgCost: '631.60', market: 'US', currency: 'USD', source: 'manual' };
+    expect(lotAfterSplit(held, 10)).toEqual({
       quantity: '10',
       avgCost: '63.16',
     });

@@ -1,7 +1,6 @@
 import type { Currency } from '@wontak/contracts/common';
 import type { SplitOffer } from '@wontak/contracts/splits';
-import { costRule, quantityRule } from '@wontak/rules/amounts';
-import Big from 'big.js';
+import { lotAfterSplit } from '@wontak/rules/splits';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { holdings } from '../../db/schema/portfolio';
@@ -32,9 +31,6 @@ export function offerAdjustment(db: Queryable, split: RecordedSplit, currency: C
       (excluded.symbol, excluded.quantity, excluded.avg_cost, excluded.date, excluded.ratio)`);
 }
 
-/** A third is not exact, and three times it must still make one whole share. */
-const EXACT_DECIMALS = 9;
-
 async function standingOffers(db: Queryable, userId: string, id?: string) {
   const rows = await db
     .select({ holding: holdings, date: splitOffers.date, ratio: splitOffers.ratio })
@@ -43,15 +39,9 @@ async function standingOffers(db: Queryable, userId: string, id?: string) {
     .where(and(eq(holdings.userId, userId), id ? eq(holdings.id, id) : undefined))
     .orderBy(holdings.symbol, holdings.id);
   return rows.flatMap((row) => {
-    const { market, source, currency, quantity, avgCost } = row.holding;
-    // What is left over is paid in cash, which may be the whole holding.
-    const shares = Big(quantity)
-      .times(row.ratio)
-      .round(EXACT_DECIMALS)
-      .round(quantityRule(market, source).decimals, Big.roundDown);
-    const cost = Big(avgCost).div(row.ratio).round(costRule(currency).decimals);
-    if (shares.eq(0) || cost.eq(0) || cost.eq(avgCost)) return [];
-    return { ...row, after: { quantity: shares.toFixed(), avgCost: cost.toFixed() } };
+    const after = lotAfterSplit(row.holding, row.ratio);
+    const leavesNothing = after.quantity === '0' || after.avgCost === '0';
+    return leavesNothing || after.avgCost === row.holding.avgCost ? [] : { ...row, after };
   });
 }
 
