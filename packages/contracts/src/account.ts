@@ -15,12 +15,12 @@ export const User = z.object({
   tierSource: TierSource,
   tierExpiresAt: Instant.nullable(),
   /** The product subscribed to. */
-  productId: ProductId.nullable().default(null),
-  points: z.number().default(0),
-  inviteCode: z.string().default(''),
-  invitedBy: Id.nullable().default(null),
+  productId: ProductId.nullable(),
+  points: z.number(),
+  inviteCode: z.string(),
+  invitedBy: Id.nullable(),
   /** Null again once a new notice is published. */
-  noticeSnoozeUntil: Instant.nullable().default(null),
+  noticeSnoozeUntil: Instant.nullable(),
   /** Finished in this Seoul month. */
   usage: z.object({ debates: z.number(), analyses: z.number() }),
   usageRenewsAt: Instant,

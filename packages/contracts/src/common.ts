@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 export const Language = z.enum(['ko', 'en']);
 export type Language = z.infer<typeof Language>;
+/** One phrase in each language. */
+export type Words = Record<Language, string>;
 
 export const Market = z.enum(['KRX', 'US']);
 export type Market = z.infer<typeof Market>;

@@ -1,11 +1,9 @@
-import type { Currency, Language, Market } from '@wontak/contracts/common';
+import type { Currency, Market, Words } from '@wontak/contracts/common';
 import type { HoldingSource } from '@wontak/contracts/portfolio';
 import Big from 'big.js';
 import type { AmountUnit } from './format-amount';
 import { formatNumber } from './format-number';
 import { numberProblemWords, readTypedNumber, typedUnit } from './typed-number';
-
-type Words = Record<Language, string>;
 
 /** What one kind of field accepts, for the form and the server alike. */
 export interface AmountRule {

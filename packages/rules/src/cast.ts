@@ -1,4 +1,4 @@
-import type { Language } from '@wontak/contracts/common';
+import type { Language, Words } from '@wontak/contracts/common';
 import type { Speaker } from '@wontak/contracts/conversations';
 import type { Judgment } from '@wontak/contracts/facts';
 
@@ -11,7 +11,7 @@ export const cast: Record<Persona, Record<Language, { name: string; role: string
   fundamental: { ko: { name: '새움', role: '실적·성장' }, en: { name: 'Saeum', role: 'Earnings' } },
 };
 
-export const judgmentWords: Record<Judgment, Record<Language, string>> = {
+export const judgmentWords: Record<Judgment, Words> = {
   positive: { ko: '긍정', en: 'Positive' },
   neutral: { ko: '중립', en: 'Neutral' },
   negative: { ko: '부정', en: 'Negative' },

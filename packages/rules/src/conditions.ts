@@ -1,4 +1,4 @@
-import type { Language } from '@wontak/contracts/common';
+import type { Language, Words } from '@wontak/contracts/common';
 import type { Condition, WatchedCondition } from '@wontak/contracts/conditions';
 import type { FactSheet, Judgment } from '@wontak/contracts/facts';
 import type { EarningsPeriod } from '@wontak/contracts/market';
@@ -8,7 +8,7 @@ import { percentChange } from './percent';
 
 type Line = Pick<Condition, 'direction' | 'threshold'>;
 type Series = Pick<FactSheet, 'closes' | 'quarters'>;
-type Phrases = Record<Condition['direction'], (level: string) => Record<Language, string>>;
+type Phrases = Record<Condition['direction'], (level: string) => Words>;
 
 const nextQuarter = (ko: string, en: string): Phrases => ({
   above: (level) => ({

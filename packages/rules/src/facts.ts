@@ -1,4 +1,4 @@
-import type { Language } from '@wontak/contracts/common';
+import type { Language, Words } from '@wontak/contracts/common';
 import type { Fact, FactSheet, Gap, Metric } from '@wontak/contracts/facts';
 import { closingMonth } from './earnings';
 import { formatDay, formatMoment, formatMonth } from './format-date';
@@ -12,7 +12,6 @@ import { trendMetrics } from './metrics/trend';
 
 export type { FactGroup };
 
-type Words = Record<Language, string>;
 type Figure = Pick<Fact, 'metric' | 'value' | 'unit'>;
 
 export const metrics: Record<Metric, MetricDefinition> = {

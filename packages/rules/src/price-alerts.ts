@@ -1,4 +1,4 @@
-import type { Currency, Language } from '@wontak/contracts/common';
+import type { Currency, Words } from '@wontak/contracts/common';
 import Big from 'big.js';
 import { readAmount, type AmountRule } from './amounts';
 
@@ -30,7 +30,7 @@ export function readLevel(name: LevelName, typed: string, currency: Currency) {
 export const levelsOverlap = ({ alertAbove, alertBelow }: Levels) =>
   alertAbove !== null && alertBelow !== null && Big(alertAbove).lte(alertBelow);
 
-export const overlapWords: Record<Language, string> = {
+export const overlapWords: Words = {
   ko: '‘이상’ 가격을 ‘이하’ 가격보다 높게 정해 주세요.',
   en: 'The upper level must be higher than the lower one.',
 };

@@ -2,7 +2,7 @@ import type { ProductId } from '@wontak/contracts/billing';
 import type { Tier } from '@wontak/contracts/membership';
 
 export type PaidTier = Exclude<Tier, 'free'>;
-export type BillingPeriod = 'monthly' | 'yearly';
+type BillingPeriod = 'monthly' | 'yearly';
 
 /** `listPrice` is in won. A store's own price takes its place wherever there is a store. */
 export const products: Record<ProductId, { tier: PaidTier; period: BillingPeriod; listPrice: number }> = {

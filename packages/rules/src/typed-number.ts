@@ -1,4 +1,4 @@
-import type { Language } from '@wontak/contracts/common';
+import type { Words } from '@wontak/contracts/common';
 import Big from 'big.js';
 import type { AmountUnit } from './format-amount';
 
@@ -17,9 +17,9 @@ export const numberProblemWords = {
     ko: '숫자로 읽을 수 없어요. 68,200이나 100만처럼 입력해 주세요.',
     en: 'That does not read as a number. Write it as in 68,200 or 190.5.',
   },
-} satisfies Record<string, Record<Language, string>>;
+} satisfies Record<string, Words>;
 
-export type TypedNumber = { value: string } | { problem: keyof typeof numberProblemWords };
+type TypedNumber = { value: string } | { problem: keyof typeof numberProblemWords };
 
 const UNIT = /^(?:[$₩\\]|krw|usd)\s*|\s*(?:원|달러|주|won|krw|usd|dollars?|shares?|\$)$/gi;
 const DECIMAL = /^(?:(?:[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.\d*)?|\.\d+)$/;

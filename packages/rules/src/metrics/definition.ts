@@ -1,4 +1,4 @@
-import type { Language } from '@wontak/contracts/common';
+import type { Words } from '@wontak/contracts/common';
 import type { Metric } from '@wontak/contracts/facts';
 
 export type FactGroup = 'trend' | 'risk' | 'earnings' | 'valuation' | 'user' | 'previous';
@@ -11,8 +11,8 @@ export interface MetricDefinition {
   large: boolean;
   /** For all units but money. */
   decimals: number;
-  label: Record<Language, string>;
-  meaning: Record<Language, string>;
+  label: Words;
+  meaning: Words;
 }
 
 export type Definitions = Partial<Record<Metric, MetricDefinition>>;

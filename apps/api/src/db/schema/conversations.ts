@@ -69,7 +69,7 @@ export const conversations = pgTable(
   ],
 );
 
-export const partOfConversation = () =>
+const partOfConversation = () =>
   uuid()
     .notNull()
     .references(() => conversations.id, { onDelete: 'cascade' });

@@ -13,8 +13,8 @@ interface Reading {
   today: string;
 }
 
-type Words = Pick<Alert, 'message' | 'explanation'>;
-type Wording<Type> = (detail: Extract<AlertDetail, { type: Type }>, reading: Reading) => Words;
+type AlertText = Pick<Alert, 'message' | 'explanation'>;
+type Wording<Type> = (detail: Extract<AlertDetail, { type: Type }>, reading: Reading) => AlertText;
 
 const price: Wording<'price'> = (detail, { name, currency, language }) => {
   const level = formatMoney(detail.level, currency, language);

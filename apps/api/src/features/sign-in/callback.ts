@@ -1,11 +1,11 @@
-import type { Language } from '@wontak/contracts/common';
+import type { Language, Words } from '@wontak/contracts/common';
 import { html } from 'hono/html';
 import type { Endpoint } from '../../http/endpoint';
 import type { ProviderDeps } from './providers';
 import { deadSocialSignIn } from './refusals';
 import { CALLBACK_PATH, endVisit } from './social';
 
-const wayBack: Record<Language, string> = { ko: '원탁으로 돌아가기', en: 'Back to Wontak' };
+const wayBack: Words = { ko: '원탁으로 돌아가기', en: 'Back to Wontak' };
 
 const unknownVisitPage = (language: Language, homeUrl: string) => html`
   <!doctype html>

@@ -1,4 +1,4 @@
-import { typedText, type Language } from '@wontak/contracts/common';
+import { typedText, type Language, type Words } from '@wontak/contracts/common';
 import { limits } from '@wontak/contracts/limits';
 import type { ProvenPerson } from '../../integrations/oidc/identity-provider';
 
@@ -8,7 +8,7 @@ export interface Identity {
   displayName: string;
 }
 
-const unnamed: Record<Language, string> = { ko: '투자자', en: 'Investor' };
+const unnamed: Words = { ko: '투자자', en: 'Investor' };
 
 const asDisplayName = (text = '') =>
   typedText(Infinity).parse(text.normalize().trim().slice(0, limits.displayNameCharacters));
