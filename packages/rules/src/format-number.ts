@@ -61,8 +61,8 @@ const scales: Record<Language, [size: number, name: string][]> = {
   ],
 };
 
-/** 79.1조, 3,250억 or 94.9B, for an axis or a tight cell. */
-export function formatCompact(value: number, language: Language) {
+/** 79.1조, 3,250억 or 94.9B. */
+function formatCompact(value: number, language: Language) {
   const magnitude = Math.abs(value);
   // Rounding first keeps 9,999.9억 from being printed as 10,000억.
   const rounded = Number(magnitude.toPrecision(4));
