@@ -6,6 +6,7 @@ const quote = {
   price: 612,
   previousClose: 600,
   asOf: '2027-01-07T05:00:00Z',
+  market: 'KRX',
   session: 'regular',
   stale: false,
 };

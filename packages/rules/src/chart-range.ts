@@ -1,6 +1,7 @@
 import type { WatchedCondition } from '@wontak/contracts/conditions';
 import type { DailyClose, Quote } from '@wontak/contracts/market';
 import { percentChange } from './percent';
+import { quoteDay } from './quote-day';
 import { addDays, addMonths } from './seoul';
 
 const rangeStarts = {
@@ -22,8 +23,7 @@ const MOST_LEVELS = 4;
 function withQuote(closes: DailyClose[], quote: Quote | undefined) {
   const last = closes.at(-1);
   if (!last || quote?.session !== 'regular' || quote.stale) return closes;
-  // The regular hours of both markets fall on the same date in UTC as at the exchange.
-  const date = quote.asOf.slice(0, 10);
+  const date = quoteDay(quote);
   const seam = Math.abs(percentChange(last.close, quote.previousClose ?? last.close));
   return date > last.date && seam <= WIDEST_SEAM_PERCENT ? [...closes, { date, close: quote.price }] : closes;
 }

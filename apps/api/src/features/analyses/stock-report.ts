@@ -2,10 +2,11 @@ import type { StockSheet } from '@wontak/contracts/facts';
 import type { NamedStock, ReportSection } from '@wontak/contracts/reports';
 import { operatingMargin, yearlyGrowth } from '@wontak/rules/earnings';
 import { findFact } from '@wontak/rules/facts';
+import { quoteDay } from '@wontak/rules/quote-day';
 import { factOfStock } from '@wontak/rules/reports';
 import type { Statements } from '../../integrations/kis/market-source';
 import { nextResultsDue } from '../conversations/sheet/earnings-facts';
-import { quoteDay, type Evidence } from '../conversations/sheet/evidence';
+import type { Evidence } from '../conversations/sheet/evidence';
 import { atInstant, factsFrom } from '../conversations/sheet/section';
 import { graded, named, ofStock, type ReportSheet } from './report-sheet';
 

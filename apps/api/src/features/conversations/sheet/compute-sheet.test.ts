@@ -99,6 +99,17 @@ describe('the trend', () => {
     expect(findFact(sheet, 'foreignFlow').period).toEqual({ kind: 'close', end: '2027-01-06' });
   });
 
+  it('keeps no outdated index level for the follow-up to measure from', () => {
+    expect(sheetOf({}).index).toMatchObject({ level: usual.index.level });
+    expect(sheetOf({ index: { ...usual.index, stale: true } }).index).toBeNull();
+  });
+
+  it("counts returns from New York's date when its evening session runs past midnight UTC", () => {
+    const weekReturnAt = (asOf) =>
+      valuesOf(sheetOf({ stock: usStock, candles: climb, quote: { market: 'US', asOf } })).return1w;
+    expect(weekReturnAt('2027-01-06T00:30:00Z')).toBe(weekReturnAt('2027-01-05T23:30:00Z'));
+  });
+
   it('compares with the index on the same dates, even when the index lags a day', () => {
     const index = { level: 10_000, previousClose: null, closes: climb.slice(0, -1) };
     expect(valuesOf(sheetOf({ candles: climb, quote: morning, index }))).toMatchObject({
@@ -241,7 +252,10 @@ describe("the user's facts", () => {
 describe('since the last debate', () => {
   const debatedAt = (price, scale) => {
     const candles = usual.candles.slice(0, -20).map((bar) => ({ ...bar, close: bar.close * scale }));
-    return { previous: { ...sampleSheets.repeat.previous, sheet: sheetOf({ candles, quote: { price } }) } };
+    const asOf = `${candles.at(-1).date}T06:30:00Z`;
+    return {
+      previous: { ...sampleSheets.repeat.previous, sheet: sheetOf({ candles, quote: { price, asOf } }) },
+    };
   };
 
   it.each([
@@ -253,6 +267,13 @@ describe('since the last debate', () => {
       previousPrice: 70_000,
       changeSincePrevious: 6.1,
     });
+  });
+
+  it("does not take a high yielder's payouts for a split, but follows a real one", () => {
+    const priceThen = (splits, price, scale) =>
+      valuesOf(sheetOf({ splits }, debatedAt(price, scale))).previousPrice;
+    expect(priceThen([], 70_000, 1.2)).toBe(70_000);
+    expect(priceThen([{ date: usual.candles.at(-5).date, ratio: 10 }], 700_000, 12)).toBe(70_000);
   });
 
   it('keeps the judgment but gives no move when a split cannot be ruled out', () => {

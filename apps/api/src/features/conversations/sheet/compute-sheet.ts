@@ -1,11 +1,13 @@
 import type { Fact, Headline, StockSheet } from '@wontak/contracts/facts';
 import type { PortfolioSnapshot } from '@wontak/contracts/portfolio-snapshot';
 import { groupWords, metrics } from '@wontak/rules/facts';
+import { quoteDay } from '@wontak/rules/quote-day';
 import { addMonths, DAY_MS } from '@wontak/rules/seoul';
+import { toCloses } from '../../market/daily-series';
 import { accountFacts } from './account-facts';
 import { dividendFacts } from './dividend-facts';
 import { earningsFacts } from './earnings-facts';
-import { benchmarks, quoteDay, type Evidence, type PreviousDebate } from './evidence';
+import { benchmarks, type Evidence, type PreviousDebate } from './evidence';
 import { currencyFacts, flowFacts, indexFacts } from './market-facts';
 import { previousFacts } from './previous-facts';
 import { indicatorFacts, quoteFacts, rangeFacts, returnFacts } from './price-facts';
@@ -63,14 +65,12 @@ export function computeSheet(evidence: Evidence, { now, portfolio, previous }: O
     asOf: now.toISOString(),
     stock,
     quote,
-    index: index ? { code: benchmarks[stock.exchange].code, level: index.level } : null,
+    // The follow-up measures the index's move from this level, so it must be as new as the price.
+    index: index && !index.stale ? { code: benchmarks[stock.exchange].code, level: index.level } : null,
     facts: factsOf(sections).sort((a, b) => groupRank(a) - groupRank(b)),
     gaps: sections.flatMap(({ gaps = [] }) => gaps).filter((gap) => gap !== false),
     headlines: recentHeadlines(headlines ?? [], now),
-    closes: since(candles, addMonths(quoteDay(quote), -CHART.months)).map(({ date, close }) => ({
-      date,
-      close,
-    })),
+    closes: toCloses(since(candles, addMonths(quoteDay(quote), -CHART.months))),
     quarters: statements?.quarters.slice(-CHART.quarters) ?? [],
     years: statements?.years.slice(-CHART.years) ?? [],
     previous: previous

@@ -1,6 +1,7 @@
+import { quoteDay } from '@wontak/rules/quote-day';
 import { addDays } from '@wontak/rules/seoul';
 import { ratioSince } from '../../market/find-splits';
-import { isCompany, quoteDay, type Evidence } from './evidence';
+import { isCompany, type Evidence } from './evidence';
 import { atInstant, factsFrom, type Section } from './section';
 import { total } from './series';
 

@@ -1,8 +1,9 @@
 import type { EarningsPeriod } from '@wontak/contracts/market';
 import { closingMonth, operatingMargin, periodBefore, yearlyGrowth } from '@wontak/rules/earnings';
+import { quoteDay } from '@wontak/rules/quote-day';
 import { addDays, addMonths } from '@wontak/rules/seoul';
 import type { Statements } from '../../../integrations/kis/market-source';
-import { isCompany, quoteDay, type Evidence } from './evidence';
+import { isCompany, type Evidence } from './evidence';
 import { factsFrom, type Section } from './section';
 
 // A quarterly report is due in 45 days and an annual one in 90. The rest is for the data to reach us.

@@ -18,7 +18,7 @@ export interface Evidence {
   candles?: Candle[];
   keyFigures?: KeyFigures | null;
   statements?: Statements | null;
-  index?: LevelSeries;
+  index?: LevelSeries & { stale?: boolean };
   usdKrw?: LevelSeries & { asOf: string };
   flows?: InvestorFlow[];
   headlines?: Headline[];
@@ -43,6 +43,3 @@ export const isCompany = ({ kind }: Stock) => kind === 'common' || kind === 'pre
 export const hasPeers = (stock: Stock) => isCompany(stock) && stock.kind !== 'preferred';
 
 export const isHalted = ({ flags }: Stock) => flags.includes('halted');
-
-/** The regular hours of both markets fall on the same date in UTC as at the exchange. */
-export const quoteDay = ({ asOf }: Quote) => asOf.slice(0, 10);

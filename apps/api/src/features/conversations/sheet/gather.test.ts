@@ -17,6 +17,7 @@ function gatherWith(changes) {
     investorFlows: async () => usual.flows,
     headlines: async () => usual.headlines,
     dividends: async () => usual.dividends,
+    splits: async () => [],
     peers: async () => [],
     ...changes,
   };

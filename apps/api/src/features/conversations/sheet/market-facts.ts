@@ -1,5 +1,6 @@
+import { quoteDay } from '@wontak/rules/quote-day';
 import { addMonths, daysBetween } from '@wontak/rules/seoul';
-import { benchmarks, isHalted, quoteDay, type Evidence } from './evidence';
+import { benchmarks, isHalted, type Evidence } from './evidence';
 import { beta } from './indicators';
 import { atClose, atInstant, factsFrom, type Section } from './section';
 import { changeFrom, closeOn, closesOf, onSharedDates, since, total, tradedOnly } from './series';

@@ -1,6 +1,7 @@
+import { quoteDay } from '@wontak/rules/quote-day';
 import { addDays, addMonths } from '@wontak/rules/seoul';
 import type { Candle } from '../../../integrations/kis/market-source';
-import { isHalted, quoteDay, type Evidence } from './evidence';
+import { isHalted, type Evidence } from './evidence';
 import { macd, maxDrawdown, movingAverage, rsi, volatility, volumeRatio } from './indicators';
 import { atClose, atInstant, factsFrom, type Section } from './section';
 import { changeFrom, closeOn, closesOf, since, tradedOnly } from './series';
