@@ -5,7 +5,7 @@ import { themedStyles } from '@/lib/theme';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { useAlertsText } from './text';
-import { useUnreadCount } from './use-alerts';
+import { useUnreadCount } from './use-unread-count';
 
 const MOST_SHOWN = 99;
 

@@ -2,7 +2,8 @@ import type { Alert } from '@wontak/contracts/alerts';
 import { formatDay, formatDayWithWeekday } from '@wontak/rules/format-date';
 import { daysBetween, seoulDay } from '@wontak/rules/seoul';
 import { router } from 'expo-router';
-import { alertRoutes, markAllReadMutation } from '@/lib/queries/alerts';
+import { alertRoutes, alertsQuery, markAllReadMutation } from '@/lib/queries/alerts';
+import { useJoinedPages } from '@/lib/store/use-joined-pages';
 import { useRefresh } from '@/lib/store/use-refresh';
 import { useFailureMessage } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
@@ -19,7 +20,7 @@ import { showToast } from '../ui/Toasts';
 import { useNextPage } from '../ui/use-next-page';
 import { AlertRow } from './AlertRow';
 import { useAlertsText } from './text';
-import { useAlerts, useUnreadCount } from './use-alerts';
+import { useUnreadCount } from './use-unread-count';
 
 const dayOf = ({ createdAt }: Alert) => seoulDay(new Date(createdAt));
 
@@ -50,7 +51,7 @@ function useMarkAllLink(newest?: Alert) {
 
 export function AlertsScreen() {
   const t = useAlertsText();
-  const alerts = useAlerts();
+  const alerts = useJoinedPages(alertsQuery.useInfiniteQuery({ query: {} }));
   const unread = useUnreadCount();
   const dayName = useDayName();
   const markAllLink = useMarkAllLink(alerts.data?.[0]);

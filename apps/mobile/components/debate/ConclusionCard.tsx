@@ -2,12 +2,10 @@ import type { Conclusion } from '@wontak/contracts/conversations';
 import type { FactSheet } from '@wontak/contracts/facts';
 import type { FollowUp } from '@wontak/contracts/follow-up';
 import { standingOf } from '@wontak/rules/conditions';
-import { formatMoment } from '@wontak/rules/format-date';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
-import { useCommonText } from '@/lib/text/common-text';
-import { useLanguage } from '@/lib/text/i18n';
+import { useAsOf } from '@/lib/text/time-labels';
 import { themedStyles } from '@/lib/theme';
 import { CitedWords } from '../conversation/CitedWords';
 import { AiLabel } from '../conversation/Disclaimer';
@@ -35,8 +33,7 @@ interface ConclusionCardProps {
 export function ConclusionCard({ conclusion, sheet, followUp, isNew }: ConclusionCardProps) {
   const t = useDebateText();
   const followUpText = useFollowUpText();
-  const common = useCommonText();
-  const language = useLanguage();
+  const asOfLabel = useAsOf();
   const styles = useStyles();
   const { judgment, reasons, citations, conditions, wrongIf } = conclusion;
   const watching = standingOf(conditions) === 'watching';
@@ -54,7 +51,7 @@ export function ConclusionCard({ conclusion, sheet, followUp, isNew }: Conclusio
           aside={
             latest && (
               <Text variant="caption" color="muted">
-                {common('asOf', { time: formatMoment(latest.asOf, language) })}
+                {asOfLabel(latest.asOf)}
               </Text>
             )
           }

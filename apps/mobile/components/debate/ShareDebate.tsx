@@ -3,13 +3,12 @@ import type { CitedText } from '@wontak/contracts/citations';
 import type { Conclusion, Conversation } from '@wontak/contracts/conversations';
 import { cast, judgmentWords } from '@wontak/rules/cast';
 import { standingOf } from '@wontak/rules/conditions';
-import { formatMoment } from '@wontak/rules/format-date';
 import { formatMoney } from '@wontak/rules/format-number';
 import { personalFilter } from '@wontak/rules/personal-sentences';
 import { sentencesOf } from '@wontak/rules/sentences';
 import { conversationQuery } from '@/lib/queries/conversations';
-import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
+import { useAsOf } from '@/lib/text/time-labels';
 import { block, ShareSheet, type ShareChoice } from '../conversation/ShareSheet';
 import { useFollowUpText } from '../follow-up/text';
 import { useDebateText } from './text';
@@ -24,7 +23,7 @@ interface ShareDebateProps {
 
 export function ShareDebate({ title, debate, conclusion, onClose }: ShareDebateProps) {
   const t = useDebateText();
-  const common = useCommonText();
+  const asOfLabel = useAsOf();
   const followUpText = useFollowUpText();
   const language = useLanguage();
   const { sheet, prechatId } = debate;
@@ -49,7 +48,7 @@ export function ShareDebate({ title, debate, conclusion, onClose }: ShareDebateP
 
     return [
       sheet.quote &&
-        `${formatMoney(sheet.quote.price, sheet.quote.currency, language)} · ${common('asOf', { time: formatMoment(sheet.quote.asOf, language) })}`,
+        `${formatMoney(sheet.quote.price, sheet.quote.currency, language)} · ${asOfLabel(sheet.quote.asOf)}`,
       ...turns.map(({ speaker, round, parts }) => {
         const { name, role } = cast[speaker][language];
         return block(`${name} (${role})${round ? ` · ${t(stageOf(round))}` : ''}`, parts.map(say));

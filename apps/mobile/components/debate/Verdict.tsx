@@ -2,11 +2,10 @@ import { Analyst, type Conclusion } from '@wontak/contracts/conversations';
 import type { Judgment } from '@wontak/contracts/facts';
 import { cast, judgmentWords } from '@wontak/rules/cast';
 import { standingOf } from '@wontak/rules/conditions';
-import { formatMoment } from '@wontak/rules/format-date';
 import { sentencesOf } from '@wontak/rules/sentences';
 import { radius, space } from '@/constants/theme';
-import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
+import { useAsOf } from '@/lib/text/time-labels';
 import { themedStyles, useTheme } from '@/lib/theme';
 import { PersonaAvatar } from '../cast/PersonaAvatar';
 import { CitedWords } from '../conversation/CitedWords';
@@ -23,7 +22,7 @@ const STANCE_WIDTH = { ko: 32, en: 58 };
 /** The head of the conclusion card: the answer before its reasons. */
 export function Verdict({ conclusion, asOf }: { conclusion: Conclusion; asOf: string }) {
   const t = useDebateText();
-  const common = useCommonText();
+  const asOfLabel = useAsOf();
   const language = useLanguage();
   const styles = useStyles();
   const { judgment, summary, citations, stances } = conclusion;
@@ -38,7 +37,7 @@ export function Verdict({ conclusion, asOf }: { conclusion: Conclusion; asOf: st
           {t('conclusion')}
         </Text>
         <Text variant="caption" color="muted">
-          {common('asOf', { time: formatMoment(asOf, language) })}
+          {asOfLabel(asOf)}
         </Text>
       </Row>
       <Row>

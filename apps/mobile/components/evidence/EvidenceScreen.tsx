@@ -7,8 +7,8 @@ import { sectorName } from '@wontak/rules/sector-name';
 import { stockName } from '@wontak/rules/stock-name';
 import { useLocalSearchParams } from 'expo-router';
 import { Fragment } from 'react';
-import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
+import { useAsOf } from '@/lib/text/time-labels';
 import { ConversationPlaceholder } from '../conversation/ConversationPlaceholder';
 import { FigureSource } from '../conversation/FigureSheet';
 import { GapList } from '../conversation/GapList';
@@ -29,8 +29,7 @@ import { useEvidenceText } from './text';
 
 export function EvidenceScreen() {
   const t = useEvidenceText();
-  const common = useCommonText();
-  const language = useLanguage();
+  const asOfLabel = useAsOf();
   const { id } = useLocalSearchParams<{ id: string }>();
   const state = useConversation(id);
   const sheet = state.shown?.sheet;
@@ -46,7 +45,7 @@ export function EvidenceScreen() {
         <FigureSource sheet={sheet}>
           <StackHeader
             title={t('title')}
-            subtitle={common('asOf', { time: formatMoment(sheet.asOf, language) })}
+            subtitle={asOfLabel(sheet.asOf)}
             backTo={state.saved?.kind === 'debate' ? `/debate/${id}` : sheet.outline && `/analysis/${id}`}
           />
           <Evidence sheet={sheet} conditions={state.saved?.conclusion?.conditions ?? []} />

@@ -2,6 +2,7 @@ import { getGarden, listPoints, type PointEntry } from '@wontak/contracts/garden
 import { formatMoment, formatMonth } from '@wontak/rules/format-date';
 import { seoulMonth } from '@wontak/rules/seoul';
 import { gardenQuery, pointsQuery } from '@/lib/queries/garden';
+import { useJoinedPages } from '@/lib/store/use-joined-pages';
 import { useRefresh } from '@/lib/store/use-refresh';
 import { useLanguage } from '@/lib/text/i18n';
 import { Button } from '../ui/Button';
@@ -24,8 +25,7 @@ export function PointsScreen() {
   const t = useGardenText();
   const language = useLanguage();
   const { data: garden } = gardenQuery.useQuery({});
-  const pages = pointsQuery.useInfiniteQuery({ query: {} });
-  const entries = { ...pages, data: pages.data?.pages.flatMap(({ items }) => items) };
+  const entries = useJoinedPages(pointsQuery.useInfiniteQuery({ query: {} }));
   return (
     <Screen>
       <StackHeader

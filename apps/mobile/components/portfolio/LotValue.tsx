@@ -1,13 +1,11 @@
 import type { Currency } from '@wontak/contracts/common';
-import { formatMoment } from '@wontak/rules/format-date';
 import type { KnownStock } from '@wontak/rules/known-stocks';
 import type { Lot } from '@wontak/rules/money';
 import { valuePortfolio } from '@wontak/rules/weights';
 import { quotesQuery } from '@/lib/queries/market';
 import { portfolio } from '@/lib/queries/portfolio';
 import { useAppSelector } from '@/lib/store/hooks';
-import { useCommonText } from '@/lib/text/common-text';
-import { useLanguage } from '@/lib/text/i18n';
+import { useAsOf } from '@/lib/text/time-labels';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { changeColor } from '../ui/PriceChange';
@@ -29,8 +27,7 @@ interface LotValueProps {
 export function LotValue({ stock: { symbol, market }, lot, currency }: LotValueProps) {
   const t = useFormText();
   const portfolioText = usePortfolioText();
-  const common = useCommonText();
-  const language = useLanguage();
+  const asOfLabel = useAsOf();
   const figures = useFigures();
   // The screen around it keeps the portfolio fresh, so this does not fetch it again.
   const known = useAppSelector(portfolio.select);
@@ -66,10 +63,7 @@ export function LotValue({ stock: { symbol, market }, lot, currency }: LotValueP
           : figures.profit(profit, profitPercent, currency)}
       </FigureLine>
       <Text variant="caption" color="muted">
-        {joinPhrases(
-          common('asOf', { time: formatMoment(quote.asOf, language) }),
-          currency !== quote.currency && t('includesRate'),
-        )}
+        {joinPhrases(asOfLabel(quote.asOf), currency !== quote.currency && t('includesRate'))}
       </Text>
     </Card>
   );

@@ -1,9 +1,8 @@
 import type { Portfolio } from '@wontak/contracts/portfolio';
 import { formatAmount } from '@wontak/rules/format-amount';
-import { formatMoment } from '@wontak/rules/format-date';
 import { useState } from 'react';
-import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
+import { useAsOf } from '@/lib/text/time-labels';
 import { useShellText } from '../shell/text';
 import { TabHeader } from '../ui/Headers';
 import { IconButton } from '../ui/IconButton';
@@ -15,7 +14,7 @@ import { useWaysToAdd } from './use-ways-to-add';
 export function PortfolioHeader({ portfolio, onEditCash }: { portfolio?: Portfolio; onEditCash(): void }) {
   const t = usePortfolioText();
   const shell = useShellText();
-  const common = useCommonText();
+  const asOfLabel = useAsOf();
   const language = useLanguage();
   const ways = useWaysToAdd();
   const [adding, setAdding] = useState(false);
@@ -28,7 +27,7 @@ export function PortfolioHeader({ portfolio, onEditCash }: { portfolio?: Portfol
       .sort()
       .at(-1) ?? rate?.asOf;
   const basis = joinPhrases(
-    pricedAt && common('asOf', { time: formatMoment(pricedAt, language) }),
+    pricedAt && asOfLabel(pricedAt),
     rate && t('rate', { won: formatAmount(String(rate.rate), 'KRW', language) }),
   );
 

@@ -4,8 +4,10 @@ import { Row } from '../ui/Flex';
 import { useIsWide } from '../ui/use-is-wide';
 import { MemberGate } from './Gate';
 import { SideRail } from './SideRail';
+import { useAwakeWhileRunning } from './use-awake-while-running';
 
 export function MemberLayout() {
+  useAwakeWhileRunning();
   const wide = useIsWide();
   return (
     <MemberGate>

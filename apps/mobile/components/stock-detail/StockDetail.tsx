@@ -4,10 +4,12 @@ import { getPortfolio } from '@wontak/contracts/portfolio';
 import { getCloses, getKeyFigures } from '@wontak/contracts/stock-detail';
 import { stockName } from '@wontak/rules/stock-name';
 import { useListingLine } from '@/components/stocks/use-listing-line';
+import { useNextPage } from '@/components/ui/use-next-page';
 import { historyQuery } from '@/lib/queries/conversations';
 import { quotesQuery } from '@/lib/queries/market';
 import { keyFiguresQuery } from '@/lib/queries/stock-detail';
 import { useOnline } from '@/lib/store/hooks';
+import { useJoinedPages } from '@/lib/store/use-joined-pages';
 import { QUOTES_EVERY_MS, usePolling } from '@/lib/store/use-polling';
 import { useRefresh } from '@/lib/store/use-refresh';
 import { useLanguage } from '@/lib/text/i18n';
@@ -49,8 +51,8 @@ export function StockDetail({ stock }: { stock: Stock }) {
   const polling = usePolling(QUOTES_EVERY_MS);
   const quotes = quotesQuery.useQuery({ query: { symbols: symbol } }, polling);
   const figures = keyFiguresQuery.useQuery({ params: { symbol } }, polling);
-  const history = historyQuery.useInfiniteQuery({ query: { symbol, kind: 'debate' } });
-  const debates = history.data?.pages.flatMap(({ items }) => items) ?? [];
+  const history = useJoinedPages(historyQuery.useInfiniteQuery({ query: { symbol, kind: 'debate' } }));
+  const debates = history.data ?? [];
   const [quote] = [...(quotes.data ?? []), ...useListed(symbol).quotes].sort(
     (a, b) => Date.parse(b.asOf) - Date.parse(a.asOf),
   );
@@ -64,7 +66,7 @@ export function StockDetail({ stock }: { stock: Stock }) {
         items={debates}
         keyExtractor={({ id }) => id}
         renderRow={(conversation) => <HistoryRow conversation={conversation} />}
-        onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
+        {...useNextPage(history)}
         onRefresh={useRefresh(routes)}
         header={
           <>

@@ -1,4 +1,3 @@
-import { formatMoment } from '@wontak/rules/format-date';
 import { useEffect, useState } from 'react';
 import type { ViewProps } from 'react-native';
 import { space } from '@/constants/theme';
@@ -10,6 +9,7 @@ import { useAppDispatch, useAppSelector, useOnline } from '@/lib/store/hooks';
 import { useCommonText } from '@/lib/text/common-text';
 import { defineText } from '@/lib/text/define-text';
 import { useLanguage } from '@/lib/text/i18n';
+import { useAsOf } from '@/lib/text/time-labels';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Column } from './Flex';
@@ -72,8 +72,8 @@ interface OfflineNoticeProps extends Pick<ViewProps, 'style'> {
 /** Draws nothing while all is well. */
 export function OfflineNotice({ asOf, style }: OfflineNoticeProps) {
   const t = useOfflineText();
+  const asOfLabel = useAsOf();
   const common = useCommonText();
-  const language = useLanguage();
   const dispatch = useAppDispatch();
   const offline = !useOnline();
   const waiting = useAppSelector(selectWaitingEdits).length;
@@ -86,7 +86,7 @@ export function OfflineNotice({ asOf, style }: OfflineNoticeProps) {
     dispatch(refetchEverything());
   }
 
-  const dated = asOf ? ` · ${common('asOf', { time: formatMoment(new Date(asOf), language) })}` : '';
+  const dated = asOf ? ` · ${asOfLabel(asOf)}` : '';
   const lines = [offline && common('offline') + dated, waiting && t('waiting', { n: waiting })];
   return (
     <Column gap={space.betweenCards} style={style}>

@@ -1,12 +1,11 @@
 import type { Quote, Stock } from '@wontak/contracts/market';
-import { formatMoment } from '@wontak/rules/format-date';
 import { formatMoney } from '@wontak/rules/format-number';
 import { levelNames, levelsOverlap, overlapWords, readLevel } from '@wontak/rules/price-alerts';
 import { stockName } from '@wontak/rules/stock-name';
 import { useState } from 'react';
 import { editWatchItem, type ShownWatchItem } from '@/lib/queries/watchlist';
-import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
+import { useAsOf } from '@/lib/text/time-labels';
 import { useLiveQuote } from '../conversation/StockHeader';
 import { RowGroup } from '../ui/Card';
 import { EditorSheet } from '../ui/EditorSheet';
@@ -18,13 +17,13 @@ import { useWatchlistText } from './text';
 
 function CurrentPrice({ stock, quote }: { stock: Stock; quote?: Quote }) {
   const t = useWatchlistText();
-  const common = useCommonText();
+  const asOfLabel = useAsOf();
   const language = useLanguage();
   return (
     <RowGroup>
       <ListRow
         title={stockName(stock, language)}
-        subtitle={quote ? common('asOf', { time: formatMoment(quote.asOf, language) }) : t('noPrice')}
+        subtitle={quote ? asOfLabel(quote.asOf) : t('noPrice')}
         trailing={
           quote && (
             <Text variant="headline" tabular>

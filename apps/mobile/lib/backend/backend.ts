@@ -9,7 +9,7 @@ export interface Caller {
   editKey?: string;
 }
 
-export interface StreamListener<Event> {
+interface StreamListener<Event> {
   onEvent(event: Event): void;
   /** Called whenever anything arrives, heartbeats included. */
   onActivity(): void;

@@ -52,11 +52,14 @@ export const runsSlice = createSlice({
     },
   },
   extraReducers: (builder) => builder.addCase(sessionEnded, () => ({})),
-  selectors: { selectRun: (runs, id: string) => runs[id] },
+  selectors: {
+    selectRun: (runs, id: string) => runs[id],
+    selectAnyRunning: (runs) => Object.values(runs).some(({ status }) => status === 'running'),
+  },
 });
 
 export const { runStarted, runGrew, runSpoke, runInDoubt, runFailed, runReleased } = runsSlice.actions;
-export const { selectRun } = runsSlice.selectors;
+export const { selectRun, selectAnyRunning } = runsSlice.selectors;
 
 /** A failed run keeps only its finished messages. */
 export const draftOf = (shown: Run | Conversation) => ('draft' in shown && !shown.failure ? shown.draft : []);

@@ -1,18 +1,11 @@
 import { listAlerts } from '@wontak/contracts/alerts';
-import { useEffect, useMemo, useRef } from 'react';
-import { alertsQuery, unreadQuery } from '@/lib/queries/alerts';
+import { useEffect, useRef } from 'react';
+import { unreadQuery } from '@/lib/queries/alerts';
 import { refetchRoutes } from '@/lib/store/api';
 import { useAppDispatch } from '@/lib/store/hooks';
 import { usePolling } from '@/lib/store/use-polling';
 
 const COUNT_EVERY_MS = 10_000;
-
-/** The alerts query, with the pages loaded so far joined into one list. */
-export function useAlerts() {
-  const query = alertsQuery.useInfiniteQuery({ query: {} });
-  const data = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
-  return { ...query, data };
-}
 
 /** Only the count is polled, while its screen is in view. When it rises, the list is fetched again. */
 export function useUnreadCount() {
