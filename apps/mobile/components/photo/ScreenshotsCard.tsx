@@ -19,7 +19,7 @@ function Trouble({
   const common = useCommonText();
   if (!outcome) return null;
   if ('rows' in outcome)
-    return outcome.rows ? null : <Banner tone="neutral" message={`${label}: ${t('nothing')}`} />;
+    return outcome.rows.length ? null : <Banner tone="neutral" message={`${label}: ${t('nothing')}`} />;
   return (
     <Banner
       tone="danger"

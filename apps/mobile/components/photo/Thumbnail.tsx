@@ -21,7 +21,7 @@ export function Thumbnail({
   const { colors } = useTheme();
   const [open, setOpen] = useState(false);
   const { uri, width, height } = image;
-  const gaveRows = outcome && 'rows' in outcome && outcome.rows > 0;
+  const gaveRows = outcome && 'rows' in outcome && outcome.rows.length > 0;
   const close = () => setOpen(false);
   return (
     <>

@@ -25,7 +25,7 @@ export const usePhotoText = defineText('photo', {
   },
 
   screenshot: { ko: '스크린샷 {{n}}', en: 'Screenshot {{n}}' },
-  readingNth: { ko: '{{total}}장 중 {{n}}번째를 읽고 있어요', en: 'Reading screenshot {{n}} of {{total}}' },
+  readingNth: { ko: '{{total}}장 중 {{n}}장째 읽고 있어요', en: 'Reading screenshot {{n}} of {{total}}' },
   readingOne: { ko: '스크린샷을 읽고 있어요', en: 'Reading your screenshot' },
   readingHelp: { ko: '한 장에 몇 초쯤 걸려요.', en: 'Each takes a few seconds.' },
   found: { ko: '{{n}}개 종목을 찾았어요', en: '{{n, counted(one: holding; other: holdings)}} found' },
@@ -41,7 +41,7 @@ export const usePhotoText = defineText('photo', {
   notRead: { ko: '스크린샷을 읽지 못했어요', en: 'Nothing could be read' },
   notReadHelp: { ko: '아래에서 이유를 확인해 주세요.', en: 'The reason is below.' },
   tooLarge: {
-    ko: '용량이 너무 커요. {{limit}} MB까지 읽을 수 있어요.',
+    ko: '용량이 너무 커요. {{limit}}MB까지 읽을 수 있어요.',
     en: 'That is too large. The limit is {{limit}} MB.',
   },
 

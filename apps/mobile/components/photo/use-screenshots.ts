@@ -16,7 +16,7 @@ import { usePhotoText } from './text';
 
 const AT_ONCE = 20;
 
-type Outcome = { rows: number } | { problem: string; canRetry: boolean };
+type Outcome = { rows: PhotoRow[] } | { problem: string; canRetry: boolean };
 
 export interface Screenshot {
   image: ImagePickerAsset;
@@ -26,7 +26,7 @@ export interface Screenshot {
 
 /** The others make way when more are picked. */
 const isOfUse = ({ outcome }: Screenshot) =>
-  !outcome || ('rows' in outcome ? outcome.rows > 0 : outcome.canRetry);
+  !outcome || ('rows' in outcome ? outcome.rows.length > 0 : outcome.canRetry);
 
 const pickImages = () =>
   launchImageLibraryAsync({
@@ -49,27 +49,28 @@ export function useScreenshots(onRows: (rows: PhotoRow[]) => void) {
   const settle = ({ image }: Screenshot, outcome?: Outcome) =>
     setAll((earlier) => earlier.map((other) => (other.image === image ? { image, outcome } : other)));
 
-  const read = useEffectEvent(async (screenshot: Screenshot, signal: AbortSignal) => {
+  const read = useEffectEvent(async ({ image }: Screenshot, signal: AbortSignal): Promise<Outcome> => {
     try {
-      const file = pickedFile(screenshot.image);
+      const file = pickedFile(image);
       if (file.size > limits.imageBytes)
-        return settle(screenshot, {
-          problem: t('tooLarge', { limit: limits.imageBytes / 2 ** 20 }),
-          canRetry: false,
-        });
-      const { rows } = await dispatch(readScreenshot(new Uint8Array(await file.arrayBuffer()), signal));
-      onRows(rows);
-      settle(screenshot, { rows: rows.length });
+        return { problem: t('tooLarge', { limit: limits.imageBytes / 2 ** 20 }), canRetry: false };
+      return await dispatch(readScreenshot(new Uint8Array(await file.arrayBuffer()), signal));
     } catch (error) {
-      const canRetry = ![400, 413].includes(failureOf(error).status);
-      if (!signal.aborted) settle(screenshot, { problem: failureMessage(error), canRetry });
+      return { problem: failureMessage(error), canRetry: ![400, 413].includes(failureOf(error).status) };
     }
+  });
+
+  const finish = useEffectEvent((screenshot: Screenshot, outcome: Outcome) => {
+    if ('rows' in outcome) onRows(outcome.rows);
+    settle(screenshot, outcome);
   });
 
   useEffect(() => {
     if (!reading) return;
     const controller = new AbortController();
-    void read(reading, controller.signal);
+    void read(reading, controller.signal).then(
+      (outcome) => controller.signal.aborted || finish(reading, outcome),
+    );
     return () => controller.abort();
   }, [reading]);
 

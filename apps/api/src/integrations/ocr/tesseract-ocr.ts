@@ -76,7 +76,9 @@ export function createTesseractOcr(): Ocr {
       const [korean, english] = await Promise.all([readWords(kor, cutting), readWords(eng, cutting)]);
       return { ...box, korean, english };
     };
-    return pLimit(CUTTINGS_AHEAD).map(toTextBoxes(marks), readCell);
+    // Half of a line, at the edge of a scrolled list, reads as other digits.
+    const boxes = toTextBoxes(marks).filter(({ top, bottom }) => top > 0 && bottom < image.height);
+    return pLimit(CUTTINGS_AHEAD).map(boxes, readCell);
   }
 
   async function readInTime(image: GreyImage) {

@@ -51,6 +51,15 @@ function inOneCurrency(figures: Figure[]) {
   return figures.filter((figure) => !currency || (currencyOf(figure) ?? currency) === currency);
 }
 
+/** A second count of shares belongs to the next stock, whose name was not read. 1주 평균 is no count. */
+function ofFirstStock(figures: Figure[]) {
+  const [, second] = figures.filter(
+    ({ unit, meaning }, index) =>
+      unit === 'shares' && !meaning && (!index || figures[index + 1]?.meaning !== 'average'),
+  );
+  return second ? figures.slice(0, figures.indexOf(second)) : figures;
+}
+
 function toLot(held: Claim[], position?: Position): ReadLot {
   const shown = held.find(({ role }) => role === 'average');
   const money = held.filter(({ role }) => role !== 'quantity' && role !== 'rate');
@@ -65,7 +74,7 @@ function toLot(held: Claim[], position?: Position): ReadLot {
 
 /** Reads a stock's figures in the way that makes the most of them add up. */
 export function readLot(all: Figure[]): ReadLot | undefined {
-  const figures = inOneCurrency(all).slice(0, MAX_FIGURES);
+  const figures = inOneCurrency(ofFirstStock(all)).slice(0, MAX_FIGURES);
   const claims = figures.flatMap(claimsOf).sort((a, b) => a.doubt - b.doubt);
   const best = bestOf(explanations(figures, claims), ({ score }) => score);
   if (best) return toLot(best.held, best.position);

@@ -1,11 +1,4 @@
-import {
-  heightOf,
-  middleOf,
-  overlapOf,
-  usualHeight,
-  type Box,
-  type Span,
-} from '../../../integrations/ocr/geometry';
+import { middleOf, overlapOf, usualHeight, type Box, type Span } from '../../../integrations/ocr/geometry';
 import type { Cell, Page, Word } from '../../../integrations/ocr/ocr';
 import { bestOf, runsOf } from './lists';
 
