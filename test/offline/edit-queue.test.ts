@@ -70,6 +70,19 @@ test('an edit whose reply was lost is sent again by itself, and does not undo a 
   expect((await onServer()).cash.krw).toBe('2');
 });
 
+test('a reply that never ends, even when aborted, does not hold up the queue', async () => {
+  const { app, device, onServer } = await start();
+  const held = delayReply(device, '/cash');
+  void app.dispatch(app.editCash(won('1')));
+  await held;
+  app.setConnected(false);
+  await app.dispatch(app.editCash(won('2')));
+
+  app.setConnected(true);
+  await until(() => expect(app.waiting()).toEqual([]));
+  expect((await onServer()).cash.krw).toBe('2');
+});
+
 test('a slow older reply never hides an acknowledged edit', async () => {
   const { app, device } = await start();
   const held = delayReply(device, '/portfolio');

@@ -29,6 +29,9 @@ export interface CallOptions extends Pick<Caller, 'editKey'> {
   silenceLimitMs?: number;
 }
 
+const rejectOnAbort = (signal: AbortSignal) =>
+  new Promise<never>((_, reject) => signal.addEventListener('abort', reject));
+
 /** What every exchange shares: the token, giving up on silence or a lost network, and signing out on a 401. */
 const exchange =
   <Result>(
@@ -55,11 +58,9 @@ const exchange =
     ) as unknown as UnsubscribeListener;
 
     try {
-      const result = await perform(
-        backend,
-        { token, language: currentLanguage(), signal: controller.signal, editKey },
-        onActivity,
-      );
+      const caller = { token, language: currentLanguage(), signal: controller.signal, editKey };
+      // On Android, a reply that breaks off midway never settles, not even when it is aborted.
+      const result = await Promise.race([perform(backend, caller, onActivity), rejectOnAbort(caller.signal)]);
       noteAnswer(true);
       return result;
     } catch (error) {

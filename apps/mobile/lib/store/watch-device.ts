@@ -12,13 +12,16 @@ export function watchDevice(store: AppStore) {
   function onNetwork({ isConnected = true }: NetworkState) {
     if (isConnected !== store.getState().connection.hasNetwork) store.dispatch(networkChanged(isConnected));
   }
-  void getNetworkStateAsync().then(onNetwork);
+  const checkNetwork = () => void getNetworkStateAsync().then(onNetwork);
+  checkNetwork();
 
   return setupListeners(store.dispatch, (dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
     const network = addNetworkStateListener(onNetwork);
-    const foreground = AppState.addEventListener('change', (state) =>
-      dispatch(state === 'active' ? onFocus() : onFocusLost()),
-    );
+    const foreground = AppState.addEventListener('change', (state) => {
+      // Android cuts off an app in the background, and no network event follows when it lets it back on.
+      if (state === 'active') checkNetwork();
+      dispatch(state === 'active' ? onFocus() : onFocusLost());
+    });
     const unsubscribe = store.subscribe(() => {
       const online = selectOnline(store.getState());
       if (online !== store.getState().api.config.online) dispatch(online ? onOnline() : onOffline());
