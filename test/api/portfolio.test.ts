@@ -1,6 +1,7 @@
 import { holdings } from '@wontak/api/db/schema/portfolio';
 import { accountOf, valuePortfolio } from '@wontak/rules/weights';
 import { randomUUID } from 'node:crypto';
+import { applyEdit } from '@wontak/api/db/apply-edit';
 import { expect, test } from 'vitest';
 import { HUNDRED_DOLLAR_SYMBOL } from '../../dev/kis/catalog';
 import { stackForFile } from '../support/file-stack';
@@ -140,4 +141,18 @@ test('parallel additions stop at 1,000 rows, and name the limit', async () => {
   const replies = await Promise.all([1, 2, 3].map(() => user.put(newRow(), samsung)));
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
   expect(replies.find(({ status }) => status === 400).body.error.message).toContain('1,000');
+});
+
+test("one user's waiting edits leave the database's connections to everyone else", async () => {
+  const { id: userId } = await stack.signIn();
+  const pool = stack.db.$client;
+  let finish;
+  const slowEdit = new Promise((resolve) => (finish = resolve));
+  const edits = Array.from({ length: 2 * pool.options.max }, () =>
+    applyEdit(stack.db, { userId }, () => slowEdit),
+  );
+  const { status } = await stack.guest.post('/auth/email/start', { email: 'next@example.com' });
+  finish();
+  await Promise.allSettled(edits);
+  expect(status).toBe(200);
 });

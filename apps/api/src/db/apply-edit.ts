@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { createUserQueues } from '../lib/user-queues';
 import type { Database, Queryable } from './connect';
 import { appliedEdits } from './schema/edits';
 import { takeTurn } from './take-turn';
@@ -7,6 +8,9 @@ export interface Editor {
   userId: string;
   editKey?: string;
 }
+
+// An edit that waited for its turn inside the transaction would hold one of the pool's few connections.
+const queuedFor = createUserQueues({ atOnce: 1 });
 
 /**
  * Changes a user's records in one transaction. That user's edits take turns, so limits hold. An edit whose
@@ -17,14 +21,16 @@ export const applyEdit = (
   { userId, editKey }: Editor,
   change: (transaction: Queryable) => Promise<unknown>,
 ) =>
-  db.transaction(async (transaction) => {
-    await takeTurn(transaction, 'edits', userId);
-    if (editKey) {
-      const { rowCount } = await transaction
-        .insert(appliedEdits)
-        .values({ userId, keyHash: hash('sha256', editKey) })
-        .onConflictDoNothing();
-      if (!rowCount) return;
-    }
-    await change(transaction);
-  });
+  queuedFor(userId, () =>
+    db.transaction(async (transaction) => {
+      await takeTurn(transaction, 'edits', userId);
+      if (editKey) {
+        const { rowCount } = await transaction
+          .insert(appliedEdits)
+          .values({ userId, keyHash: hash('sha256', editKey) })
+          .onConflictDoNothing();
+        if (!rowCount) return;
+      }
+      await change(transaction);
+    }),
+  );

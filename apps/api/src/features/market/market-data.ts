@@ -1,5 +1,6 @@
 import type { Core } from '../../core';
 import type { Listing, MarketSources, Statements } from '../../integrations/kis/market-source';
+import { createUserQueues } from '../../lib/user-queues';
 import { createFeedCache, type ReadOptions } from './cache/feed-cache';
 import { waitAtMost } from './cache/flights';
 import { createKrxDays } from './calendar/krx-days';
@@ -12,10 +13,11 @@ import { unknownStock } from './refusals';
 import { createShareHistory } from './share-history';
 import { createStockData } from './stock-data';
 import { createUsStatements } from './us-statements';
-import { createUserQueues } from './user-queues';
 
 /** A feed that hangs must not keep the server from starting. */
 const PREPARE_WAIT_MS = 15_000;
+/** What Stock Detail asks for when it opens. */
+const REQUESTS_PER_USER = 3;
 
 /** All market data, behind one cache. Other features never call the provider themselves. */
 export function createMarketData(core: Core, sources: MarketSources) {
@@ -47,8 +49,8 @@ export function createMarketData(core: Core, sources: MarketSources) {
   }
 
   return {
-    /** Wraps the reads of any request in which the user names the stock. */
-    queuedFor: createUserQueues(),
+    /** All users share one paced feed, so a request in which the user names the stock reads through this. */
+    queuedFor: createUserQueues({ atOnce: REQUESTS_PER_USER }),
     calendar,
     stock,
     requireStock,
