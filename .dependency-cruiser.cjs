@@ -51,6 +51,11 @@ module.exports = {
       to: { path: '^apps/api/src/features/' },
     },
     {
+      name: 'api-lib-knows-nothing-of-the-api',
+      from: { path: '^apps/api/src/lib/' },
+      to: { path: '^apps/api/src/', pathNot: '^apps/api/src/lib/' },
+    },
+    {
       name: 'kit-and-lib-know-no-screen',
       from: { path: '^apps/mobile/(components/ui|lib|constants)/' },
       to: { path: '^apps/mobile/(app|components)/', pathNot: '^apps/mobile/components/ui/' },

@@ -1,8 +1,8 @@
 import type { Core } from '../../core';
 import type { Listing, MarketSources, Statements } from '../../integrations/kis/market-source';
 import { createUserQueues } from '../../lib/user-queues';
+import { waitAtMost } from '../../lib/wait-at-most';
 import { createFeedCache, type ReadOptions } from './cache/feed-cache';
-import { waitAtMost } from './cache/flights';
 import { createKrxDays } from './calendar/krx-days';
 import { createTradingCalendar } from './calendar/trading-calendar';
 import { createLevels } from './levels';

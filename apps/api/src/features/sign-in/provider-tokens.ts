@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { providerTokens } from '../../db/schema/sign-in';
+import { waitAtMost } from '../../lib/wait-at-most';
 import type { Secrets } from '../../secrets';
-import { waitAtMost } from '../market/cache/flights';
 import { requireProvider, type ProviderDeps } from './providers';
 
 const LONGEST_WAIT_MS = 3000;

@@ -2,7 +2,7 @@ import type { Stock } from '@wontak/contracts/market';
 import type { Core } from '../../../core';
 import { Refusal } from '../../../http/refusal';
 import type { KeyFigures, Listing } from '../../../integrations/kis/market-source';
-import { waitAtMost } from '../../market/cache/flights';
+import { waitAtMost } from '../../../lib/wait-at-most';
 import type { MarketData } from '../../market/market-data';
 import { toStock } from '../../market/to-stock';
 import { currentBars } from './current-bars';

@@ -2,10 +2,11 @@ import { MINUTE_MS } from '@wontak/rules/seoul';
 import pLimit from 'p-limit';
 import type { Core } from '../../../core';
 import type { MarketSource, MarketSources } from '../../../integrations/kis/market-source';
+import { waitAtMost } from '../../../lib/wait-at-most';
 import { marketUnavailable } from '../refusals';
 import { createBackOff } from './back-off';
 import { createEntryStore, type Entry } from './entry-store';
-import { createFlights, waitAtMost } from './flights';
+import { createFlights } from './flights';
 
 const USER_WAIT_MS = 1500;
 /** With no last value to fall back on. The app gives up after 15 seconds. */
