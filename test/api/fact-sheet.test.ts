@@ -2,17 +2,17 @@ import { buildStockSheet } from '@wontak/api/features/conversations/sheet/stock-
 import { readCalls } from '@wontak/api/integrations/kis/client/read-calls';
 import { findFact } from '@wontak/rules/facts';
 import { MINUTE_MS } from '@wontak/rules/seoul';
-import { emptySnapshot } from '@wontak/rules/weights';
 import { afterEach, describe, expect, it } from 'vitest';
 import { HALTED_SYMBOL } from '../../dev/kis/catalog';
 import { stackForFile } from '../support/file-stack';
+import { samplePortfolios } from '../support/sample-portfolios';
 
 // 10:00 in Seoul.
 const { api, clock, standIns } = await stackForFile({ startAt: new Date('2027-01-07T01:00:00Z') });
 const { kis } = standIns;
 const NOT_RETRIED = { code: 'OPSQ0002' };
 
-const sheetOf = (symbol) => buildStockSheet(api.services, { symbol, portfolio: emptySnapshot(clock.now()) });
+const sheetOf = (symbol) => buildStockSheet(api.services, { symbol, portfolio: samplePortfolios.empty });
 
 afterEach(() => kis.heal());
 

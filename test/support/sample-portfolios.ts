@@ -1,4 +1,4 @@
-import { emptySnapshot, toSnapshot } from '@wontak/rules/weights';
+import { toSnapshot } from '@wontak/rules/weights';
 import { sampleNow } from './sample-evidence';
 
 const krx = { market: 'KRX', currency: 'KRW' } as const;
@@ -26,7 +26,10 @@ const prices = new Map(
 );
 
 export const samplePortfolios = {
-  empty: emptySnapshot(sampleNow),
+  empty: toSnapshot(
+    { holdings: [], cash: { krw: '0', usd: '0' }, prices: new Map(), usdKrw: null },
+    sampleNow,
+  ),
   spread: toSnapshot(
     {
       holdings: [{ ...samsung, quantity: '35', avgCost: '68200' }, ...others],

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { mergeLots, sumDecimals } from './money';
 import { lotAfterSplit } from './splits';
-import { emptySnapshot, toSnapshot, valuePortfolio } from './weights';
+import { toSnapshot, valuePortfolio } from './weights';
 
 const now = new Date('2027-01-07T05:00:00Z');
 const lotIn =
@@ -155,7 +155,11 @@ describe('the snapshot for a conversation', () => {
   });
 
   it('A newcomer has no positions and no cash share', () => {
-    expect(PortfolioSnapshot.parse(emptySnapshot(now))).toMatchObject({
+    expect(
+      PortfolioSnapshot.parse(
+        toSnapshot({ holdings: [], cash: { krw: '0', usd: '0' }, prices: new Map(), usdKrw: null }, now),
+      ),
+    ).toMatchObject({
       totalKrw: 0,
       cash: { weight: null },
       positions: [],

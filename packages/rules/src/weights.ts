@@ -186,9 +186,6 @@ export function toSnapshot(account: Account<DescribedLot>, now: Date): Portfolio
   };
 }
 
-export const emptySnapshot = (now: Date) =>
-  toSnapshot({ holdings: [], cash: { krw: '0', usd: '0' }, prices: new Map(), usdKrw: null }, now);
-
 export const accountOf = <Holding extends HeldLot>({
   holdings,
   cash,

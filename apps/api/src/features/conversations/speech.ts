@@ -38,7 +38,7 @@ export const callModel = ({ model, tally, signal }: Voice, prompt: Prompt) =>
     },
   });
 
-export interface Listener {
+interface SentenceListener {
   onSentence(sentence: CitedText): void;
   /** The sentences so far are void, and a new reply follows. */
   onRestart(): void;
@@ -48,7 +48,7 @@ export interface Listener {
 export async function speak(
   voice: Voice,
   promptFor: (retry: boolean) => Prompt,
-  { onSentence, onRestart }: Listener,
+  { onSentence, onRestart }: SentenceListener,
   usable = (reply: GatedText) => reply.text !== '',
 ): Promise<GatedText> {
   for (const retry of [false, true]) {

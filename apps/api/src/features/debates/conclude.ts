@@ -12,6 +12,13 @@ const MAX_CONDITIONS = 3;
 
 // The message of each UnusableReply here is what the model is told in the repair.
 
+const faultWords = {
+  figure: 'has a figure that is not on the fact sheet under that name',
+  advice: 'reads as advice',
+  language: "is not in the reader's language",
+  empty: 'is empty',
+};
+
 function parseReply(raw: string) {
   try {
     return ConclusionReply.parse(readJsonReply(raw));
@@ -65,13 +72,6 @@ function readVerdictReply({ gate, tally }: Voice, raw: string, menu: Condition[]
     wordedCondition: worded && !worded.fault ? worded.cited.text : null,
   };
 }
-
-const faultWords = {
-  figure: 'has a figure that is not on the fact sheet under that name',
-  advice: 'reads as advice',
-  language: "is not in the reader's language",
-  empty: 'is empty',
-};
 
 /** One structured call, repaired once. A judgment is never defaulted. */
 export async function conclude(voice: Voice, briefing: Briefing, turns: Turn[], menu: Condition[]) {

@@ -1,17 +1,15 @@
 import type { Language } from '@wontak/contracts/common';
 import type { PortfolioSnapshot } from '@wontak/contracts/portfolio-snapshot';
-import type { Core } from '../../core';
 import type { Model } from '../../integrations/model/model';
 import { readLastDebate } from '../conversations/conclusions';
 import type { Briefing } from '../conversations/prompts/briefing';
 import type { Runs } from '../conversations/runs/runs';
 import { buildStockSheet } from '../conversations/sheet/stock-sheet';
-import type { MarketData } from '../market/market-data';
+import type { MarketDeps } from '../market/market-data';
 import { requireAllowance } from '../membership/usage';
 import { readPrechat } from './prechat-store';
 
-export interface DebateDeps extends Core {
-  market: MarketData;
+export interface DebateDeps extends MarketDeps {
   model: Model;
   runs: Runs;
   portfolioOf(userId: string): Promise<PortfolioSnapshot>;
