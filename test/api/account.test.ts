@@ -168,7 +168,8 @@ describe('deletion', () => {
       user.patch('/me', { displayName: 'late' }),
       debate(user),
     ];
-    await eventually(waitingForLocks).toBe(1 + overtaken.length);
+    // The second of the two edits waits behind the first, outside the database.
+    await eventually(waitingForLocks).toBe(overtaken.length);
     await holder.query('commit');
 
     expect((await deletion).status).toBe(204);
