@@ -1,10 +1,12 @@
 import type { Dossier } from '../dossier';
 import { readSection, type SectionTask } from '../read-prompt';
-import { cash, concentration, currency, sectors } from './account';
+import { concentration, sectors } from './account';
 import { earnings } from './earnings';
 import { writeFactors } from './factors';
 import { briefOf, writeBeats } from './line';
-import { peers, performance, valuation } from './price';
+import { cash, currency } from './money';
+import { peers } from './peers';
+import { performance, valuation } from './price';
 import { risks } from './risks';
 import { portfolioSummary, stockSummary } from './summaries';
 
