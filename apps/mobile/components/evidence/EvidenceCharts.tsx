@@ -1,9 +1,10 @@
 import type { Currency } from '@wontak/contracts/common';
 import type { Condition } from '@wontak/contracts/conditions';
 import type { FactSheet } from '@wontak/contracts/facts';
+import { pointsIn } from '@wontak/rules/chart-range';
 import { formatMoney } from '@wontak/rules/format-number';
-import { addMonths } from '@wontak/rules/seoul';
 import { useState } from 'react';
+import { useChartText } from '@/components/charts/text';
 import { useLanguage } from '@/lib/text/i18n';
 import { EarningsChart } from '../charts/EarningsChart';
 import { LineChart } from '../charts/LineChart';
@@ -12,8 +13,7 @@ import { Column } from '../ui/Flex';
 import { Segmented } from '../ui/Segmented';
 import { useEvidenceText } from './text';
 
-const monthsIn = { oneMonth: 1, threeMonths: 3, all: null };
-type Range = keyof typeof monthsIn;
+const ranges = ['1m', '3m', 'all'] as const;
 
 interface ChartCardProps {
   sheet: FactSheet;
@@ -25,19 +25,18 @@ export function PriceCard({
   currency,
   conditions,
 }: ChartCardProps & { conditions: Condition[] }) {
-  const t = useEvidenceText();
+  const t = useChartText();
+  const evidence = useEvidenceText();
   const language = useLanguage();
-  const [range, setRange] = useState<Range>('all');
-  const newest = closes.at(-1);
-  if (!newest || closes.length < 2) return null;
-  const months = monthsIn[range];
-  const from = months ? addMonths(newest.date, -months) : '';
+  const [range, setRange] = useState<(typeof ranges)[number]>('all');
+  if (closes.length < 2) return null;
+
   const money = (value: number) => formatMoney(value, currency, language);
   return (
     <Card gap={6}>
       <LineChart
-        label={t('priceChart')}
-        points={closes.filter(({ date }) => date >= from)}
+        label={evidence('priceChart')}
+        points={range === 'all' ? closes : pointsIn(range, closes)}
         formatValue={money}
         levels={conditions
           .filter(({ metric }) => metric === 'close')
@@ -46,7 +45,7 @@ export function PriceCard({
       <Segmented
         spread
         label={t('range')}
-        options={(Object.keys(monthsIn) as Range[]).map((value) => ({ value, label: t(value) }))}
+        options={ranges.map((value) => ({ value, label: t(value) }))}
         value={range}
         onChange={setRange}
       />
@@ -55,7 +54,7 @@ export function PriceCard({
 }
 
 export function EarningsByPeriod({ sheet, currency }: ChartCardProps) {
-  const t = useEvidenceText();
+  const t = useChartText();
   const periods = { quarter: sheet.quarters, year: sheet.years };
   const kinds = (['quarter', 'year'] as const).filter((kind) => periods[kind].length > 0);
   const [kind, setKind] = useState(kinds[0]);

@@ -9,11 +9,4 @@ export const useEvidenceText = defineText('evidence', {
   gaps: { ko: '빠진 자료', en: 'Missing data' },
   headlines: { ko: '최근 뉴스', en: 'Recent headlines' },
   priceChart: { ko: '종가 차트', en: 'Closing prices' },
-  range: { ko: '기간', en: 'Range' },
-  oneMonth: { ko: '1개월', en: '1M' },
-  threeMonths: { ko: '3개월', en: '3M' },
-  all: { ko: '전체', en: 'All' },
-  level: { ko: '판단 기준 {{price}}', en: 'Wrong past {{price}}' },
-  quarter: { ko: '분기', en: 'Quarterly' },
-  year: { ko: '연간', en: 'Yearly' },
 });

@@ -1,5 +1,6 @@
 import type { Message } from '@wontak/contracts/conversations';
 import type { Stock } from '@wontak/contracts/market';
+import { isFund } from '@wontak/rules/stock-kind';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
 import { Button } from '../ui/Button';
@@ -18,7 +19,7 @@ interface StartersProps {
 /** Questions to begin with, less those already asked. */
 export function Starters({ stock, messages, disabled, onAsk }: StartersProps) {
   const t = usePrechatText();
-  const questions = (['etf', 'etn', 'fund'].includes(stock.kind) ? aboutFund : aboutCompany)
+  const questions = (isFund(stock) ? aboutFund : aboutCompany)
     .map((key) => t(key))
     .filter((question) => !messages.some(({ text }) => text === question));
   if (!questions.length) return null;

@@ -5,6 +5,7 @@ import { formatDay } from '@wontak/rules/format-date';
 import { formatMoney } from '@wontak/rules/format-number';
 import { MINUTE_MS } from '@wontak/rules/seoul';
 import { useState, type ReactNode } from 'react';
+import { useChartText } from '@/components/charts/text';
 import { closesQuery } from '@/lib/queries/stock-detail';
 import { usePolling } from '@/lib/store/use-polling';
 import { useCommonText } from '@/lib/text/common-text';
@@ -44,6 +45,7 @@ export function ChartCard({
   debates: ConversationSummary[];
 }) {
   const t = useDetailText();
+  const chartText = useChartText();
   const evidence = useEvidenceText();
   const common = useCommonText();
   const language = useLanguage();
@@ -83,7 +85,7 @@ export function ChartCard({
         formatValue={money}
         levels={openPriceLevels(debates.flatMap(({ conditions }) => conditions)).map((value) => ({
           value,
-          label: evidence('level', { price: money(value) }),
+          label: chartText('level', { price: money(value) }),
         }))}
       />
     );
@@ -94,8 +96,8 @@ export function ChartCard({
       {chart()}
       <Segmented
         spread
-        label={evidence('range')}
-        options={chartRanges.map((value) => ({ value, label: t(value) }))}
+        label={chartText('range')}
+        options={chartRanges.map((value) => ({ value, label: chartText(value) }))}
         value={range}
         onChange={setRange}
       />

@@ -2,11 +2,6 @@ import { defineText } from '@/lib/text/define-text';
 
 export const useDetailText = defineText('stock-detail', {
   debate: { ko: '토론하기', en: 'Debate' },
-  '1w': { ko: '1주', en: '1W' },
-  '1m': { ko: '1개월', en: '1M' },
-  '3m': { ko: '3개월', en: '3M' },
-  '1y': { ko: '1년', en: '1Y' },
-  '3y': { ko: '3년', en: '3Y' },
   since: { ko: '{{day}}부터', en: 'Since {{day}}' },
   noPrice: { ko: '지금은 시세를 받을 수 없어요', en: 'The price is unavailable right now' },
   noChart: { ko: '차트를 불러오지 못했어요.', en: 'The chart could not be loaded.' },

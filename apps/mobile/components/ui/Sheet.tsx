@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
 import { useCommonText } from '@/lib/text/common-text';
 import { themedStyles } from '@/lib/theme';
 import { Row } from './Flex';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useEntrance } from './use-entrance';
 import { useFieldInView } from './use-field-in-view';
 import { useIsWide } from './use-is-wide';
-import { useSheetTurn } from './use-sheet-turn';
 
 export interface SheetProps {
   open: boolean;
@@ -23,23 +23,12 @@ export interface SheetProps {
 }
 
 /** Rises from the bottom on a phone, and is a centred dialog on a wide screen. */
-export function Sheet({ open, ...sheet }: SheetProps) {
-  return open ? <OpenSheet {...sheet} /> : null;
-}
-
-function OpenSheet({ onShow, ...panel }: Omit<SheetProps, 'open'>) {
-  if (!useSheetTurn()) return null;
+export function Sheet({ open, onShow, ...panel }: SheetProps) {
+  if (!open) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={panel.title}
-      onShow={onShow}
-      onRequestClose={panel.onClose}
-    >
+    <Overlay transparent aria-label={panel.title} onShow={onShow} onRequestClose={panel.onClose}>
       <SheetPanel {...panel} />
-    </Modal>
+    </Overlay>
   );
 }
 

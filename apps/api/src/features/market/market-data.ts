@@ -1,3 +1,4 @@
+import { isFund } from '@wontak/rules/stock-kind';
 import type { Core } from '../../core';
 import type { Listing, MarketSources, Statements } from '../../integrations/kis/market-source';
 import { createUserQueues } from '../../lib/user-queues';
@@ -75,7 +76,7 @@ export function createMarketData(core: Core, sources: MarketSources) {
     exchangeRate: levels.exchangeRate,
     latestRate: levels.latestRate,
     async statements(listing: Listing, options?: ReadOptions): Promise<Statements | null> {
-      if (['etf', 'etn', 'fund'].includes(listing.kind)) return null;
+      if (isFund(listing)) return null;
       const symbol = commonShareSymbol(listing);
       if (listing.market === 'US') return usStatements.read(symbol);
       return krxStatements((await stock(symbol)) ?? listing, options);
