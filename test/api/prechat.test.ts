@@ -107,6 +107,21 @@ test('hanging up before any answer stops the model and gives the question back',
   await eventually(() => askedToday(user)).toBe(0);
 });
 
+test('hanging up again and again buys no endless model calls', async () => {
+  const user = await stack.signIn();
+  let connection;
+  model.intercept(() => {
+    connection.abort();
+    return { stall: true };
+  });
+  for (let call = 0; call < 12; call++) {
+    connection = new AbortController();
+    await expect(ask(user, '요즘 어때요?', {}, { signal: connection.signal })).rejects.toThrow();
+    await eventually(() => model.calls[call].aborted).toBe(true);
+  }
+  await eventually(() => askedToday(user)).toBe(2);
+});
+
 test('a blank or overlong question is refused', async () => {
   const user = await stack.signIn();
   expect((await ask(user, ' \n')).status).toBe(400);

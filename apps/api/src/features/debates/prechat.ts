@@ -1,6 +1,8 @@
 import type { CitedText } from '@wontak/contracts/citations';
 import type { PrechatEvent } from '@wontak/contracts/debates';
+import { DAY_MS } from '@wontak/rules/seoul';
 import type { EventSink } from '../../http/event-stream';
+import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
 import { createBubble } from '../conversations/bubble';
 import type { GatedText } from '../conversations/gate/gate';
 import { newMessage, storeMessages } from '../conversations/messages';
@@ -13,6 +15,15 @@ import { gateFor } from './gate-for';
 import { mergeSheets } from './prechat-sheet';
 import { addTally, storeQuestion } from './prechat-store';
 import { prepareBriefing, type DebateDeps, type StockRequest } from './prepare';
+
+/** A dropped connection should cost no question, but each one has cost a model call. */
+const freeHangUps: RateLimit = { name: 'pre-chat hang-ups', max: 10, windowMs: DAY_MS };
+
+const isFreeHangUp = (deps: DebateDeps, userId: string) =>
+  enforceRateLimit(deps, freeHangUps, userId).then(
+    () => true,
+    () => false,
+  );
 
 /** What passes the gate, then the fixed words when an order was asked for or withheld. */
 async function answer(
@@ -70,8 +81,8 @@ export async function beginAnswer(deps: DebateDeps, request: StockRequest & { te
     } catch (error) {
       if (!signal.aborted) report(error);
       // Hanging up on an answer must not make it free.
-      if (!(signal.aborted && answerBegan))
-        await refundAllowance(db, userId, 'prechat', askedAt).catch(report);
+      const isFree = !signal.aborted || (!answerBegan && (await isFreeHangUp(deps, userId)));
+      if (isFree) await refundAllowance(db, userId, 'prechat', askedAt).catch(report);
       last = { type: 'failed', code: failureCodeOf(error) };
     }
     await addTally(db, id, tally).catch(report);
