@@ -23,7 +23,9 @@ export async function startInbox(onMail?: (mail: ReceivedMail) => void) {
     closeTimeout: 100,
     onConnect: (_session, answer) => answer(down ? new Error('Service not available') : null),
     async onData(stream, session, answer) {
-      const { subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
+      const whole = await buffer(stream).catch(answer);
+      if (!whole) return;
+      const { subject = '', text = '' } = await PostalMime.parse(whole);
       for (const { address } of session.envelope.rcptTo) {
         const mail = { to: address.toLowerCase(), subject, text };
         mails.push(mail);

@@ -1,4 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
 export type Log = Logger;
@@ -10,7 +11,12 @@ const MESSAGE_LENGTH = 400;
 function describeError(thrown: unknown): object {
   const error = thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
   if (!(error instanceof Error)) return { message: String(error) };
-  const message = error.message.slice(0, MESSAGE_LENGTH);
+  // PostgreSQL quotes a value that it cannot read.
+  const quotesValue = error instanceof pg.DatabaseError && error.code?.startsWith('22');
+  const message = (quotesValue ? error.message.replace(/".*"/s, '…') : error.message).slice(
+    0,
+    MESSAGE_LENGTH,
+  );
   return {
     type: error.name,
     code: 'code' in error ? error.code : undefined,

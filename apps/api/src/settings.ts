@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ProviderSettings } from './integrations/oidc/provider-settings';
 
 const address = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ''));
-const wholeNumber = (fallback: number) => z.coerce.number().int().min(0).default(fallback);
+const wholeNumber = (fallback: number, least = 0) => z.coerce.number().int().min(least).default(fallback);
 const commaList = z.string().transform((list) =>
   list
     .split(',')
@@ -20,7 +20,7 @@ const ModelSettings = z.object({
   MODEL_REASONING_TOKENS: wholeNumber(0),
 });
 
-const Settings = z.object({
+export const Settings = z.object({
   PORT: wholeNumber(8787),
   /** Where users reach this server. The web version is served from it. */
   PUBLIC_URL: address,
@@ -35,7 +35,8 @@ const Settings = z.object({
   PROXY_HOPS: wholeNumber(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  DATABASE_POOL_SIZE: wholeNumber(10),
+  /** The scheduler keeps one connection to itself. */
+  DATABASE_POOL_SIZE: wholeNumber(10, 2),
   /** Off for an instance that should only answer requests. */
   RUN_JOBS: z.stringbool().default(true),
   HASH_SECRET: z.string().min(32),
@@ -85,7 +86,7 @@ function read<Shape>(schema: z.ZodType<Shape>, environment: Environment, prefix 
   const given = Object.fromEntries(
     Object.entries(withoutBlanks(environment))
       .filter(([name]) => name.startsWith(prefix))
-      .map(([name, value]) => [name.slice(prefix.length), value]),
+      .map(([name, value]) => [name.slice(prefix.length), value?.trim()]),
   );
   const parsed = schema.safeParse(given);
   if (parsed.success) return parsed.data;

@@ -29,9 +29,11 @@ export async function startApi(settings: Settings, handedIn: HandedIn) {
     jobs,
     async stop(graceMs = 0) {
       stopping.abort();
-      // The port stays open while runs finish, since their receipts have yet to come in.
-      await services.runs.drain(graceMs);
-      await Promise.all([server.close(Math.min(graceMs, LAST_REPLIES_MS)), scheduler?.stop()]);
+      await Promise.all([
+        // The port stays open while runs finish, since their receipts have yet to come in.
+        services.runs.drain(graceMs).then(() => server.close(Math.min(graceMs, LAST_REPLIES_MS))),
+        scheduler?.stop(),
+      ]);
       await services.close();
     },
   };

@@ -2,10 +2,11 @@ import { limits } from '@wontak/contracts/limits';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import type { Core } from '../core';
+import { isOutage } from '../db/outage';
 import { wasDeleted } from '../features/account/deletion';
 import { findSession } from '../features/sign-in/sessions';
 import { describeCaller, guardAccess } from './caller';
-import { notFound, serverFault, signedOut } from './common-refusals';
+import { notFound, serverFault, signedOut, unavailable } from './common-refusals';
 import type { CallerVariables, Endpoint, Session } from './endpoint';
 import { healthChecks } from './health';
 import { limitBody } from './limit-body';
@@ -16,6 +17,10 @@ import { webVersion } from './web-version';
 
 async function refusalFor({ db, log }: Core, error: Error, session?: Session) {
   if (error instanceof Refusal) return error;
+  if (isOutage(error)) {
+    log.error({ error }, 'database unavailable');
+    return unavailable();
+  }
   // A request that was let in just before its account was deleted then fails on a foreign key.
   if (session && (await wasDeleted(db, session.userId).catch(() => false))) return signedOut();
   log.error({ error }, 'request failed');

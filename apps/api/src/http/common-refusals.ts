@@ -16,8 +16,8 @@ export const notFound = defineRefusal(404, 'not_found', {
 });
 
 export const notJson = defineRefusal(400, 'invalid', {
-  ko: '요청 본문이 올바른 JSON이 아니에요.',
-  en: 'The request body is not valid JSON.',
+  ko: '요청 본문이 올바른 UTF-8 JSON이 아니에요.',
+  en: 'The request body is not valid JSON in UTF-8.',
 });
 
 const size = (bytes: number) => (bytes >= 2 ** 20 ? `${bytes / 2 ** 20} MB` : `${bytes / 2 ** 10} kB`);
@@ -30,4 +30,9 @@ export const tooLarge = defineRefusal<{ maxBytes: number }>(413, 'too_large', {
 export const serverFault = defineRefusal(500, 'internal', {
   ko: '서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
   en: 'Something went wrong on our side. Please try again shortly.',
+});
+
+export const unavailable = defineRefusal(503, 'unavailable', {
+  ko: '지금은 서비스를 잠시 이용할 수 없어요. 저장된 내용은 그대로 있으니 잠시 후 다시 시도해 주세요.',
+  en: 'Wontak is briefly unavailable. What you saved is safe. Please try again shortly.',
 });

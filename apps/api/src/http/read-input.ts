@@ -1,31 +1,24 @@
 import type { ParsedInput, Route } from '@wontak/contracts/route';
 import type { HonoRequest } from 'hono';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { notJson } from './common-refusals';
-import { Refusal } from './refusal';
-
-const issueWords = { ko: z.locales.ko().localeError, en: z.locales.en().localeError };
+import { invalidInput } from './invalid-input';
 
 function parse(schema: z.ZodType, given: unknown) {
-  const parsed = schema.safeParse(given);
-  if (parsed.success) return parsed.data;
-  const field = parsed.error.issues[0]?.path.join('.') ?? '';
-  throw new Refusal(
-    400,
-    'invalid',
-    (language) => {
-      const cause = schema.safeParse(given, { error: issueWords[language] }).error?.issues[0]?.message;
-      return [field, cause].filter(Boolean).join(': ');
-    },
-    { field },
-  );
+  const parsed = schema.safeParse(given, { reportInput: true });
+  const [issue] = parsed.error?.issues ?? [];
+  if (issue) throw invalidInput(issue);
+  return parsed.data;
 }
 
 async function readBody(route: Route, request: HonoRequest): Promise<unknown> {
-  if (route.upload) return new Uint8Array(await request.arrayBuffer());
-  return request.json().catch((error: unknown) => {
-    throw error instanceof SyntaxError ? notJson() : error;
-  });
+  try {
+    const bytes = new Uint8Array(await request.arrayBuffer());
+    return route.upload ? bytes : JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch {
+    // A body that was cut short ends here too, though nobody is left to read the refusal.
+    throw notJson();
+  }
 }
 
 export async function readInput<R extends Route>(route: R, request: HonoRequest) {

@@ -10,14 +10,28 @@ export async function runJobs(jobs: Job[], log: Log) {
   }
 }
 
+/** A tick that finds its job still running is skipped, so that a slow feed cannot pile up sweeps. */
+function taskFor(job: Job, log: Log) {
+  let running = false;
+  return async () => {
+    if (running) return;
+    running = true;
+    await runJobs([job], log);
+    running = false;
+  };
+}
+
 /** Each tick of a job goes to one of the instances that share the database. */
 export const scheduleJobs = ({ db, log }: Core, jobs: Job[]) =>
   run({
     pgPool: db.$client,
-    concurrency: 3,
+    // No job waits for another.
+    concurrency: jobs.length + 1,
+    // Every slot polls, and only for a tick whose notification was lost.
+    pollInterval: 10_000,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => log[level === 'error' ? 'error' : 'debug'](message)),
-    taskList: Object.fromEntries(jobs.map((job) => [job.name, () => runJobs([job], log)])),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, taskFor(job, log)])),
     parsedCronItems: parseCronItems(
       jobs.map(({ name, cron }) => ({
         task: name,

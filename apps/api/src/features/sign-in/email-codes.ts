@@ -7,10 +7,10 @@ import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
 import { signInCodes } from '../../db/schema/sign-in';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
-import type { Mailer } from '../../integrations/smtp/mailer';
+import { refusesAddress, type MailError, type Mailer } from '../../integrations/smtp/mailer';
 import type { Secrets } from '../../secrets';
 import { codeMail } from './code-mail';
-import { deadCode, mailUnavailable, wrongCode } from './refusals';
+import { addressRefused, deadCode, mailUnavailable, wrongCode } from './refusals';
 
 const MAX_ATTEMPTS = 5;
 
@@ -34,10 +34,10 @@ export async function sendCode(deps: Core & { mailer: Mailer }, email: string, l
   const row = { ...hashesOf(secrets, email, code), attempts: 0, expiresAt };
   await db.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.emailHash, set: row });
 
-  await mailer.send({ to: email, ...codeMail[language](code) }).catch((error: { code?: string }) => {
+  await mailer.send({ to: email, ...codeMail[language](code) }).catch((error: MailError) => {
     // A mail server's own message may quote the address.
-    log.error({ code: error.code }, 'sign-in mail was not sent');
-    throw mailUnavailable();
+    log.error({ code: error.code, responseCode: error.responseCode }, 'sign-in mail was not sent');
+    throw refusesAddress(error) ? addressRefused() : mailUnavailable();
   });
 }
 

@@ -11,9 +11,14 @@ export const deadCode = defineRefusal(400, 'code_expired', {
   en: 'That code can no longer be used. Please ask for a new one.',
 });
 
+export const addressRefused = defineRefusal(400, 'address_refused', {
+  ko: '이 주소로는 메일을 보낼 수 없어요. 주소를 확인해 주세요.',
+  en: 'That address cannot receive e-mail. Check it for a typo.',
+});
+
 export const mailUnavailable = defineRefusal(503, 'mail_unavailable', {
-  ko: '메일을 보내지 못했어요. 주소를 확인하고 잠시 후 다시 시도해 주세요.',
-  en: 'We could not send the e-mail. Check the address and try again shortly.',
+  ko: '메일을 보내지 못했어요. 잠시 후 다시 시도해 주세요.',
+  en: 'We could not send the e-mail. Please try again shortly.',
 });
 
 export const unknownInviteCode = defineRefusal(400, 'invite_unknown', {

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import type { Core } from '../../../core';
+import { NOTICE_LOST_CLIENT } from '../../../db/connect';
 import { conversations } from '../../../db/schema/conversations';
 
 const CHANNEL = 'conversation_ended';
@@ -58,7 +59,7 @@ export async function listenForOutcomes({ settings, log }: Core, { onOutcome, on
     // A lost machine closes no socket. The keep-alives tell PostgreSQL so, and the ping tells us.
     await client.query(`
       set application_name = ${pg.escapeLiteral(runner)};
-      set tcp_keepalives_idle = 10; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 3;
+      ${NOTICE_LOST_CLIENT};
       listen ${CHANNEL}`);
     if (client !== current) return;
     timer = setInterval(
