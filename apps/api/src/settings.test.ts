@@ -5,7 +5,7 @@ import { ProviderSettings } from './integrations/oidc/provider-settings';
 import { Settings } from './settings';
 
 const example = readFileSync('.env.example', 'utf8');
-const listed = parseEnv(example.replace(/^# /gm, '').replace(/^(\w+)=$/gm, '$1=""'));
+const listed = parseEnv(example.replace(/^# (?=\w+=)/gm, ''));
 
 test('a copy of .env.example sets nothing', () => {
   expect(parseEnv(example)).toEqual({});

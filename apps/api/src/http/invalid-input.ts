@@ -45,7 +45,6 @@ function bound(side: Words, limit: number | bigint, origin: string): Words {
 }
 
 function explain(issue: Issue): Words | undefined {
-  if (issue.input === undefined || issue.input === '') return missing;
   switch (issue.code) {
     case 'invalid_type':
       return expectations[issue.expected];
@@ -66,8 +65,9 @@ function explain(issue: Issue): Words | undefined {
 }
 
 /** Names the field and what it should hold. It never repeats the value, which may be a key or very long. */
-export function invalidInput(issue: Issue) {
+export function invalidInput(issue: Issue, given: unknown) {
   const field = issue.path.join('.');
-  const words = explain(issue) ?? malformed;
+  const value = issue.path.reduce<unknown>((part, key) => Object(part)[key], given);
+  const words = value === undefined || value === '' ? missing : (explain(issue) ?? malformed);
   return new Refusal(400, 'invalid', (language) => `${field || 'body'}: ${words[language]}`, { field });
 }

@@ -5,9 +5,9 @@ import { notJson } from './common-refusals';
 import { invalidInput } from './invalid-input';
 
 function parse(schema: z.ZodType, given: unknown) {
-  const parsed = schema.safeParse(given, { reportInput: true });
+  const parsed = schema.safeParse(given);
   const [issue] = parsed.error?.issues ?? [];
-  if (issue) throw invalidInput(issue);
+  if (issue) throw invalidInput(issue, given);
   return parsed.data;
 }
 
