@@ -89,7 +89,7 @@ function faultIn(route, { status, text }, language) {
   if (!(language === 'ko' ? /[가-힣]/ : /[a-z] [a-z]/).test(message)) return `not in ${language}`;
 }
 
-test.for(routes)('$method $path stands up to bad input', async (route) => {
+test.concurrent.for(routes)('$method $path stands up to bad input', async (route) => {
   const user = await stack.signIn();
   await Promise.all([subscribe(stack, user, 'premium_monthly'), hold(user)]);
   const valid = await validInput(stack, user, route);

@@ -35,9 +35,13 @@ export async function sendCode(deps: Core & { mailer: Mailer }, email: string, l
   await db.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.emailHash, set: row });
 
   await mailer.send({ to: email, ...codeMail[language](code) }).catch((error: MailError) => {
+    const isTypo = refusesAddress(error);
     // A mail server's own message may quote the address.
-    log.error({ code: error.code, responseCode: error.responseCode }, 'sign-in mail was not sent');
-    throw refusesAddress(error) ? addressRefused() : mailUnavailable();
+    log[isTypo ? 'warn' : 'error'](
+      { code: error.code, responseCode: error.responseCode },
+      'sign-in mail was not sent',
+    );
+    throw isTypo ? addressRefused() : mailUnavailable();
   });
 }
 

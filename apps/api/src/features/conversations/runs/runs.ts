@@ -12,7 +12,7 @@ import { streamRun, type LiveRun, type Work } from './live-run';
 import { createMessageWriter } from './message-writer';
 import { takeReceipt } from './receipt';
 import { insertRun, readOutcomes, type RunRequest } from './run-rows';
-import { listenForOutcomes, type Outcome } from './signals';
+import { listenForOutcomes, RECONNECT_MS, type Outcome } from './signals';
 
 const restarting = defineRefusal(503, 'restarting', {
   ko: '서버를 다시 시작하고 있어요. 잠시 후 다시 시도해 주세요.',
@@ -38,7 +38,9 @@ export async function openRuns(core: Core) {
   const failWhenPossible = (id: string) =>
     pRetry(() => failRunsNow(core, eq(conversations.id, id), 'internal'), {
       retries: Infinity,
-      maxTimeout: 5000,
+      // Before the user's retry replaces it, which would count as abandoning it.
+      minTimeout: RECONNECT_MS,
+      factor: 1,
       signal: closed.signal,
     }).catch((error: unknown) => core.log.warn({ error, conversationId: id }, 'left to the sweep'));
 

@@ -6,7 +6,7 @@ import { gatherEvidence, type SheetDeps } from './gather';
 
 interface SheetRequest {
   symbol: string;
-  portfolio: PortfolioSnapshot;
+  portfolio: PortfolioSnapshot | Promise<PortfolioSnapshot>;
   previous?: PreviousDebate;
 }
 
@@ -16,5 +16,5 @@ export async function buildStockSheet(
   { symbol, portfolio, previous }: SheetRequest,
 ): Promise<StockSheet> {
   const evidence = await gatherEvidence(deps, symbol);
-  return computeSheet(evidence, { now: deps.clock.now(), portfolio, previous });
+  return computeSheet(evidence, { portfolio: await portfolio, now: deps.clock.now(), previous });
 }
