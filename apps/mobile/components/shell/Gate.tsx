@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams, useSegments, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, useLocalSearchParams, useSegments, useUnstableGlobalHref, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { meQuery } from '@/lib/queries/account';
 import { useAppSelector } from '@/lib/store/hooks';
@@ -45,5 +45,5 @@ export function EntryGate({ step, children }: { step: EntryStep; children: React
   const params = useLocalSearchParams();
   const next = isOwnAddress(params.next) ? params.next : '/';
   if (due === step || due === 'unknown') return children;
-  return due === 'none' ? <Redirect href={next} /> : <RedirectToStep step={due} next={next} />;
+  return due === 'none' ? <Redirect href={next as Href} /> : <RedirectToStep step={due} next={next} />;
 }

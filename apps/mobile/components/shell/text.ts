@@ -14,7 +14,7 @@ export const useShellText = defineText('shell', {
   },
   outdated: { ko: '새로 고침이 필요해요', en: 'Wontak needs to reload' },
   outdatedHelp: {
-    ko: '그 사이 새 버전이 나온 것 같아요. 저장된 기록은 그대로 있어요.',
+    ko: '그사이 새 버전이 나온 것 같아요. 저장된 기록은 그대로 있어요.',
     en: 'A new version seems to be out. Everything you saved is still there.',
   },
   reload: { ko: '새로 고침', en: 'Reload' },
