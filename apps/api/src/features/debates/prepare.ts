@@ -1,11 +1,11 @@
 import type { Language } from '@wontak/contracts/common';
 import type { PortfolioSnapshot } from '@wontak/contracts/portfolio-snapshot';
 import type { Model } from '../../integrations/model/model';
+import { waitAtMost } from '../../lib/wait-at-most';
 import { readLastDebate } from '../conversations/conclusions';
 import type { Briefing } from '../conversations/prompts/briefing';
 import type { Runs } from '../conversations/runs/runs';
 import { buildStockSheet } from '../conversations/sheet/stock-sheet';
-import { waitAtMost } from '../market/cache/flights';
 import type { MarketDeps } from '../market/market-data';
 import { requireAllowance } from '../membership/usage';
 import { readPrechat } from './prechat-store';
