@@ -2,13 +2,15 @@ import { limits } from '@wontak/contracts/limits';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { blankImage, screenshot } from '../photo/screenshot';
 import { stackForFile } from '../support/file-stack';
 
 const stack = await stackForFile();
 const holdingsOf = async (user) => (await user.get('/portfolio')).body.holdings;
 const confirm = (user, ...rows) => user.post('/holdings/photo/confirm', { rows });
+const refusalCodeFor = async (user) =>
+  (await user.post('/holdings/photo', Buffer.from('x'))).body.error?.code;
 const samsung = (fields = {}) => ({
   id: randomUUID(),
   symbol: '005930',
@@ -71,10 +73,23 @@ test('what cannot be read is refused with its cause', async () => {
 
 test('one user sends at most 60 images an hour', async () => {
   const [user, other] = [await stack.signIn(), await stack.signIn()];
-  const send = async (sender) => (await sender.post('/holdings/photo', Buffer.from('x'))).status;
-  const statuses = await Promise.all(Array.from({ length: 61 }, () => send(user)));
-  expect(statuses.filter((status) => status === 429)).toHaveLength(1);
-  expect(await send(other)).toBe(400);
+  const codes = await Promise.all(Array.from({ length: 61 }, () => refusalCodeFor(user)));
+  expect(codes.filter((code) => code === 'rate_limited')).toHaveLength(1);
+  expect(await refusalCodeFor(other)).toBe('not_image');
+});
+
+test("a user's third image is refused while two are under way", async () => {
+  const user = await stack.signIn();
+  let finish;
+  const read = vi
+    .spyOn(stack.api.services.ocr, 'read')
+    .mockReturnValue(new Promise((resolve) => (finish = resolve)));
+  onTestFinished(() => read.mockRestore());
+  const sent = [1, 2, 3].map(() => refusalCodeFor(user));
+  expect(await Promise.race(sent)).toBe('reader_busy');
+  finish([]);
+  await Promise.all(sent);
+  expect(await refusalCodeFor(user)).toBeUndefined();
 });
 
 test('reviewed rows are saved together or not at all', async () => {
