@@ -55,3 +55,19 @@ test("another account's receipt is offered once, and restoring says why it is re
   expect(screen.getByText('It belongs to another account.')).toBeOnTheScreen();
   expect(onTierCard('Free')).toBeOnTheScreen();
 });
+
+test("the trial's question takes the paywall's place, and a yes leads on to the picker", async () => {
+  const backend = createMemoryBackend();
+  const { user } = backend.records;
+  Object.assign(user, { points: 300, usage: { ...user.usage, debates: 3 } });
+  await openApp('/', { backend });
+  await press('New debate');
+  await press(/Try Pro/);
+  expect(screen.queryByText('No debates left this month')).toBeNull();
+
+  await press('Cancel');
+  await press(/Try Pro/);
+  await press('Spend 300 P');
+  expect(screen.getByText('Pick a stock')).toBeOnTheScreen();
+  expect(screen.queryByText(/No debates left|for your points/)).toBeNull();
+});

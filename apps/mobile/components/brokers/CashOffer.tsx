@@ -3,6 +3,7 @@ import type { Cash } from '@wontak/contracts/portfolio';
 import { combinedCash } from '@wontak/rules/brokers';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { OfferCard } from '@/components/portfolio/OfferCard';
 import { editCash } from '@/lib/queries/portfolio';
 import { useLanguage } from '@/lib/text/i18n';
 import { FigureLine } from '../portfolio/FigureLine';
@@ -11,7 +12,6 @@ import { Column } from '../ui/Flex';
 import { pageStyles } from '../ui/Screen';
 import { useSave } from '../ui/use-save';
 import { cashInWords } from './cash-in-words';
-import { OfferCard } from './OfferCard';
 import { useOfferText } from './text';
 
 export function CashOffer({ links, cash }: { links: BrokerLink[]; cash: Cash }) {

@@ -3,6 +3,7 @@ import { repeatsOf } from '@wontak/rules/brokers';
 import { formatAmount } from '@wontak/rules/format-amount';
 import { stockName } from '@wontak/rules/stock-name';
 import { useState } from 'react';
+import { OfferCard } from '@/components/portfolio/OfferCard';
 import { removeRepeatsMutation } from '@/lib/queries/brokers';
 import { useFailureMessage } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
@@ -14,7 +15,6 @@ import { ListRow } from '../ui/ListRow';
 import { OnlineButton } from '../ui/OnlineButton';
 import { pageStyles } from '../ui/Screen';
 import { showToast } from '../ui/Toasts';
-import { OfferCard } from './OfferCard';
 import { useOfferText } from './text';
 
 export function RepeatsOffer({ linkId, holdings }: { linkId: string; holdings: Holding[] }) {

@@ -3,15 +3,13 @@ import type { SplitOffer } from '@wontak/contracts/splits';
 import { formatAmount } from '@wontak/rules/format-amount';
 import { formatDay } from '@wontak/rules/format-date';
 import { stockName } from '@wontak/rules/stock-name';
-import { radius } from '@/constants/theme';
+import { StyleSheet } from 'react-native';
+import { OfferCard } from '@/components/portfolio/OfferCard';
 import { answerSplitMutation, splitOffersQuery } from '@/lib/queries/splits';
 import { useOnline } from '@/lib/store/hooks';
 import { useFailureMessage } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
-import { themedStyles } from '@/lib/theme';
-import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { OnlineButton } from '../ui/OnlineButton';
 import { pageStyles } from '../ui/Screen';
@@ -27,27 +25,23 @@ export function SplitOffers({ holdings }: { holdings: Holding[] }) {
       ({ id, quantity, avgCost }) =>
         id === holdingId && quantity === before.quantity && avgCost === before.avgCost,
     );
-  return offers.filter(stands).map((offer) => <OfferCard key={offer.holdingId} offer={offer} />);
+  return offers.filter(stands).map((offer) => <SplitCard key={offer.holdingId} offer={offer} />);
 }
 
-function OfferCard({ offer }: { offer: SplitOffer }) {
+function SplitCard({ offer }: { offer: SplitOffer }) {
   const t = useSplitText();
   const language = useLanguage();
-  const styles = useStyles();
   return (
-    <Card testID="split-offer">
-      <Row gap={12}>
-        <Badge tone="caution" icon="git-branch-outline" />
-        <Column fill>
-          <Text role="heading" weight="semibold" color="heading">
-            {t('title', { stock: stockName(offer, language) })}
-          </Text>
-          <Text variant="small" color="muted">
-            {t(offer.ratio > 1 ? 'more' : 'fewer', { date: formatDay(offer.date, language) })}
-          </Text>
-        </Column>
-      </Row>
-      <Column gap={6} style={styles.changes}>
+    <OfferCard
+      testID="split-offer"
+      tone="caution"
+      icon="git-branch-outline"
+      title={t('title', { stock: stockName(offer, language) })}
+      subtitle={t(offer.ratio > 1 ? 'more' : 'fewer', { date: formatDay(offer.date, language) })}
+      help={t('help')}
+      answers={<Answers holdingId={offer.holdingId} />}
+    >
+      <Column gap={6} style={styles.figures}>
         {(['quantity', 'avgCost'] as const).map((field) => {
           const unit = field === 'quantity' ? 'shares' : offer.currency;
           return (
@@ -65,11 +59,7 @@ function OfferCard({ offer }: { offer: SplitOffer }) {
           );
         })}
       </Column>
-      <Text variant="small" color="muted">
-        {t('help')}
-      </Text>
-      <Answers holdingId={offer.holdingId} />
-    </Card>
+    </OfferCard>
   );
 }
 
@@ -99,6 +89,4 @@ function Answers({ holdingId }: { holdingId: string }) {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  changes: { padding: 12, borderRadius: radius.field, backgroundColor: colors.page },
-}));
+const styles = StyleSheet.create({ figures: { paddingVertical: 12 } });

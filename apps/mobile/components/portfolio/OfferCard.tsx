@@ -6,28 +6,47 @@ import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import type { IconName } from '../ui/Icon';
-import { pageStyles } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
 interface OfferCardProps {
   icon: IconName;
   tone: Tone;
   title: string;
+  subtitle?: string;
   help: string;
   problem?: string;
   answers: ReactNode;
+  testID?: string;
   /** What would change. */
   children: ReactNode;
 }
 
-export function OfferCard({ icon, tone, title, help, problem, answers, children }: OfferCardProps) {
+/** Proposes a change to the portfolio. */
+export function OfferCard({
+  icon,
+  tone,
+  title,
+  subtitle,
+  help,
+  problem,
+  answers,
+  testID,
+  children,
+}: OfferCardProps) {
   return (
-    <Card>
+    <Card testID={testID}>
       <Row gap={12}>
         <Badge icon={icon} tone={tone} />
-        <Text role="heading" weight="semibold" color="heading" style={pageStyles.fill}>
-          {title}
-        </Text>
+        <Column fill>
+          <Text role="heading" weight="semibold" color="heading">
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="small" color="muted">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
       </Row>
       <Text variant="small" color="muted">
         {help}
