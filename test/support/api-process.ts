@@ -2,11 +2,13 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
+const FROM_SOURCE = ['--import', 'tsx', 'apps/api/src/main.ts'];
+
 /** The production entry as a process of its own, on a stack's database and stand-ins. It keeps real time. */
-export async function startApiProcess(stack, settings = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/api/src/main.ts'], {
+export async function startApiProcess(stack, settings = {}, nodeArguments = FROM_SOURCE) {
+  const child = spawn(process.execPath, nodeArguments, {
     env: { PATH: process.env.PATH, ...stack.environment, PORT: '0', LOG_LEVEL: 'info', ...settings },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });
   const exited = once(child, 'exit');
   const port = await new Promise((resolve, reject) => {
@@ -16,7 +18,7 @@ export async function startApiProcess(stack, settings = {}) {
     exited.then(() => reject(new Error('The API process ended before it listened')));
   });
   return {
-    pid: child.pid,
+    child,
     apiUrl: `http://127.0.0.1:${port}/v1`,
     async kill(signal = 'SIGKILL') {
       child.kill(signal);
