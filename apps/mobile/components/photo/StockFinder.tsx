@@ -1,10 +1,10 @@
 import type { KnownStock } from '@wontak/rules/known-stocks';
-import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useCommonText } from '@/lib/text/common-text';
 import { StockSearch } from '../stocks/StockSearch';
 import { Column, Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
+import { Overlay } from '../ui/Overlay';
 import { Screen, ScreenSection } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { usePhotoText } from './text';
@@ -21,7 +21,7 @@ export function StockFinder({ name, onPick, onClose }: StockFinderProps) {
   const t = usePhotoText();
   const common = useCommonText();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={t('findStock')} onRequestClose={onClose}>
+    <Overlay aria-label={t('findStock')} onRequestClose={onClose}>
       <SafeAreaProvider>
         <Screen>
           <ScreenSection>
@@ -45,6 +45,6 @@ export function StockFinder({ name, onPick, onClose }: StockFinderProps) {
           />
         </Screen>
       </SafeAreaProvider>
-    </Modal>
+    </Overlay>
   );
 }
