@@ -63,6 +63,18 @@ test('a debate started while the first question is on its way still gets it', as
   expect(backend.callsTo(startDebate)[0].input).toEqual({ body: { symbol: '005930', prechatId } });
 });
 
+test('a slow answer is owned up to, and still arrives', async () => {
+  const { backend } = await openPrechat();
+  const stream = backend.pauseStream(({ type }) => type === 'delta');
+  await ask();
+  expect(screen.queryByText(/slower than usual/)).toBeNull();
+  await letTimePass(12_500);
+  expect(screen.getByText(/slower than usual/)).toBeOnTheScreen();
+  stream.resume();
+  await letTimePass(500);
+  expect(screen.getByText(ANSWER)).toBeOnTheScreen();
+});
+
 test('a reload finds the thread by its address', async () => {
   const { backend } = await openPrechat();
   await ask();

@@ -11,6 +11,7 @@ import { themedStyles } from '@/lib/theme';
 import { CitedWords } from '../conversation/CitedWords';
 import { AiLabel } from '../conversation/Disclaimer';
 import { Entrance } from '../conversation/Entrance';
+import { useWaitingLabel } from '../conversation/use-waiting-label';
 import { WaitingDots } from '../conversation/Waiting';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
@@ -40,6 +41,7 @@ export function ReportSummary({ asOf, sections, written, summary = [], onOpenSec
   const [gist, ...rest] = summary;
   const [isNew] = useState(!gist);
   const stage = t(written < sections.length ? 'writingSections' : 'writingSummary');
+  const meanwhile = useWaitingLabel(t('chartsReady'), written);
   return (
     <Column gap={12} style={styles.card}>
       <Row wrap gap={2} justify="space-between">
@@ -71,7 +73,7 @@ export function ReportSummary({ asOf, sections, written, summary = [], onOpenSec
                 <View key={step} style={[styles.step, step < written && styles.done]} />
               ))}
             </Row>
-            <Text color="muted">{t('chartsReady')}</Text>
+            <Text color="muted">{meanwhile}</Text>
           </Column>
         )}
       </Column>

@@ -14,6 +14,7 @@ import { PersonaAvatar } from '../cast/PersonaAvatar';
 import { Column, Row } from '../ui/Flex';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { useWaitingLabel } from './use-waiting-label';
 
 interface DotsProps {
   tone: Tone;
@@ -47,12 +48,13 @@ export function WaitingDots(dots: DotsProps) {
 
 /** Stands where a speaker's bubble is about to be. */
 export function WaitingRow({ persona, label }: { persona: Persona; label: string }) {
+  const words = useWaitingLabel(label);
   return (
     <Row gap={10}>
       <PersonaAvatar persona={persona} />
       <WaitingDots tone={persona} size={8} />
       <Text variant="small" color="muted" style={styles.label}>
-        {label}
+        {words}
       </Text>
     </Row>
   );

@@ -6,6 +6,10 @@ export const useConversationText = defineText('conversation', {
     ko: 'AI 참고 정보 · 투자 권유가 아닙니다',
     en: 'AI reference information · Not investment advice',
   },
+  slow: {
+    ko: 'AI 응답이 평소보다 늦어요. 끝내 오지 않으면 횟수는 차감되지 않아요.',
+    en: 'The AI is slower than usual. If no answer comes, this will not be counted.',
+  },
   disclaimer: {
     ko: 'AI가 만든 참고 정보이며 투자 권유가 아닙니다.\n틀릴 수 있고, 판단과 책임은 본인에게 있습니다.',
     en: 'Made by AI for reference, not investment advice.\nIt can be wrong, and your decisions are your own.',
