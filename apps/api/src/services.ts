@@ -21,6 +21,9 @@ import type { Settings } from './settings';
 // One folder up from both src/ and the built dist/.
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
 
+/** The market feed has its own connections. Behind a crowd's queries, renewing a price would miss its deadline. */
+const FEED_POOL_SIZE = 2;
+
 /** What an entry point hands in as objects. Everything else is built from the settings. */
 export interface HandedIn {
   clock: Clock;
@@ -33,8 +36,10 @@ export async function openServices(settings: Settings, { clock, logDestination, 
   const log = createLog(settings.LOG_LEVEL, logDestination);
   const db = connectDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
   await migrateDatabase(db, MIGRATIONS);
+  const feedDb = connectDatabase(settings.DATABASE_URL, FEED_POOL_SIZE, log);
   const secrets = createSecrets(settings.HASH_SECRET, settings.ENCRYPTION_KEY);
   const core: Core = { settings, db, clock, log, secrets };
+  const feedCore = { ...core, db: feedDb };
   const runs = await openRuns(core);
   const ocr = createTesseractOcr();
 
@@ -43,7 +48,7 @@ export async function openServices(settings: Settings, { clock, logDestination, 
     brokers: { kis: createKisBroker(core), toss: createTossBroker(core) },
     identityProviders: settings.OIDC_PROVIDERS.map(createOidcProvider),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    market: createMarketData(core, createKisMarketSources(core)),
+    market: createMarketData(feedCore, createKisMarketSources(feedCore)),
     model: createOpenAiModel(settings),
     ocr,
     runs,
@@ -51,7 +56,7 @@ export async function openServices(settings: Settings, { clock, logDestination, 
     async close() {
       await runs.close();
       await ocr.close();
-      await db.$client.end();
+      await Promise.all([db.$client.end(), feedDb.$client.end()]);
     },
   };
 }

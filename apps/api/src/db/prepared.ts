@@ -1,3 +1,4 @@
+import { sql, type Column } from 'drizzle-orm';
 import type { Queryable } from './connect';
 
 /** Builds a statement once for each database, since building one costs more than running it. For hot paths. */
@@ -9,3 +10,7 @@ export function preparedOnce<Statement>(prepare: (db: Queryable) => Statement) {
     return statement;
   };
 }
+
+/** A prepared statement's optional filter, for a column that is never null. */
+export const eqIfGiven = (column: Column, name: string) =>
+  sql`${column} = coalesce(${sql.placeholder(name)}, ${column})`;

@@ -1,7 +1,8 @@
 import type { User } from '@wontak/contracts/account';
 import { quotaRenewsAt } from '@wontak/rules/quotas';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Core } from '../../core';
+import { preparedOnce } from '../../db/prepared';
 import { users } from '../../db/schema/users';
 import { signedOut } from '../../http/common-refusals';
 import { readBalance } from '../membership/points';
@@ -9,10 +10,18 @@ import { readStanding } from '../membership/tier';
 import { readUsage } from '../membership/usage';
 import { readNotice } from '../notices/notices';
 
+const selectUser = preparedOnce((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('user'),
+);
+
 export async function readProfile({ db, clock }: Core, userId: string): Promise<User> {
   const now = clock.now();
   const [[user], standing, { points }, { prechat, ...usage }, notice] = await Promise.all([
-    db.select().from(users).where(eq(users.id, userId)),
+    selectUser(db).execute({ userId }),
     readStanding(db, userId, now),
     readBalance(db, userId),
     readUsage(db, userId, now),

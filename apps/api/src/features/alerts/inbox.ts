@@ -3,10 +3,12 @@ import type { Language } from '@wontak/contracts/common';
 import type { Stock } from '@wontak/contracts/market';
 import { seoulDay } from '@wontak/rules/seoul';
 import { stockName } from '@wontak/rules/stock-name';
-import { and, desc, eq, lte, not } from 'drizzle-orm';
+import { and, count, desc, eq, lte, not, sql, type Placeholder } from 'drizzle-orm';
 import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
+import { onlyRow } from '../../db/only-row';
 import { olderThan, PAGE_ROWS, toPage } from '../../db/paging';
+import { preparedOnce } from '../../db/prepared';
 import { alerts } from '../../db/schema/alerts';
 import { notFound } from '../../http/common-refusals';
 import { alertInWords } from './words';
@@ -15,11 +17,18 @@ export interface AlertsDeps extends Core {
   market: { stocks(symbols: string[]): Promise<Map<string, Stock>> };
 }
 
-const unreadOf = (userId: string) => and(eq(alerts.userId, userId), not(alerts.read));
+const unreadOf = (userId: string | Placeholder) => and(eq(alerts.userId, userId), not(alerts.read));
 
-export const countUnread = async (db: Queryable, userId: string) => ({
-  unread: await db.$count(alerts, unreadOf(userId)),
-});
+const selectUnread = preparedOnce((db) =>
+  db
+    .select({ unread: count() })
+    .from(alerts)
+    .where(unreadOf(sql.placeholder('userId')))
+    .prepare('unread_alerts'),
+);
+
+export const countUnread = (db: Queryable, userId: string) =>
+  selectUnread(db).execute({ userId }).then(onlyRow);
 
 export async function readAlerts(
   { db, clock, market }: AlertsDeps,

@@ -2,7 +2,7 @@ import type { Language } from '@wontak/contracts/common';
 import type { WatchedCondition } from '@wontak/contracts/conditions';
 import type { Conclusion } from '@wontak/contracts/conversations';
 import { conditionInWords } from '@wontak/rules/conditions';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { preparedOnce } from '../../db/prepared';
 import { conclusions, conditions, conversations } from '../../db/schema/conversations';
@@ -51,9 +51,17 @@ export async function storeVerdict(db: Queryable, conversationId: string, symbol
     );
 }
 
+const selectConditions = preparedOnce((db) =>
+  db
+    .select()
+    .from(conditions)
+    .where(sql`${conditions.conversationId} = any(${sql.placeholder('ids')})`)
+    .orderBy(conditions.position)
+    .prepare('conditions'),
+);
+
 /** Only for conversations that are `done`. */
-export const readConditionRows = (db: Queryable, ids: string[]) =>
-  db.select().from(conditions).where(inArray(conditions.conversationId, ids)).orderBy(conditions.position);
+export const readConditionRows = (db: Queryable, ids: string[]) => selectConditions(db).execute({ ids });
 
 const selectVerdict = preparedOnce((db) =>
   db

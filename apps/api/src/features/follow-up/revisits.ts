@@ -1,6 +1,7 @@
 import type { Revisit } from '@wontak/contracts/follow-up';
-import { and, desc, eq, not } from 'drizzle-orm';
+import { and, desc, eq, not, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
+import { preparedOnce } from '../../db/prepared';
 import { alerts } from '../../db/schema/alerts';
 import { conversations } from '../../db/schema/conversations';
 import { notFound } from '../../http/common-refusals';
@@ -10,8 +11,8 @@ const SHOWN = 3;
 
 // A met condition counts as seen once its alert is read, so Home's card and the bell never disagree.
 
-export async function readRevisits(db: Queryable, userId: string): Promise<Revisit[]> {
-  const unread = await db
+const selectUnseen = preparedOnce((db) =>
+  db
     .selectDistinctOn([conversations.id], {
       conversationId: conversations.id,
       stock: conversations.stock,
@@ -20,8 +21,13 @@ export async function readRevisits(db: Queryable, userId: string): Promise<Revis
     })
     .from(alerts)
     .innerJoin(conversations, eq(conversations.id, alerts.conversationId))
-    .where(and(eq(alerts.userId, userId), not(alerts.read)))
-    .orderBy(conversations.id, desc(alerts.createdAt));
+    .where(and(eq(alerts.userId, sql.placeholder('userId')), not(alerts.read)))
+    .orderBy(conversations.id, desc(alerts.createdAt))
+    .prepare('unseen_conditions'),
+);
+
+export async function readRevisits(db: Queryable, userId: string): Promise<Revisit[]> {
+  const unread = await selectUnseen(db).execute({ userId });
   return unread
     .sort((a, b) => b.raisedAt.getTime() - a.raisedAt.getTime())
     .flatMap(({ conversationId, stock, detail }) =>

@@ -3,6 +3,7 @@ import { missions, missionStatus, streakOf } from '@wontak/rules/garden';
 import { seoulDay } from '@wontak/rules/seoul';
 import { and, eq, lt, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
+import { preparedOnce } from '../../db/prepared';
 import { missionProgress as progress } from '../../db/schema/membership';
 import { readBalance, recordPoints } from './points';
 import { alreadyCheckedIn, nothingToClaim } from './refusals';
@@ -34,16 +35,24 @@ export async function claimReward(db: Queryable, userId: string, missionId: Miss
   await recordPoints(db, userId, { reason: missionId, amount: claimable }, now);
 }
 
+const selectProgress = preparedOnce((db) =>
+  db
+    .select()
+    .from(progress)
+    .where(
+      and(
+        eq(progress.userId, sql.placeholder('userId')),
+        or(eq(progress.date, sql.placeholder('today')), eq(progress.missionId, 'checkin')),
+      ),
+    )
+    .prepare('mission_progress'),
+);
+
 export async function readGarden(db: Queryable, userId: string, now: Date): Promise<Garden> {
   const today = seoulDay(now);
   const [balance, rows] = await Promise.all([
     readBalance(db, userId),
-    db
-      .select()
-      .from(progress)
-      .where(
-        and(eq(progress.userId, userId), or(eq(progress.date, today), eq(progress.missionId, 'checkin'))),
-      ),
+    selectProgress(db).execute({ userId, today }),
   ]);
   const checkInDays = rows.filter(({ missionId }) => missionId === 'checkin').map(({ date }) => date);
   const doneToday = (id: MissionId) => rows.find(({ missionId, date }) => missionId === id && date === today);

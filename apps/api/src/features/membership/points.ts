@@ -3,6 +3,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { onlyRow } from '../../db/only-row';
 import { olderThan, PAGE_ROWS, toPage } from '../../db/paging';
+import { preparedOnce } from '../../db/prepared';
 import { pointEntries } from '../../db/schema/membership';
 
 const { id, reason, amount, createdAt } = pointEntries;
@@ -16,15 +17,19 @@ export async function recordPoints(
   await db.insert(pointEntries).values({ userId, ...entry, createdAt: now });
 }
 
-export const readBalance = (db: Queryable, userId: string) =>
+const selectBalance = preparedOnce((db) =>
   db
     .select({
       points: sql`coalesce(sum(${amount}), 0)`.mapWith(Number),
       earned: sql`coalesce(sum(greatest(${amount}, 0)), 0)`.mapWith(Number),
     })
     .from(pointEntries)
-    .where(eq(pointEntries.userId, userId))
-    .then(onlyRow);
+    .where(eq(pointEntries.userId, sql.placeholder('userId')))
+    .prepare('point_balance'),
+);
+
+export const readBalance = (db: Queryable, userId: string) =>
+  selectBalance(db).execute({ userId }).then(onlyRow);
 
 export const readPointHistory = (db: Queryable, userId: string, cursor?: string) =>
   db

@@ -2,8 +2,9 @@ import { Allowance } from '@wontak/contracts/membership';
 import { formatDay } from '@wontak/rules/format-date';
 import { quotaPeriod, quotaRenewsAt, quotas } from '@wontak/rules/quotas';
 import { seoulDay } from '@wontak/rules/seoul';
-import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
+import { preparedOnce } from '../../db/prepared';
 import { usageCounters } from '../../db/schema/membership';
 import { defineRefusal } from '../../http/refusal';
 import { readStanding } from './tier';
@@ -39,12 +40,22 @@ async function readLimit(db: Queryable, userId: string, allowance: Allowance, no
   return quotas[(await readStanding(db, userId, now)).tier][allowance];
 }
 
-export async function readUsage(db: Queryable, userId: string, now: Date) {
-  const periods = Allowance.options.map((allowance) => quotaPeriod(allowance, now));
-  const counters = await db
+const selectCounters = preparedOnce((db) =>
+  db
     .select()
     .from(usageCounters)
-    .where(and(eq(usageCounters.userId, userId), inArray(usageCounters.period, periods)));
+    .where(
+      and(
+        eq(usageCounters.userId, sql.placeholder('userId')),
+        sql`${usageCounters.period} = any(${sql.placeholder('periods')})`,
+      ),
+    )
+    .prepare('usage_counters'),
+);
+
+export async function readUsage(db: Queryable, userId: string, now: Date) {
+  const periods = Allowance.options.map((allowance) => quotaPeriod(allowance, now));
+  const counters = await selectCounters(db).execute({ userId, periods });
   const usage: Record<Allowance, number> = { debates: 0, analyses: 0, prechat: 0 };
   for (const { allowance, used } of counters) usage[allowance] = used;
   return usage;

@@ -3,6 +3,7 @@ import { DAY_MS } from '@wontak/rules/seoul';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
+import { preparedOnce } from '../../db/prepared';
 import { notices, noticeSnoozes } from '../../db/schema/notices';
 import type { Call } from '../../http/endpoint';
 
@@ -14,15 +15,20 @@ export const isCurrent = and(
   isNull(notices.withdrawnAt),
 );
 
-export async function readNotice(db: Queryable, userId: string): Promise<Notice | null> {
-  const [found] = await db
+const selectNotice = preparedOnce((db) =>
+  db
     .select({ notice: notices, until: noticeSnoozes.until })
     .from(notices)
     .leftJoin(
       noticeSnoozes,
-      and(eq(noticeSnoozes.userId, userId), eq(noticeSnoozes.version, notices.version)),
+      and(eq(noticeSnoozes.userId, sql.placeholder('userId')), eq(noticeSnoozes.version, notices.version)),
     )
-    .where(isCurrent);
+    .where(isCurrent)
+    .prepare('notice'),
+);
+
+export async function readNotice(db: Queryable, userId: string): Promise<Notice | null> {
+  const [found] = await selectNotice(db).execute({ userId });
   if (!found) return null;
   const { version, words, publishedAt } = found.notice;
   return {

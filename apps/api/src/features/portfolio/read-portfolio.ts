@@ -1,7 +1,8 @@
 import type { Holding, Portfolio } from '@wontak/contracts/portfolio';
 import { accountOf, toSnapshot } from '@wontak/rules/weights';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Core } from '../../core';
+import { eqIfGiven, preparedOnce } from '../../db/prepared';
 import { holdings } from '../../db/schema/portfolio';
 import { readDollarRate } from '../market/dollar-rate';
 import type { MarketData } from '../market/market-data';
@@ -11,17 +12,22 @@ export interface PortfolioDeps extends Core {
   market: MarketData;
 }
 
+const selectHoldings = preparedOnce((db) =>
+  db
+    .select()
+    .from(holdings)
+    .where(and(eq(holdings.userId, sql.placeholder('userId')), eqIfGiven(holdings.id, 'id')))
+    .orderBy(holdings.symbol, holdings.id)
+    .prepare('holdings'),
+);
+
 /** All of a user's rows, or the one with `id`, under the listings' current names. */
 export async function readHoldings(
   { db, market }: PortfolioDeps,
   userId: string,
   id?: string,
 ): Promise<Holding[]> {
-  const rows = await db
-    .select()
-    .from(holdings)
-    .where(and(eq(holdings.userId, userId), id ? eq(holdings.id, id) : undefined))
-    .orderBy(holdings.symbol, holdings.id);
+  const rows = await selectHoldings(db).execute({ userId, id });
   const stocks = await market.stocks(rows.map(({ symbol }) => symbol));
   return rows.map(({ userId: _owner, lotChangedAt, ...row }) => {
     const { name = row.name, englishName = null, sector = null } = stocks.get(row.symbol) ?? {};

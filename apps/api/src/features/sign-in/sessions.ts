@@ -1,7 +1,8 @@
 import { DAY_MS } from '@wontak/rules/seoul';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
+import { preparedOnce } from '../../db/prepared';
 import { sessions, users } from '../../db/schema/users';
 import type { Session } from '../../http/endpoint';
 import { hashToken, randomToken } from './tokens';
@@ -16,14 +17,24 @@ export async function openSession(db: Queryable, userId: string, now: Date) {
   return token;
 }
 
-export async function findSession({ db, clock }: Core, token: string): Promise<Session | undefined> {
-  const now = clock.now();
-  const tokenHash = hashToken(token);
-  const [found] = await db
+const selectSession = preparedOnce((db) =>
+  db
     .select({ userId: users.id, consentedAt: users.consentedAt, expiresAt: sessions.expiresAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now)));
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('session'),
+);
+
+export async function findSession({ db, clock }: Core, token: string): Promise<Session | undefined> {
+  const now = clock.now();
+  const tokenHash = hashToken(token);
+  const [found] = await selectSession(db).execute({ tokenHash, now });
   if (!found) return undefined;
 
   // A session in use stays alive, at the cost of one write a day.

@@ -2,8 +2,9 @@ import { limits } from '@wontak/contracts/limits';
 import type { Stock } from '@wontak/contracts/market';
 import type { AlertLevels, WatchItem } from '@wontak/contracts/watchlist';
 import { levelRule, levelsOverlap, overlapWords, type LevelName } from '@wontak/rules/price-alerts';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
+import { eqIfGiven, preparedOnce } from '../../db/prepared';
 import { watchItems } from '../../db/schema/watchlist';
 import { defineRefusal } from '../../http/refusal';
 import { requireAmount } from '../../http/require-amount';
@@ -19,17 +20,22 @@ const overlappingLevels = defineRefusal(400, 'invalid', overlapWords);
 const ownItems = (userId: string, symbol?: string) =>
   and(eq(watchItems.userId, userId), symbol ? eq(watchItems.symbol, symbol) : undefined);
 
+const selectItems = preparedOnce((db) =>
+  db
+    .select()
+    .from(watchItems)
+    .where(and(eq(watchItems.userId, sql.placeholder('userId')), eqIfGiven(watchItems.symbol, 'symbol')))
+    .orderBy(watchItems.position)
+    .prepare('watch_items'),
+);
+
 /** All of a user's items, or the one for `symbol`. */
 export async function readItems(
   { db, market }: { db: Queryable; market: MarketData },
   userId: string,
   symbol?: string,
 ): Promise<WatchItem[]> {
-  const rows = await db
-    .select()
-    .from(watchItems)
-    .where(ownItems(userId, symbol))
-    .orderBy(watchItems.position);
+  const rows = await selectItems(db).execute({ userId, symbol });
   const listings = await market.stocks(rows.map((row) => row.symbol));
   return rows.flatMap(({ alertAbove, alertBelow, ...row }) => {
     const listing = listings.get(row.symbol);
