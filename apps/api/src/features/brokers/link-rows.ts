@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { brokerLinks } from '../../db/schema/portfolio';
 import { notFound } from '../../http/common-refusals';
-import type { Statement } from '../../integrations/broker/broker';
+import type { AccountStatement } from '../../integrations/broker/broker';
 import type { LinkKey } from './credentials';
 import { faults } from './refusals';
 
@@ -26,7 +26,7 @@ export async function requireLink(db: Queryable, key: LinkKey) {
   return link;
 }
 
-export const syncedFields = ({ cash, domesticOnly }: Statement, now: Date) => ({
+export const syncedFields = ({ cash, domesticOnly }: AccountStatement, now: Date) => ({
   cash,
   domesticOnly,
   lastSyncAt: now,

@@ -5,7 +5,7 @@ import { joinNotes, noteFits } from '@wontak/rules/holding-draft';
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { deletedHoldings, holdings } from '../../db/schema/portfolio';
-import { BrokerError, type Position, type Statement } from '../../integrations/broker/broker';
+import { BrokerError, type BrokerPosition, type AccountStatement } from '../../integrations/broker/broker';
 import type { LinkKey } from './credentials';
 import { notesTooLong } from './refusals';
 
@@ -26,11 +26,16 @@ async function removeRows(db: Queryable, rows: HoldingRow[]) {
 export const removeLinkedHoldings = async (db: Queryable, link: LinkKey) =>
   removeRows(db, await holdingsOf(db, link));
 
-const differs = (position: Position, row?: HoldingRow) =>
+const differs = (position: BrokerPosition, row?: HoldingRow) =>
   (['name', 'quantity', 'avgCost', 'currency'] as const).some((field) => position[field] !== row?.[field]);
 
 /** A stock that is still held keeps its row, and so its id and note. */
-export async function replaceLinkedHoldings(db: Queryable, link: LinkKey, statement: Statement, now: Date) {
+export async function replaceLinkedHoldings(
+  db: Queryable,
+  link: LinkKey,
+  statement: AccountStatement,
+  now: Date,
+) {
   const { positions, domesticOnly } = statement;
   const before = await holdingsOf(db, link);
   // Silence about US stocks does not mean that they were sold.

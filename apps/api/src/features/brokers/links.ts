@@ -6,7 +6,7 @@ import { applyEdit } from '../../db/apply-edit';
 import type { Queryable } from '../../db/connect';
 import { onlyRow } from '../../db/only-row';
 import { brokerLinks, brokerTokens } from '../../db/schema/portfolio';
-import type { BrokerAccount, Statement } from '../../integrations/broker/broker';
+import type { BrokerAccount, AccountStatement } from '../../integrations/broker/broker';
 import { withConnection, type BrokerDeps } from './connect';
 import { hashAccount, openCredentials, requireKey, sealCredentials, type LinkKey } from './credentials';
 import { linksOf, ownLink, requireLink, syncedFields } from './link-rows';
@@ -32,7 +32,7 @@ export async function addLinks(deps: BrokerDeps, userId: string, broker: BrokerI
   }
 
   return withConnection(deps, { userId, broker }, key, async (connection) => {
-    const proven: { id: string; account: BrokerAccount; statement: Statement }[] = [];
+    const proven: { id: string; account: BrokerAccount; statement: AccountStatement }[] = [];
     for (const account of await requireUnlinked(db, await connection.listAccounts()))
       proven.push({ id: randomUUID(), account, statement: await connection.readAccount(account.handle) });
 

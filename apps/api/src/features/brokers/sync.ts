@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Core } from '../../core';
 import { applyEdit } from '../../db/apply-edit';
 import { brokerLinks } from '../../db/schema/portfolio';
-import { BrokerError, type Statement } from '../../integrations/broker/broker';
+import { BrokerError, type AccountStatement } from '../../integrations/broker/broker';
 import { raiseAlerts } from '../alerts/raise';
 import { withConnection, type BrokerDeps } from './connect';
 import { openCredentials, type LinkKey } from './credentials';
@@ -13,7 +13,7 @@ import { replaceLinkedHoldings } from './linked-holdings';
 /** Matches nothing once the link is gone or has another key, so a sync that was overtaken changes nothing. */
 const unchanged = (link: LinkRow) => and(ownLink(link), eq(brokerLinks.keyHash, link.keyHash));
 
-const recordSuccess = ({ db, clock }: Core, link: LinkRow, statement: Statement) =>
+const recordSuccess = ({ db, clock }: Core, link: LinkRow, statement: AccountStatement) =>
   applyEdit(db, link, async (transaction) => {
     const now = clock.now();
     const { rowCount } = await transaction

@@ -2,11 +2,14 @@ import type { BrokerCash, BrokerKey, LinkFault } from '@wontak/contracts/brokers
 import type { Holding } from '@wontak/contracts/portfolio';
 import type { TokenStore } from './token-keeper';
 
-export type Position = Pick<Holding, 'symbol' | 'market' | 'name' | 'quantity' | 'avgCost' | 'currency'>;
+export type BrokerPosition = Pick<
+  Holding,
+  'symbol' | 'market' | 'name' | 'quantity' | 'avgCost' | 'currency'
+>;
 
-export interface Statement {
+export interface AccountStatement {
   /** One for each stock. */
-  positions: Position[];
+  positions: BrokerPosition[];
   cash: BrokerCash;
   /** The broker declined to say anything about US stocks. */
   domesticOnly: boolean;
@@ -23,7 +26,7 @@ export interface BrokerAccount {
 export interface BrokerConnection {
   listAccounts(): Promise<BrokerAccount[]>;
   /** The whole account or an error, never a part. */
-  readAccount(handle: string): Promise<Statement>;
+  readAccount(handle: string): Promise<AccountStatement>;
 }
 
 export interface KeyUse {

@@ -1,7 +1,7 @@
 import { canonicalSymbol } from '@wontak/contracts/common';
 import { mergeLots } from '@wontak/rules/money';
 import { z } from 'zod';
-import { BrokerError, type Position } from './broker';
+import { BrokerError, type BrokerPosition } from './broker';
 
 export const Decimal = z
   .string()
@@ -16,8 +16,8 @@ export function readReply<Shape>(schema: z.ZodType<Shape>, reply: unknown) {
 }
 
 /** Joins the lots of each stock, and leaves out what is sold. */
-export function toPositions(lots: Position[]): Position[] {
-  const positions = new Map<string, Position>();
+export function toPositions(lots: BrokerPosition[]): BrokerPosition[] {
+  const positions = new Map<string, BrokerPosition>();
   for (const lot of lots.filter(({ quantity }) => Number(quantity) > 0)) {
     const symbol = canonicalSymbol(lot.symbol);
     const earlier = positions.get(symbol);

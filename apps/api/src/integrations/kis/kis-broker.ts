@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { LinkFault } from '@wontak/contracts/brokers';
 import type { Core } from '../../core';
-import { BrokerError, type Broker, type Statement } from '../broker/broker';
+import { BrokerError, type Broker, type AccountStatement } from '../broker/broker';
 import { toPositions } from '../broker/replies';
 import { createKisClient, type KisClient } from './client/kis-client';
 import { KisError, type KisFault } from './client/kis-error';
@@ -51,7 +51,7 @@ function unlessNotEnrolled(error: unknown) {
   throw error;
 }
 
-async function readStatement(client: KisClient, number: string): Promise<Statement> {
+async function readStatement(client: KisClient, number: string): Promise<AccountStatement> {
   const account = { CANO: number.slice(0, 8), ACNT_PRDT_CD: number.slice(8) };
   const krx = toKrxBalance(await client.getPages('krxBalance', { ...account, ...KRX_BY_STOCK }));
   const usPages = await client

@@ -1,6 +1,7 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Core } from '../../core';
 import { kisTokens } from '../../db/schema/kis';
+import { takeTurn } from '../../db/take-turn';
 import type { TokenStore } from '../broker/token-keeper';
 
 /** Shares the operator's token among all processes. While it holds a connection it asks for no other. */
@@ -18,14 +19,14 @@ export function createOperatorTokenStore({ db, secrets, log }: Core, keyHash: st
 
   return {
     update: (choose) =>
-      db.transaction(async (tx) => {
-        await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${purpose}))`);
-        const [row] = await tx.select().from(kisTokens).where(eq(kisTokens.keyHash, keyHash));
+      db.transaction(async (transaction) => {
+        await takeTurn(transaction, purpose);
+        const [row] = await transaction.select().from(kisTokens).where(eq(kisTokens.keyHash, keyHash));
         const stored = row && unseal(row);
         const token = await choose(stored);
         if (token !== stored) {
           const sealed = { sealedToken: secrets.seal(purpose, token.value), expiresAt: token.expiresAt };
-          await tx
+          await transaction
             .insert(kisTokens)
             .values({ keyHash, ...sealed })
             .onConflictDoUpdate({ target: kisTokens.keyHash, set: sealed });

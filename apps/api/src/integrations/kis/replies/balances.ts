@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import type { Position } from '../../broker/broker';
+import type { BrokerPosition } from '../../broker/broker';
 import { Decimal, readReply } from '../../broker/replies';
 import { NO_ROWS, type KisReply } from '../client/send';
 import { numberOf, rowOf, rowsOf, textOf } from '../values';
@@ -20,7 +20,7 @@ const heldRows = (pages: KisReply[], quantityField: string) =>
 const cashOf = (amount: string | undefined) => Big(readReply(Decimal, textOf(amount) ?? '0'));
 
 export function toKrxBalance(pages: KisReply[]) {
-  const lots = readReply(z.array(KrxLot), heldRows(pages, 'hldg_qty')).map((row): Position => ({
+  const lots = readReply(z.array(KrxLot), heldRows(pages, 'hldg_qty')).map((row): BrokerPosition => ({
     symbol: row.pdno,
     name: row.prdt_name,
     market: 'KRX',
@@ -34,7 +34,7 @@ export function toKrxBalance(pages: KisReply[]) {
 }
 
 export function toUsBalance(pages: KisReply[]) {
-  const lots = readReply(z.array(UsLot), heldRows(pages, 'ccld_qty_smtl1')).map((row): Position => ({
+  const lots = readReply(z.array(UsLot), heldRows(pages, 'ccld_qty_smtl1')).map((row): BrokerPosition => ({
     symbol: row.pdno,
     name: row.prdt_name,
     market: 'US',

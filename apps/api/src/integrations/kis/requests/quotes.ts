@@ -1,3 +1,4 @@
+import { inGroupsOf } from '../../../lib/in-groups';
 import type { KisClient } from '../client/kis-client';
 import type { StockKey } from '../market-source';
 import { readKrxKeyFigures, readKrxPrices, readUsKeyFigures, readUsPrices } from '../replies/quotes';
@@ -5,13 +6,11 @@ import { krxStockQuery, usStockQuery } from './stock-query';
 
 const stocksPerCall = { KRX: 30, US: 10 };
 
-function batchesOf(stocks: StockKey[], market: StockKey['market']) {
-  const inMarket = stocks.filter((stock) => stock.market === market);
-  const size = stocksPerCall[market];
-  return Array.from({ length: Math.ceil(inMarket.length / size) }, (_, index) =>
-    inMarket.slice(index * size, (index + 1) * size),
+const batchesOf = (stocks: StockKey[], market: StockKey['market']) =>
+  inGroupsOf(
+    stocksPerCall[market],
+    stocks.filter((stock) => stock.market === market),
   );
-}
 
 /** Joins one query a stock into NAME_1, NAME_2 and so on. */
 const numbered = (queries: Record<string, string>[], digits: number) =>
