@@ -23,7 +23,10 @@ async function withResults(deps: PortfolioDeps, figures: Evidence['peers'] = [])
 }
 
 export async function prepareStock(deps: PortfolioDeps, userId: string, symbol: string) {
-  const [evidence, portfolio] = await Promise.all([gatherEvidence(deps, symbol), readSnapshot(deps, userId)]);
+  const [evidence, portfolio] = await Promise.all([
+    deps.market.queuedFor(userId, () => gatherEvidence(deps, symbol)),
+    readSnapshot(deps, userId),
+  ]);
   const peers = await withResults(deps, evidence.peers);
   const sheet = stockReport(computeSheet(evidence, { now: deps.clock.now(), portfolio }), peers);
   // The risks are always there, and alone they are no report.
