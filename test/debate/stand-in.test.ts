@@ -1,6 +1,6 @@
 import { prechatPrompt } from '@wontak/api/features/conversations/prompts/prechat';
 import { buildStockSheet } from '@wontak/api/features/conversations/sheet/stock-sheet';
-import { gateFor } from '@wontak/api/features/debates/gate-for';
+import { gateFor } from '@wontak/api/features/conversations/gate-for';
 import { Language } from '@wontak/contracts/common';
 import { Judgment } from '@wontak/contracts/facts';
 import { cast } from '@wontak/rules/cast';

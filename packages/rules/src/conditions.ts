@@ -93,3 +93,7 @@ export function conditionGauge(
     ),
   };
 }
+
+/** What a move from `price` to `threshold` would do to total assets, in percent. Adding zero turns -0 into 0. */
+export const assetImpactOf = (weight: number, price: number, threshold: number) =>
+  Number(((weight * percentChange(price, threshold)) / 100).toFixed(1)) + 0;

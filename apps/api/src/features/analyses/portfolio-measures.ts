@@ -1,4 +1,5 @@
 import type { PortfolioSnapshot, Position } from '@wontak/contracts/portfolio-snapshot';
+import { dollarAssetsKrw } from '../conversations/sheet/account-facts';
 import { total } from '../conversations/sheet/series';
 
 export type ValuedSnapshot = PortfolioSnapshot & { totalKrw: number };
@@ -6,7 +7,8 @@ export type ValuedSnapshot = PortfolioSnapshot & { totalKrw: number };
 const valueOf = (positions: Position[]) => total(positions.map(({ valueKrw }) => valueKrw ?? 0));
 
 /** Weights are in percent of total assets, and every list has its largest first. */
-export function measure({ positions, totalKrw, cash, usdKrw }: ValuedSnapshot, funds: Set<string>) {
+export function measure(snapshot: ValuedSnapshot, funds: Set<string>) {
+  const { positions, totalKrw, cash } = snapshot;
   const priced = positions.filter(({ valueKrw }) => valueKrw !== null);
   const companies = priced.filter(({ symbol }) => !funds.has(symbol));
   const weightOf = (members: Position[]) => (valueOf(members) / totalKrw) * 100;
@@ -16,8 +18,7 @@ export function measure({ positions, totalKrw, cash, usdKrw }: ValuedSnapshot, f
       return { name, members, weight: weightOf(members) };
     })
     .sort((a, b) => b.weight - a.weight);
-  const dollarsKrw =
-    valueOf(priced.filter(({ market }) => market === 'US')) + Math.round(Number(cash.usd) * (usdKrw ?? 0));
+  const dollarsKrw = dollarAssetsKrw(snapshot);
   return {
     priced,
     companies,

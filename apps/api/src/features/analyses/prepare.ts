@@ -2,7 +2,7 @@ import { accountOf, toSnapshot } from '@wontak/rules/weights';
 import { computeSheet } from '../conversations/sheet/compute-sheet';
 import { isCompany, type Evidence } from '../conversations/sheet/evidence';
 import { gatherEvidence, startDeadline } from '../conversations/sheet/gather';
-import { readPortfolio, readSnapshot, type PortfolioDeps } from '../portfolio/read-portfolio';
+import { holdsDollars, readPortfolio, readSnapshot, type PortfolioDeps } from '../portfolio/read-portfolio';
 import { portfolioReport } from './portfolio-report';
 import { emptyPortfolio, portfolioUnpriced, tooLittleData } from './refusals';
 import { named } from './report-sheet';
@@ -36,7 +36,7 @@ export async function prepareStock(deps: PortfolioDeps, userId: string, symbol: 
 
 export async function preparePortfolio(deps: PortfolioDeps, userId: string) {
   const account = await readPortfolio(deps, userId);
-  const { holdings, quotes, usdKrw: rate, cash } = account;
+  const { holdings, quotes, usdKrw: rate } = account;
   if (!holdings.length) throw emptyPortfolio();
   const portfolio = toSnapshot(accountOf(account), deps.clock.now());
   const { totalKrw, positions } = portfolio;
@@ -46,7 +46,7 @@ export async function preparePortfolio(deps: PortfolioDeps, userId: string) {
     deps.market.stocks(positions.map(({ symbol }) => symbol)),
     readStandingJudgments(deps, userId, positions, quotes),
   ]);
-  const usesRate = Number(cash.usd) > 0 || positions.some(({ market }) => market === 'US');
+
   const sheet = portfolioReport({
     snapshot: { ...portfolio, totalKrw },
     rate,
@@ -54,7 +54,7 @@ export async function preparePortfolio(deps: PortfolioDeps, userId: string) {
       [...listings.values()].filter((listing) => !isCompany(listing)).map(({ symbol }) => symbol),
     ),
     judgments,
-    hasStalePrices: quotes.some(({ stale }) => stale) || (usesRate && Boolean(rate?.stale)),
+    hasStalePrices: quotes.some(({ stale }) => stale) || (holdsDollars(account) && Boolean(rate?.stale)),
   });
   return { sheet, portfolio };
 }

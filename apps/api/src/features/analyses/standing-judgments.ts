@@ -2,8 +2,7 @@ import type { WatchedCondition } from '@wontak/contracts/conditions';
 import type { Quote } from '@wontak/contracts/market';
 import type { Position } from '@wontak/contracts/portfolio-snapshot';
 import type { PortfolioOutline } from '@wontak/contracts/reports';
-import { isMet, standingOf } from '@wontak/rules/conditions';
-import { percentChange } from '@wontak/rules/percent';
+import { assetImpactOf, isMet, standingOf } from '@wontak/rules/conditions';
 import { seoulDay } from '@wontak/rules/seoul';
 import { and, desc, eq, inArray } from 'drizzle-orm';
 import type { Core } from '../../core';
@@ -17,7 +16,7 @@ import { named } from './report-sheet';
 function impactToday(condition: WatchedCondition, weight: number | null, price?: number) {
   if (condition.metric !== 'close' || condition.state !== 'watching') return null;
   if (!weight || !price || isMet(condition, price)) return null;
-  return Number(((weight * percentChange(price, condition.threshold)) / 100).toFixed(1)) || null;
+  return assetImpactOf(weight, price, condition.threshold) || null;
 }
 
 /** The latest debate on each holding, while it still has a say. Overturned ones come first, then the largest. */

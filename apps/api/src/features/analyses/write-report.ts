@@ -4,18 +4,17 @@ import { SUMMARY_LINES } from '@wontak/contracts/reports';
 import { withoutLeadingSpace } from '@wontak/rules/sentences';
 import type { Model } from '../../integrations/model/model';
 import { createBubble } from '../conversations/bubble';
+import { gateFor } from '../conversations/gate-for';
 import { createGate } from '../conversations/gate/gate';
 import type { Run } from '../conversations/runs/live-run';
 import { speak, UnusableReply, type Voice } from '../conversations/speech';
 import { sectionPrompt, summaryPrompt, type Reading } from './prompts';
 import type { ReportBriefing } from './report-sheet';
 
-function gateFor({ sheet, portfolio, language }: ReportBriefing) {
-  const { outline, stock } = sheet;
-  if (outline.kind === 'stock') {
-    const notes = portfolio.positions.find(({ symbol }) => symbol === stock?.symbol)?.notes;
-    return createGate({ sheet, language, userTexts: notes ?? [] });
-  }
+function reportGate(briefing: ReportBriefing) {
+  const { sheet, language } = briefing;
+  const { outline } = sheet;
+  if (outline.kind === 'stock') return gateFor(briefing);
   return createGate({
     sheet,
     language,
@@ -57,6 +56,6 @@ async function writeSummary(voice: Voice, briefing: ReportBriefing, readings: Re
 
 /** Says each section and returns the summary. It knows nothing of storage or HTTP. */
 export async function writeReport(model: Model, briefing: ReportBriefing, run: Run<RunEvent>) {
-  const voice = { model, gate: gateFor(briefing), tally: run.tally, signal: run.signal };
+  const voice = { model, gate: reportGate(briefing), tally: run.tally, signal: run.signal };
   return writeSummary(voice, briefing, await writeSections(voice, briefing, run));
 }

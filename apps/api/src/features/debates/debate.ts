@@ -1,11 +1,11 @@
 import type { DebateEvent } from '@wontak/contracts/debates';
 import type { Model } from '../../integrations/model/model';
 import type { Verdict } from '../conversations/conclusions';
+import { gateFor } from '../conversations/gate-for';
 import type { Briefing } from '../conversations/prompts/briefing';
 import type { Run } from '../conversations/runs/live-run';
 import { conditionMenu } from '../conversations/sheet/condition-menu';
 import { conclude } from './conclude';
-import { gateFor } from './gate-for';
 import { opening } from './opening';
 import { holdRounds } from './rounds';
 

@@ -35,12 +35,15 @@ export async function readHoldings(
   });
 }
 
+export const holdsDollars = (account: Pick<Portfolio, 'holdings' | 'cash'>) =>
+  account.cash.usd !== '0' || account.holdings.some(({ market }) => market === 'US');
+
 export async function readPortfolio(deps: PortfolioDeps, userId: string): Promise<Portfolio> {
   const [held, cash] = await Promise.all([readHoldings(deps, userId), readCash(deps.db, userId)]);
-  const holdsDollars = cash.usd !== '0' || held.some(({ market }) => market === 'US');
+
   const [quotes, usdKrw] = await Promise.all([
     deps.market.quotes(held.map(({ symbol }) => symbol)),
-    readDollarRate(deps.market, holdsDollars ? {} : { waitMs: 0 }),
+    readDollarRate(deps.market, holdsDollars({ holdings: held, cash }) ? {} : { waitMs: 0 }),
   ]);
   return { holdings: held, cash, quotes: [...quotes.values()], usdKrw };
 }

@@ -8,13 +8,18 @@ const OTHER_HOLDINGS = 3;
 
 const weightOf = (positions: Position[]) => total(positions.map(({ weight }) => weight ?? 0));
 
+/** US stocks and dollar cash together. */
+export const dollarAssetsKrw = ({ positions, cash, usdKrw }: PortfolioSnapshot) =>
+  total(positions.map(({ market, valueKrw }) => (market === 'US' && valueKrw) || 0)) +
+  Math.round(Number(cash.usd) * (usdKrw ?? 0));
+
 /** `deepestFall` is the stock's, as a negative percentage. */
 export function accountFacts(
   stock: Stock,
   portfolio: PortfolioSnapshot,
   deepestFall: number | undefined,
 ): Section {
-  const { positions, cash, totalKrw, usdKrw } = portfolio;
+  const { positions, cash, totalKrw } = portfolio;
   const fact = factsFrom('portfolio', atInstant(portfolio.asOf));
   const held = positions.find(({ symbol }) => symbol === stock.symbol);
   const profit = fact('profitPercent', held?.profitPercent, 'percent');
@@ -22,8 +27,7 @@ export function accountFacts(
 
   const others = positions.filter((position) => position !== held);
   const restOfSector = weightOf(others.filter(({ sector }) => sector !== null && sector === stock.sector));
-  const dollarCash = ((Number(cash.usd) * (usdKrw ?? 0)) / totalKrw) * 100;
-  const dollars = weightOf(positions.filter(({ market }) => market === 'US')) + dollarCash;
+  const dollars = (dollarAssetsKrw(portfolio) / totalKrw) * 100;
   return {
     facts: [
       fact('weight', held?.weight, 'percent'),

@@ -1,9 +1,8 @@
 import type { Currency } from '@wontak/contracts/common';
 import type { Condition } from '@wontak/contracts/conditions';
 import type { StockSheet } from '@wontak/contracts/facts';
-import { recentValues } from '@wontak/rules/conditions';
+import { assetImpactOf, recentValues } from '@wontak/rules/conditions';
 import { factDecimals, findFact } from '@wontak/rules/facts';
-import { percentChange } from '@wontak/rules/percent';
 import { addMonths, seoulDay } from '@wontak/rules/seoul';
 import Big from 'big.js';
 import { getAverage } from 'trading-signals';
@@ -80,7 +79,7 @@ function priceConditions(sheet: StockSheet, direction: Direction, endDate: strin
     basis,
     startValue: price,
     endDate,
-    assetImpact: weight ? Math.round((weight.value * percentChange(price, threshold)) / 10) / 10 + 0 : null,
+    assetImpact: weight ? assetImpactOf(weight.value, price, threshold) : null,
   }));
 }
 
