@@ -5,12 +5,12 @@ import { streamEndpoint } from '../../http/endpoint';
 import type { Model } from '../../integrations/model/model';
 import type { Runs } from '../conversations/runs/runs';
 import type { Feature } from '../feature';
+import type { MarketDeps } from '../market/market-data';
 import { requireAllowance } from '../membership/usage';
-import type { PortfolioDeps } from '../portfolio/read-portfolio';
 import { preparePortfolio, prepareStock } from './prepare';
 import { writeReport } from './write-report';
 
-export const analysesFeature = (deps: PortfolioDeps & { model: Model; runs: Runs }): Feature => ({
+export const analysesFeature = (deps: MarketDeps & { model: Model; runs: Runs }): Feature => ({
   endpoints: [
     streamEndpoint(startAnalysis, async ({ userId, language, body: { symbol } }) => {
       const { db, clock, model, runs } = deps;

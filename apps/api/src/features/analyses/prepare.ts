@@ -2,7 +2,8 @@ import { accountOf, toSnapshot } from '@wontak/rules/weights';
 import { computeSheet } from '../conversations/sheet/compute-sheet';
 import { isCompany, type Evidence } from '../conversations/sheet/evidence';
 import { gatherEvidence, startDeadline } from '../conversations/sheet/gather';
-import { holdsDollars, readPortfolio, readSnapshot, type PortfolioDeps } from '../portfolio/read-portfolio';
+import type { MarketDeps } from '../market/market-data';
+import { holdsDollars, readPortfolio, readSnapshot } from '../portfolio/read-portfolio';
 import { portfolioReport } from './portfolio-report';
 import { emptyPortfolio, portfolioUnpriced, tooLittleData } from './refusals';
 import { named } from './report-sheet';
@@ -12,7 +13,7 @@ import { stockReport, type Peer } from './stock-report';
 /** After the sheet's own deadline. A peer whose results come later has a blank in the table. */
 const PEER_RESULTS_MS = 2500;
 
-async function withResults(deps: PortfolioDeps, figures: Evidence['peers'] = []): Promise<Peer[]> {
+async function withResults(deps: MarketDeps, figures: Evidence['peers'] = []): Promise<Peer[]> {
   const { market } = deps;
   const { inTime, cancel } = startDeadline(deps, PEER_RESULTS_MS);
   const peers = figures.map(async (peer) => {
@@ -22,7 +23,7 @@ async function withResults(deps: PortfolioDeps, figures: Evidence['peers'] = [])
   return Promise.all(peers).finally(cancel);
 }
 
-export async function prepareStock(deps: PortfolioDeps, userId: string, symbol: string) {
+export async function prepareStock(deps: MarketDeps, userId: string, symbol: string) {
   const [evidence, portfolio] = await Promise.all([
     deps.market.queuedFor(userId, () => gatherEvidence(deps, symbol)),
     readSnapshot(deps, userId),
@@ -34,7 +35,7 @@ export async function prepareStock(deps: PortfolioDeps, userId: string, symbol: 
   return { sheet, portfolio };
 }
 
-export async function preparePortfolio(deps: PortfolioDeps, userId: string) {
+export async function preparePortfolio(deps: MarketDeps, userId: string) {
   const account = await readPortfolio(deps, userId);
   const { holdings, quotes, usdKrw: rate } = account;
   if (!holdings.length) throw emptyPortfolio();

@@ -2,11 +2,12 @@ import { deleteHolding, getPortfolio, saveCash, saveHolding, saveNote } from '@w
 import { applyEdit } from '../../db/apply-edit';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../feature';
+import type { MarketDeps } from '../market/market-data';
 import { readCash, writeCash } from './cash';
 import { removeHolding, writeHolding, writeNote } from './holdings';
-import { readHoldings, readPortfolio, type PortfolioDeps } from './read-portfolio';
+import { readHoldings, readPortfolio } from './read-portfolio';
 
-export function portfolioFeature(deps: PortfolioDeps): Feature {
+export function portfolioFeature(deps: MarketDeps): Feature {
   const { db, clock, market } = deps;
   return {
     endpoints: [
