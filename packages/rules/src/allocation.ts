@@ -1,7 +1,7 @@
 import { formatPercent } from './format-number';
 import type { HeldLot, ValuedRow } from './weights';
 
-export interface Allocation {
+interface Allocation {
   /** Largest first, with the rows of one stock counted together. */
   largest: { symbol: string; weight: number }[];
   othersWeight: number;

@@ -1,8 +1,8 @@
 import type { BrokerId, BrokerKey } from '@wontak/contracts/brokers';
-import type { Language } from '@wontak/contracts/common';
+import type { Words } from '@wontak/contracts/common';
 
 export type KeyField = keyof BrokerKey;
-type Reading = { value: string } | { problem: Record<Language, string> };
+type Reading = { value: string } | { problem: Words };
 
 /** KIS has no call that lists a key's accounts. */
 export const keyFields: Record<BrokerId, KeyField[]> = {

@@ -1,11 +1,11 @@
 import type { BrokerCash, BrokerId } from '@wontak/contracts/brokers';
-import type { Language } from '@wontak/contracts/common';
+import type { Words } from '@wontak/contracts/common';
 import type { Holding } from '@wontak/contracts/portfolio';
 import Big from 'big.js';
 import { amountRules } from './amounts';
 import { sumDecimals } from './money';
 
-export const brokerNames: Record<BrokerId, Record<Language, string>> = {
+export const brokerNames: Record<BrokerId, Words> = {
   kis: { ko: '한국투자증권', en: 'Korea Investment & Securities' },
   toss: { ko: '토스증권', en: 'Toss Securities' },
 };

@@ -8,7 +8,7 @@ export interface Lot {
 }
 
 const LOT_DECIMALS = 6;
-const currencyDecimals: Record<Currency, number> = { KRW: 0, USD: 2 };
+export const currencyDecimals: Record<Currency, number> = { KRW: 0, USD: 2 };
 
 const sum = (amounts: Big.BigSource[]) => amounts.reduce<Big>((total, amount) => total.plus(amount), Big(0));
 

@@ -1,10 +1,8 @@
-import type { Language } from '@wontak/contracts/common';
+import type { Words } from '@wontak/contracts/common';
 import type { FactSheet, Metric } from '@wontak/contracts/facts';
 import type { Stock } from '@wontak/contracts/market';
 import type { Finding, NamedStock, SectionName } from '@wontak/contracts/reports';
 import { findFact } from './facts';
-
-type Words = Record<Language, string>;
 
 export const sectionWords: Record<SectionName, Words> = {
   earnings: { ko: '실적', en: 'Earnings' },

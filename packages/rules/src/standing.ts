@@ -3,7 +3,7 @@ import type { ProductId } from '@wontak/contracts/billing';
 import { Tier, type TierSource } from '@wontak/contracts/membership';
 import { products } from './products';
 
-export type Standing = Pick<User, 'tier' | 'tierSource' | 'tierExpiresAt' | 'productId'>;
+type Standing = Pick<User, 'tier' | 'tierSource' | 'tierExpiresAt' | 'productId'>;
 
 /** A subscription, or days of Pro. Days of Pro follow one another, so each needs only its end. */
 export interface Entitlement {

@@ -5,8 +5,8 @@ import { endpoint } from '../../http/endpoint';
 import { enforceRateLimit, type RateLimit } from '../../http/rate-limit';
 import { OcrError, type Ocr } from '../../integrations/ocr/ocr';
 import type { Feature } from '../feature';
+import type { MarketDeps } from '../market/market-data';
 import { writeHolding } from '../portfolio/holdings';
-import type { PortfolioDeps } from '../portfolio/read-portfolio';
 import { readRows } from './read-rows';
 import { ocrRefusals } from './refusals';
 
@@ -14,7 +14,7 @@ const IMAGES_PER_USER: RateLimit = { name: 'photo', max: 60, windowMs: HOUR_MS }
 /** So that one user cannot fill the queue. */
 const UNDER_WAY_PER_USER = 2;
 
-export function photoFeature(deps: PortfolioDeps & { ocr: Ocr }): Feature {
+export function photoFeature(deps: MarketDeps & { ocr: Ocr }): Feature {
   const { db, clock, market, ocr } = deps;
   const underWay: string[] = [];
 

@@ -1,6 +1,7 @@
 import type { PhotoRow } from '@wontak/contracts/photo';
 import Big from 'big.js';
 import { setImmediate } from 'node:timers/promises';
+import { currencyDecimals } from '@wontak/rules/money';
 import type { Listing } from '../../integrations/kis/market-source';
 import type { Page } from '../../integrations/ocr/ocr';
 import { toStock } from '../market/to-stock';
@@ -9,8 +10,6 @@ import { nameIndexOf, type NameIndex } from './names/name-index';
 import type { Phrase } from './parse/lines';
 import type { ReadLot } from './parse/lot';
 import { parsePage } from './parse/parse-page';
-
-const ESTIMATE_DECIMALS = { KRW: 0, USD: 2 };
 
 function decimal(amount = 0, decimals = 6) {
   const rounded = Big(amount).round(decimals);
@@ -28,7 +27,7 @@ function toRow(phrases: Phrase[], lot: ReadLot, index: NameIndex): PhotoRow {
     suggestions: suggestions.map(toStock),
     market,
     quantity: decimal(lot.quantity),
-    avgCost: decimal(lot.average, lot.isEstimate ? ESTIMATE_DECIMALS[currency] : undefined),
+    avgCost: decimal(lot.average, lot.isEstimate ? currencyDecimals[currency] : undefined),
     costEstimated: lot.isEstimate,
     currency,
   };

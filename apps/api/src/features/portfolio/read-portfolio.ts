@@ -1,16 +1,11 @@
 import type { Holding, Portfolio } from '@wontak/contracts/portfolio';
 import { accountOf, toSnapshot } from '@wontak/rules/weights';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Core } from '../../core';
 import { eqIfGiven, preparedOnce } from '../../db/prepared';
 import { holdings } from '../../db/schema/portfolio';
 import { readDollarRate } from '../market/dollar-rate';
-import type { MarketData } from '../market/market-data';
+import type { MarketDeps } from '../market/market-data';
 import { readCash } from './cash';
-
-export interface PortfolioDeps extends Core {
-  market: MarketData;
-}
 
 const selectHoldings = preparedOnce((db) =>
   db
@@ -23,7 +18,7 @@ const selectHoldings = preparedOnce((db) =>
 
 /** All of a user's rows, or the one with `id`, under the listings' current names. */
 export async function readHoldings(
-  { db, market }: PortfolioDeps,
+  { db, market }: MarketDeps,
   userId: string,
   id?: string,
 ): Promise<Holding[]> {
@@ -38,7 +33,7 @@ export async function readHoldings(
 export const holdsDollars = (account: Pick<Portfolio, 'holdings' | 'cash'>) =>
   account.cash.usd !== '0' || account.holdings.some(({ market }) => market === 'US');
 
-export async function readPortfolio(deps: PortfolioDeps, userId: string): Promise<Portfolio> {
+export async function readPortfolio(deps: MarketDeps, userId: string): Promise<Portfolio> {
   const [held, cash] = await Promise.all([readHoldings(deps, userId), readCash(deps.db, userId)]);
 
   const [quotes, usdKrw] = await Promise.all([
@@ -48,5 +43,5 @@ export async function readPortfolio(deps: PortfolioDeps, userId: string): Promis
   return { holdings: held, cash, quotes: [...quotes.values()], usdKrw };
 }
 
-export const readSnapshot = async (deps: PortfolioDeps, userId: string) =>
+export const readSnapshot = async (deps: MarketDeps, userId: string) =>
   toSnapshot(accountOf(await readPortfolio(deps, userId)), deps.clock.now());

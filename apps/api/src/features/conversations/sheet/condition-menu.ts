@@ -6,8 +6,8 @@ import { factDecimals, findFact } from '@wontak/rules/facts';
 import { addMonths, seoulDay } from '@wontak/rules/seoul';
 import Big from 'big.js';
 import { getAverage } from 'trading-signals';
+import { isCompany } from '../../market/is-company';
 import { nextResultsDue } from './earnings-facts';
-import { isCompany } from './evidence';
 
 type Direction = Condition['direction'];
 

@@ -1,7 +1,8 @@
 import { quoteDay } from '@wontak/rules/quote-day';
 import { addDays } from '@wontak/rules/seoul';
 import { ratioSince } from '../../market/find-splits';
-import { isCompany, type Evidence } from './evidence';
+import { isCompany } from '../../market/is-company';
+import type { Evidence } from './evidence';
 import { atInstant, factsFrom, type Section } from './section';
 import { total } from './series';
 

@@ -3,7 +3,8 @@ import { closingMonth, operatingMargin, periodBefore, yearlyGrowth } from '@wont
 import { quoteDay } from '@wontak/rules/quote-day';
 import { addDays, addMonths } from '@wontak/rules/seoul';
 import type { Statements } from '../../../integrations/kis/market-source';
-import { isCompany, type Evidence } from './evidence';
+import { isCompany } from '../../market/is-company';
+import type { Evidence } from './evidence';
 import { factsFrom, type Section } from './section';
 
 // A quarterly report is due in 45 days and an annual one in 90. The rest is for the data to reach us.

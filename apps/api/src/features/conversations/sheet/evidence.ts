@@ -9,6 +9,7 @@ import type {
   LevelSeries,
   Statements,
 } from '../../../integrations/kis/market-source';
+import { isCompany } from '../../market/is-company';
 
 /** The market data behind one sheet. A part is absent if it failed, came late or does not apply. */
 export interface Evidence {
@@ -36,8 +37,6 @@ export const benchmarks: Record<Exchange, { code: IndexCode; name: string }> = {
   NYSE: { code: 'SP500', name: 'S&P 500' },
   AMEX: { code: 'SP500', name: 'S&P 500' },
 };
-
-export const isCompany = ({ kind }: Stock) => kind === 'common' || kind === 'preferred' || kind === 'reit';
 
 /** A preferred share trades at a discount of its own, and would always look cheap beside common shares. */
 export const hasPeers = (stock: Stock) => isCompany(stock) && stock.kind !== 'preferred';

@@ -1,5 +1,6 @@
 import { getMedian } from 'trading-signals';
-import { hasPeers, isCompany, type Evidence } from './evidence';
+import { isCompany } from '../../market/is-company';
+import { hasPeers, type Evidence } from './evidence';
 import { atInstant, factsFrom, type Section } from './section';
 import { total } from './series';
 

@@ -19,14 +19,15 @@ function likeliestText(token: Token) {
 export function readName(tokens: Token[]) {
   const korean = tokens.map((token) => token.korean).join('');
   const english = tokens.map((token) => token.english).join('');
+  const plainKorean = plainOf(korean.replace(/[ㄱ-ㅣ]/g, '0'));
   return {
     shown: tokens
       .map(likeliestText)
       .join(' ')
       .replace(/(?<=[가-힣]) (?=[가-힣])/g, ''),
-    korean: plainOf(korean.replace(/[ㄱ-ㅣ]/g, '0')),
+    korean: plainKorean,
     english: plainOf(english),
-    ...scriptsOf(plainOf(korean.replace(/[ㄱ-ㅣ]/g, '0'))),
+    ...scriptsOf(plainKorean),
     isLatin: tokens.every((token) => isLatin(token) || !/[가-힣]/.test(token.korean)),
     isCut: [korean, english].some((text) => /(…|\.\.|··)\W*$/.test(text)),
   };

@@ -4,7 +4,7 @@ import { meaningsOf, type Meaning } from './labels';
 import { runsOf } from './lists';
 import { isLatin, type Token, type TokenLine } from './tokens';
 
-export interface Label extends Box {
+interface Label extends Box {
   kind: 'label';
   meanings: Meaning[];
 }

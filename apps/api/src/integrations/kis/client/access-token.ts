@@ -3,7 +3,7 @@ import type { Clock } from '../../../clock';
 import type { AccessToken, TokenStore } from '../../broker/token-keeper';
 import { send } from './send';
 
-export interface KisCredentials {
+interface KisCredentials {
   appKey: string;
   appSecret: string;
 }

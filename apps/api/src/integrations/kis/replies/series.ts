@@ -32,7 +32,7 @@ export const readUsCandles = candleReader({
 });
 
 /** KRX indices name their fields `bstp_…`; foreign indices and exchange rates name them `ovrs_…`. */
-export type LevelPrefix = 'bstp' | 'ovrs';
+type LevelPrefix = 'bstp' | 'ovrs';
 
 export const readLevelCloses = (prefix: LevelPrefix, reply: KisReply) =>
   rowsOf(reply.output2).flatMap((row) => {
