@@ -57,6 +57,20 @@ export default defineConfig(
     rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
   },
   {
+    files: ['apps/mobile/**'],
+    ignores: ['**/ui/Overlay.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Modal'],
+          message: 'Use Sheet or Overlay, which take turns on iOS.',
+        },
+      ],
+    },
+  },
+  {
     // Metro loads assets, and Jest its mocks, through require.
     files: ['apps/mobile/**', 'dev/mobile/**', 'test/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { motion } from '@/constants/theme';
 
 const RISE = 12;
@@ -18,9 +18,7 @@ export function Entrance({ isNew, announcement, children }: EntranceProps) {
   useEffect(() => {
     shown.set(withTiming(1, { duration: motion.mediumMs, easing: Easing.out(Easing.cubic) }));
   }, [shown]);
-  useEffect(() => {
-    if (isNew && announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [isNew, announcement]);
+  useAnnouncement(isNew && announcement);
   const rise = useAnimatedStyle(() => ({
     opacity: shown.get(),
     transform: [{ translateY: (1 - shown.get()) * RISE }],

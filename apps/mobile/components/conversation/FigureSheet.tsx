@@ -24,7 +24,7 @@ const ExplainContext = createContext<(figure: Figure) => void>(() => undefined);
 
 export const useExplainFigure = () => useContext(ExplainContext);
 
-export const openEvidence = (conversationId: string) => router.push(`/evidence/${conversationId}`);
+export const openEvidence = (conversationId: string) => router.navigate(`/evidence/${conversationId}`);
 
 /** For where the period is shown apart. */
 export const undatedLabel = (fact: Fact, language: Language) =>
