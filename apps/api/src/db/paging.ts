@@ -11,17 +11,21 @@ const PAGE_SIZE = 30;
 export const PAGE_ROWS = PAGE_SIZE + 1;
 
 const Place = z.tuple([Instant.startsWith('2'), Id]);
+const TOP = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
 const badCursor = defineRefusal(400, 'invalid', {
   ko: 'cursor: 앞 페이지의 next 값이 아니에요.',
   en: 'cursor: not the `next` of an earlier page.',
 });
 
-export function olderThan(table: { createdAt: PgColumn; id: PgColumn }, cursor?: string) {
-  if (!cursor) return undefined;
-  const place = Place.safeParse(cursor.split('_')).data;
+/** Its statement is run with `pageStart`. */
+export const afterPageStart = (table: { createdAt: PgColumn; id: PgColumn }) =>
+  sql`(${table.createdAt}, ${table.id}) < (${sql.placeholder('startAt')}, ${sql.placeholder('startId')})`;
+
+export function pageStart(cursor?: string) {
+  const place = cursor ? Place.safeParse(cursor.split('_')).data : TOP;
   if (!place) throw badCursor();
-  return sql`(${table.createdAt}, ${table.id}) < (${place[0]}, ${place[1]})`;
+  return { startAt: place[0], startId: place[1] };
 }
 
 export function toPage<Row extends { id: string; createdAt: Date }>(rows: Row[]) {

@@ -11,6 +11,6 @@ export function preparedOnce<Statement>(prepare: (db: Queryable) => Statement) {
   };
 }
 
-/** A prepared statement's optional filter, for a column that is never null. */
+/** A prepared statement's optional filter. */
 export const eqIfGiven = (column: Column, name: string) =>
-  sql`${column} = coalesce(${sql.placeholder(name)}, ${column})`;
+  sql`(${sql.placeholder(name)}::text is null or ${column} = ${sql.placeholder(name)})`;

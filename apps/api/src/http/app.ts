@@ -1,6 +1,5 @@
 import { limits } from '@wontak/contracts/limits';
 import { Hono } from 'hono';
-import { cors } from 'hono/cors';
 import type { Core } from '../core';
 import { isOutage } from '../db/outage';
 import { wasDeleted } from '../features/account/deletion';
@@ -12,7 +11,7 @@ import { healthChecks } from './health';
 import { limitBody } from './limit-body';
 import { Refusal } from './refusal';
 import { logRequests } from './request-log';
-import { neverCached, securityHeaders } from './security-headers';
+import { allowOrigins, neverCached, securityHeaders } from './security-headers';
 import { webVersion } from './web-version';
 
 async function refusalFor({ db, log }: Core, error: Error, session?: Session) {
@@ -32,7 +31,7 @@ export function createApp(core: Core, endpoints: Endpoint[], stopping?: AbortSig
   const app = new Hono<CallerVariables>();
 
   app.use(securityHeaders(settings), describeCaller(settings.PROXY_HOPS));
-  app.use('/v1/*', neverCached, cors({ origin: settings.CORS_ORIGINS, maxAge: 7200 }));
+  app.use('/v1/*', neverCached, allowOrigins(settings.CORS_ORIGINS));
 
   app.route('/health', healthChecks(db, stopping));
 

@@ -1,3 +1,4 @@
+import { cors } from 'hono/cors';
 import { createMiddleware } from 'hono/factory';
 import { secureHeaders } from 'hono/secure-headers';
 import type { Settings } from '../settings';
@@ -20,6 +21,14 @@ export const securityHeaders = ({ EXPO_PUBLIC_SENTRY_DSN: dsn, WEB_CONNECT_ORIGI
       frameAncestors: ["'none'"],
     },
   });
+
+/** Hono's middleware copies each reply, so a request with no origin, such as the phone's, goes round it. */
+export function allowOrigins(origins: string[]) {
+  const crossOrigin = cors({ origin: origins, maxAge: 7200 });
+  return createMiddleware((context, next) =>
+    context.req.header('Origin') ? crossOrigin(context, next) : next(),
+  );
+}
 
 /** Keeps users' data out of the browser's cache, which outlasts signing out. */
 export const neverCached = createMiddleware((context, next) => {

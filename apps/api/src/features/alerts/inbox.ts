@@ -7,7 +7,7 @@ import { and, count, desc, eq, lte, not, sql, type Placeholder } from 'drizzle-o
 import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
 import { onlyRow } from '../../db/only-row';
-import { olderThan, PAGE_ROWS, toPage } from '../../db/paging';
+import { afterPageStart, PAGE_ROWS, pageStart, toPage } from '../../db/paging';
 import { preparedOnce } from '../../db/prepared';
 import { alerts } from '../../db/schema/alerts';
 import { notFound } from '../../http/common-refusals';
@@ -30,19 +30,22 @@ const selectUnread = preparedOnce((db) =>
 export const countUnread = (db: Queryable, userId: string) =>
   selectUnread(db).execute({ userId }).then(onlyRow);
 
+const selectPage = preparedOnce((db) =>
+  db
+    .select()
+    .from(alerts)
+    .where(and(eq(alerts.userId, sql.placeholder('userId')), afterPageStart(alerts)))
+    .orderBy(desc(alerts.createdAt), desc(alerts.id))
+    .limit(PAGE_ROWS)
+    .prepare('alerts_page'),
+);
+
 export async function readAlerts(
   { db, clock, market }: AlertsDeps,
   { userId, language }: { userId: string; language: Language },
   cursor?: string,
 ) {
-  const { items, next } = toPage(
-    await db
-      .select()
-      .from(alerts)
-      .where(and(eq(alerts.userId, userId), olderThan(alerts, cursor)))
-      .orderBy(desc(alerts.createdAt), desc(alerts.id))
-      .limit(PAGE_ROWS),
-  );
+  const { items, next } = toPage(await selectPage(db).execute({ userId, ...pageStart(cursor) }));
   const stocks = await market.stocks(items.flatMap(({ symbol }) => symbol ?? []));
   const today = seoulDay(clock.now());
 

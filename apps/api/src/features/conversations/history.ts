@@ -4,8 +4,8 @@ import { and, desc, eq, ne, notExists, sql, type Placeholder } from 'drizzle-orm
 import { alias } from 'drizzle-orm/pg-core';
 import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
-import { olderThan, PAGE_ROWS, toPage } from '../../db/paging';
-import { preparedOnce } from '../../db/prepared';
+import { afterPageStart, PAGE_ROWS, pageStart, toPage } from '../../db/paging';
+import { eqIfGiven, preparedOnce } from '../../db/prepared';
 import { conclusions, conversations } from '../../db/schema/conversations';
 import { trustedPrices } from '../../db/schema/splits';
 import { notFound } from '../../http/common-refusals';
@@ -30,28 +30,33 @@ const summaryColumns = {
 export const ownConversation = (userId: string | Placeholder, id: string | Placeholder) =>
   and(eq(conversations.id, id), eq(conversations.userId, userId));
 
-/** Three queries, and no call to the feed: the prices are those that the jobs last saw. */
-export async function listHistory(
-  db: Queryable,
-  userId: string,
-  { cursor, symbol, kind }: { cursor?: string; symbol?: string; kind?: ConversationKind },
-): Promise<{ items: ConversationSummary[]; next: string | null }> {
-  const rows = await db
+const selectPage = preparedOnce((db) =>
+  db
     .select({ ...summaryColumns, latest: trustedPrices })
     .from(conversations)
     .leftJoin(conclusions, revealedConclusion)
     .leftJoin(trustedPrices, eq(trustedPrices.symbol, conversations.symbol))
     .where(
       and(
-        eq(conversations.userId, userId),
+        eq(conversations.userId, sql.placeholder('userId')),
         ne(conversations.kind, 'prechat'),
-        symbol ? eq(conversations.symbol, symbol) : undefined,
-        kind && eq(conversations.kind, kind),
-        olderThan(conversations, cursor),
+        eqIfGiven(conversations.symbol, 'symbol'),
+        eqIfGiven(conversations.kind, 'kind'),
+        afterPageStart(conversations),
       ),
     )
     .orderBy(desc(conversations.createdAt), desc(conversations.id))
-    .limit(PAGE_ROWS);
+    .limit(PAGE_ROWS)
+    .prepare('history_page'),
+);
+
+/** Three queries, and no call to the feed: the prices are those that the jobs last saw. */
+export async function listHistory(
+  db: Queryable,
+  userId: string,
+  { cursor, symbol, kind }: { cursor?: string; symbol?: string; kind?: ConversationKind },
+): Promise<{ items: ConversationSummary[]; next: string | null }> {
+  const rows = await selectPage(db).execute({ userId, symbol, kind, ...pageStart(cursor) });
   const concluded = rows.filter(({ judgment }) => judgment);
   const ids = concluded.map(({ id }) => id);
   const [recorded, conditionRows] = await Promise.all([

@@ -2,7 +2,7 @@ import type { PointEntry } from '@wontak/contracts/garden';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { onlyRow } from '../../db/only-row';
-import { olderThan, PAGE_ROWS, toPage } from '../../db/paging';
+import { afterPageStart, PAGE_ROWS, pageStart, toPage } from '../../db/paging';
 import { preparedOnce } from '../../db/prepared';
 import { pointEntries } from '../../db/schema/membership';
 
@@ -31,11 +31,17 @@ const selectBalance = preparedOnce((db) =>
 export const readBalance = (db: Queryable, userId: string) =>
   selectBalance(db).execute({ userId }).then(onlyRow);
 
-export const readPointHistory = (db: Queryable, userId: string, cursor?: string) =>
+const selectPage = preparedOnce((db) =>
   db
     .select({ id, reason, amount, createdAt })
     .from(pointEntries)
-    .where(and(eq(pointEntries.userId, userId), olderThan(pointEntries, cursor)))
+    .where(and(eq(pointEntries.userId, sql.placeholder('userId')), afterPageStart(pointEntries)))
     .orderBy(desc(createdAt), desc(id))
     .limit(PAGE_ROWS)
+    .prepare('points_page'),
+);
+
+export const readPointHistory = (db: Queryable, userId: string, cursor?: string) =>
+  selectPage(db)
+    .execute({ userId, ...pageStart(cursor) })
     .then(toPage);
