@@ -11,6 +11,7 @@ export function limitBody(maxBytes: number) {
     },
   });
   return createMiddleware((context, next) => {
+    if (context.req.method === 'GET') return next();
     // A body that was opened and left unread spoils the connection, so a stated length is judged without opening it.
     const statedLength = context.req.header('Content-Length');
     if (statedLength === undefined) return countWhileReading(context, next);
