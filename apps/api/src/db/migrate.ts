@@ -12,7 +12,10 @@ export async function migrateDatabase(db: Database, migrationsFolder: string) {
   });
   try {
     await client.query(`select pg_advisory_lock(hashtext('wontak migrations'))`);
-    await migrate(drizzle(client), { migrationsFolder });
+    await migrate(drizzle(client), { migrationsFolder }).catch((error: Error) => {
+      // Drizzle's message holds the statement and not the reason.
+      throw new Error(`A migration failed: ${String(error.cause ?? error)}`, { cause: error });
+    });
   } finally {
     // Closing the connection is what frees the lock.
     await client.end();

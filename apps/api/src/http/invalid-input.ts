@@ -68,6 +68,6 @@ function explain(issue: Issue): Words | undefined {
 export function invalidInput(issue: Issue, given: unknown) {
   const field = issue.path.join('.');
   const value = issue.path.reduce<unknown>((part, key) => Object(part)[key], given);
-  const words = value === undefined || value === '' ? missing : (explain(issue) ?? malformed);
+  const words = (value ?? '') === '' ? missing : (explain(issue) ?? malformed);
   return new Refusal(400, 'invalid', (language) => `${field || 'body'}: ${words[language]}`, { field });
 }
