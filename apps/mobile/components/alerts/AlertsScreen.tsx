@@ -1,13 +1,12 @@
 import type { Alert } from '@wontak/contracts/alerts';
-import { formatDay, formatDayWithWeekday } from '@wontak/rules/format-date';
-import { daysBetween, seoulDay } from '@wontak/rules/seoul';
+import { formatDayWithWeekday } from '@wontak/rules/format-date';
+import { seoulDay } from '@wontak/rules/seoul';
 import { router } from 'expo-router';
 import { alertRoutes, alertsQuery, markAllReadMutation } from '@/lib/queries/alerts';
 import { useJoinedPages } from '@/lib/store/use-joined-pages';
 import { useRefresh } from '@/lib/store/use-refresh';
 import { useFailureMessage } from '@/lib/text/common-text';
-import { useLanguage } from '@/lib/text/i18n';
-import { useToday } from '@/lib/use-today';
+import { useDayName } from '@/lib/text/time-labels';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionHeader, StackHeader } from '../ui/Headers';
@@ -23,18 +22,6 @@ import { useAlertsText } from './text';
 import { useUnreadCount } from './use-unread-count';
 
 const dayOf = ({ createdAt }: Alert) => seoulDay(new Date(createdAt));
-
-function useDayName() {
-  const t = useAlertsText();
-  const language = useLanguage();
-  const today = useToday();
-  return (day: string) => {
-    const recent = (['today', 'yesterday'] as const)[daysBetween(day, today)];
-    if (recent) return t(recent);
-    const isThisYear = day.slice(0, 4) === today.slice(0, 4);
-    return isThisYear ? formatDayWithWeekday(day, language) : formatDay(day, language, { withYear: true });
-  };
-}
 
 function useMarkAllLink(newest?: Alert) {
   const t = useAlertsText();
@@ -53,7 +40,7 @@ export function AlertsScreen() {
   const t = useAlertsText();
   const alerts = useJoinedPages(alertsQuery.useInfiniteQuery({ query: {} }));
   const unread = useUnreadCount();
-  const dayName = useDayName();
+  const dayName = useDayName(formatDayWithWeekday);
   const markAllLink = useMarkAllLink(alerts.data?.[0]);
   return (
     <Screen>

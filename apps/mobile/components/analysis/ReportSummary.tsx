@@ -1,12 +1,11 @@
 import type { CitedText } from '@wontak/contracts/citations';
 import type { ReportSection, SectionName } from '@wontak/contracts/reports';
-import { formatMoment } from '@wontak/rules/format-date';
 import { findingWords, sectionWords } from '@wontak/rules/reports';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
-import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
+import { useAsOf } from '@/lib/text/time-labels';
 import { themedStyles } from '@/lib/theme';
 import { CitedWords } from '../conversation/CitedWords';
 import { AiLabel } from '../conversation/Disclaimer';
@@ -35,7 +34,7 @@ interface ReportSummaryProps {
 /** Leads the report: the three lines or the wait for them, then each section's finding. */
 export function ReportSummary({ asOf, sections, written, summary = [], onOpenSection }: ReportSummaryProps) {
   const t = useAnalysisText();
-  const common = useCommonText();
+  const asOfLabel = useAsOf();
   const language = useLanguage();
   const styles = useStyles();
   const [gist, ...rest] = summary;
@@ -49,7 +48,7 @@ export function ReportSummary({ asOf, sections, written, summary = [], onOpenSec
           {t('summary')}
         </Text>
         <Text variant="caption" color="muted">
-          {common('asOf', { time: formatMoment(asOf, language) })}
+          {asOfLabel(asOf)}
         </Text>
       </Row>
       <Column aria-live="polite" style={styles.lines}>

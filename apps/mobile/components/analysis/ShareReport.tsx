@@ -1,11 +1,10 @@
 import type { CitedText } from '@wontak/contracts/citations';
 import type { Conversation } from '@wontak/contracts/conversations';
 import type { Outline } from '@wontak/contracts/reports';
-import { formatMoment } from '@wontak/rules/format-date';
 import { personalFilter } from '@wontak/rules/personal-sentences';
 import { findingWords, sectionWords } from '@wontak/rules/reports';
-import { useCommonText } from '@/lib/text/common-text';
 import { useLanguage } from '@/lib/text/i18n';
+import { useAsOf } from '@/lib/text/time-labels';
 import { block, ShareSheet, type ShareChoice } from '../conversation/ShareSheet';
 import { useAnalysisText } from './text';
 
@@ -18,7 +17,7 @@ interface ShareReportProps {
 
 export function ShareReport({ title, report, outline: { kind, sections }, onClose }: ShareReportProps) {
   const t = useAnalysisText();
-  const common = useCommonText();
+  const asOfLabel = useAsOf();
   const language = useLanguage();
   const { symbol, sheet, messages, summary = [] } = report;
 
@@ -34,7 +33,7 @@ export function ShareReport({ title, report, outline: { kind, sections }, onClos
       block(sectionWords[name][language], messages.filter(({ section }) => section === name).map(say)),
     );
     return [
-      common('asOf', { time: formatMoment(sheet.asOf, language) }),
+      asOfLabel(sheet.asOf),
       block(t('sharedSummary'), summary.map(say), '• '),
       findings.join('\n'),
       ...(length === 'full' ? readings : []),

@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { radius } from '@/constants/theme';
 import { useLanguage } from '@/lib/text/i18n';
+import { unbroken } from '@/lib/text/phrases';
 import { themedStyles } from '@/lib/theme';
 import { useDebateText } from '../debate/text';
 import { RowGroup } from '../ui/Card';
@@ -43,10 +44,7 @@ export function Watched({ outline: { judgments, notes } }: { outline: PortfolioO
               assetImpact !== null &&
               t('assetImpact', { percent: formatPercent(assetImpact, { signed: true }) });
             const aside = state === 'met' ? debateText('met') : impact;
-            return (
-              `• ${conditionInWords(condition, language)}` +
-              (aside ? ` (${aside.replaceAll(' ', '\u00a0')})` : '')
-            );
+            return `• ${conditionInWords(condition, language)}` + (aside ? ` (${unbroken(aside)})` : '');
           });
           return (
             <ListRow

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { goBack } from '@/lib/go-back';
 import { unlinkMutation } from '@/lib/queries/brokers';
 import { useOnline } from '@/lib/store/hooks';
 import { useCommonText } from '@/lib/text/common-text';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { goBack } from '../ui/Headers';
 import { MenuRows } from '../ui/MenuSheet';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/Toasts';

@@ -1,7 +1,8 @@
 import { replaceBrokerKey } from '@wontak/contracts/brokers';
+import { goBack } from '@/lib/go-back';
 import { readFromBroker } from '@/lib/queries/brokers';
 import { useAppDispatch } from '@/lib/store/hooks';
-import { goBack, StackHeader } from '../ui/Headers';
+import { StackHeader } from '../ui/Headers';
 import { Screen } from '../ui/Screen';
 import { showToast } from '../ui/Toasts';
 import { KeyForm } from './KeyForm';

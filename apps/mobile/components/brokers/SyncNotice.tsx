@@ -2,7 +2,7 @@ import { brokerNames } from '@wontak/rules/brokers';
 import { router } from 'expo-router';
 import { brokerLinksQuery } from '@/lib/queries/brokers';
 import { useLanguage } from '@/lib/text/i18n';
-import { useTimeLabel } from '../market/use-time-label';
+import { useTimeLabel } from '@/lib/text/time-labels';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { useBrokersText } from './text';

@@ -1,12 +1,12 @@
 import { getConversation } from '@wontak/contracts/conversations';
 import { useState } from 'react';
+import { goBack } from '@/lib/go-back';
 import { deleteConversationMutation } from '@/lib/queries/conversations';
 import { refetchRoutes } from '@/lib/store/api';
 import { useAppDispatch } from '@/lib/store/hooks';
 import { runReleased } from '@/lib/store/runs';
 import { useCommonText } from '@/lib/text/common-text';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { goBack } from '../ui/Headers';
 import { IconButton } from '../ui/IconButton';
 import { MenuSheet, type MenuItem } from '../ui/MenuSheet';
 import { showToast } from '../ui/Toasts';
@@ -36,7 +36,7 @@ export function ConversationMenu({ id, title, onShare, onDeleted }: Conversation
     onDeleted?.();
     dispatch(runReleased({ id }));
     dispatch(refetchRoutes(getConversation));
-    showToast(t('deleted'));
+    showToast(common('deleted'));
   }
 
   const share: MenuItem[] = onShare ? [{ label: t('share'), icon: 'share-outline', onPress: onShare }] : [];

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { isMissing } from '@/lib/backend/failure';
+import { useCommonText } from '@/lib/text/common-text';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { PendingPage, type PendingPageProps } from './PendingPage';
@@ -12,13 +13,14 @@ export function ConversationPlaceholder({
   ...page
 }: Pick<PendingPageProps, 'title' | 'skeleton'> & { state: ConversationState }) {
   const t = useConversationText();
+  const common = useCommonText();
   // One that has loaded and still cannot be shown is of another kind than its link said.
   const gone = isMissing(query.error) || !!shown;
   return (
     <PendingPage query={query} {...page}>
       {gone && (
         <EmptyState icon="file-tray-outline" tone="neutral" title={t('goneTitle')} message={t('goneMessage')}>
-          <Button label={t('goHome')} onPress={() => router.dismissTo('/')} />
+          <Button label={common('goHome')} onPress={() => router.dismissTo('/')} />
         </EmptyState>
       )}
     </PendingPage>

@@ -35,13 +35,11 @@ export const useConversationText = defineText('conversation', {
     ko: '내용과 근거 자료가 모두 지워지고 되돌릴 수 없어요. 이미 쓴 횟수는 돌아오지 않아요.',
     en: 'Its text and evidence will be gone for good. Quota already used is not given back.',
   },
-  deleted: { ko: '삭제했어요', en: 'Deleted' },
   goneTitle: { ko: '찾을 수 없는 기록이에요', en: 'This record was not found' },
   goneMessage: {
     ko: '이미 삭제됐거나 다른 계정의 기록이에요.',
     en: 'It was deleted, or belongs to another account.',
   },
-  goHome: { ko: '홈으로 가기', en: 'Go to Home' },
 
   noQuotaUsed: { ko: '이용 횟수는 차감되지 않았어요', en: 'No quota was used' },
   checkingTitle: { ko: '결과를 확인하고 있어요', en: 'Checking the result' },

@@ -5,7 +5,7 @@ import { formatMonth } from '@wontak/rules/format-date';
 import { formatMoney } from '@wontak/rules/format-number';
 import { typeScale } from '@/constants/theme';
 import { useLanguage } from '@/lib/text/i18n';
-import { useTimeLabel } from '../market/use-time-label';
+import { useTimeLabel } from '@/lib/text/time-labels';
 import { Column } from '../ui/Flex';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';

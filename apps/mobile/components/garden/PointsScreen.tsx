@@ -1,13 +1,14 @@
 import { getGarden, listPoints, type PointEntry } from '@wontak/contracts/garden';
 import { formatMoment, formatMonth } from '@wontak/rules/format-date';
 import { seoulMonth } from '@wontak/rules/seoul';
+import { goBack } from '@/lib/go-back';
 import { gardenQuery, pointsQuery } from '@/lib/queries/garden';
 import { useJoinedPages } from '@/lib/store/use-joined-pages';
 import { useRefresh } from '@/lib/store/use-refresh';
 import { useLanguage } from '@/lib/text/i18n';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { goBack, SectionHeader, StackHeader } from '../ui/Headers';
+import { SectionHeader, StackHeader } from '../ui/Headers';
 import { ListRow } from '../ui/ListRow';
 import { Loadable } from '../ui/Loadable';
 import { OfflineNotice } from '../ui/OfflineNotice';

@@ -2,8 +2,6 @@ import { defineText } from '@/lib/text/define-text';
 
 export const useHistoryText = defineText('history', {
   title: { ko: '토론 기록', en: 'Debate History' },
-  today: { ko: '오늘', en: 'Today' },
-  yesterday: { ko: '어제', en: 'Yesterday' },
   running: { ko: '진행 중', en: 'Running' },
   failed: { ko: '중단됨', en: 'Failed' },
   analysis: { ko: '심층 분석', en: 'Analysis' },

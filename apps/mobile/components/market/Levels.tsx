@@ -4,6 +4,7 @@ import { formatNumber } from '@wontak/rules/format-number';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsCramped } from '@/components/ui/use-is-cramped';
+import { useTimeLabel } from '@/lib/text/time-labels';
 import { Sparkline } from '../charts/Sparkline';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
@@ -12,7 +13,6 @@ import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { FigureCell, FigureCells } from './FigureCells';
 import { useMarketText } from './text';
-import { useTimeLabel } from './use-time-label';
 
 const GAP = 10;
 const indexRows: IndexCode[][] = [

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useShellText } from '@/components/shell/text';
+import { useTimeLabel } from '@/lib/text/time-labels';
 import { useDividendText } from '../dividends/text';
 import { useStockText } from '../stocks/text';
 import { TabHeader } from '../ui/Headers';
 import { IconButton } from '../ui/IconButton';
 import type { headlineStatus } from './headline-status';
 import { useMarketText } from './text';
-import { useTimeLabel } from './use-time-label';
 
 /** A saved session may be long over, so it is named only while the status is `current`. */
 export function MarketHeader({

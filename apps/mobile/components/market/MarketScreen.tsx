@@ -9,6 +9,7 @@ import { marketOverviewQuery } from '@/lib/queries/market-overview';
 import { useOnline } from '@/lib/store/hooks';
 import { QUOTES_EVERY_MS, usePolling } from '@/lib/store/use-polling';
 import { useRefresh } from '@/lib/store/use-refresh';
+import { useTimeLabel } from '@/lib/text/time-labels';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -26,7 +27,6 @@ import { Levels, LevelsSkeleton } from './Levels';
 import { MarketHeader } from './MarketHeader';
 import { QuoteRow } from './QuoteRow';
 import { useMarketText } from './text';
-import { useTimeLabel } from './use-time-label';
 
 const routes = [getMarketOverview, getWatchlist];
 

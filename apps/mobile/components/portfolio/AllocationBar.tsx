@@ -1,11 +1,11 @@
 import { formatWeight } from '@wontak/rules/allocation';
 import { StyleSheet, View } from 'react-native';
 import { radius, type Theme, type Tone } from '@/constants/theme';
+import { joinPhrases } from '@/lib/text/phrases';
 import { useTheme } from '@/lib/theme';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
 import { usePortfolioText } from './text';
-import { joinPhrases } from './use-figures';
 import type { ValuedPortfolio } from './use-valued-portfolio';
 
 /** In percent. Anything less would be drawn far wider than it is. */

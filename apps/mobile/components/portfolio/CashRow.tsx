@@ -1,10 +1,11 @@
+import { joinPhrases } from '@/lib/text/phrases';
 import { useTheme } from '@/lib/theme';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { AssetRow } from './AssetRow';
 import { usePortfolioText } from './text';
-import { joinPhrases, useFigures } from './use-figures';
+import { useFigures } from './use-figures';
 import type { ValuedPortfolio } from './use-valued-portfolio';
 
 export function CashRow({

@@ -1,11 +1,12 @@
 import type { Holding } from '@wontak/contracts/portfolio';
 import type { NotedLot } from '@wontak/rules/holding-draft';
 import { router, useLocalSearchParams } from 'expo-router';
+import { goBack } from '@/lib/go-back';
 import { editHolding, usePortfolio } from '@/lib/queries/portfolio';
 import { Button } from '../ui/Button';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { EmptyState } from '../ui/EmptyState';
-import { goBack, StackHeader } from '../ui/Headers';
+import { StackHeader } from '../ui/Headers';
 import { Loadable } from '../ui/Loadable';
 import { Screen } from '../ui/Screen';
 import { ScreenScroll } from '../ui/ScreenScroll';

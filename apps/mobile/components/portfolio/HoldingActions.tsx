@@ -80,7 +80,7 @@ function DeleteSheet({ holding, onClose }: { holding: Holding; onClose(): void }
   // The row goes at once and takes this sheet with it, so a toast tells the outcome.
   function remove() {
     void dispatch(removeHolding({ id: holding.id }))
-      .then(() => t('deleted'), failureMessage)
+      .then(() => common('deleted'), failureMessage)
       .then(showToast);
   }
 

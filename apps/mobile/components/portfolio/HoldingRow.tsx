@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import { useLanguage } from '@/lib/text/i18n';
+import { joinPhrases } from '@/lib/text/phrases';
 import { themedStyles, useTheme } from '@/lib/theme';
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Flex';
@@ -13,7 +14,7 @@ import { Text } from '../ui/Text';
 import { stockColor } from './AllocationBar';
 import { AssetRow } from './AssetRow';
 import { usePortfolioText } from './text';
-import { joinPhrases, useFigures } from './use-figures';
+import { useFigures } from './use-figures';
 import type { PortfolioRow } from './use-valued-portfolio';
 
 interface HoldingRowProps {

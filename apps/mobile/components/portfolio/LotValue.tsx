@@ -5,6 +5,7 @@ import { valuePortfolio } from '@wontak/rules/weights';
 import { quotesQuery } from '@/lib/queries/market';
 import { portfolio } from '@/lib/queries/portfolio';
 import { useAppSelector } from '@/lib/store/hooks';
+import { joinPhrases } from '@/lib/text/phrases';
 import { useAsOf } from '@/lib/text/time-labels';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
@@ -13,7 +14,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { FigureLine } from './FigureLine';
 import { useFormText, usePortfolioText } from './text';
-import { joinPhrases, useFigures } from './use-figures';
+import { useFigures } from './use-figures';
 
 interface LotValueProps {
   stock: KnownStock;

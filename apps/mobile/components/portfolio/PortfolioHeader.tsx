@@ -2,13 +2,13 @@ import type { Portfolio } from '@wontak/contracts/portfolio';
 import { formatAmount } from '@wontak/rules/format-amount';
 import { useState } from 'react';
 import { useLanguage } from '@/lib/text/i18n';
+import { joinPhrases } from '@/lib/text/phrases';
 import { useAsOf } from '@/lib/text/time-labels';
 import { useShellText } from '../shell/text';
 import { TabHeader } from '../ui/Headers';
 import { IconButton } from '../ui/IconButton';
 import { MenuSheet } from '../ui/MenuSheet';
 import { usePortfolioText } from './text';
-import { joinPhrases } from './use-figures';
 import { useWaysToAdd } from './use-ways-to-add';
 
 export function PortfolioHeader({ portfolio, onEditCash }: { portfolio?: Portfolio; onEditCash(): void }) {

@@ -47,7 +47,6 @@ export const usePortfolioText = defineText('portfolio', {
     ko: '{{name}} {{shares}} 기록이 메모와 함께 포트폴리오에서 사라져요.',
     en: '{{name}} ({{shares}}) leaves your portfolio, along with any note on it.',
   },
-  deleted: { ko: '삭제했어요', en: 'Deleted' },
   nextSyncWins: {
     ko: '증권사에서 가져온 종목이라, 다음 동기화 때 증권사 기록으로 돌아가요.',
     en: "This row comes from your broker, so the next sync restores the broker's figures.",

@@ -3,14 +3,11 @@ import { formatAmount } from '@wontak/rules/format-amount';
 import { formatLargeMoney, formatMoney, formatPercent } from '@wontak/rules/format-number';
 import type { Lot } from '@wontak/rules/money';
 import { useLanguage } from '@/lib/text/i18n';
+import { joinPhrases } from '@/lib/text/phrases';
 import { usePortfolioText } from './text';
 
 /** From here a sum no longer fits beside a name, and is written as 123.4억 원 or $12.3M. */
 const SHORTENED_FROM: Record<Currency, number> = { KRW: 1e10, USD: 1e7 };
-
-/** Joins short phrases with dots, so that a line breaks between them and never inside one. */
-export const joinPhrases = (...phrases: (string | false | null | undefined)[]) =>
-  phrases.flatMap((phrase) => (phrase ? phrase.replaceAll(' ', '\u00a0') : [])).join('\u00a0· ');
 
 export function useFigures() {
   const t = usePortfolioText();

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { goBack } from '../ui/Headers';
+import { goBack } from '@/lib/go-back';
 import { useSave } from '../ui/use-save';
 
 /** Leaves in an effect, by when `saved` has lifted the screen's DiscardGuard. */

@@ -1,6 +1,7 @@
 import type { Stock } from '@wontak/contracts/market';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
+import { useLiveQuote } from '@/components/market/use-live-quote';
 import { NoSuchStock } from '@/components/stocks/NoSuchStock';
 import { isMissing } from '@/lib/backend/failure';
 import { stockQuery } from '@/lib/queries/market';
@@ -12,7 +13,7 @@ import { DisclaimerFooter } from '../conversation/Disclaimer';
 import { FigureSource } from '../conversation/FigureSheet';
 import { PendingPage } from '../conversation/PendingPage';
 import { StartRunButton } from '../conversation/StartRunButton';
-import { StockHeader, useLiveQuote } from '../conversation/StockHeader';
+import { StockHeader } from '../conversation/StockHeader';
 import { useFailureReason } from '../conversation/text';
 import { Thread, type ThreadHandle } from '../conversation/Thread';
 import { ThreadSkeleton } from '../conversation/Waiting';

@@ -32,7 +32,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
     <CentredPage>
       <EmptyState icon="construct-outline" tone="caution" title={t('crashed')} message={t('crashedHelp')}>
         <Button label={common('retry')} onPress={startOver} />
-        <Button kind="outline" label={t('goHome')} onPress={goHome} />
+        <Button kind="outline" label={common('goHome')} onPress={goHome} />
       </EmptyState>
     </CentredPage>
   );

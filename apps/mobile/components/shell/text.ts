@@ -6,7 +6,6 @@ export const useShellText = defineText('shell', {
   portfolio: { ko: '포트폴리오', en: 'Portfolio' },
   garden: { ko: '정원', en: 'Garden' },
   account: { ko: '계정', en: 'Account' },
-  goHome: { ko: '홈으로 가기', en: 'Go to Home' },
   notFound: { ko: '찾을 수 없는 화면이에요', en: 'There is nothing at this address' },
   notFoundHelp: {
     ko: '주소가 바뀌었거나 잘못 입력됐을 수 있어요.',

@@ -1,11 +1,9 @@
-import type { Quote, StockFlag } from '@wontak/contracts/market';
+import type { Quote } from '@wontak/contracts/market';
 import { formatMoney, formatPercent } from '@wontak/rules/format-number';
 import { useLanguage } from '@/lib/text/i18n';
+import { useTimeLabel } from '@/lib/text/time-labels';
 import { useMarketText } from '../market/text';
-import { useTimeLabel } from '../market/use-time-label';
-import { useStockText } from '../stocks/text';
 import { Column, Row } from '../ui/Flex';
-import { Pill } from '../ui/Pill';
 import { changeColor } from '../ui/PriceChange';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
@@ -43,17 +41,5 @@ export function QuoteSkeleton() {
       <Skeleton width={170} height={38} />
       <Skeleton width={220} height={16} />
     </Column>
-  );
-}
-
-export function Flags({ flags }: { flags: StockFlag[] }) {
-  const t = useStockText();
-  if (!flags.length) return null;
-  return (
-    <Row wrap gap={6}>
-      {[...new Set(flags)].map((flag) => (
-        <Pill key={flag} tone="caution" icon="warning-outline" label={t(flag)} />
-      ))}
-    </Row>
   );
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
+import { goBack } from '@/lib/go-back';
 import { guardBrowserExits } from '@/lib/platform/browser-exits';
 import { defineText } from '@/lib/text/define-text';
 import { Button } from './Button';
-import { goBack } from './Headers';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 

@@ -2,6 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { size } from '@/constants/theme';
+import { goBack } from '@/lib/go-back';
 import { useCommonText } from '@/lib/text/common-text';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
@@ -15,10 +16,6 @@ interface HeaderProps {
   subtitle?: ReactNode;
   actions?: ReactNode;
 }
-
-/** After a reload or a deep link there is no history, so Back needs somewhere to go. */
-export const goBack = (fallback: Href = '/') =>
-  router.canGoBack() ? router.back() : router.replace(fallback);
 
 interface StackHeaderProps extends HeaderProps {
   backTo?: Href;
