@@ -36,4 +36,4 @@ function babelFor(platform) {
 }
 
 // React Native loads its parts on first use, so on a cold cache a test also waits for Babel.
-export default { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+export default { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 120_000 };

@@ -16,7 +16,7 @@ function assertOnlyShippedCode(build, sources, landmark) {
 }
 
 async function sourcesOfBundlesIn(folder) {
-  const bundles = (await readdir(folder)).filter((file) => file.endsWith('.js'));
+  const bundles = (await readdir(folder)).filter((file) => /\.(js|hbc)$/.test(file));
   const maps = await Promise.all(bundles.map((file) => readFile(join(folder, `${file}.map`), 'utf8')));
   return maps.flatMap((map) => JSON.parse(map).sources).map((path) => path.replace(/^\//, ''));
 }
@@ -26,15 +26,16 @@ try {
   const { inputs } = await buildApi(join(into, 'api'));
   assertOnlyShippedCode('API', Object.keys(inputs), 'apps/api/src/main.ts');
 
-  const app = new URL('../apps/mobile/', import.meta.url);
-  // Minifying and compiling change no bundle's sources. The web's is minified all the same, because the browser
-  // tests have then left nearly every file in Metro's cache.
-  await exportApp(app, { platforms: ['web'], into: join(into, 'web'), flags: ['--source-maps'] });
-  const flags = ['--source-maps', '--no-minify', '--no-bytecode'];
-  await exportApp(app, { platforms: ['ios', 'android'], into: join(into, 'phones'), flags });
+  // Hermes compiles the phones' bundles, which also proves that it accepts their syntax.
+  const exported = join(into, 'app');
+  await exportApp(new URL('../apps/mobile/', import.meta.url), {
+    platforms,
+    into: exported,
+    flags: ['--source-maps'],
+  });
 
   for (const platform of platforms) {
-    const folder = join(into, platform === 'web' ? 'web' : 'phones', '_expo/static/js', platform);
+    const folder = join(exported, '_expo/static/js', platform);
     const sources = await sourcesOfBundlesIn(folder);
     assertOnlyShippedCode(platform, sources, 'apps/mobile/components/debate/DebateScreen.tsx');
   }

@@ -85,16 +85,16 @@ test('a silent server gives a spinner for 15 seconds, then Offline with a retry'
 });
 
 test('after an expired session, the next person never sees what was saved', async ({ page, stack, user }) => {
-  await user.stream('/debates', { symbol: 'AAPL' });
+  await user.stream('/debates', { symbol: 'TSLA' });
   await page.goto('/');
-  await expect(button(page, /Apple/)).toBeVisible();
+  await expect(button(page, /Tesla/)).toBeVisible();
   await user.post('/auth/sign-out');
   await page.reload();
   await expect(button(page, 'Send code')).toBeVisible();
-  expect(await stored(page)).toContain('Apple');
+  expect(await stored(page)).toContain('Tesla');
 
   await page.evaluate(() => {
-    const look = () => (window.leaked ||= document.body.textContent.includes('Apple'));
+    const look = () => (window.leaked ||= document.body.textContent.includes('Tesla'));
     new MutationObserver(look).observe(document.body, {
       subtree: true,
       childList: true,
