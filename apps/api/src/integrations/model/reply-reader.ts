@@ -1,4 +1,5 @@
 import { createParser } from 'eventsource-parser';
+import { StringDecoder } from 'node:string_decoder';
 import type { ChatCompletionChunk } from 'openai/resources/chat/completions';
 import type { TokenUse } from './model';
 
@@ -7,6 +8,7 @@ type Chunk = Partial<ChatCompletionChunk> & { error?: { message?: string } };
 /** Reads the server-sent events of one reply. */
 export function createReplyReader() {
   let text: string | undefined;
+  const decoder = new StringDecoder();
   const parser = createParser({
     onEvent({ data }) {
       if (data.startsWith('[DONE]')) return;
@@ -21,9 +23,9 @@ export function createReplyReader() {
     finishReason: undefined as string | undefined,
     tokens: undefined as TokenUse | undefined,
     /** The new text, which is empty while the model reasons. Undefined when no event was completed. */
-    feed(received: string): string | undefined {
+    feed(received: Buffer): string | undefined {
       text = undefined;
-      parser.feed(received);
+      parser.feed(decoder.write(received));
       return text;
     },
   };

@@ -1,6 +1,6 @@
-import { BadRequestError } from 'openai';
 import type { ChatCompletionCreateParamsStreaming } from 'openai/resources/chat/completions';
 import type { Prompt } from './model';
+import { Rejection } from './retry';
 
 /** Compatible servers disagree on two fields. The common form is sent until the server's 400 names one. */
 export function createRequestWriter(model: string, reasoningTokens: number) {
@@ -23,7 +23,7 @@ export function createRequestWriter(model: string, reasoningTokens: number) {
 
     /** Whether the error named a field that is now written in its other form. */
     adaptTo(error: unknown) {
-      if (!(error instanceof BadRequestError)) return false;
+      if (!(error instanceof Rejection && error.status === 400)) return false;
       if (error.message.includes('max_completion_tokens')) limitField = 'max_completion_tokens';
       else if (/response_format|json_schema/.test(error.message)) takesSchemas = false;
       else return false;
