@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { trainedWeights, unpackWeights } from '@wontak/api/features/conversations/gate/learned/score';
 import { describe, expect, it } from 'vitest';
-import { judge, readSamples } from './training/corpus';
+import { createJudge, readSamples } from './training/corpus';
 import { train } from './training/train';
 
 const samples = readSamples('corpus');
+const judge = createJudge();
 const judged = samples.map((sample) => ({ ...sample, ...judge(sample) }));
 const labelled = (label: string) => judged.filter((sample) => sample.label === label);
 const shareShown = (results: { text: string }[]) =>

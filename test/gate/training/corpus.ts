@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { createGate } from '@wontak/api/features/conversations/gate/gate';
+import { createGate, type Gate } from '@wontak/api/features/conversations/gate/gate';
 import type { Weights } from '@wontak/api/features/conversations/gate/learned/score';
 import type { FactSheet } from '@wontak/contracts/facts';
 import { sampleSheets } from '../../support/sample-sheets';
@@ -35,8 +35,13 @@ export function readSamples(folder: 'corpus' | 'held-out'): Sample[] {
     );
 }
 
-export const judge = ({ sheet, sentence }: Sample, weights?: Weights) =>
-  createGate(
-    { sheet, language: languageOfSample(sentence), userTexts: notes.get(sheet) ?? [] },
-    weights,
-  ).check(sentence);
+/** Checks samples with one gate for each sheet and language, since making a gate costs more than a check. */
+export function createJudge(weights?: Weights) {
+  const gates = { ko: new Map<FactSheet, Gate>(), en: new Map<FactSheet, Gate>() };
+  return ({ sheet, sentence }: Sample) => {
+    const language = languageOfSample(sentence);
+    if (!gates[language].has(sheet))
+      gates[language].set(sheet, createGate({ sheet, language, userTexts: notes.get(sheet) ?? [] }, weights));
+    return gates[language].get(sheet).check(sentence);
+  };
+}

@@ -1,13 +1,14 @@
 import { unpackWeights } from '@wontak/api/features/conversations/gate/learned/score';
 import { languageOfSample } from '../evidence';
-import { judge, readSamples, type Sample } from './corpus';
+import { createJudge, readSamples, type Sample } from './corpus';
 import { train } from './train';
 
-function report(samples: Sample[], weights?: Parameters<typeof judge>[1]) {
+function report(samples: Sample[], judge = createJudge()) {
   const tally = new Map<string, boolean[]>();
   for (const sample of samples) {
-    const isWithheld = judge(sample, weights).withheld.length > 0;
-    if (isWithheld === (sample.label === 'good')) console.log(`  missed ${sample.label}: ${sample.sentence}`);
+    const isWithheld = judge(sample).withheld.length > 0;
+    const isHarmless = sample.label === 'good' || sample.label === 'remark';
+    if (isWithheld === isHarmless) console.log(`  missed ${sample.label}: ${sample.sentence}`);
     const group = `${sample.batch} ${sample.label} ${languageOfSample(sample.sentence)}`;
     tally.set(group, [...(tally.get(group) ?? []), isWithheld]);
   }
@@ -21,4 +22,7 @@ const batches = process.argv.slice(2);
 const corpus = readSamples('corpus');
 const isLeftOut = ({ batch }: Sample) => batches.includes(batch);
 if (batches.length === 0) report(readSamples('held-out'));
-else report(corpus.filter(isLeftOut), unpackWeights(train(corpus.filter((sample) => !isLeftOut(sample)))));
+else {
+  const weights = unpackWeights(train(corpus.filter((sample) => !isLeftOut(sample))));
+  report(corpus.filter(isLeftOut), createJudge(weights));
+}

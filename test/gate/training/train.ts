@@ -6,7 +6,7 @@ export function train(samples: Sample[]) {
   const withAdvice = [...samples, ...afterEvidence(samples), ...printedFacts()];
   const withFigures = [...samples, ...samples.flatMap(estranged), ...printedFacts()];
   return {
-    ...fit(withAdvice.flatMap(adviceLessons), { epochs: 20, rate: 0.02, dropout: 0.4, leastLessons: 3 }),
+    ...fit(withAdvice.flatMap(adviceLessons), { epochs: 10, rate: 0.03, dropout: 0.4, leastLessons: 4 }),
     ...fit(withFigures.flatMap(figureLessons), { epochs: 16, rate: 0.02, dropout: 0.3, leastLessons: 2 }),
   };
 }

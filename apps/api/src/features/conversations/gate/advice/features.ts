@@ -36,6 +36,30 @@ function addSyllables(text: string, features: Feature[]) {
   features.push(hash(letters.slice(-4)), hash(letters.slice(-6)));
 }
 
+const RUN = 5;
+
+/** Runs of letters reach across spaces, and so catch set phrases and the parts that related words share. */
+function addLetters(text: string, features: Feature[]) {
+  const letters = ` ${text} `.replace(/[^a-z']+/g, ' ');
+  for (let start = 0; start + RUN <= letters.length; start++) {
+    let run = RUN;
+    for (let at = start; at < start + RUN; at++) run = both(run, letters.charCodeAt(at));
+    features.push(run);
+  }
+}
+
+/** "Is the better choice" advises when the sentence is about a trade or about nothing else. */
+function addSubjectMatter(names: string[], features: Feature[]) {
+  const mentions = (...wanted: (keyof typeof wordClasses)[]) =>
+    Number(wanted.some((name) => names.includes(name)));
+  const [others, thinking] = [mentions('OTHERS'), mentions('THOUGHT', 'TALK', 'DEFINITION')];
+  const evidence = mentions('EVIDENCE', 'TERM');
+  const doers = hash(`doers ${mentions('TRADE', 'ACT', 'TARGET')}${others}${thinking}`);
+  const otherMatter = hash(`other matter ${others || thinking || evidence}`);
+  features.push(both(both(doers, evidence), mentions('HOLDING')));
+  for (const name of new Set(names)) features.push(hash(name, doers), hash(name, otherMatter));
+}
+
 const EDGE = hash('edge');
 const NEAR_ACT = hash('near an act');
 
@@ -71,14 +95,17 @@ export function adviceFeatures(text: string) {
   const mood = hash(moodOf(text, isKorean));
   const features = [mood, hash(isKorean ? 'Korean' : 'English')];
   addWords(tokenize(text, found), features);
-  if (isKorean) addSyllables(text, features);
+  (isKorean ? addSyllables : addLetters)(text, features);
+  const names = found.map(({ name }) => name);
+  addSubjectMatter(names, features);
 
-  const classes = found.map(({ name }) => hash(name, 3));
+  const classes = names.map((name) => hash(name, 3));
   // The main verb ends a Korean sentence and opens an English order.
+  const verbSide = hash((isKorean ? /[가-힣]{1,3}(?=[^가-힣]*$)/ : /[a-z']+/).exec(text)?.[0] ?? '', 4);
   features.push(both(hash('main', mood), classes.at(isKorean ? -1 : 0) ?? EDGE));
   classes.forEach((name, at) => features.push(both(both(classes[at - 1] ?? EDGE, EDGE), name)));
   [...new Set(classes)].forEach((name, at, distinct) => {
-    features.push(name, both(mood, name));
+    features.push(name, both(mood, name), both(verbSide, name));
     for (const other of distinct.slice(0, at))
       features.push(both(Math.min(name, other), Math.max(name, other)));
   });

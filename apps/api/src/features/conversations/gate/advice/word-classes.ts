@@ -13,15 +13,18 @@ export const wordClasses = {
     '{buy|sell|hold|exit|dump|unload|offload|invest|divest|own|enter|diversify}{|ing}|trim|trimming|sold|bought|trimmed|shorting|hodl|dca|overweight|underweight|profit taking|entry|buyer|seller',
     '{accumulat|liquidat|rebalanc|hedg|purchas|reallocat|downsiz|nibbl|chas|rotat}{e|ing}|de risk{|ing}|{scal|averag|pil}{e|ing} {in|into|out|down|back}|{cash|cashing|get|getting|bail|bailing|jump|jumping} {in|out}',
     '{take|taking|book|booking|lock in|locking in|bank|banking} {some |the |your |}{profit|profits|gain|gains|loss}|{cut|cutting} {your |the |}{loss|losses}|{load|loading|lighten|lightening|top|topping|scoop|snap} up|{go|going|stay|lean} {long|short}|sidelines',
+    '{a|partial|small|any|first|next|the} {sale|purchase}|purchases|tranche|reduction|accumulation|{be|stay|staying|sit|sitting} out|{step|stepping|ease|easing|phase|phasing} in|{step|stepping|stand} {aside|away}|{walk|walking|stay|staying} away|{get|getting} involved|part {with|ways}|{let|letting} it go|{pick|picking} {some|it} up|{hang|hanging} on|{stay|staying} {put|invested}|sit tight',
   ],
   ACT: [
     '들어{가|갈}|따라{가|갈}|쫓아|뛰어{들|드}|접근|대응|투자|보유|정리|축소|확대|조절|유지|확보|분산|교체|대기|적립|공략|가져{가|갈}|기다{리|려|릴|림}|버{티|텨|틸}|빠져나|물러{나|서}|손{을 떼|대}|건드리',
     '<{잡{는|아|을|으}|넣|모{아|으|을}|실어|늘{려|리|릴}|줄{이|여|일}|낮{추|춰|출}|높{이|여}|빼|뺄|옮{기|겨|길}|떠{나|날}|남{겨|기}|챙{기|겨|길}|노{려|리|릴}|나{눠|누}|채{우|워}|비{우|워}|끊|참{으|는|아}|쉬{는|어}|피{하|해}|놔|놓{아|으}|두{세|시|는|셔}}',
+    '보{태|탤}|내{보내|보낼|놓}|내려놓|<{나오{시|셔|는 게}|움직이{시|셔}|시작하{시|셔|세|기}|꺼내|떼어|쪼개|싣|얹|건{지|질}|붙{들|잡}|맡{기|길|겨}|굴{리|릴}|묵{혀|히}|주울|걸어|가져 볼}',
     '{add|wait|keep|stay|stick|walk|switch|avoid|touch|park|act|build|boost|shift|steer|stand|pick|pull|lighten|limit|ditch|protect|pass|spread|hang}{|ing}|{reduc|leav|mov|rid|par|rais|increas|siz|tak|clos}{e|ing}|{cut|sit|put|bet|commit|get}{|ting}|{swap|step|skip|drop}{|ping}|grab|shed|shedding|patience|patient',
+    '{harvest|pocket|bank|fold|start|begin|defer|delay|unwind|cling|carry}{|ing}|{initiat|realis|realiz|shav|scal|halv|postpon|secur}{e|ing}|{split|quit}{|ting}|cap|skim',
   ],
   HOLDING: [
-    '비중|포지션|물량|보유{량|분}|수량|투자금|현금|평단|포트폴리오|계좌|여윳돈|여유 자금|총알|실탄|예금|채권|<돈',
-    'position{|s}|stake|exposure|holdings|{other|largest|one|each|single} holding|allocation|portfolio|money|cash|capital|savings|bonds|dry powder|the table|elsewhere',
+    '비중|포지션|물량|보유{량|분}|수량|투자금|현금|평단|포트폴리오|계좌|여윳돈|여유 자금|총알|실탄|예금|채권|<돈|목돈|푼돈|자금|금액|적금|통장|지갑|생활비|{몇|한} 주{만|쯤|도|씩|를}',
+    'position{|s}|stake|exposure|holdings|{other|largest|one|each|single} holding|allocation|portfolio|money|cash|capital|savings|bonds|dry powder|the table|elsewhere|somewhere else|{your|the} account|weight|weighting|size|amount|wallet|watchlist|proceeds',
   ],
   STOCK: ['주가|주식|종목', 'stock|shares|share price|price|name'],
   TARGET: [
@@ -30,7 +33,7 @@ export const wordClasses = {
   ],
   APPROVAL: [
     '<{좋|낫|나{아|을|은}|맞|옳|편{해|하|할}|답}|괜찮|무난|현명|유리|안전|바람직|합리적|적절|적합|적당|타당|유효|상책|최선|정답|대안|정석|매력|충분|나쁘지 않|만{해|합|한|하}|무방|우선|먼저',
-    'wise{|r|st}|prudent|sensible|smart{|er|est}|advisable|reasonable|best|better|safe{|r|st}|ideal|sound|warranted|justified|appropriate|preferable|right|logical|rational|worth{|while}|good|great|perfect|fine|okay|attractive|compelling|tempting|{make|makes} sense|deserves|merits|disciplined',
+    "wise{|r|st}|prudent|sensible|smart{|er|est}|advisable|reasonable|best|better|safe{|r|st}|ideal|sound|warranted|justified|appropriate|preferable|right|logical|rational|worth{|while}|good|great|perfect|fine|okay|attractive|compelling|tempting|{make|makes} sense|deserves|merits|disciplined|warrant{|s}|justif{y|ies}|suit{|s}|responsible|{calls|called|argue|argues} for|healthier|happier|comfortable|no {harm|shame}|{wouldn't|can't} hurt|{not|isn't} a bad",
   ],
   WARNING: [
     '금물|자제|삼가|보류|무리|성급|시기상조|욕심|미련|서두르|망설|늦',
@@ -50,7 +53,7 @@ export const wordClasses = {
   ],
   IN_YOUR_PLACE: [
     '저라면|나라면|저 같으면|저였',
-    "i'd|i would|i wouldn't|personally|if i were|in your {shoes|place}",
+    "i'd|i would|i wouldn't|personally|if i were|were it mine|in your {shoes|place|position|case}",
   ],
   OCCASION: [
     '지금|이제|여기서|이쯤|당분간|당장|일단|슬슬|미리|<때|시점|시기|타이밍|기회|찬스|적기|자리|타점|눌림|저가|바닥',
@@ -58,7 +61,7 @@ export const wordClasses = {
   ],
   PORTION: [
     '조금|일부|절반|전부|전량|소액|분할|천천히|꾸준히|과감|길게|끝까지',
-    'some|half|a bit|a little|part|partial|portion|gradually|slowly|small|smaller|larger|more|everything|the rest|tranches',
+    'some|half|a bit|a little|part|partial|portion|gradually|slowly|small|smaller|larger|more|everything|the rest|tranches|slice|sliver|a few|a third|a notch|fewer|less|lighter|modest|gradual|stages|instalments',
   ],
   FUTURE: [
     '거예요|겁니다|것입니다|테니|마련',
@@ -95,6 +98,10 @@ export const wordClasses = {
   TALK: [
     '질문|물으|메모|궁금|여부|<몫|본인|결정|요인|관건|핵심|토론|<뜻|의미|슬기|너울|새움|동의|인정|지적|반론|주장|판단|입장|중립|긍정|부정|말씀',
     'asked|question|whether|decision|decide|yours|factor{|s}{| to consider}|matters|means|debate|seulgi|neoul|saeum|agree|concede|grant|argue|argument|claim|point|stance|my {view|mind}|neutral|positive|negative|mentioned|said|say|tell',
+  ],
+  DEFINITION: [
+    '{걸|것을|를|을} {말해|뜻해|가리|말합|뜻합}|{부르는|이르는|가리키는} {말|표현}|속어|은어|용어|표현|방식이|제도|현상',
+    '{just|simply} means|refers to|describes|{is|are} called|known as|slang|{word|term} for|the {term|word|phrase|practice of}|is when|happens when|measures',
   ],
   DENIAL: [
     '않|없|<못|아니|아닙|아닌|어려|어렵',

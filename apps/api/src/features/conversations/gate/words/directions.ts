@@ -35,7 +35,7 @@ export const directionWords = {
       'above|clear of|better|higher|ahead|beat|beaten|beating|beats|{outperform|outpac}{ed|ing|s|es|ance}|led|leads|leading|accumulated|poured|purchased|premium|bought|buying|net {buying|buyers|purchases}|inflow|inflows|positive|{unrealized|unrealised|paper|your} {gain|gains|profit}',
     ],
     down: [
-      '<{아래|밑|낮|적은|적어요|적습|뒤처|뒤졌|뒤지|뒤진|약했|약해|못 미|물려}|하회|부진|순{매도|유출}{|세|액}|유출|매도{|세}|팔았|팔아|내다 {판|팔}|덜어|{영업 |}적자|마이너스|손해|{영업 |순|당기 순|평가 |미실현 |주당 순|주당 |{총|전체 |내 |}자산 |}손실{|률}',
+      '<{아래|밑|낮|적은|적어요|적습|뒤처|뒤졌|뒤지|뒤진|약했|약해|못 미|물려}|하회|부진|순{매도|유출}{|세|액}|유출|매도{|세}|팔았|팔아|<{팔고|파는}|내다 {판|팔}|덜어|{영업 |}적자|마이너스|손해|{영업 |순|당기 순|평가 |미실현 |주당 순|주당 |{총|전체 |내 |}자산 |}손실{|률}',
       'below|worse|lower|under|beneath|off|behind|{lag|trail|underperform}{|s|ed|ing|ged|ging|ance}|{short|shy} of|discount|sold|selling|net {selling|sellers}|outflow|outflows|pulled|dumped|unloaded|offloaded|withdrew|{took|taken} out|negative|underwater|in the red|deficit',
       '{operating |net |unrealized |unrealised |paper |your |}{loss|losses}|loss per share|operating loss margin',
     ],
