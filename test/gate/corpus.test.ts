@@ -1,8 +1,7 @@
-import { isDeepStrictEqual } from 'node:util';
-import { trainedWeights, unpackWeights } from '@wontak/api/features/conversations/gate/learned/score';
+import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { createJudge, readSamples } from './training/corpus';
-import { train } from './training/train';
+import { fingerprint, fingerprintFile } from './training/train';
 
 const samples = readSamples('corpus');
 const judge = createJudge();
@@ -13,8 +12,8 @@ const shareShown = (results: { text: string }[]) =>
 
 // The gate was trained on these sentences, so they guard against regressions and measure nothing.
 describe('the labelled corpus', () => {
-  it('gives the weights that are shipped', { timeout: 120_000 }, () => {
-    const isCurrent = isDeepStrictEqual(unpackWeights(train(samples)), trainedWeights);
+  it('gives the weights that are shipped', () => {
+    const isCurrent = fingerprint(samples) === readFileSync(fingerprintFile, 'utf8').trim();
     expect(isCurrent, 'The weights are out of date. Run: npm run gate:train').toBe(true);
   });
 

@@ -13,12 +13,13 @@ const seeded = { seed: 3, numRuns: 1500 };
 describe.each(['ko', 'en'] as const)('in %s', (language) => {
   const state = (named, valued = named) =>
     `${factLabel(named, language)}${language === 'ko' ? '은' : ' is'} ${formatFact(valued, language)}${language === 'ko' ? '입니다' : ''}.`;
-  const passes = (sheet, sentence: string) => gateFor(language, sheet).check(sentence).text === sentence;
+  const gates = new Map(sheets.map((sheet) => [sheet, gateFor(language, sheet)]));
+  const passes = (sheet, sentence: string) => gates.get(sheet).check(sentence).text === sentence;
 
   it('cites every fact that is printed under its own label', () => {
     const uncited = sheets.flatMap((sheet) =>
       sheet.facts.flatMap((fact) => {
-        const { text, citations } = gateFor(language, sheet).check(state(fact));
+        const { text, citations } = gates.get(sheet).check(state(fact));
         const [{ factId, start, end } = {}] = citations;
         return factId === fact.id && text.slice(start, end) === formatFact(fact, language) ? [] : state(fact);
       }),

@@ -18,7 +18,7 @@ function seededRandom(state = 1) {
 function numberWeights(lessons: Lesson[], leastLessons: number) {
   const met = new Map<number, number>();
   for (const { clues } of lessons) {
-    for (const feature of new Set<number>([].concat(...clues.map((clue) => clue.features))))
+    for (const feature of new Set(clues.flatMap((clue) => clue.features)))
       met.set(feature, (met.get(feature) ?? 0) + 1);
   }
 
@@ -63,16 +63,6 @@ export function fit(lessons: Lesson[], { epochs, rate, dropout, leastLessons }: 
   const average = new Float64Array(size);
   const mask = Float64Array.from({ length: 2 * size }, () => (random() < dropout ? 0 : 1 / (1 - dropout)));
 
-  function addUp(slots: number[], shift: number) {
-    let sum = 0;
-    for (let at = 0; at < slots.length; at++) sum += weights[slots[at]] * mask[slots[at] + shift];
-    return sum;
-  }
-
-  function nudge(slots: number[], shift: number, step: number) {
-    for (let at = 0; at < slots.length; at++) weights[slots[at]] += step * mask[slots[at] + shift];
-  }
-
   for (let epoch = 0; epoch < epochs; epoch++) {
     const shuffled = numbered
       .map((lesson) => ({ lesson, place: random() }))
@@ -83,14 +73,16 @@ export function fit(lessons: Lesson[], { epochs, rate, dropout, leastLessons }: 
       const shift = Math.floor(random() * size);
       const scores = isRight.map((right) => (right ? 0 : margin));
       for (const term of terms) {
-        const sum = addUp(term.slots, shift);
+        let sum = 0;
+        for (const slot of term.slots) sum += weights[slot] * mask[slot + shift];
         for (const answer of term.answers) scores[answer] += sum;
       }
       const errors = shortfalls(scores, isRight);
       for (const term of terms) {
         let error = 0;
         for (const answer of term.answers) error += errors[answer];
-        if (Math.abs(error) >= 1e-4) nudge(term.slots, shift, rate * error);
+        if (Math.abs(error) < 1e-4) continue;
+        for (const slot of term.slots) weights[slot] += rate * error * mask[slot + shift];
       }
     }
     if (epoch >= epochs / 2) weights.forEach((weight, slot) => (average[slot] += weight / (epochs / 2)));
