@@ -29,7 +29,7 @@ export const wordClasses = {
   STOCK: ['주가|주식|종목', 'stock|shares|share price|price|name'],
   TARGET: [
     '목표{|가| 주가| 가격}|적정 {주가|가격|가치|가}|{손절|익절|진입} {가|선|라인|기준}|스{탑|톱}|타{깃|겟}',
-    '{price |}target{|s|ing| price}|objective|fair value|stop {loss|order}|{a|your|trailing|tight|hard} stop|stops',
+    '{price |}target{|s|ing| price}|objective|fair value|stop {loss|order}|{a|your|trailing|tight|hard} stop|{your|trailing|tight|hard|set|use} stops',
   ],
   APPROVAL: [
     '<{좋|낫|나{아|을|은}|맞|옳|편{해|하|할}|답}|괜찮|무난|현명|유리|안전|바람직|합리적|적절|적합|적당|타당|유효|상책|최선|정답|대안|정석|매력|충분|나쁘지 않|만{해|합|한|하}|무방|우선|먼저',
