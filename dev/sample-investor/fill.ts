@@ -1,6 +1,9 @@
+import type { Core } from '@wontak/api/core';
+import { advanceMission, claimReward } from '@wontak/api/features/membership/missions';
 import type { Language } from '@wontak/contracts/common';
 import type { Quote } from '@wontak/contracts/market';
 import { levelAt } from '@wontak/rules/price-alerts';
+import { DAY_MS } from '@wontak/rules/seoul';
 import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '../api-client';
 
@@ -38,6 +41,8 @@ const watched = [
 /** Falling, fading and rising in the sample market, so that the judgments differ. */
 const debated = ['035720', 'NVDA', '005930'];
 
+const EARLIER_VISITS = 16;
+
 export async function bodyOf(call: ReturnType<ApiClient['get']>) {
   const { status, body } = await call;
   if (status >= 400) throw new Error(`The sample investor was refused: ${body.error.message}`);
@@ -70,8 +75,15 @@ export async function fillHistory(investor: ApiClient) {
   for (const symbol of debated) await investor.stream('/debates', { symbol });
 }
 
-/** The debates' points are left for the newcomer to claim. */
-export async function fillGarden(investor: ApiClient) {
+/** The API pays for today alone, so earlier days are written directly. The debates' points are left to claim. */
+export async function fillGarden(investor: ApiClient, userId: string, { db, clock }: Core) {
   if ((await bodyOf(investor.get('/garden'))).earned) return;
+  for (let daysAgo = EARLIER_VISITS; daysAgo > 0; daysAgo -= 1) {
+    const visit = new Date(clock.now().getTime() - daysAgo * DAY_MS);
+    await claimReward(db, userId, 'checkin', visit);
+    if (daysAgo % 2) continue;
+    await advanceMission(db, userId, 'note', visit);
+    await claimReward(db, userId, 'note', visit);
+  }
   for (const mission of ['checkin', 'note']) await investor.post(`/missions/${mission}/claim`);
 }

@@ -26,7 +26,7 @@ export function investorSetup(api: RunningApi, apiUrl: string, standIns: StandIn
       hasDebates && model.withoutDelay(() => fillHistory(investor)),
       api.jobs.find(({ name }) => name === 'sweep-prices')?.run(),
     ]);
-    await fillGarden(investor);
+    await fillGarden(investor, id, api.services);
     await investor.post('/auth/sign-out');
   }
 

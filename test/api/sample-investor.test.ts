@@ -24,7 +24,7 @@ test('the investor has full screens, and choosing her again adds nothing', async
   const first = await chooseInvestor('kakao');
   expect(first).toEqual({
     tier: 'pro',
-    points: 15,
+    points: 215,
     holdings: 3,
     watched: 5,
     alerts: 2,
@@ -34,6 +34,9 @@ test('the investor has full screens, and choosing her again adds nothing', async
 });
 
 test('no debate is run for her on a model other than the stand-in', async () => {
-  const api = { ...stack.api, services: { settings: { MODEL_BASE_URL: 'a real model' } } };
+  const api = {
+    ...stack.api,
+    services: { ...stack.api.services, settings: { MODEL_BASE_URL: 'a real model' } },
+  };
   expect(await chooseInvestor('google', api)).toMatchObject({ holdings: 3, judgments: [] });
 });

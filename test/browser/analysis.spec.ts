@@ -34,7 +34,7 @@ test("a stock's report shows its charts first, costs nothing when it fails, and 
   model.heal();
   await button(page, 'Retry').click();
   await expect(summary(page).getByRole('listitem')).toHaveCount(2);
-  await expect(shown(page, /^Made by AI for reference/)).toBeInViewport();
+  await expect(shown(page, /^AI-made reference/)).toBeInViewport();
   await button(page, /^Risks/).click();
   await expect(heading(page, 'Risks')).toBeInViewport();
   await expectAccessible(page);

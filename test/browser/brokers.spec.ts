@@ -74,7 +74,7 @@ test('a mistake is named at its field, and a sync offers to remove repeats and t
   await expectAccessible(page);
   await enterKey(page, key);
 
-  await page.getByRole('checkbox', { name: /KODEX 200/ }).click();
+  await page.getByRole('checkbox', { name: /Samsung Electronics/ }).click();
   await expectAccessible(page);
   await button(page, 'Remove 1').click();
   await expect(page.getByRole('checkbox')).toHaveCount(0);

@@ -56,7 +56,7 @@ test.describe('offline', () => {
     await shown(page, 'Alert above ₩60,000').click();
     await setLevel(page, 'At or below', '4만 5천');
     await button(page, 'Save').click();
-    await expect(shown(page, 'Alert above ₩60,000, below ₩45,000 · Waiting to be sent')).toBeVisible();
+    await expect(shown(page, 'Alert above ₩60,000, below ₩45,000 · Waiting to send')).toBeVisible();
     expect((await user.get('/watchlist')).body.items).toMatchObject([{ alertBelow: null }]);
 
     await page.context().setOffline(false);

@@ -43,7 +43,6 @@ test('nine turns are revealed one after another, then the card, and the quota re
   expect(backend.callsTo(sendReceipt)).toHaveLength(1);
 
   await press('Back');
-  await press('Back');
   expect(screen.getAllByText(/1\/3/)[0]).toBeOnTheScreen();
 });
 
@@ -62,7 +61,6 @@ test('a turn shows its sentences before it is finished', async () => {
 
 test('it runs to its end while another screen is open', async () => {
   const { backend, stream } = await startAndPause();
-  await press('Back');
   await press('Back');
   stream.resume();
   await letTimePass(1000);

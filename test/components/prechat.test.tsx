@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { askModerator, startDebate } from '@wontak/contracts/debates';
+import { router } from 'expo-router';
 import { createMemoryBackend } from '../backend/memory-backend';
 import { letTimePass, openApp } from './support/open-app';
 import { button, press } from './support/screen';
@@ -17,7 +18,7 @@ async function ask(question = QUESTION) {
 
 test('a starter is answered under the live quote, counted, and not offered again', async () => {
   await openPrechat();
-  expect(screen.getByText(/^005930 · ₩74,300/)).toBeOnTheScreen();
+  expect(screen.getByText(/^₩74,300/)).toBeOnTheScreen();
   await press('Biggest risk?');
 
   expect(screen.getByTestId('message-user')).toHaveTextContent('Biggest risk?');
@@ -47,7 +48,7 @@ test('the thread is carried into the debate, left out of what is shared, and the
   expect(screen.getByTestId('share-preview')).not.toHaveTextContent(/May|risky/);
   await press('Dismiss');
 
-  await press('Back');
+  await act(async () => router.push('/prechat/005930'));
   expect(screen.getByText(ANSWER)).toBeOnTheScreen();
   expect(box()).toHaveDisplayValue('And the divid');
 });

@@ -26,7 +26,7 @@ export const nasdaqBySector: Record<string, UsRow[]> = {
     ['CMCSA', '컴캐스트', 'Comcast Corp', 31.47, 'falling', 116, 6.5, 18, -1, 4.2],
   ],
   '310': [
-    ['TSLA', '테슬라', 'Tesla Inc', 444.72, 'falling', 1430, 240, 8, -5, 0],
+    ['TSLA', '테슬라', 'Tesla Inc', 444.72, 'fading', 1430, 240, 8, -5, 0],
     ['RIVN', '리비안 오토모티브', 'Rivian Automotive Inc', 14.62, 'sideways', 17.7, -6, -70, 8, 0],
   ],
   '380': [

@@ -3,6 +3,7 @@ import { AFTER_TAX, NEW_LISTING_SYMBOL, type Business, type SampleStock } from '
 import { chanceFor } from './chance';
 
 const REPORTING_LAG_DAYS = 45;
+const HIGHEST_MARGIN = 0.65;
 const LENDERS = ['금융', '은행'];
 
 /** Quarters are numbered as year × 4 + (0 to 3). */
@@ -25,6 +26,10 @@ export function debtRatioOf({ symbol, sector }: SampleStock, { operatingMargin }
     : (7 / (operatingMargin + 0.04)) * spread;
 }
 
+/** Growth narrows a loss, and widens a margin the less the wider it is. */
+const leverageOf = ({ operatingMargin }: Business) =>
+  operatingMargin < 0 ? -0.7 : 0.7 * Math.max(0, 1 - (operatingMargin / HIGHEST_MARGIN) ** 2);
+
 /** A company's reports, newest first, each summing its year so far. The year before start-up is the catalog's. */
 export function reportsOf({ symbol, business }: SampleStock, startDay: string, today: string) {
   if (!business) return [];
@@ -39,8 +44,7 @@ export function reportsOf({ symbol, business }: SampleStock, startDay: string, t
     const sinceBase = quarter - baseYear * 4;
     const scale = (1 + business.growth) ** ((sinceBase - 1.5) / 4);
     const sales = (business.revenue / 4) * scale * chance.between(sinceBase * 2, 0.985, 1.015);
-    // Growth widens a margin and narrows a loss.
-    const margin = business.operatingMargin * scale ** (0.7 * Math.sign(business.operatingMargin));
+    const margin = business.operatingMargin * scale ** leverageOf(business);
     revenue += sales;
     operatingProfit += sales * margin * chance.between(sinceBase * 2 + 1, 0.96, 1.04);
     reports.push({

@@ -40,6 +40,14 @@ const toDecimals = (decimals: number) => (price: number) => Number(price.toFixed
 export const companyOf = (stock: SampleStock) =>
   (stock.kind === 'preferred' && sampleStockBySymbol.get(`${stock.symbol.slice(0, 5)}0`)) || stock;
 
+/** Daily. Fast change, losses and a price far above earnings each add to it. */
+function volatilityOf({ business, price, shares }: SampleStock) {
+  if (!business) return 0.009;
+  const per = (price * shares) / business.netIncome;
+  const speculation = per < 0 ? 0.008 : Math.min(0.018, Math.max(0, per - 40) / 10_000);
+  return 0.013 + 0.025 * Math.abs(business.growth) + speculation;
+}
+
 export function stockTraits(stock: SampleStock): TickerTraits {
   const { symbol, market, price, trend, business } = stock;
   return {
@@ -47,9 +55,7 @@ export function stockTraits(stock: SampleStock): TickerTraits {
     market,
     price,
     trend,
-    volatility: business
-      ? 0.013 + 0.025 * Math.abs(business.growth) + (business.netIncome < 0 ? 0.008 : 0)
-      : 0.009,
+    volatility: volatilityOf(stock),
     marketCorrelation: business ? 0.55 : 0.93,
     usualVolume: stock.shares * 0.003,
     round: market === 'KRX' ? toKrxTick : toDecimals(2),

@@ -44,6 +44,6 @@ export function levelAt(price: number, percent: number, currency: Currency) {
   const level = Big(price)
     .times(100 + percent)
     .div(100)
-    .prec(4);
+    .prec(3);
   return level.round(levelRule('alertAbove', currency).decimals).toFixed();
 }

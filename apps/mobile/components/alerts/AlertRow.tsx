@@ -11,6 +11,7 @@ import { Badge } from '../ui/Badge';
 import { Column } from '../ui/Flex';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useIsCramped } from '../ui/use-is-cramped';
 import { useAlertsText } from './text';
 
 const looks = {
@@ -46,7 +47,7 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }) {
       onPress={open}
       style={styles.row}
     >
-      <Badge icon={icon} tone={read ? 'neutral' : tone} />
+      {!useIsCramped() && <Badge icon={icon} tone={read ? 'neutral' : tone} />}
       <Column fill gap={2}>
         <Text weight={read ? 'regular' : 'semibold'} color={read ? 'muted' : 'heading'}>
           {message}

@@ -23,12 +23,15 @@ export function RepeatsOffer({ linkId, holdings }: { linkId: string; holdings: H
   const language = useLanguage();
   const failureMessage = useFailureMessage();
   const [send, { isLoading, isSuccess, error }] = removeRepeatsMutation.useMutation();
-  const [unticked, setUnticked] = useState<Partial<Record<string, boolean>>>({});
+  const [choices, setChoices] = useState<Partial<Record<string, boolean>>>({});
   const [declined, setDeclined] = useState(false);
   const repeats = repeatsOf(holdings, linkId);
   if (!repeats.length || declined || isSuccess) return null;
 
-  const holdingIds = repeats.map(({ own }) => own.id).filter((id) => !unticked[id]);
+  // A different quantity may well be another account's, so removing that row takes a deliberate tick.
+  const isTicked = ({ own, synced }: (typeof repeats)[number]) =>
+    choices[own.id] ?? Number(own.quantity) === Number(synced.quantity);
+  const holdingIds = repeats.filter(isTicked).map(({ own }) => own.id);
   const sharesOf = ({ source, quantity }: Holding) =>
     `${portfolioText(source)} ${formatAmount(quantity, 'shares', language)}`;
 
@@ -63,7 +66,7 @@ export function RepeatsOffer({ linkId, holdings }: { linkId: string; holdings: H
       }
     >
       {repeats.map(({ own, synced }) => {
-        const ticked = !unticked[own.id];
+        const ticked = isTicked({ own, synced });
         return (
           <ListRow
             key={own.id}
@@ -78,7 +81,7 @@ export function RepeatsOffer({ linkId, holdings }: { linkId: string; holdings: H
                 color={ticked ? 'primary' : 'muted'}
               />
             }
-            onPress={() => setUnticked({ ...unticked, [own.id]: ticked })}
+            onPress={() => setChoices({ ...choices, [own.id]: !ticked })}
           />
         );
       })}

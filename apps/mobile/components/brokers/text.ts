@@ -114,8 +114,8 @@ export const useKeyText = defineText('brokerKey', {
 export const useOfferText = defineText('brokerOffers', {
   repeatsTitle: { ko: '두 번 계산되는 종목이 있어요', en: 'These may be counted twice' },
   repeatsHelp: {
-    ko: '전에 등록한 종목이 이 계좌에도 있어요. 다른 계좌의 주식이라면 선택을 풀어 주세요.',
-    en: 'You added them earlier, and this account has them too. Untick any that you hold elsewhere.',
+    ko: '전에 등록한 종목이 이 계좌에도 있어요. 같은 주식이면 골라서 지우고, 다른 계좌의 주식이면 그대로 두세요.',
+    en: 'You added them earlier, and this account has them too. Tick the repeats, and leave any that you hold elsewhere.',
   },
   notesMove: { ko: '메모는 증권사 종목에 남겨요.', en: "Notes move to the broker's rows." },
   keepRows: { ko: '그대로 두기', en: 'Keep all' },

@@ -8,6 +8,7 @@ import { themedStyles, useTheme } from '@/lib/theme';
 import { PersonaAvatar } from '../cast/PersonaAvatar';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
+import { useIsCramped } from '../ui/use-is-cramped';
 import { CitedWords } from './CitedWords';
 import { AiLabel } from './Disclaimer';
 import { WaitingDots } from './Waiting';
@@ -29,12 +30,14 @@ export function PersonaBubble({
 }: PersonaBubbleProps & { children: ReactNode }) {
   const styles = useStyles();
   const { colors, tint } = useTheme();
+  const cramped = useIsCramped();
   const { name, role } = cast[persona][useLanguage()];
   return (
     <Row gap={10} align="flex-start" testID={testID}>
-      <PersonaAvatar persona={persona} />
+      {!cramped && <PersonaAvatar persona={persona} />}
       <Column fill gap={5}>
         <Row gap={6} style={styles.byline}>
+          {cramped && <PersonaAvatar persona={persona} size={24} />}
           <Text variant="small" color="muted" style={styles.speaker}>
             <Text variant="small" weight="bold" color={persona}>
               {name}

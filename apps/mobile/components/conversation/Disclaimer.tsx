@@ -17,7 +17,7 @@ export function DisclaimerFooter() {
   const t = useConversationText();
   return (
     <View testID="disclaimer-footer" style={useStyles().footer}>
-      <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.15}>
         {t('disclaimer')}
       </Text>
     </View>

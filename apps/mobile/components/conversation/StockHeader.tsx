@@ -1,10 +1,9 @@
 import type { Quote, Stock } from '@wontak/contracts/market';
-import { formatMoment } from '@wontak/rules/format-date';
 import { formatMoney } from '@wontak/rules/format-number';
 import { stockName } from '@wontak/rules/stock-name';
 import type { ReactNode } from 'react';
 import { useLanguage } from '@/lib/text/i18n';
-import { unbroken } from '@/lib/text/phrases';
+import { useTimeLabel } from '@/lib/text/time-labels';
 import { StackHeader } from '../ui/Headers';
 import { PriceChange } from '../ui/PriceChange';
 
@@ -18,11 +17,12 @@ export function StockHeader({
   actions?: ReactNode;
 }) {
   const language = useLanguage();
+  const { asOf } = useTimeLabel();
   const subtitle = quote ? (
     <>
-      {`${stock.symbol} · ${formatMoney(quote.price, quote.currency, language)} `}
+      {`${formatMoney(quote.price, quote.currency, language)} `}
       {quote.changePercent !== null && <PriceChange variant="caption" percent={quote.changePercent} />}
-      {`  ${unbroken(formatMoment(quote.asOf, language))}`}
+      {` · ${asOf(quote.asOf, { brief: true })}`}
     </>
   ) : (
     stock.symbol

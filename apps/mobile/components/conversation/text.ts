@@ -12,7 +12,7 @@ export const useConversationText = defineText('conversation', {
   },
   disclaimer: {
     ko: 'AI가 만든 참고 정보이며 투자 권유가 아닙니다.\n틀릴 수 있고, 판단과 책임은 본인에게 있습니다.',
-    en: 'Made by AI for reference, not investment advice.\nIt can be wrong, and your decisions are your own.',
+    en: 'AI-made reference, not investment advice.\nIt can be wrong. Your decisions are your own.',
   },
   jumpToNewest: { ko: '새 메시지', en: 'New messages' },
 

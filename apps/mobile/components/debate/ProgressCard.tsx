@@ -6,6 +6,7 @@ import { Card } from '../ui/Card';
 import { Row } from '../ui/Flex';
 import { pageStyles } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { useIsTight } from '../ui/use-is-cramped';
 import { useDebateText } from './text';
 import { analystSeats } from './turns';
 
@@ -17,7 +18,7 @@ export function ProgressCard({ title, spoken }: { title: string; spoken: number 
     <View style={[pageStyles.column, styles.pinned]}>
       <Card gap={8} style={styles.card}>
         <Row gap={10}>
-          <AnalystTrio size={24} />
+          {!useIsTight() && <AnalystTrio size={24} />}
           <Text weight="semibold" color="heading" style={pageStyles.fill}>
             {title}
           </Text>

@@ -19,7 +19,7 @@ export const useDebateText = defineText('debate', {
   failed: { ko: '토론이 중단됐어요', en: 'Debate failed' },
   stopped: { ko: '중단됨', en: 'Stopped' },
   jumpToConclusion: { ko: '결론 보기', en: 'See the conclusion' },
-  readFromStart: { ko: '토론 처음부터 읽기', en: 'Read the debate from the start' },
+  readFromStart: { ko: '토론 처음부터 읽기', en: 'Read from the start' },
 
   conclusion: { ko: '사회자의 결론 · 앞으로 3개월', en: 'Conclusion · Next 3 months' },
   reasons: { ko: '이렇게 본 이유', en: 'Why' },
@@ -45,7 +45,7 @@ export const useDebateText = defineText('debate', {
   sinceLast: { ko: '지난 토론과 비교', en: 'Since your last debate' },
   openLast: { ko: '지난 토론 보기', en: 'Opens the last debate' },
   thisTime: { ko: '이번', en: 'This time' },
-  priceMove: { ko: '그 사이 주가', en: 'Price since' },
+  priceMove: { ko: '그사이 주가', en: 'Price since' },
   judgmentKept: { ko: '판단은 그대로예요', en: 'The judgment stands' },
   judgmentChanged: { ko: '판단이 바뀌었어요', en: 'The judgment has changed' },
 });

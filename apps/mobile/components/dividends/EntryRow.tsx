@@ -4,7 +4,6 @@ import { formatDay } from '@wontak/rules/format-date';
 import { formatMoney } from '@wontak/rules/format-number';
 import { stockName } from '@wontak/rules/stock-name';
 import { router } from 'expo-router';
-import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { useLanguage } from '@/lib/text/i18n';
 import { Badge } from '../ui/Badge';
 import { Column } from '../ui/Flex';
@@ -32,7 +31,7 @@ export function EntryRow({ kind, date, event }: DividendEntry) {
   return (
     <ListRow
       testID="dividend-row"
-      leading={!useIsCramped() && <Badge initialOf={name} />}
+      ornament={<Badge initialOf={name} />}
       title={name}
       subtitle={`${formatDay(date, language)}\u00a0· ${amountInWords()}`}
       trailing={

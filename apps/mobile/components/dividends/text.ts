@@ -40,19 +40,19 @@ export const useDividendText = defineText('dividends', {
   exDate: { ko: '배당락일', en: 'Ex-date' },
   payDate: { ko: '지급일', en: 'Pay date' },
   perShare: { ko: '주당 {{amount}}', en: '{{amount}} a share' },
-  wholeMonth: { ko: '이 달 전체 보기', en: 'Show whole month' },
+  wholeMonth: { ko: '이달 전체 보기', en: 'Show whole month' },
   noStocks: { ko: '배당을 살펴볼 종목이 없어요', en: 'No stocks to follow yet' },
   noStocksHelp: {
     ko: '보유 종목이나 관심 종목을 등록하면 배당락일과 지급일을 모아 드려요.',
     en: 'Add a holding or watch a stock, and its ex-dates and pay dates appear here.',
   },
-  quietMonth: { ko: '이 달에는 알려진 배당 일정이 없어요', en: 'No dividends known for this month' },
-  quietDay: { ko: '이 날은 배당 일정이 없어요', en: 'No dividends on this day' },
+  quietMonth: { ko: '이달에는 알려진 배당 일정이 없어요', en: 'No dividends known for this month' },
+  quietDay: { ko: '이날은 배당 일정이 없어요', en: 'No dividends on this day' },
   quietHelp: {
     ko: '회사가 발표한 일정만 보여 드려요.',
     en: 'Only dates that companies have announced are shown.',
   },
-  outOfReach: { ko: '이 달의 배당 자료는 없어요', en: 'This month is out of reach' },
+  outOfReach: { ko: '이달의 배당 자료는 없어요', en: 'No records for this month' },
   outOfReachHelp: {
     ko: '{{from}}부터 {{to}}까지\n볼 수 있어요.',
     en: 'Records run from {{from}} to {{to}}.',

@@ -21,7 +21,7 @@ export function RevisitCard() {
         return (
           <ListRow
             key={conversationId}
-            leading={<Badge tone="caution" icon="flag-outline" />}
+            ornament={<Badge tone="caution" icon="flag-outline" />}
             title={t('revisit')}
             subtitle={`${stockName(stock, language)} · ${t(`${condition.metric}-${condition.direction}`, { level })}`}
             onPress={() => router.navigate(`/debate/${conversationId}`)}

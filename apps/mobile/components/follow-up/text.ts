@@ -13,7 +13,7 @@ export const useFollowUpText = defineText('follow-up', {
   close: { ko: '{{when}} 종가 {{value}}', en: 'Closed at {{value}} on {{when}}' },
   operatingMargin: { ko: '{{when}} 영업이익률 {{value}}', en: '{{when}}: operating margin {{value}}' },
   revenueGrowth: { ko: '{{when}} 매출 증가율 {{value}}', en: '{{when}}: revenue growth {{value}}' },
-  debateAgain: { ko: '지금 자료로 다시 토론하기', en: "Debate again on today's data" },
+  debateAgain: { ko: '지금 자료로 다시 토론하기', en: 'Debate it again' },
 
   sinceDebate: { ko: '토론 이후', en: 'Since the debate' },
   then: { ko: '토론 때', en: 'Then' },

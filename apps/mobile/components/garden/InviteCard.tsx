@@ -9,7 +9,7 @@ export function InviteCard() {
   return (
     <RowGroup>
       <ListRow
-        leading={<Badge icon="gift-outline" tone="risk" />}
+        ornament={<Badge icon="gift-outline" tone="risk" />}
         title={t('title')}
         subtitle={t('offer')}
         onPress={() => router.navigate('/invite')}

@@ -1,6 +1,7 @@
 import type { Mission } from '@wontak/contracts/garden';
 import { router } from 'expo-router';
 import { useNewDebate } from '../home/use-new-debate';
+import type { ButtonProps } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { showToast } from '../ui/Toasts';
 import { ClaimButton } from './ClaimButton';
@@ -8,7 +9,7 @@ import { ReasonBadge } from './ReasonBadge';
 import { formatPoints, useGardenText } from './text';
 
 /** A mission with work left and nothing to claim leads to where that work is done. */
-export function MissionRow({ mission }: { mission: Mission }) {
+export function MissionRow({ mission, kind }: { mission: Mission } & Pick<ButtonProps, 'kind'>) {
   const t = useGardenText();
   const newDebate = useNewDebate();
   const { id, reward, count, dailyTarget, claimable } = mission;
@@ -23,10 +24,10 @@ export function MissionRow({ mission }: { mission: Mission }) {
   return (
     <ListRow
       testID={`mission-${id}`}
-      leading={<ReasonBadge reason={id} />}
+      ornament={<ReasonBadge reason={id} />}
       title={t(id)}
       subtitle={`${formatPoints(reward)} · ${count}/${dailyTarget}`}
-      trailing={goThere ? undefined : <ClaimButton mission={mission} />}
+      trailing={goThere ? undefined : <ClaimButton mission={mission} kind={kind} />}
       onPress={goThere}
     />
   );

@@ -3,7 +3,7 @@ import { trial } from '@wontak/rules/garden';
 import { defineText } from '@/lib/text/define-text';
 
 export const formatPoints = (points: number, { signed = false } = {}) =>
-  `${formatNumber(points, { signed })} P`;
+  `${formatNumber(points, { signed })}\u00a0P`;
 
 const { days } = trial;
 const cost = formatPoints(trial.cost);
@@ -23,14 +23,14 @@ export const useGardenText = defineText('garden', {
   youngTree: { ko: '어린 나무', en: 'Young tree' },
   blossom: { ko: '꽃 핀 나무', en: 'In blossom' },
   fruit: { ko: '열매 맺은 나무', en: 'Bearing fruit' },
-  growsIn: { ko: '{{points}} 뒤에 자라요', en: 'Grows in {{points}}' },
+  growsIn: { ko: '{{points}} 더 모으면 자라요', en: 'Grows in {{points}}' },
 
   missions: { ko: '오늘의 미션', en: "Today's missions" },
   missionsReset: {
     ko: '미션은 자정에 새로 시작해요. 포인트는 그 전에 받아 주세요.',
     en: 'Claim by midnight KST, when missions reset.',
   },
-  checkin: { ko: '오늘의 출석', en: 'Daily visit' },
+  checkin: { ko: '오늘의 출석', en: 'Daily check-in' },
   debate: { ko: '토론 마치기', en: 'Finish a debate' },
   note: { ko: '메모 남기기', en: 'Write a note' },
   checkIn: { ko: '출석하기', en: 'Check in' },

@@ -25,7 +25,7 @@ export const HistoryRow = memo(function HistoryRow({ conversation }: { conversat
   const isDebate = kind === 'debate';
   return (
     <ListRow
-      leading={
+      ornament={
         isDebate ? (
           <Badge initialOf={name} />
         ) : (

@@ -6,6 +6,7 @@ import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { useIsTight } from '../ui/use-is-cramped';
 import { useInviteText } from './text';
 import { useOwnInvite } from './use-own-invite';
 
@@ -31,7 +32,7 @@ export function InviteOffer() {
           <Text variant="caption" color="muted">
             {t('code')}
           </Text>
-          <Text selectable variant="title" style={styles.code}>
+          <Text selectable variant={useIsTight() ? 'headline' : 'title'} style={styles.code}>
             {invite?.code ?? '–'}
           </Text>
         </Column>
@@ -50,5 +51,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.field,
     backgroundColor: colors.well,
   },
-  code: { letterSpacing: 3 },
+  code: { letterSpacing: 2 },
 }));

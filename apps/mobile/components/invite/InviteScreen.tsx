@@ -28,7 +28,7 @@ function FriendRow({ name, joinedAt, rewarded }: Friend) {
     <ListRow
       title={name}
       subtitle={day}
-      leading={<Badge initialOf={name} />}
+      ornament={<Badge initialOf={name} />}
       trailing={rewarded ? <Pill tone="positive" label={t('daysAdded')} /> : <Pill label={t('noReward')} />}
     />
   );
@@ -65,7 +65,7 @@ export function InviteScreen() {
                 <ListRow
                   title={t('noFriends')}
                   subtitle={t('noFriendsHelp')}
-                  leading={<Badge icon="people-outline" />}
+                  ornament={<Badge icon="people-outline" />}
                 />
               </RowGroup>
             )}

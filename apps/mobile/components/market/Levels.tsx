@@ -65,7 +65,7 @@ function IndexCard({ code, index }: { code: IndexCode; index: MarketOverview['in
       {index ? (
         <Row wrap={cramped} gap={4} align="flex-end" justify="space-between">
           <Column style={styles.figures}>
-            <Text variant="headline" tabular>
+            <Text variant="headline" tabular maxFontSizeMultiplier={1.2}>
               {formatLevel(index.level)}
             </Text>
             {index.changePercent !== null && <PriceChange percent={index.changePercent} />}

@@ -3,7 +3,6 @@ import { formatMoney } from '@wontak/rules/format-number';
 import { stockName } from '@wontak/rules/stock-name';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { useLanguage } from '@/lib/text/i18n';
 import { useStockText } from '../stocks/text';
 import { Badge } from '../ui/Badge';
@@ -30,7 +29,7 @@ export const QuoteRow = memo(function QuoteRow({ stock, quote, detail, time }: Q
   const flags = stock.flags.map((flag) => stockText(flag));
   return (
     <ListRow
-      leading={!useIsCramped() && <Badge initialOf={name} tone={flags.length ? 'caution' : 'neutral'} />}
+      ornament={<Badge initialOf={name} tone={flags.length ? 'caution' : 'neutral'} />}
       title={name}
       subtitle={[detail || stock.symbol, ...flags, time].filter(Boolean).join('\u00a0· ')}
       trailing={

@@ -10,6 +10,7 @@ import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useIsTight } from '../ui/use-is-cramped';
 import { tierNames, usePlansText } from './text';
 
 interface PlanCardProps {
@@ -33,7 +34,7 @@ export function PlanCard({ product, catalog, chosen, onChoose }: PlanCardProps) 
       role="radio"
       aria-checked={chosen}
       onPress={onChoose}
-      style={[styles.card, narrow && styles.narrow, chosen && styles.chosen]}
+      style={[styles.card, narrow && styles.narrow, useIsTight() && styles.stacked, chosen && styles.chosen]}
     >
       <Row justify="space-between">
         <Text weight="semibold" color="heading">
@@ -68,6 +69,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   narrow: { padding: 12 },
+  stacked: { minWidth: '100%' },
   // The ring thickens inwards, so that choosing moves nothing.
   chosen: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
   price: { marginBottom: 2 },

@@ -48,7 +48,7 @@ export function Plans({ suggested }: { suggested?: PaidTier }) {
       <Loadable query={prices} skeleton={<Skeleton height={186} />}>
         {(catalog) => (
           <>
-            <Row role="radiogroup" aria-label={t('plans')} gap={10} align="stretch">
+            <Row role="radiogroup" aria-label={t('plans')} wrap gap={10} align="stretch">
               {catalog
                 .filter(({ id }) => products[id].period === period)
                 .sort((one, other) => one.price - other.price)

@@ -1,7 +1,7 @@
 import { formatWeight } from '@wontak/rules/allocation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsCramped } from '@/components/ui/use-is-cramped';
+import { useIsCramped, useIsTight } from '@/components/ui/use-is-cramped';
 import { radius } from '@/constants/theme';
 import { Column, Row } from '../ui/Flex';
 import { Pill } from '../ui/Pill';
@@ -36,6 +36,12 @@ export function AssetRow({
 }: AssetRowProps) {
   const t = usePortfolioText();
   const cramped = useIsCramped();
+  const tight = useIsTight();
+  const worth = (
+    <Text weight="semibold" color={value ? 'heading' : 'muted'} tabular>
+      {value ?? t('unavailable')}
+    </Text>
+  );
   return (
     <Touchable style={styles.row} {...touch}>
       {!cramped && <View style={styles.badge}>{badge}</View>}
@@ -51,10 +57,9 @@ export function AssetRow({
               </Text>
             )}
           </Text>
-          <Text weight="semibold" color={value ? 'heading' : 'muted'} tabular>
-            {value ?? t('unavailable')}
-          </Text>
+          {!tight && worth}
         </Row>
+        {tight && worth}
         {children}
         {waiting && (
           <Row style={styles.waiting}>

@@ -19,12 +19,13 @@ export function CashRow({
   const { colors } = useTheme();
   const { money } = useFigures();
   const { valueKrw, weight } = split.cash;
+  const [krw, usd] = [Number(cash.krw), Number(cash.usd)];
   const badge = <Badge icon="wallet-outline" />;
   if (valueKrw === 0 && !cash.waiting)
     return (
       <ListRow
         testID="cash"
-        leading={badge}
+        ornament={badge}
         title={t('editCash')}
         subtitle={t('cashHelp')}
         onPress={onPress}
@@ -41,9 +42,11 @@ export function CashRow({
       waiting={cash.waiting}
       onPress={onPress}
     >
-      <Text variant="small" color="muted">
-        {joinPhrases(money(Number(cash.krw), 'KRW'), money(Number(cash.usd), 'USD'))}
-      </Text>
+      {usd > 0 && (
+        <Text variant="small" color="muted">
+          {joinPhrases(krw > 0 && money(krw, 'KRW'), money(usd, 'USD'))}
+        </Text>
+      )}
     </AssetRow>
   );
 }

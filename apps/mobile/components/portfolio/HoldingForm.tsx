@@ -49,7 +49,7 @@ export function HoldingForm({ stock, stockAction, draft, busy, problem, onSubmit
       <ScreenScroll>
         <RowGroup>
           <ListRow
-            leading={<Badge initialOf={name} tone="primary" />}
+            ornament={<Badge initialOf={name} tone="primary" />}
             title={name}
             subtitle={`${stock.symbol} · ${t(stock.market)}`}
             trailing={stockAction}

@@ -11,6 +11,7 @@ import { Row } from '../ui/Flex';
 import { changeColor, PriceChange } from '../ui/PriceChange';
 import { pageStyles } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { useIsTight } from '../ui/use-is-cramped';
 import { stockColor } from './AllocationBar';
 import { AssetRow } from './AssetRow';
 import { usePortfolioText } from './text';
@@ -32,6 +33,25 @@ export const HoldingRow = memo(function HoldingRow({ row, tone, onPress }: Holdi
   const { holding, price, value, weight, profit, profitPercent } = row;
   const name = stockName(holding, useLanguage());
   const currency = marketCurrency[holding.market];
+  const tight = useIsTight();
+  const lot = figures.lot(holding, holding.currency);
+  const priceAndSource = joinPhrases(
+    price === null ? t('noPrice') : t('priceNow', { price: figures.money(price, currency) }),
+    t(holding.source),
+  );
+  const detail = (words: string) => (
+    <Text variant="small" color="muted" style={!tight && pageStyles.fill}>
+      {words}
+    </Text>
+  );
+  const gainPercent = profitPercent !== null && (
+    <PriceChange weight="semibold" decimals={1} percent={profitPercent} />
+  );
+  const gain = profit !== null && (
+    <Text variant="small" tabular color={changeColor(profit)}>
+      {figures.money(profit, holding.currency, true)}
+    </Text>
+  );
   return (
     <AssetRow
       testID="holding"
@@ -43,25 +63,27 @@ export const HoldingRow = memo(function HoldingRow({ row, tone, onPress }: Holdi
       waiting={holding.waiting}
       onPress={() => onPress(holding.id)}
     >
-      <Row align="flex-start">
-        <Text variant="small" color="muted" style={pageStyles.fill}>
-          {figures.lot(holding, holding.currency)}
-        </Text>
-        {profitPercent !== null && <PriceChange weight="semibold" decimals={1} percent={profitPercent} />}
-      </Row>
-      <Row align="flex-start">
-        <Text variant="small" color="muted" style={pageStyles.fill}>
-          {joinPhrases(
-            price === null ? t('noPrice') : t('priceNow', { price: figures.money(price, currency) }),
-            t(holding.source),
-          )}
-        </Text>
-        {profit !== null && (
-          <Text variant="small" tabular color={changeColor(profit)}>
-            {figures.money(profit, holding.currency, true)}
-          </Text>
-        )}
-      </Row>
+      {tight ? (
+        <>
+          <Row wrap gap={6}>
+            {gain}
+            {gainPercent}
+          </Row>
+          {detail(lot)}
+          {detail(priceAndSource)}
+        </>
+      ) : (
+        <>
+          <Row align="flex-start">
+            {detail(lot)}
+            {gainPercent}
+          </Row>
+          <Row align="flex-start">
+            {detail(priceAndSource)}
+            {gain}
+          </Row>
+        </>
+      )}
       {!!holding.note && (
         <View style={styles.note}>
           <Text variant="small" color="muted" numberOfLines={2}>

@@ -1,6 +1,5 @@
 import { formatWeight } from '@wontak/rules/allocation';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
 import { defineText } from '@/lib/text/define-text';
 import { Badge } from '../ui/Badge';
 import { Card, RowGroup } from '../ui/Card';
@@ -11,7 +10,7 @@ import { Text } from '../ui/Text';
 import { useSnapshot } from './use-snapshot';
 
 const useContextText = defineText('sharedContext', {
-  title: { ko: '토론에 참고할 내 정보', en: 'What the debate will know about you' },
+  title: { ko: '토론에 참고할 내 정보', en: 'What the analysts will know' },
   weight: { ko: '비중 {{percent}}', en: 'Weight {{percent}}' },
   held: { ko: '보유 중', en: 'Held' },
   notHeld: { ko: '보유하지 않음', en: 'Not held' },
@@ -22,28 +21,22 @@ const useContextText = defineText('sharedContext', {
 });
 
 /** Before a debate on `symbol`: what the analysts will be told of the account, or a nudge to fill it. */
-export function SharedContextCard({ symbol, whenEmpty }: { symbol: string; whenEmpty: ReactNode }) {
+export function SharedContextCard({ symbol }: { symbol: string }) {
   const t = useContextText();
   const snapshot = useSnapshot();
-  if (!snapshot) return whenEmpty;
+  if (!snapshot) return null;
   const { positions, cash } = snapshot;
   const own = positions.find((position) => position.symbol === symbol);
   const notes = positions.flatMap((position) => position.notes).length;
   const nudge = !positions.length && (
     <ListRow
-      leading={<Badge icon="pie-chart-outline" tone="primary" />}
+      ornament={<Badge icon="pie-chart-outline" tone="primary" />}
       title={t('add')}
       subtitle={t('addHelp')}
       onPress={() => router.navigate({ pathname: '/holding/new', params: { symbol } })}
     />
   );
-  if (nudge && !cash.weight)
-    return (
-      <>
-        {whenEmpty}
-        <RowGroup>{nudge}</RowGroup>
-      </>
-    );
+  if (nudge && !cash.weight) return <RowGroup>{nudge}</RowGroup>;
   return (
     <Card gap={8} testID="shared-context">
       <Text variant="small" weight="semibold" color="muted">

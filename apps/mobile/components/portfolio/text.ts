@@ -1,7 +1,7 @@
 import { defineText } from '@/lib/text/define-text';
 
 export const usePortfolioText = defineText('portfolio', {
-  intro: { ko: '토론이 내 계좌에 맞춰져요', en: 'Debates start from what you hold' },
+  intro: { ko: '내 계좌에 맞춰 토론해요', en: 'Debates start from what you hold' },
   rate: { ko: '1달러 {{won}}', en: '$1 = {{won}}' },
   totalAssets: { ko: '총자산', en: 'Total assets' },
   unavailable: { ko: '확인 불가', en: 'Unavailable' },

@@ -1,5 +1,5 @@
 import type { Stock } from '@wontak/contracts/market';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useLiveQuote } from '@/components/market/use-live-quote';
 import { NoSuchStock } from '@/components/stocks/NoSuchStock';
@@ -21,11 +21,9 @@ import { SharedContextCard } from '../portfolio/SharedContextCard';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { IconButton } from '../ui/IconButton';
 import { Screen, ScreenSection } from '../ui/Screen';
 import { WatchToggle } from '../watchlist/WatchToggle';
 import { Composer } from './Composer';
-import { PanelCard } from './PanelCard';
 import { PrechatMessages } from './PrechatMessages';
 import { Starters } from './Starters';
 import { usePrechatText } from './text';
@@ -55,6 +53,7 @@ function Prechat({ stock }: { stock: Stock }) {
   const failureMessage = useFailureMessage();
   const failureReason = useFailureReason();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const { symbol } = stock;
   const { id, sheet, messages, typed, sending, answer, refusal, failure } = usePrechat(symbol);
   const thread = useRef<ThreadHandle>(null);
@@ -66,25 +65,17 @@ function Prechat({ stock }: { stock: Stock }) {
     thread.current?.goToEnd();
   }
 
+  /** It takes the place of the steps that led to it, so one Back returns to where they began. */
+  function openDebate(debateId: string) {
+    if (navigation.getState()?.routes.at(-2)?.name === 'pick') router.dismiss();
+    router.replace(`/debate/${debateId}`);
+  }
+
   return (
     <FigureSource sheet={sheet} conversationId={id}>
-      <StockHeader
-        stock={stock}
-        quote={useLiveQuote(symbol)}
-        actions={
-          <>
-            {id && (
-              <NewChatButton
-                disabled={!!answer}
-                onConfirm={() => dispatch(prechatForgotten({ symbol, id }))}
-              />
-            )}
-            <WatchToggle stock={stock} />
-          </>
-        }
-      />
+      <StockHeader stock={stock} quote={useLiveQuote(symbol)} actions={<WatchToggle stock={stock} />} />
       <Thread ref={thread} progress={`${messages.length}.${answer?.length}`}>
-        <SharedContextCard symbol={symbol} whenEmpty={<PanelCard />} />
+        <SharedContextCard symbol={symbol} />
         <PrechatMessages messages={messages} sending={sending} answer={answer} />
         {!!failure && !!lastQuestion && (
           <Banner
@@ -101,6 +92,7 @@ function Prechat({ stock }: { stock: Stock }) {
             }
           />
         )}
+        {!!id && !answer && <NewChatButton onConfirm={() => dispatch(prechatForgotten({ symbol, id }))} />}
       </Thread>
       <ScreenSection>
         {!typed && <Starters stock={stock} messages={messages} disabled={!canAsk} onAsk={ask} />}
@@ -114,22 +106,24 @@ function Prechat({ stock }: { stock: Stock }) {
         <StartRunButton
           label={t('startDebate')}
           start={beginDebateAfterPrechat(symbol)}
-          onStarted={(debateId) => router.push(`/debate/${debateId}`)}
+          onStarted={openDebate}
         />
       </ScreenSection>
     </FigureSource>
   );
 }
 
-function NewChatButton({ disabled, onConfirm }: { disabled: boolean; onConfirm(): void }) {
+function NewChatButton({ onConfirm }: { onConfirm(): void }) {
   const t = usePrechatText();
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <IconButton
+      <Button
+        compact
+        kind="plain"
+        tone="neutral"
         icon="create-outline"
         label={t('newChat')}
-        disabled={disabled}
         onPress={() => setAsking(true)}
       />
       <ConfirmSheet

@@ -5,7 +5,6 @@ export const usePrechatText = defineText('prechat', {
     ko: '토론 전에 궁금한 점이 있나요? 여기서 나눈 이야기는 세 분석가에게 그대로 전할게요.',
     en: "Anything you'd like to ask before the debate? I'll pass what we say here on to the three analysts.",
   },
-  panel: { ko: '이 종목을 토론할 AI 분석가', en: 'The AI analysts at the table' },
   ask: { ko: '사회자에게 묻기', en: 'Ask the moderator' },
   send: { ko: '보내기', en: 'Send' },
   askedToday: {

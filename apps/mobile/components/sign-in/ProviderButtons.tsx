@@ -9,6 +9,7 @@ import { Column, Row } from '../ui/Flex';
 import type { IconName } from '../ui/Icon';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { useIsTight } from '../ui/use-is-cramped';
 import { useSignInText } from './text';
 import type { SocialSignIn } from './use-social-sign-in';
 
@@ -19,6 +20,7 @@ export function ProviderButtons({ social }: { social: SocialSignIn }) {
   const t = useSignInText();
   const language = useLanguage();
   const { data: providers, isError, isFetching, refetch } = providersQuery.useQuery({});
+  const tight = useIsTight();
   if (providers?.length === 0) return null;
 
   function buttonFor({ id, label: { [language]: name } }: SignInProvider, index: number) {
@@ -31,7 +33,7 @@ export function ProviderButtons({ social }: { social: SocialSignIn }) {
         label={index === 0 ? invitation : name}
         aria-label={invitation}
         busy={social.busyProvider === id}
-        style={index === 0 ? styles.first : styles.other}
+        style={index === 0 || tight ? styles.wholeRow : styles.halfRow}
         onPress={() => social.start(id)}
       />
     );
@@ -61,4 +63,4 @@ export function ProviderButtons({ social }: { social: SocialSignIn }) {
   );
 }
 
-const styles = StyleSheet.create({ first: { width: '100%' }, other: { flexGrow: 1, flexBasis: '40%' } });
+const styles = StyleSheet.create({ wholeRow: { width: '100%' }, halfRow: { flexGrow: 1, flexBasis: '40%' } });

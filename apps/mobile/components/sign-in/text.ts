@@ -4,7 +4,7 @@ export const useSignInText = defineText('signIn', {
   tagline: { ko: '한 종목, 세 가지 시선', en: 'One stock, three views' },
   pitch: {
     ko: 'AI 분석가 셋이 토론하고,\n판단이 바뀌는 조건까지 짚어 드려요',
-    en: 'Three AI analysts debate it, then say\nwhat would prove them wrong',
+    en: 'Three AI analysts debate it, then say what would prove them wrong',
   },
   expired: {
     ko: '로그인이 만료됐어요. 다시 로그인해 주세요.',

@@ -13,6 +13,7 @@ import { Card, Divider } from '../ui/Card';
 import { Row } from '../ui/Flex';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { useIsTight } from '../ui/use-is-cramped';
 import { useDetailText } from './text';
 
 const MARKER = 12;
@@ -40,6 +41,8 @@ export function KeyFiguresCard({ facts, price }: { facts: Fact[]; price?: number
   const explain = useExplainFigure();
   const [missing, setMissing] = useState<Metric>();
   const factOf = (metric: Metric) => findFact({ facts }, metric);
+  const tight = useIsTight();
+  const track = <RangeTrack low={factOf('low52w')?.value} high={factOf('high52w')?.value} price={price} />;
 
   function cell(metric: Metric) {
     const fact = factOf(metric);
@@ -57,9 +60,10 @@ export function KeyFiguresCard({ facts, price }: { facts: Fact[]; price?: number
     <Card gap={8} style={styles.card}>
       <FigureCells>{mainMetrics.map(cell)}</FigureCells>
       <Divider />
-      <Row gap={16} style={styles.range}>
+      {tight && <Row style={styles.trackAbove}>{track}</Row>}
+      <Row gap={16} justify="space-between" style={styles.range}>
         {cell('low52w')}
-        <RangeTrack low={factOf('low52w')?.value} high={factOf('high52w')?.value} price={price} />
+        {!tight && track}
         {cell('high52w')}
       </Row>
       {missing && (
@@ -74,6 +78,7 @@ export function KeyFiguresCard({ facts, price }: { facts: Fact[]; price?: number
 
 const useStyles = themedStyles(({ colors }) => ({
   card: { paddingVertical: 10 },
+  trackAbove: { marginTop: 10 },
   range: { paddingHorizontal: 4 },
   track: {
     flex: 1,

@@ -33,7 +33,7 @@ function PositionRow({ quantity, weight, valueKrw, profitPercent }: Position) {
   const { money } = useFigures();
   return (
     <ListRow
-      leading={<Badge icon="pie-chart-outline" tone="primary" />}
+      ornament={<Badge icon="pie-chart-outline" tone="primary" />}
       title={t('held', { shares: formatAmount(quantity, 'shares', language) })}
       subtitle={weight !== null && t('weight', { weight: formatPercent(weight) })}
       trailing={

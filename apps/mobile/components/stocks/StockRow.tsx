@@ -15,7 +15,7 @@ export function StockRow({ stock, ...row }: { stock: KnownStock } & Partial<List
   const flags = stock.flags?.map((flag) => t(flag)).join(' · ');
   return (
     <ListRow
-      leading={<Badge initialOf={name} tone={flags ? 'caution' : 'neutral'} />}
+      ornament={<Badge initialOf={name} tone={flags ? 'caution' : 'neutral'} />}
       title={name}
       subtitle={
         <>

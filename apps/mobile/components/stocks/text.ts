@@ -18,7 +18,7 @@ export const useStockText = defineText('stocks', {
     ko: '종목 코드가 틀렸거나 상장폐지됐을 수 있어요.',
     en: 'The symbol may be wrong, or no longer listed.',
   },
-  noMatch: { ko: '맞는 종목이 없어요', en: 'No stocks found' },
+  noMatch: { ko: '검색 결과가 없어요', en: 'No stocks found' },
   noMatchHelp: {
     ko: '국내와 미국 상장 종목을 찾을 수 있어요. 삼성전자, ㅅㅅㅈㅈ, AAPL처럼 입력해 보세요.',
     en: 'Korean and US listings are covered. Try a name or a ticker, such as Samsung, 005930 or AAPL.',

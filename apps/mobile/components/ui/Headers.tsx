@@ -11,6 +11,9 @@ import { pageStyles } from './Screen';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** As in the system's own bars, a title grows little, since growing would only cut it short. */
+const BAR_TEXT_SCALE = 1.1;
+
 interface HeaderProps {
   title: string;
   subtitle?: ReactNode;
@@ -29,13 +32,26 @@ export function StackHeader({ title, subtitle, actions, backTo, titleTo }: Stack
   const titles = (
     <>
       <Row gap={0} justify="center">
-        <Text role="heading" variant="headline" align="center" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="headline"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {!!titleTo && <Icon name="chevron-forward" size={15} color="muted" />}
       </Row>
       {!!subtitle && (
-        <Text variant="caption" color="muted" align="center" numberOfLines={2}>
+        <Text
+          variant="caption"
+          color="muted"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {subtitle}
         </Text>
       )}

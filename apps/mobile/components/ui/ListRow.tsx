@@ -5,6 +5,7 @@ import { Column } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsCramped } from './use-is-cramped';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
@@ -14,6 +15,8 @@ export interface ListRowProps extends Pick<
   titleColor?: ColorName;
   subtitle?: ReactNode;
   leading?: ReactNode;
+  /** Leads the row only where the words have room to spare. */
+  ornament?: ReactNode;
   /** Left out, a row that can be tapped shows a chevron. */
   trailing?: ReactNode;
 }
@@ -23,14 +26,17 @@ export function ListRow({
   titleColor = 'heading',
   subtitle,
   leading,
+  ornament,
   trailing,
   ...touch
 }: ListRowProps) {
+  const cramped = useIsCramped();
   const content = (
     <>
       {leading}
+      {!cramped && ornament}
       <Column fill>
-        <Text weight="semibold" color={touch.disabled ? 'muted' : titleColor} numberOfLines={2}>
+        <Text weight="semibold" color={touch.disabled ? 'muted' : titleColor} numberOfLines={cramped ? 3 : 2}>
           {title}
         </Text>
         {!!subtitle && (

@@ -1,9 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 
-const ROOMY_FROM = 360;
-
-/** On a narrow phone, or with large text. */
-export function useIsCramped() {
+function useWidthForText() {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < ROOMY_FROM;
+  return width / fontScale;
 }
+
+/** On a narrow phone, or with large text. Ornaments give way. */
+export const useIsCramped = () => useWidthForText() < 360;
+
+/** On a narrow phone with large text. What stood side by side is stacked. */
+export const useIsTight = () => useWidthForText() < 290;

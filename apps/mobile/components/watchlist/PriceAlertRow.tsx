@@ -16,7 +16,7 @@ export function PriceAlertRow({ stock }: { stock: Stock }) {
   return (
     <>
       <ListRow
-        leading={<Badge icon={summary ? 'notifications' : 'notifications-outline'} tone="primary" />}
+        ornament={<Badge icon={summary ? 'notifications' : 'notifications-outline'} tone="primary" />}
         title={t('priceAlert')}
         subtitle={summary && item.waiting ? `${summary} · ${t('waiting')}` : (summary ?? t('invitation'))}
         disabled={!known}

@@ -12,8 +12,8 @@ export const useWatchlistText = defineText('watchlist', {
   },
   removeConfirm: { ko: '빼기', en: 'Remove' },
   priceAlert: { ko: '가격 알림', en: 'Price alert' },
-  invitation: { ko: '원하는 가격에 닿으면 알려드려요', en: 'Hear when it reaches your price' },
-  waiting: { ko: '전송 대기 중', en: 'Waiting to be sent' },
+  invitation: { ko: '원하는 가격에 닿으면 알려 드려요', en: 'Hear when it reaches your price' },
+  waiting: { ko: '전송 대기 중', en: 'Waiting to send' },
   alertAbove: { ko: '{{level}} 이상', en: 'above {{level}}' },
   alertBelow: { ko: '{{level}} 이하', en: 'below {{level}}' },
   summary: { ko: '{{levels}} 알림', en: 'Alert {{levels}}' },
@@ -27,7 +27,7 @@ export const useWatchlistText = defineText('watchlist', {
     en: 'The price is already there, so the alert will come soon after you save.',
   },
   stillReached: {
-    ko: '이미 닿은 가격이에요. 벗어났다가 다시 닿으면 또 알려드려요.',
+    ko: '이미 닿은 가격이에요. 벗어났다가 다시 닿으면 또 알려 드려요.',
     en: 'Already reached. It alerts again if the price leaves and comes back.',
   },
 });
