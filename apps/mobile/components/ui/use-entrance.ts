@@ -6,14 +6,19 @@ import { motion } from '@/constants/theme';
 export function useEntrance() {
   const [shown] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
+    let mounted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {
+      if (!mounted) return;
       Animated.timing(shown, {
         toValue: 1,
         duration: reduced ? 0 : motion.mediumMs,
         easing: Easing.out(Easing.cubic),
         useNativeDriver: Platform.OS !== 'web',
-      }).start(),
-    );
+      }).start();
+    });
+    return () => {
+      mounted = false;
+    };
   }, [shown]);
   return shown;
 }
