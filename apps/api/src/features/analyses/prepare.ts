@@ -1,8 +1,8 @@
+import { isCompany } from '@wontak/rules/stock-kind';
 import { accountOf, toSnapshot } from '@wontak/rules/weights';
 import { computeSheet } from '../conversations/sheet/compute-sheet';
 import type { Evidence } from '../conversations/sheet/evidence';
 import { gatherEvidence, startDeadline } from '../conversations/sheet/gather';
-import { isCompany } from '../market/is-company';
 import type { MarketDeps } from '../market/market-data';
 import { holdsDollars, readPortfolio, readSnapshot } from '../portfolio/read-portfolio';
 import { portfolioReport } from './portfolio-report';

@@ -4,9 +4,9 @@ import type { StockSheet } from '@wontak/contracts/facts';
 import { assetImpactOf, recentValues } from '@wontak/rules/conditions';
 import { factDecimals, findFact } from '@wontak/rules/facts';
 import { addMonths, seoulDay } from '@wontak/rules/seoul';
+import { isCompany } from '@wontak/rules/stock-kind';
 import Big from 'big.js';
 import { getAverage } from 'trading-signals';
-import { isCompany } from '../../market/is-company';
 import { nextResultsDue } from './earnings-facts';
 
 type Direction = Condition['direction'];

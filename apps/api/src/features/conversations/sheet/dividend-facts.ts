@@ -1,7 +1,7 @@
 import { quoteDay } from '@wontak/rules/quote-day';
 import { addDays } from '@wontak/rules/seoul';
+import { isCompany } from '@wontak/rules/stock-kind';
 import { ratioSince } from '../../market/find-splits';
-import { isCompany } from '../../market/is-company';
 import type { Evidence } from './evidence';
 import { atInstant, factsFrom, type Section } from './section';
 import { total } from './series';

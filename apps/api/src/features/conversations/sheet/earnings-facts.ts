@@ -2,8 +2,8 @@ import type { EarningsPeriod } from '@wontak/contracts/market';
 import { closingMonth, operatingMargin, periodBefore, yearlyGrowth } from '@wontak/rules/earnings';
 import { quoteDay } from '@wontak/rules/quote-day';
 import { addDays, addMonths } from '@wontak/rules/seoul';
+import { isCompany } from '@wontak/rules/stock-kind';
 import type { Statements } from '../../../integrations/kis/market-source';
-import { isCompany } from '../../market/is-company';
 import type { Evidence } from './evidence';
 import { factsFrom, type Section } from './section';
 

@@ -1,6 +1,7 @@
 import type { FactSheet, Headline } from '@wontak/contracts/facts';
 import type { Exchange, IndexCode, Quote, Stock } from '@wontak/contracts/market';
 import type { Split } from '@wontak/contracts/splits';
+import { isCompany } from '@wontak/rules/stock-kind';
 import type {
   Candle,
   DeclaredDividend,
@@ -9,7 +10,6 @@ import type {
   LevelSeries,
   Statements,
 } from '../../../integrations/kis/market-source';
-import { isCompany } from '../../market/is-company';
 
 /** The market data behind one sheet. A part is absent if it failed, came late or does not apply. */
 export interface Evidence {

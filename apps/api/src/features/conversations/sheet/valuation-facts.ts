@@ -1,5 +1,5 @@
+import { isCompany } from '@wontak/rules/stock-kind';
 import { getMedian } from 'trading-signals';
-import { isCompany } from '../../market/is-company';
 import { hasPeers, type Evidence } from './evidence';
 import { atInstant, factsFrom, type Section } from './section';
 import { total } from './series';
