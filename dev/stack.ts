@@ -61,5 +61,3 @@ export async function startStack({ settings, startAt, logDestination, ...standIn
     },
   };
 }
-
-export type Stack = Awaited<ReturnType<typeof startStack>>;

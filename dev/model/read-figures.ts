@@ -5,7 +5,7 @@ import { metrics } from '@wontak/rules/facts';
 const periods = ['', 'Year', 'YearAgo', 'Before'] as const;
 
 /** A metric alone is its newest figure; `operatingMarginYearAgo` is the same quarter's a year before. */
-export type FigureName = `${Metric}${(typeof periods)[number]}`;
+type FigureName = `${Metric}${(typeof periods)[number]}`;
 
 /** A figure that the prompt lacks is NaN, so every comparison with it is false. */
 export type Figures = Record<FigureName, number>;

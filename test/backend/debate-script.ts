@@ -6,7 +6,7 @@ import { conditionInWords, overturns } from '@wontak/rules/conditions';
 import { findFact, formatFact } from '@wontak/rules/facts';
 
 /** Fills each {factId} with the sheet's figure, and cites it. */
-export function cite(sheet: StockSheet, template: string) {
+function cite(sheet: StockSheet, template: string) {
   return template.split(/[{}]/).reduce<CitedText>(
     ({ text, citations }, piece, index) => {
       if (index % 2 === 0) return { text: text + piece, citations };

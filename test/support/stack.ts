@@ -6,7 +6,7 @@ import { signInCodeIn } from '../../dev/mail/inbox';
 import { startStack } from '../../dev/stack';
 
 /** A Thursday at 14:00 in Seoul: KRX is open and New York is closed. */
-export const TEST_START = new Date('2027-01-07T05:00:00Z');
+const TEST_START = new Date('2027-01-07T05:00:00Z');
 
 /** The real API on a database of its own, among stand-ins. Jobs run only when a test asks. */
 export async function startTestStack({ settings = {}, ...options } = {}) {

@@ -6,4 +6,5 @@ export const shareText: typeof Native.shareText = async (text) => {
   return 'copied';
 };
 
+/** @alias */
 export const shareTextFile: typeof Native.shareTextFile = shareText;

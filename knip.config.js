@@ -1,0 +1,18 @@
+export default {
+  workspaces: {
+    '.': {
+      // These are loaded by their file names, and nothing imports them.
+      entry: ['bench/*.bench.ts', 'scripts/register-service-worker.js'],
+      paths: { '@/*': ['apps/mobile/*'] },
+    },
+    // Language data, which is read as files.
+    'apps/api': { ignoreDependencies: [/^@tesseract\.js-data\//] },
+    // Metro takes these in place of their native twins.
+    'apps/mobile': { entry: ['**/*.web.{ts,tsx}'] },
+    // It takes the app's config, plugins and source by path. Expo looks among its dependencies for what to link.
+    'dev/mobile': {
+      expo: { config: [], entry: ['app.config.js'] },
+      ignoreDependencies: ['@wontak/mobile', 'expo-router'],
+    },
+  },
+};
