@@ -12,6 +12,7 @@ import { useMarketText } from '../market/text';
 import { Column } from '../ui/Flex';
 import { Text, type TextProps } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useIsCramped } from '../ui/use-is-cramped';
 import { Footnote } from './Bars';
 import { useAnalysisText } from './text';
 
@@ -24,6 +25,7 @@ interface PeersTableProps {
 }
 
 function Cell(text: TextProps) {
+  const styles = useStyles();
   return (
     <Text
       variant="small"
@@ -31,7 +33,7 @@ function Cell(text: TextProps) {
       align="right"
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={useStyles().cell}
+      style={useIsCramped() ? styles.cellBelow : styles.cell}
       {...text}
     />
   );
@@ -43,6 +45,7 @@ export function PeersTable({ sheet, stock, outline: { peers } }: PeersTableProps
   const unavailable = useMarketText()('unavailable');
   const language = useLanguage();
   const styles = useStyles();
+  const nameStyle = useIsCramped() ? styles.nameAbove : styles.name;
   const factOf = (company: NamedStock, metric: Metric) =>
     company === stock ? findFact(sheet, metric) : factOfStock(sheet, metric, company);
   const sizeOf = (company: NamedStock) => factOf(company, 'marketCap')?.value ?? 0;
@@ -65,7 +68,7 @@ export function PeersTable({ sheet, stock, outline: { peers } }: PeersTableProps
         onPress={() => router.navigate(`/prechat/${company.symbol}`)}
         style={[styles.row, styles.company, isOwn && styles.own]}
       >
-        <Column fill>
+        <Column style={nameStyle}>
           <Text variant="small" weight="semibold" color={isOwn ? 'primary' : 'heading'} numberOfLines={2}>
             {name}
           </Text>
@@ -84,7 +87,7 @@ export function PeersTable({ sheet, stock, outline: { peers } }: PeersTableProps
     <Column gap={8}>
       <View style={styles.table}>
         <View aria-hidden style={styles.row}>
-          <Column fill>
+          <Column style={nameStyle}>
             <Footnote>{t('company')}</Footnote>
           </Column>
           {columns.map((metric) => (
@@ -102,8 +105,17 @@ export function PeersTable({ sheet, stock, outline: { peers } }: PeersTableProps
 
 const useStyles = themedStyles(({ tint }) => ({
   table: { marginHorizontal: -8 },
-  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8, paddingVertical: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+  },
   company: { minHeight: size.touch },
   own: { borderRadius: 12, backgroundColor: tint('primary') },
+  name: { flex: 1 },
   cell: { width: '19%', minWidth: 54 },
+  nameAbove: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  cellBelow: { width: '33%' },
 }));

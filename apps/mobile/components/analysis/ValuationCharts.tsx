@@ -2,9 +2,9 @@ import type { Fact, FactSheet } from '@wontak/contracts/facts';
 import { factLabel, findFact, formatFact } from '@wontak/rules/facts';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '@/lib/text/i18n';
+import { RangeTrack } from '../charts/RangeTrack';
 import { useExplainFigure } from '../conversation/FigureSheet';
 import { FigureCell } from '../market/FigureCells';
-import { RangeTrack } from '../stock-detail/KeyFiguresCard';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -88,11 +88,13 @@ export function YearRange({ sheet }: { sheet: FactSheet }) {
           {t('priceThen', { price: formatFact(price, language) })}
         </Text>
       </Row>
-      <Row gap={12}>
-        {end(low)}
-        <RangeTrack low={low.value} high={high.value} price={price.value} />
-        {end(high)}
-      </Row>
+      <RangeTrack
+        low={low.value}
+        high={high.value}
+        price={price.value}
+        lowEnd={end(low)}
+        highEnd={end(high)}
+      />
     </Column>
   );
 }

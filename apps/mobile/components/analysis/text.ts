@@ -82,7 +82,7 @@ export const useAnalysisText = defineText('analysis', {
   priceThen: { ko: '주가 {{price}}', en: 'Price {{price}}' },
   thisStock: { ko: '이 종목', en: 'This stock' },
   peers: { ko: '동종 기업', en: 'Peers' },
-  company: { ko: '종목 · 시가총액', en: 'Market cap' },
+  company: { ko: '종목 · 시가총액', en: 'Stock · Market cap' },
   margin: { ko: '이익률', en: 'Margin' },
   peersHelp: {
     ko: '업종과 규모가 비슷한 곳이에요. 이익률은 회사별 최근 분기의 영업이익률이에요.',

@@ -4,8 +4,9 @@ import { stockName } from '@wontak/rules/stock-name';
 import type { ReactNode } from 'react';
 import { useLanguage } from '@/lib/text/i18n';
 import { useTimeLabel } from '@/lib/text/time-labels';
-import { StackHeader } from '../ui/Headers';
+import { BAR_TEXT_SCALE, StackHeader } from '../ui/Headers';
 import { PriceChange } from '../ui/PriceChange';
+import { useIsCramped } from '../ui/use-is-cramped';
 
 export function StockHeader({
   stock,
@@ -17,12 +18,15 @@ export function StockHeader({
   actions?: ReactNode;
 }) {
   const language = useLanguage();
-  const { asOf } = useTimeLabel();
+  const { when, asOf } = useTimeLabel();
+  const dated = useIsCramped() ? when : asOf;
   const subtitle = quote ? (
     <>
       {`${formatMoney(quote.price, quote.currency, language)} `}
-      {quote.changePercent !== null && <PriceChange variant="caption" percent={quote.changePercent} />}
-      {` · ${asOf(quote.asOf, { brief: true })}`}
+      {quote.changePercent !== null && (
+        <PriceChange variant="caption" maxFontSizeMultiplier={BAR_TEXT_SCALE} percent={quote.changePercent} />
+      )}
+      {` · ${dated(quote.asOf, { brief: true })}`}
     </>
   ) : (
     stock.symbol

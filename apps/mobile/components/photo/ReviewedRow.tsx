@@ -10,9 +10,9 @@ import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
-import { pageStyles } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useIsCramped } from '../ui/use-is-cramped';
 import { usePhotoText } from './text';
 
 interface ReviewedRowProps {
@@ -61,12 +61,12 @@ function WaysToMatch({ row: { read }, onSearch, onEdit }: ReviewedRowProps) {
           </Row>
         </Column>
       )}
-      <Row>
-        <Button kind="outline" icon="search" style={pageStyles.fill} label={t('search')} onPress={onSearch} />
+      <Row wrap>
+        <Button kind="outline" icon="search" style={styles.way} label={t('search')} onPress={onSearch} />
         <Button
           kind="outline"
           icon="close"
-          style={pageStyles.fill}
+          style={styles.way}
           label={t('remove')}
           onPress={() => onEdit({ removed: true })}
         />
@@ -83,7 +83,8 @@ export function ReviewedRow(props: ReviewedRowProps) {
   return (
     <View testID="photo-row">
       <Touchable style={styles.row} onPress={props.onOpen}>
-        {problem ? <Badge icon="help" tone="caution" /> : <Badge initialOf={name} tone="primary" />}
+        {!useIsCramped() &&
+          (problem ? <Badge icon="help" tone="caution" /> : <Badge initialOf={name} tone="primary" />)}
         <Column fill>
           <Text weight="semibold" color="heading" numberOfLines={2}>
             {name}
@@ -112,6 +113,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
   marks: { paddingTop: 6 },
   ways: { paddingBottom: 16 },
+  way: { flexGrow: 1 },
   suggestions: { rowGap: 0 },
   suggestion: { maxWidth: '100%' },
 });

@@ -12,7 +12,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** As in the system's own bars, a title grows little, since growing would only cut it short. */
-const BAR_TEXT_SCALE = 1.1;
+export const BAR_TEXT_SCALE = 1.1;
 
 interface HeaderProps {
   title: string;
