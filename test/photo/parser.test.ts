@@ -175,6 +175,65 @@ describe('figures', () => {
       ['035720 4 at about 50000 KRW'],
     ],
     [
+      'cards whose value stands under the labels of the card above',
+      `카카오
+      192,000원 | | -8,000원
+      보유수량 | 평균매입가 | 현재가
+      4 | 50,000 | 48,000
+
+      삼성전자
+      750,000원 | | +50,000원
+      보유수량 | 평균매입가 | 현재가
+      10 | 70,000 | 75,000`,
+      ['035720 4 at 50000 KRW', '005930 10 at 70000 KRW'],
+    ],
+    [
+      '$ read as a 5 that happens to add up',
+      `애플 | 6204.00~$204.00
+      평균 5100.00~$100.00 | 2주 | +2.00%`,
+      ['AAPL 2 at 100 USD'],
+    ],
+    [
+      'a price and a value, with nothing about the cost',
+      `카카오 | 192,000원
+      4주 | 48,000원 | 47,500원`,
+      ['035720 4 at null KRW'],
+    ],
+    [
+      'a holding with buttons to trade it',
+      `카카오 | 220,000원
+      4주 | +20,000원
+      매수 | 매도`,
+      ['035720 4 at about 50000 KRW'],
+    ],
+    [
+      'a status bar above tabs',
+      `9 | 5 | 87%
+
+      잔고 | 1
+
+      잔고 | 손익 | 이체`,
+      [],
+    ],
+    [
+      'a table of orders',
+      `종목명 | 주문수량 | 주문단가 | 체결금액
+      매매구분 | 체결수량 | 체결단가 | 주문시간
+
+      카카오 | 4주 | 48,000 | 192,000
+      현금매수 | 4주 | 48,000 | 10:21:15`,
+      [],
+    ],
+    [
+      'a list of orders',
+      `카카오 | 192,000원
+      매수 4주 | 단가 48,000원
+
+      삼성전자 | 750,000원
+      10주 판매 완료`,
+      [],
+    ],
+    [
       'a watchlist',
       `삼성전자 | 71,400원
       005930 | +2,000원 (2.88%)`,
@@ -182,6 +241,17 @@ describe('figures', () => {
     ],
   ])('%s', async ([, screen, expected]) => {
     expect((await rowsOn(screen)).map(summary)).toEqual(expected);
+  });
+
+  test('a line that a tab bar half hides is not believed', async () => {
+    const page = pageOf(`카카오 | 220,000원
+      4주 | +20,000원
+
+      애플 | 15,841원
+      726668주 | +5,428원`);
+    const bar = page.at(-1).bottom - 10;
+    const sliced = page.map((cell) => ({ ...cell, bottom: Math.min(cell.bottom, bar) }));
+    expect((await readRows(sliced, listed)).map(summary)).toEqual(['035720 4 at about 50000 KRW']);
   });
 });
 
@@ -216,6 +286,13 @@ describe('names', () => {
   ])('KODEX 200 above %s is not KODEX 200', async ([rest, symbol]) => {
     const [row] = await rowsOn(`KODEX 200 | 750,000원\n${rest} | 10주 | +50,000원`);
     expect([row.symbol, row.suggestions[0].symbol]).toEqual([symbol, '252670']);
+  });
+
+  test('a faint badge before a name is still a tag', async () => {
+    const page = pageOf('현금~sz 카카오 | 220,000원\n4주 | +20,000원');
+    page[0].korean[0].confidence = 30;
+    page[0].english[0].confidence = 60;
+    expect((await readRows(page, listed))[0].symbol).toBe('035720');
   });
 
   test('an unlisted company keeps its name and figures', async () => {

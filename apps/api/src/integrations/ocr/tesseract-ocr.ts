@@ -69,9 +69,11 @@ export function createTesseractOcr(): Ocr {
     for (const reader of (await running) ?? []) await reader.terminate();
   }
 
-  async function readPage(image: GreyImage): Promise<Page> {
+  async function readPage(image: GreyImage, signal: AbortSignal): Promise<Page> {
     const [[kor, eng], marks] = await Promise.all([(readers ??= startReaders()), findMarks(image)]);
     const readCell = async (box: Box) => {
+      // A reader that has been ended throws where nothing can catch it.
+      signal.throwIfAborted();
       const cutting = cutOut(image, box);
       const [korean, english] = await Promise.all([readWords(kor, cutting), readWords(eng, cutting)]);
       return { ...box, korean, english };
@@ -86,10 +88,14 @@ export function createTesseractOcr(): Ocr {
     const overdue = new Promise<never>((_, reject) => {
       timer = setTimeout(reject, TIME_LIMIT_MS, new OcrError('tooSlow'));
     });
-    const page = await Promise.race([readPage(image), overdue]).catch(async (error: unknown) => {
-      await release();
-      throw error;
-    });
+    const reading = new AbortController();
+    const page = await Promise.race([readPage(image, reading.signal), overdue]).catch(
+      async (error: unknown) => {
+        reading.abort();
+        await release();
+        throw error;
+      },
+    );
     clearTimeout(timer);
     timer = setTimeout(release, IDLE_MS);
     return page;

@@ -1,6 +1,6 @@
 import { canonicalSymbol } from '@wontak/contracts/common';
 import { plainOf } from '../../market/listings/spelling';
-import { meaningsOf } from '../parse/labels';
+import { isRemark, meaningsOf } from '../parse/labels';
 import { KRX_CODE } from '../parse/lines';
 import { isLatin, SURE, type Token } from '../parse/tokens';
 import { scriptsOf } from './name-index';
@@ -35,7 +35,15 @@ export function readName(tokens: Token[]) {
 
 export type ReadName = ReturnType<typeof readName>;
 
-const isTag = (token?: Token) => !!token && meaningsOf(likeliestText(token)).join() === 'tag';
+/** On a small badge neither reader is sure, and the English one's guess means nothing. */
+function isTag(token?: Token) {
+  if (!token) return false;
+  const spellings = [
+    likeliestText(token),
+    ...(token.englishConfidence < SURE && /^[가-힣]+$/.test(token.korean) ? [token.korean] : []),
+  ];
+  return spellings.map(meaningsOf).some(([meaning, second]) => isRemark(meaning) && !second);
+}
 
 /** Without 현금 or NASDAQ before or after it. */
 export const withoutTags = (tokens: Token[]) =>

@@ -1,5 +1,5 @@
 import type { Figure, Reading } from './figures';
-import type { Role } from './labels';
+import { isRemark, type Role } from './labels';
 
 /** That a figure has this role and this amount. */
 export interface Claim extends Reading {
@@ -26,7 +26,7 @@ const QUANTITY_DOUBT = 3;
 export const currencyOf = ({ unit }: Figure) => (unit === 'KRW' || unit === 'USD' ? unit : undefined);
 
 function rolesOf({ meaning, unit, sign }: Figure): [Role, number][] {
-  if (unit === 'shares' || meaning === 'other' || meaning === 'heading' || meaning === 'tag') return [];
+  if (unit === 'shares' || meaning === 'other' || meaning === 'heading' || isRemark(meaning)) return [];
   if (unit === 'percent') return [['rate', 0]];
   if (meaning === 'quantity') return [];
   if (meaning) return [[meaning, meaning === 'average' ? STATED_AVERAGE : 0]];
@@ -77,7 +77,7 @@ export const quantityClaims = (figures: Figure[], claims: Claim[]): Claim[] => [
   ...figures.flatMap((figure) => {
     const { meaning, unit, sign } = figure;
     const isStated = meaning === 'quantity' || (unit === 'shares' && meaning !== 'other');
-    if (!isStated && (meaning || unit || sign)) return [];
+    if (currencyOf(figure) || (!isStated && (meaning || unit || sign))) return [];
     return figure.readings
       .filter(({ amount }) => amount > 0)
       .map((reading): Claim => ({

@@ -1,6 +1,6 @@
 import { overlapOf, type Box } from '../../../integrations/ocr/geometry';
 import type { Figure } from './figures';
-import type { Meaning } from './labels';
+import { isRemark, type Meaning } from './labels';
 import { itemsOf, type Line } from './lines';
 import { bestOf } from './lists';
 
@@ -10,7 +10,7 @@ export interface Column {
   meanings: (Meaning | undefined)[];
 }
 
-const isAboutName = (meaning?: Meaning) => meaning === 'heading' || meaning === 'tag';
+const isAboutName = (meaning?: Meaning) => meaning === 'heading' || isRemark(meaning);
 
 export function isHeader(line: Line) {
   const labels = itemsOf('label', line);

@@ -9,6 +9,7 @@ import { SURE } from './tokens';
 export interface Entry {
   phrases: Phrase[];
   figures: Figure[];
+  mentionsTrade: boolean;
 }
 
 interface PlacedLine extends Line {
@@ -73,23 +74,28 @@ function startsEntry(line: PlacedLine, previous: PlacedLine, entry: PlacedLine[]
   return filled === linesPerStock || (hasShares(line) && entry.some(hasShares));
 }
 
+/** A card with labels over its own figures takes none from the card above. */
+function figuresOf(lines: PlacedLine[]) {
+  const [top = [], ...rest] = runsOf(lines, (line, previous) => line.columns !== previous.columns);
+  const underOwn = rest.flatMap((run) => underColumns(run, run[0].columns));
+  return [...underColumns(top, underOwn.length ? [] : (top[0]?.columns ?? [])), ...underOwn];
+}
+
 function toEntry(lines: PlacedLine[]): Entry {
   const phrases = itemsOf('phrase', ...lines.slice(0, 3));
   const widest = bestOf(phrases, widthOf);
   const isLogo = (phrase: Phrase) =>
     widest && phrase.right < widest.left && phrase.tokens.every(({ english }) => english.length < 4);
   return {
-    phrases: lines.some(isHeading)
-      ? []
-      : phrases.filter((phrase) => !isLogo(phrase) || /[가-힣]{2}/.test(phrase.tokens[0]?.korean ?? '')),
-    figures: runsOf(lines, (line, previous) => line.columns !== previous.columns).flatMap((run) =>
-      underColumns(run, run[0].columns),
-    ),
+    phrases: phrases.filter((phrase) => !isLogo(phrase) || /[가-힣]{2}/.test(phrase.tokens[0]?.korean ?? '')),
+    figures: figuresOf(lines),
+    mentionsTrade: itemsOf('label', ...lines).some(({ meanings }) => meanings.includes('trade')),
   };
 }
 
 /** Cuts the screen before each name that stands apart from what is above it, or under a full row. */
 export const toEntries = (lines: Line[]) =>
   runsOf(placeLines(lines), startsEntry)
+    .filter((run) => run.some(({ isNamed }) => isNamed) && !run.some(isHeading))
     .map(toEntry)
     .filter(({ phrases, figures }) => phrases.length && figures.length);

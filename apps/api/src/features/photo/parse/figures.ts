@@ -24,13 +24,15 @@ const NUMBER = /\d(?:[\d,.]*\d)?/;
 const ENGLISH_FIGURE = /^(?:[^a-z\d]*|[AVWv]\W*)\d[\d,.]*\S{0,3}$/i;
 const KOREAN_FIGURE = /^(?<before>\D*)\d[^가-힣]*(?<after>[가-힣]*)[^가-힣]*$/;
 
+const digitsOf = (text: string) => text.replace(/\D/g, '');
+
 function readingOf(digits: string, decimals: number, doubt: number): Reading {
   return { amount: Number(`${digits}e-${decimals}`), decimals, doubt };
 }
 
 /** Commas and points get lost or swapped, so the digits are read with the point in each likely place. */
 function readingsOf(number: string, unit: Figure['unit'], doubt: number) {
-  const digits = number.replace(/\D/g, '');
+  const digits = digitsOf(number);
   const [, mark, tail = ''] = /([,.])(\d+)$/.exec(number) ?? [];
   const isThousands = tail.length === 3 && !number.startsWith('0') && (mark === ',' || unit === 'KRW');
   const asRead = readingOf(digits, isThousands ? 0 : tail.length, doubt);
@@ -47,6 +49,12 @@ function readingsOf(number: string, unit: Figure['unit'], doubt: number) {
 const withPlainUnit = (korean: string) =>
   korean.replace(/(?<=\d)[수추즈조쥬슈](?![가-힣])/, '주').replace(/(?<=\d)[윈훤웜워윌언](?![가-힣])/, '원');
 
+/** The Korean reader takes $ for a 5 or a 6, and sums that fit by chance would keep it. */
+const withoutDollarDigit = (korean: string, english: string) =>
+  english.includes('$') && digitsOf(korean).slice(1) === digitsOf(english)
+    ? korean.replace(/\d/, '')
+    : korean;
+
 function unitOf(korean: string, english: string): Figure['unit'] {
   if (/주[^가-힣\d]*$/.test(korean)) return 'shares';
   if (/원[^가-힣\d]*$/.test(korean)) return 'KRW';
@@ -61,7 +69,7 @@ export function toFigure(token: Token): Figure | undefined {
   const { before = '', after = korean.replace(/[^가-힣]/g, '') } = KOREAN_FIGURE.exec(korean)?.groups ?? {};
   const [meaning] = meaningsOf(before);
   const hasKoreanUnit = /^(주|원|달러)$/.test(after);
-  const inKorean = NUMBER.exec(korean)?.[0];
+  const inKorean = NUMBER.exec(withoutDollarDigit(korean, english))?.[0];
   const inEnglish = ENGLISH_FIGURE.test(english) ? NUMBER.exec(english)?.[0] : undefined;
   if (!meaning && /[가-힣]{2}/.test(before)) return undefined;
   if (!hasKoreanUnit && after.length > (inKorean ? 1 : 0)) return undefined;

@@ -3,8 +3,13 @@ import { bestOf } from './lists';
 
 export type Role = 'quantity' | 'average' | 'price' | 'cost' | 'value' | 'profit' | 'rate';
 
-/** `other` names a figure of no use here, `tag` stands beside a stock's name, and `heading` above or below the stocks. */
-export type Meaning = Role | 'other' | 'tag' | 'heading';
+/**
+ * `other` names a figure of no use here, `tag` stands beside a stock's name, `trade` tells of buying or selling it,
+ * and `heading` stands above or below the stocks.
+ */
+export type Meaning = Role | 'other' | 'tag' | 'trade' | 'heading';
+
+export const isRemark = (meaning?: Meaning) => meaning === 'tag' || meaning === 'trade';
 
 const WORDS: Record<Meaning, string> = {
   quantity:
@@ -17,8 +22,10 @@ const WORDS: Record<Meaning, string> = {
   profit: '손익 평가손익 수익 수익금 평가수익 손익금액 총수익 pl gain',
   rate: '수익률 손익률 손익율 수익율 return',
   other:
-    '매도가능 가능수량 매도가능수량 주문가능 주문가능수량 가능 비중 보유비중 수수료 세금 제세금 제비용 손익분기 손익분기가 전일대비 대비 등락률 오늘 일간 거래량 대출일 매수일 만기일 환율 매입환율 적용환율 주문수량 체결수량 주문단가 체결단가 체결가 배당금',
-  tag: '현금 신용 융자 유통융자 담보 대출 위탁 일반 소수점 비상장 국내 해외 미국 코스피 코스닥 나스닥 뉴욕 아멕스 구분 잔고구분 보통 종목코드 종목번호 코드 티커 통화 매수 매도 구매 판매 cma isa irp krx nxt kospi kosdaq nasdaq nyse amex etf usd krw',
+    '매도가능 가능수량 매도가능수량 주문가능 주문가능수량 가능 비중 보유비중 수수료 세금 제세금 제비용 손익분기 손익분기가 전일대비 대비 등락률 오늘 일간 거래량 대출일 매수일 만기일 환율 매입환율 적용환율 주문수량 체결수량 주문단가 체결단가 체결가 주문가 주문금액 체결금액 거래금액 정산금액 거래수량 거래단가 미체결수량 매도수량 매도단가 매도금액 실현손익 주문시간 체결시간 주문번호 배당금',
+  tag: '현금 신용 융자 유통융자 담보 대출 위탁 일반 소수점 비상장 국내 해외 미국 코스피 코스닥 나스닥 뉴욕 아멕스 구분 잔고구분 보통 종목코드 종목번호 코드 티커 통화 cma isa irp krx nxt kospi kosdaq nasdaq nyse amex etf usd krw',
+  trade:
+    '매수 매도 구매 판매 매매구분 체결 미체결 매수체결 매도체결 매수완료 매도완료 구매완료 판매완료 체결완료 주문취소',
   heading:
     '종목 종목명 국내주식 해외주식 미국주식 보유종목 보유주식 관심종목 합계 소계 총계 총평가 총매입 총평가금액 총매입금액 총평가손익 총수익률 총손익 총자산 예수금 주문가능금액 symbol total',
 };

@@ -1,6 +1,6 @@
 import { boxAround, type Box } from '../../../integrations/ocr/geometry';
 import { toFigure, type Figure } from './figures';
-import { meaningsOf, type Meaning } from './labels';
+import { isRemark, meaningsOf, type Meaning } from './labels';
 import { runsOf } from './lists';
 import { isLatin, type Token, type TokenLine } from './tokens';
 
@@ -59,7 +59,7 @@ function itemsIn(cell: Token[], opensLine: boolean): Item[] {
 function withSideLabels(items: Item[]) {
   let waiting: Meaning[] = [];
   return items.map((item) => {
-    if (item.kind === 'label') waiting = item.meanings.filter((meaning) => meaning !== 'tag');
+    if (item.kind === 'label') waiting = item.meanings.filter((meaning) => !isRemark(meaning));
     if (item.kind !== 'figure') return item;
     // In 10주 보유, the label follows its figure.
     if (waiting[0] === 'quantity' && item.unit && item.unit !== 'shares' && waiting.length > 1)

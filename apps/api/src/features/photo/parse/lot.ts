@@ -1,6 +1,7 @@
 import type { Currency } from '@wontak/contracts/common';
 import { claimsOf, currencyOf, quantityClaims, type Claim } from './claims';
 import type { Figure } from './figures';
+import type { Role } from './labels';
 import { bestOf } from './lists';
 import { agreementOf, positionFrom, type Position } from './position';
 
@@ -12,6 +13,10 @@ export interface ReadLot {
   currency?: Currency;
   /** Whether its totals or its price have decimals, as dollars do. */
   hasCents: boolean;
+  /** Whether it says what the shares are worth now, or have gained, which an order never does. */
+  isValued: boolean;
+  /** Those that it was read from. */
+  figures: Figure[];
 }
 
 /** Any three numbers make a position. It takes two more that agree to believe a quantity without label or unit. */
@@ -32,6 +37,16 @@ function explain(position: Position, claims: Claim[], quantity: Claim) {
   return { position, held, score };
 }
 
+const isLabelled = ({ role, isGuess }: Claim, ...roles: Role[]) => !isGuess && roles.includes(role);
+const tellsGain = (claim: Claim) =>
+  claim.role === 'rate' || isLabelled(claim, 'profit') || !!claim.figure?.sign;
+/** Without a label or a gain to tell them apart, a price would pass for the average and the value for the cost. */
+const tellsCost = (claim: Claim) => tellsGain(claim) || isLabelled(claim, 'average', 'cost');
+const tellsWorth = (claim: Claim) => tellsGain(claim) || isLabelled(claim, 'price', 'value');
+
+const isBelievable = (held: Claim[], quantity: Claim) =>
+  held.length >= PROOF || (held.length >= 3 && !quantity.isGuess && held.some(tellsCost));
+
 function* explanations(figures: Figure[], claims: Claim[]) {
   for (const quantity of quantityClaims(figures, claims)) {
     const others = claims.filter(({ figure }) => figure !== quantity.figure);
@@ -39,7 +54,7 @@ function* explanations(figures: Figure[], claims: Claim[]) {
       for (const second of others.slice(index + 1)) {
         const position = first.figure !== second.figure && positionFrom(quantity.amount, first, second);
         const found = position && explain(position, others, quantity);
-        if (found && found.held.length >= (quantity.isGuess ? PROOF : 3)) yield found;
+        if (found && isBelievable(found.held, quantity)) yield found;
       }
   }
 }
@@ -69,6 +84,8 @@ function toLot(held: Claim[], position?: Position): ReadLot {
     isEstimate: !!position && !shown,
     currency: money.map(({ figure }) => figure && currencyOf(figure)).find(Boolean),
     hasCents: (shown ? [shown] : money).some(({ decimals }) => decimals > 0),
+    isValued: held.some(tellsWorth),
+    figures: held.flatMap(({ figure }) => figure ?? []),
   };
 }
 
