@@ -207,6 +207,37 @@ describe('figures', () => {
       ['035720 4 at about 50000 KRW'],
     ],
     [
+      '매입 for the average, before a label that is not known',
+      `카카오 | -8,400
+      4주 | -4.20%
+      매입 50,000 / 지금 48,000 | 192,000`,
+      ['035720 4 at 50000 KRW'],
+    ],
+    [
+      'an arrow that is not a ticker, after a label that follows its figure',
+      `애플 | 197,760원
+      4주 보유 | 흉~V 2,240원 -112%`,
+      ['AAPL 4 at about 50000 KRW'],
+    ],
+    [
+      'a misread unit that stands apart',
+      `카카오
+      평가금액 | 220,000 원 (+10.00%)
+      보유수량 | 4 수`,
+      ['035720 4 at about 50000 KRW'],
+    ],
+    [
+      'badges on a line above each name',
+      `국내 | 현금
+      카카오
+      보유수량 | 4 | 매입단가 | 50,000
+
+      국내 | 현금
+      삼성전자
+      보유수량 | 10 | 매입단가 | 70,000`,
+      ['035720 4 at 50000 KRW', '005930 10 at 70000 KRW'],
+    ],
+    [
       'a status bar above tabs',
       `9 | 5 | 87%
 
@@ -266,6 +297,7 @@ describe('names', () => {
     ['65~GS', '078930'],
     ['삼섬전쟈 005930', '005930'],
     ['현금 카카오', '035720'],
+    ['4421~AAPL 애플', 'AAPL'],
   ])('%s is certain', async ([name, symbol]) => {
     expect((await rowNamed(name)).symbol).toBe(symbol);
   });

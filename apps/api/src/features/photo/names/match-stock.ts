@@ -21,14 +21,16 @@ function exactly(tokens: Token[], names: KnownName[]) {
   return listingsOf(own.length ? own : found);
 }
 
-/** The stocks of exactly this name, be it followed by a tag or by something like that stock's code. */
+/** The stocks of exactly this name, be it beside a tag or something like that stock's code. */
 function named(tokens: Token[], names: KnownName[]) {
   const bare = withoutTags(tokens);
-  const last = bare.at(-1)?.english ?? '';
+  const withCode = (name: Token[], code?: Token) =>
+    exactly(name, names).filter(({ symbol }) => codeDistance(code?.english ?? '', symbol) <= 0.5);
   const ways = [
     () => exactly(tokens, names),
     () => exactly(bare, names),
-    () => exactly(bare.slice(0, -1), names).filter(({ symbol }) => codeDistance(last, symbol) <= 0.5),
+    () => withCode(bare.slice(0, -1), bare.at(-1)),
+    () => withCode(bare.slice(1), bare[0]),
   ];
   return ways.reduce<Listing[]>((found, way) => (found.length ? found : way()), []);
 }

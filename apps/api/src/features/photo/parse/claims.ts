@@ -1,4 +1,4 @@
-import type { Figure, Reading } from './figures';
+import { currencyOf, type Figure, type Reading } from './figures';
 import { isRemark, type Role } from './labels';
 
 /** That a figure has this role and this amount. */
@@ -23,12 +23,16 @@ const STATED_AVERAGE = -0.3;
 /** It takes an exact sum, and not one that fits but for fees, to move a quantity's point. */
 const QUANTITY_DOUBT = 3;
 
-export const currencyOf = ({ unit }: Figure) => (unit === 'KRW' || unit === 'USD' ? unit : undefined);
-
 function rolesOf({ meaning, unit, sign }: Figure): [Role, number][] {
   if (unit === 'shares' || meaning === 'other' || meaning === 'heading' || isRemark(meaning)) return [];
   if (unit === 'percent') return [['rate', 0]];
   if (meaning === 'quantity') return [];
+  // 매입 alone may be either.
+  if (meaning === 'cost')
+    return [
+      ['cost', 0],
+      ['average', 0.3],
+    ];
   if (meaning) return [[meaning, meaning === 'average' ? STATED_AVERAGE : 0]];
   if (!sign) return GUESSES;
   return unit

@@ -15,7 +15,7 @@ export interface Entry {
 interface PlacedLine extends Line {
   /** Of the nearest header above. */
   columns: Column[];
-  /** A name stands on it, or half a line below it. */
+  /** A name stands on it or half a line below it, or it holds the badges over a name. */
   isNamed: boolean;
 }
 
@@ -34,6 +34,8 @@ function nameOn({ items }: Line) {
 }
 
 const isHeading = ({ items: [first] }: Line) => first?.kind === 'label' && first.meanings.includes('heading');
+const isBadges = ({ items }: Line) =>
+  items.every((item) => item.kind === 'label' && item.meanings.join() === 'tag');
 const hasShares = (line: Line) => itemsOf('figure', line).some(({ unit }) => unit === 'shares');
 
 function placeLines(lines: Line[]): PlacedLine[] {
@@ -60,7 +62,8 @@ function placeLines(lines: Line[]): PlacedLine[] {
     })
     .map((line, index, all) => {
       const next = all[index + 1];
-      return next?.isNamed && next.level - line.level < SIDE_BY_SIDE ? { ...line, isNamed: true } : line;
+      const reach = isBadges(line) ? APART : SIDE_BY_SIDE;
+      return next?.isNamed && next.level - line.level < reach ? { ...line, isNamed: true } : line;
     });
 }
 

@@ -1,7 +1,7 @@
 import type { Currency } from '@wontak/contracts/common';
 import { boxAround, type Box } from '../../../integrations/ocr/geometry';
 import { meaningsOf, type Meaning } from './labels';
-import type { Token } from './tokens';
+import { LIKE_SHARES, LIKE_WON, type Token } from './tokens';
 
 export interface Reading {
   amount: number;
@@ -18,6 +18,8 @@ export interface Figure extends Box {
   sign?: 1 | -1;
   meaning?: Meaning;
 }
+
+export const currencyOf = ({ unit }: Figure) => (unit === 'KRW' || unit === 'USD' ? unit : undefined);
 
 const NUMBER = /\d(?:[\d,.]*\d)?/;
 /** ▲ and ▼ come as A and V, and a Korean unit as up to three stray marks. */
@@ -45,9 +47,9 @@ function readingsOf(number: string, unit: Figure['unit'], doubt: number) {
   return unit === 'KRW' || digits.length < 3 ? [asRead] : [asRead, ...otherwise(2)];
 }
 
-/** With no word around it, a unit is easily taken for a syllable of its shape. */
+const asUnit = (syllables: string) => new RegExp(`(?<=\\d)[${syllables}](?![가-힣])`);
 const withPlainUnit = (korean: string) =>
-  korean.replace(/(?<=\d)[수추즈조쥬슈](?![가-힣])/, '주').replace(/(?<=\d)[윈훤웜워윌언](?![가-힣])/, '원');
+  korean.replace(asUnit(LIKE_SHARES), '주').replace(asUnit(LIKE_WON), '원');
 
 /** The Korean reader takes $ for a 5 or a 6, and sums that fit by chance would keep it. */
 const withoutDollarDigit = (korean: string, english: string) =>

@@ -1,5 +1,5 @@
 import { boxAround, type Box } from '../../../integrations/ocr/geometry';
-import { toFigure, type Figure } from './figures';
+import { currencyOf, toFigure, type Figure } from './figures';
 import { isRemark, meaningsOf, type Meaning } from './labels';
 import { runsOf } from './lists';
 import { isLatin, type Token, type TokenLine } from './tokens';
@@ -27,6 +27,9 @@ export const KRX_CODE = /^\W*A?(\d{4}[\dA-Z]{2})\W*$/;
 const hasLetters = ({ korean, english }: Token) => /[가-힣]/.test(korean) || /[a-z\d]/i.test(english);
 const isBareNumber = ({ korean, english }: Token) => !/[,.$+-]|\d%/.test(english) && !/\d[주원]/.test(korean);
 
+/** ▲ and ▼ come as A and V, which are tickers too. */
+const isArrow = (tokens: Token[] = []) => /^[AV]$/.test(tokens.map(({ english }) => english).join(''));
+
 function toLabel(tokens: Token[]): Label {
   const asKorean = meaningsOf(tokens.map(({ korean }) => korean).join(''));
   const mixed = meaningsOf(tokens.map((token) => (isLatin(token) ? token.english : token.korean)).join(''));
@@ -47,11 +50,19 @@ function itemsIn(cell: Token[], opensLine: boolean): Item[] {
     return { tokens, item: run[0].figure ?? toLabel(tokens) };
   });
 
+  const items = parts.map(({ item }) => item);
+  const [first, second] = items;
+  if (first?.kind === 'label' && second?.kind === 'figure') {
+    if (isArrow(parts[0]?.tokens) && second.unit !== 'shares' && !opensLine) return items.slice(1);
+    // After a label and its figure, a word that is not known is another label.
+    if (first.meanings.some((meaning) => !isRemark(meaning))) return items;
+  }
+
   let phraseEnd = parts.findLastIndex(({ item }) => item.kind === 'label' && !item.meanings.length) + 1;
   // A name may end in a number, as KODEX 200 does, and its code may follow.
   while (phraseEnd && parts[phraseEnd]?.tokens.every(isBareNumber)) phraseEnd++;
   const tokens = parts.slice(0, phraseEnd).flatMap((part) => part.tokens);
-  const rest = parts.slice(phraseEnd).map(({ item }) => item);
+  const rest = items.slice(phraseEnd);
   return tokens.length ? [{ kind: 'phrase', ...boxAround(tokens), tokens }, ...rest] : rest;
 }
 
@@ -62,8 +73,7 @@ function withSideLabels(items: Item[]) {
     if (item.kind === 'label') waiting = item.meanings.filter((meaning) => !isRemark(meaning));
     if (item.kind !== 'figure') return item;
     // In 10주 보유, the label follows its figure.
-    if (waiting[0] === 'quantity' && item.unit && item.unit !== 'shares' && waiting.length > 1)
-      waiting.shift();
+    if (waiting[0] === 'quantity' && (currencyOf(item) ?? item.sign)) waiting.shift();
     return { ...item, meaning: item.meaning ?? waiting.shift() };
   });
 }

@@ -1,6 +1,6 @@
 import type { Currency } from '@wontak/contracts/common';
-import { claimsOf, currencyOf, quantityClaims, type Claim } from './claims';
-import type { Figure } from './figures';
+import { claimsOf, quantityClaims, type Claim } from './claims';
+import { currencyOf, type Figure } from './figures';
 import type { Role } from './labels';
 import { bestOf } from './lists';
 import { agreementOf, positionFrom, type Position } from './position';

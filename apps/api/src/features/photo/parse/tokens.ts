@@ -23,6 +23,10 @@ const LINE_STEP = 0.45;
 /** A confidence from which a reading is seldom wrong. */
 export const SURE = 75;
 
+// With no word around it, a unit is easily taken for a syllable of its shape.
+export const LIKE_SHARES = '주수추즈조쥬슈';
+export const LIKE_WON = '원윈훤웜워윌언';
+
 const textOf = (words: Word[]) => words.map(({ text }) => text.trim()).join('');
 const confidenceOf = (words: Word[]) =>
   words.reduce((sum, { confidence }) => sum + confidence / words.length, 0);
@@ -39,8 +43,9 @@ const clipped = (words: Word[]) =>
 function pairUp({ korean, english, ...cell }: Cell): Token[] {
   const places = clipped(english).map((word) => ({ box: word, english: [word], korean: [] as Word[] }));
   let last: (typeof places)[number] | undefined;
-  for (const word of clipped(korean)) {
-    const isUnit = /^[원주]$/.test(word.text) && /\d$/.test(textOf(last?.korean ?? []));
+  for (const [index, word] of clipped(korean).entries()) {
+    const units = index === korean.length - 1 ? LIKE_SHARES + LIKE_WON : '주원';
+    const isUnit = [...units].includes(word.text) && /\d$/.test(textOf(last?.korean ?? []));
     const ahead = places.filter(({ box }) => box.left >= (last?.box.left ?? -Infinity));
     const nearest = bestOf(ahead, ({ box }) => overlapOf(box, word));
     if (last && (isUnit || word.left <= last.box.left)) last.korean.push(word);
