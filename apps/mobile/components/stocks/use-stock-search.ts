@@ -1,4 +1,5 @@
 import { distinctStocks, matchingStocks, withHeldFirst, type KnownStock } from '@wontak/rules/known-stocks';
+import { useMemo } from 'react';
 import { stockSearchQuery } from '@/lib/queries/market';
 import { useOnline } from '@/lib/store/hooks';
 import { useHistory } from '../history/use-history';
@@ -10,11 +11,14 @@ export function useStockSearch(q: string, { heldFirst = false }) {
   const search = stockSearchQuery.useQuery({ query: { q } });
   const wellKnown = stockSearchQuery.useQuery({ query: { q: '' } }).data ?? [];
   const debated = useHistory().data?.flatMap(({ kind, stock }) => (kind === 'debate' && stock) || []) ?? [];
-  const positions = useSnapshot()?.positions ?? [];
-  const held = positions.map<KnownStock>(({ englishName = null, ...position }) => ({
-    ...position,
-    englishName,
-  }));
+  const positions = useSnapshot()?.positions;
+  // Kept between keystrokes, so that a row that stays in the list is not drawn again.
+  const held = useMemo(
+    () =>
+      positions?.map<KnownStock>(({ englishName = null, ...position }) => ({ ...position, englishName })) ??
+      [],
+    [positions],
+  );
 
   function onDevice() {
     const known = matchingStocks(distinctStocks([...held, ...debated, ...wellKnown]), q);
@@ -28,6 +32,6 @@ export function useStockSearch(q: string, { heldFirst = false }) {
     ...search,
     data: found && heldFirst ? withHeldFirst(found, held, q) : found,
     isOnDevice: !online && !search.currentData,
-    heldWeights: new Map(positions.map(({ symbol, weight }) => [symbol, weight])),
+    heldWeights: new Map(positions?.map(({ symbol, weight }) => [symbol, weight])),
   };
 }

@@ -22,7 +22,11 @@ const ownItems = (userId: string, symbol?: string) =>
 
 const selectItems = preparedOnce((db) =>
   db
-    .select()
+    .select({
+      symbol: watchItems.symbol,
+      alertAbove: watchItems.alertAbove,
+      alertBelow: watchItems.alertBelow,
+    })
     .from(watchItems)
     .where(and(eq(watchItems.userId, sql.placeholder('userId')), eqIfGiven(watchItems.symbol, 'symbol')))
     .orderBy(watchItems.position)
