@@ -2,7 +2,7 @@ import type { Language } from '@wontak/contracts/common';
 import { EventSourceParserStream } from 'eventsource-parser/stream';
 
 /* eslint-disable @typescript-eslint/no-explicit-any -- Replies are read as they arrive, like any outside client would. */
-export type StreamEvent = { type: string } & Record<string, any>;
+type StreamEvent = { type: string } & Record<string, any>;
 
 interface StreamOptions {
   signal?: AbortSignal;

@@ -18,7 +18,7 @@ export const modelSettingsAt = (url: string) => ({
 /** A long-running dev server must not keep every prompt that it has seen. */
 const CALLS_KEPT = 5000;
 
-export interface ModelCall {
+interface ModelCall {
   body: ChatRequest;
   task: Task;
   /** The caller hung up before the reply ended. */
