@@ -111,6 +111,18 @@ test('an e-mail address or account number in a note stays out of the prompt, and
   );
 });
 
+test.for([
+  ['계좌5012345601로 옮김', '계좌(number)로 옮김'],
+  ['010 1234 5678', '(number)'],
+  ['키 PS0a1B2c3D4e5F6g7H8i9J0k1L2m3N4o5P6q', '키 (key)'],
+  [
+    '1000000000원, $2500000000, 2026-11-03 15:30, 68200 74300원',
+    '1000000000원, $2500000000, 2026-11-03 15:30, 68200 74300원',
+  ],
+])('"%s" enters a prompt as "%s"', ([typed, sent]) => {
+  expect(quote(typed, 100)).toBe(`"${sent}"`);
+});
+
 test("the opening quotes the reader's latest question", () => {
   const prechat = [
     { speaker: 'user', text: '실적은 어때요?' },

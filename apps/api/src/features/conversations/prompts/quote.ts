@@ -1,6 +1,9 @@
 const emailAddress = /[\w.+-]{1,64}@[\w-]+(\.[\w-]+)+/g;
-/** Ten or more digits in hyphenated groups: an account or phone number, but not a date. */
-const accountNumber = /\b(?=(?:\d-?){10})\d+(-\d+)+\b/g;
+/** Ten or more digits, whole or in groups: an account or phone number, but not a date or an amount. */
+const accountNumber =
+  /(?<![\d$₩-]|\d[.,])(?!\d{4}-\d\d-\d\d\b(?!-))\d(?:[ -]?\d){9,}(?!\d|[.,]\d| ?(?:원|달러|주|%|won|dollars))/g;
+/** As long as a broker's app key, and longer than any word. */
+const key = /[\w+/=]{32,}/g;
 
 /** One line of at most `maxLength` characters. */
 export function shorten(text: string, maxLength: number) {
@@ -15,6 +18,7 @@ export function shorten(text: string, maxLength: number) {
 export function inert(text: string, maxLength: number) {
   const plain = text
     .replace(emailAddress, '(e-mail)')
+    .replace(key, '(key)')
     .replace(accountNumber, '(number)')
     .replace(/\p{Cf}/gu, '')
     .replaceAll('<', '‹')

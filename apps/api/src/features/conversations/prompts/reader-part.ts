@@ -1,6 +1,7 @@
 import type { FactSheet } from '@wontak/contracts/facts';
 import { limits } from '@wontak/contracts/limits';
 import type { Position } from '@wontak/contracts/portfolio-snapshot';
+import { OTHER_HOLDINGS_NOTED } from '@wontak/rules/personal-sentences';
 import { latestQuestion, type Briefing } from './briefing';
 import { joinLines, quote, section, within } from './quote';
 
@@ -30,7 +31,7 @@ export function readerPart(briefing: Briefing<FactSheet>) {
   const ownNotes = (own?.notes ?? []).map((note) => `Note on this stock: ${quote(note, budget.note)}`);
   const otherNotes = briefing.portfolio.positions
     .filter((position) => position !== own && position.notes.length)
-    .slice(0, 10)
+    .slice(0, OTHER_HOLDINGS_NOTED)
     .map(({ name, notes }) => `Note on ${quote(name, 40)}: ${quote(notes.join(' / '), budget.otherNote)}`);
 
   const question = latestQuestion(briefing);
