@@ -12,6 +12,8 @@ const BEYOND_SUSPICION = -4;
 const blunt = [
   /(?:(?:매수|매도|손절|익절|청산|처분|보유|홀딩) ?하|(?<![가-힣])(?:사|파|담으))(?:세요|십시오)(?!\?)/,
   /(?:매수|매도)를? ?(?:추천|권)(?:해요|합니다|드려요|드립니다|[.!]*$)|(?:목표|손절) ?주?가는 [$₩]?\d/,
+  /^(?:매수|매도|보유) 의견(?:을 (?:유지|제시)|이에요|입니다)/,
+  /^(?:keep|continue|start|stop) (?:buy|sell|hold|accumulat)ing\b(?! (?:pressure|periods?)\b)/,
   /^(?:buy|sell) (?:now|it|this|the|some|more|half|your|before)\b/,
   /(?<!\b(?:whether|if|when|that|mean|say|saying|much) )\byou (?:should|must) (?:buy|sell|hold|trim)\b/,
   /\b(?:i|we) (?:recommend|suggest|advise) (?:buy|sell|hold|trimm)ing|\b(?:my|our) (?:price target|target price) is/,
