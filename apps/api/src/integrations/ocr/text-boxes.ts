@@ -1,4 +1,4 @@
-import { boxAround, heightOf, overlapOf, usualHeight, widthOf, type Box } from './geometry';
+import { boxAround, heightOf, middleOf, overlapOf, usualHeight, widthOf, type Box } from './geometry';
 
 // In pixels of the prepared image.
 const SPECK = 4;
@@ -11,6 +11,7 @@ const MAX_MARKS = 20_000;
 const WIDEST_SPACE = 0.7;
 const HALF_SYLLABLE = 0.65;
 const GAP_IN_SYLLABLE = 0.25;
+const TWO_LINES = 2;
 
 function gather(boxes: Box[], reachDown: number, belongTogether: (upper: Box, lower: Box) => boolean): Box[] {
   const gathered: Box[] = [];
@@ -35,6 +36,15 @@ const alongLines = (boxes: Box[]) =>
     (a, b) => -overlapOf(a, b) < WIDEST_SPACE * Math.min(TALLEST_LETTER, Math.max(heightOf(a), heightOf(b))),
   );
 
+/** An arrow that stands between two lines, close beside them, ties them into one run. */
+function untied(run: Box, letters: Box[]) {
+  const inside = letters.filter(
+    (mark) => overlapOf(mark, run) > 0 && mark.top >= run.top && mark.bottom <= run.bottom,
+  );
+  const clear = inside.filter(({ top, bottom }) => bottom < middleOf(run) || top > middleOf(run));
+  return clear.length && inside.length - clear.length <= 1 ? alongLines(clear) : run;
+}
+
 /**
  * Gathers marks into runs of words. The reader's own page analysis is made for prose: it drops lone digits,
  * and blends a name with the two lines of figures that it stands between.
@@ -48,7 +58,7 @@ export function toTextBoxes(marks: Box[]) {
   const text = usualHeight(runs.filter((run) => widthOf(run) > 2 * heightOf(run)));
   // The final consonants of 종목명 make a line of their own.
   const whole = gather(
-    runs,
+    runs.flatMap((run) => (heightOf(run) > TWO_LINES * text ? untied(run, letters) : run)),
     GAP_IN_SYLLABLE * text,
     (upper, lower) =>
       overlapOf(upper, lower) > 0 && Math.min(heightOf(upper), heightOf(lower)) < HALF_SYLLABLE * text,
