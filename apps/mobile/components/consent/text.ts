@@ -20,8 +20,8 @@ export const useConsentText = defineText('consent', {
   },
   sent: { ko: '보내는 정보', en: 'Sent' },
   sentDetail: {
-    ko: '질문, 메모, 보유 종목과 현금의 비중, 수익률',
-    en: 'Your questions and notes, the weights of your holdings and cash, and your returns',
+    ko: '질문, 메모, 보유 종목의 이름·비중·수익률, 현금 비중, 지난 토론의 판단',
+    en: 'Your questions, notes and past judgments, your holdings’ names, weights and returns, and your cash weight',
   },
   neverSent: { ko: '보내지 않는 정보', en: 'Never sent' },
   neverSentDetail: {

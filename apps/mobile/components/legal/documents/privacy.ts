@@ -29,12 +29,12 @@ export const privacy: LegalDocument = {
       heading: { ko: 'AI 모델 제공사에 보내는 정보', en: 'What goes to the AI model provider' },
       points: [
         {
-          ko: '질문하거나 토론·분석을 시작할 때마다 답변 작성을 위해 질문, 메모, 보유 종목의 이름과 비중, 수익률, 현금 비중을 네트워크로 보냅니다. 제공사는 국외에 있을 수 있습니다.',
-          en: 'Each time you ask a question or start a debate or analysis, we send your questions and notes, the names, weights and returns of your holdings, and the weight of your cash, so that the reply can be written. The provider may be outside Korea.',
+          ko: '질문하거나 토론·분석을 시작할 때마다 답변 작성을 위해 질문, 메모, 보유 종목의 이름과 비중, 수익률, 현금·업종·달러 자산의 비중, 지난 토론의 판단과 조건을 네트워크로 보냅니다. 제공사는 국외에 있을 수 있습니다.',
+          en: 'Each time you ask a question or start a debate or analysis, we send your questions and notes, the names, weights and returns of your holdings, the weights of your cash, sectors and dollar assets, and the judgments and conditions of your earlier debates, so that the reply can be written. The provider may be outside Korea.',
         },
         {
-          ko: '이름, 이메일, 계좌번호, 증권사 키, 스크린샷은 보내지 않습니다. 다만 질문과 메모에 직접 적은 내용은 그대로 전달됩니다.',
-          en: 'We never send your name, e-mail, account numbers, broker keys or screenshots. Whatever you type into a question or note goes as written.',
+          ko: '이름, 이메일, 계좌번호, 보유 수량, 잔고 금액, 증권사 키, 스크린샷은 보내지 않습니다. 다만 질문과 메모에 직접 적은 내용은 이메일 주소와 하이픈이 든 계좌번호만 가리고 그대로 전달됩니다.',
+          en: 'We never send your name, e-mail, account numbers, quantities, balances, broker keys or screenshots. Whatever you type into a question or note goes as written, with only e-mail addresses and hyphenated account numbers masked.',
         },
         {
           ko: '원하지 않으면 질문·토론·분석을 쓰지 않으면 됩니다. 나머지 기능은 그대로 이용할 수 있습니다.',
@@ -46,8 +46,8 @@ export const privacy: LegalDocument = {
       heading: { ko: '증권사 키와 스크린샷', en: 'Broker keys and screenshots' },
       points: [
         {
-          ko: '증권사 앱 키, 시크릿, 계좌번호는 서버에 암호화해 보관하고 기기에는 저장하지 않습니다. 잔고 조회에만 쓰며, 연결을 해제하면 바로 삭제합니다.',
-          en: 'A broker’s app key, secret and account number are stored encrypted on our server, never on your device. They are used only to read your balance, and deleted when you unlink.',
+          ko: '증권사 앱 키, 시크릿, 계좌번호는 서버에 암호화해 보관하고 기기에는 저장하지 않습니다. 계좌를 구분하는 끝자리만 암호화하지 않고 서버와 기기에 둡니다. 잔고 조회에만 쓰며, 연결을 해제하면 바로 삭제합니다.',
+          en: 'A broker’s app key, secret and account number are stored encrypted on our server, never on your device. Only the number’s last digits, which tell your accounts apart, are kept unencrypted on both. All are used only to read your balance, and deleted when you unlink.',
         },
         {
           ko: '스크린샷은 원탁 서버에서 글자만 읽고 저장하지 않습니다. 회원이 확인한 종목만 남습니다.',
@@ -63,8 +63,8 @@ export const privacy: LegalDocument = {
           en: 'Outside companies may host our server and deliver sign-in mail for us.',
         },
         {
-          ko: '오류 보고가 켜진 앱에서 오류가 나면 오류 내용, 기기 종류, 운영체제와 앱 버전을 국외의 Sentry로 보냅니다. 보유 종목, 메모, 키는 담지 않습니다.',
-          en: 'Where crash reports are switched on, a crash sends the error, the kind of device, and the system and app versions to Sentry, outside Korea. A report has no holdings, notes or keys.',
+          ko: '오류 보고가 켜진 앱에서 오류가 나면 오류 내용, 기기와 브라우저 종류, 운영체제와 앱 버전을 국외의 Sentry로 보냅니다. 보유 종목, 메모, 키는 담지 않습니다.',
+          en: 'Where crash reports are switched on, a crash sends the error, the kind of device and browser, and the system and app versions to Sentry, outside Korea. A report has no holdings, notes or keys.',
         },
         {
           ko: '초대 코드로 가입하면 초대한 사람에게 이름의 앞 한두 글자, 가입일, 보상 여부가 보입니다.',
