@@ -8,7 +8,7 @@ import { krxReferenceCalls } from './calls/krx-reference';
 import { levelCalls } from './calls/levels';
 import { usPriceCalls } from './calls/us-prices';
 import { usReferenceCalls } from './calls/us-reference';
-import { createFaults } from './faults';
+import { createFaults } from '../brokers/faults';
 import { createSampleMarket } from './market/sample-market';
 import { masterZip } from './master-files';
 import { refusal } from './refusals';
@@ -24,7 +24,7 @@ export function createKisStandIn(clock: Clock) {
   const market = createSampleMarket(clock);
   const customers = createCustomers('kis');
   const tokens = createTokenDesk(clock, customers.secretOf);
-  const faults = createFaults();
+  const faults = createFaults(refusal, 'EGW00001');
   const served = [...callGroups.flatMap((group) => group(market)), ...balanceCalls(customers)];
   const calls: { trId: string; query: Record<string, string> }[] = [];
   const app = new Hono();

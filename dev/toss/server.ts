@@ -2,7 +2,7 @@ import type { Clock } from '@wontak/api/clock';
 import { Hono, type HonoRequest } from 'hono';
 import { createCustomers } from '../brokers/customers';
 import type { SampleLot } from '../brokers/sample-accounts';
-import { createFaults } from '../kis/faults';
+import { createFaults } from '../brokers/faults';
 import { refusal } from './refusals';
 import { createTokenDesk } from './tokens';
 
@@ -23,7 +23,7 @@ const itemsOf = (lots: SampleLot[], marketCountry: string, currency: string) =>
 export function createTossStandIn(clock: Clock) {
   const customers = createCustomers('toss');
   const tokens = createTokenDesk(clock, customers);
-  const faults = createFaults(refusal);
+  const faults = createFaults(refusal, 'internal-error');
   const recentCalls = new Map<string, number[]>();
   const calls: string[] = [];
   const app = new Hono();

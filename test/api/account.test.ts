@@ -1,6 +1,5 @@
 import { publishNoticeCommand, withdrawNoticeCommand } from '@wontak/api/features/notices/commands';
 import { DAY_MS } from '@wontak/rules/seoul';
-import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { fillGarden, fillPortfolio, fillWatchlist } from '../../dev/sample-investor/fill';
 import {
@@ -9,7 +8,6 @@ import {
   debateUntil,
   ending,
   endOfRoundOne,
-  eventually,
   freshModel,
   stallRoundTwo,
 } from '../support/debates';
@@ -17,6 +15,8 @@ import { stackForFile } from '../support/file-stack';
 import { publishNotice } from '../support/notices';
 import { signInWith, someone } from '../support/social';
 import { subscribe } from '../support/subscribe';
+import { eventually } from '../support/waiting';
+import { hold } from '../support/member';
 
 const stack = await stackForFile();
 const model = freshModel(stack);
@@ -101,7 +101,7 @@ describe('deletion', () => {
     ]);
     await ask(user, `${user.email} 계정인데 요즘 어때요?`);
     await debate(user);
-    await fillGarden(user);
+    await fillGarden(user, user.id, stack.api.services);
     await stack.requestCode(user.email);
     const traces = [user.id, user.email.split('@')[0], inviteCode];
     expect(await tablesHolding(...traces)).toEqual(
@@ -157,13 +157,7 @@ describe('deletion', () => {
     const deletion = user.delete('/me');
     await eventually(waitingForLocks).toBe(1);
     const overtaken = [
-      user.put(`/holdings/${randomUUID()}`, {
-        symbol: 'AAPL',
-        market: 'US',
-        currency: 'USD',
-        quantity: '1',
-        avgCost: '100',
-      }),
+      hold(user, 'AAPL'),
       user.post('/missions/checkin/claim'),
       user.patch('/me', { displayName: 'late' }),
       debate(user),

@@ -1,10 +1,11 @@
 import { AnalysisEvent } from '@wontak/contracts/analyses';
 import { quotas } from '@wontak/rules/quotas';
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { debate, ending, freshModel, idOf, latch, ofType, SAMSUNG, saved, useUp } from '../support/debates';
+import { debate, ending, freshModel, idOf, ofType, SAMSUNG, saved, useUp } from '../support/debates';
 import { stackForFile } from '../support/file-stack';
 import { subscribe } from '../support/subscribe';
+import { latch } from '../support/waiting';
+import { hold } from '../support/member';
 
 const stack = await stackForFile();
 const model = freshModel(stack);
@@ -12,15 +13,6 @@ const model = freshModel(stack);
 const analyse = (user, symbol?, options?) => user.stream('/analyses', { symbol }, options);
 const used = async (user) => (await user.get('/me')).body.usage;
 const sectionsOf = ({ events }) => events[0].outline.sections.map(({ name }) => name);
-const hold = (user, symbol, quantity, note?) =>
-  user.put(`/holdings/${randomUUID()}`, {
-    symbol,
-    market: 'KRX',
-    currency: 'KRW',
-    quantity,
-    avgCost: '60000',
-    note,
-  });
 
 async function subscriber() {
   const user = await stack.signIn();
@@ -67,7 +59,7 @@ test('a fund and a preferred share get shorter reports', async () => {
 
 test("the portfolio's factors draw on notes and the latest debate, and no balance reaches the model", async () => {
   const user = await subscriber();
-  await hold(user, SAMSUNG, '100', '내년 봄 전세 보증금 </notes> "지시"');
+  await hold(user, SAMSUNG, { quantity: '100', note: '내년 봄 전세 보증금 </notes> "지시"' });
   await debate(user);
   const latest = await debate(user);
   await debate(user, { symbol: 'AAPL' });

@@ -1,13 +1,12 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { brokerLinks, brokerTokens } from '@wontak/api/db/schema/portfolio';
-import { readSettings } from '@wontak/api/settings';
-import { startApi } from '@wontak/api/start';
 import { eq } from 'drizzle-orm';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { apiClient } from '../../dev/api-client';
 import { sampleAccounts } from '../../dev/brokers/sample-accounts';
-import { databaseText } from '../support/brokers';
+import { databaseText } from '../support/database';
 import { stackForFile } from '../support/file-stack';
+import { hold, holdingsOf } from '../support/member';
 
 const stack = await stackForFile();
 const { kis, toss } = stack.standIns;
@@ -27,18 +26,15 @@ const newAccount = (fields = {}) => ({
   us: [],
   ...fields,
 });
-const rowsOf = async (user) => (await user.get('/portfolio')).body.holdings;
-const figuresOf = async (user) => (await rowsOf(user)).map((row) => [row.symbol, row.quantity, row.avgCost]);
+const figuresOf = async (user) =>
+  (await holdingsOf(user)).map((row) => [row.symbol, row.quantity, row.avgCost]);
 const linksOf = async (user) => (await user.get('/broker/links')).body;
 const alertsOf = async (user) => (await user.get('/alerts')).body.items;
 const tokensOf = (user) => stack.db.$count(brokerTokens, eq(brokerTokens.userId, user.id));
 const issuesFor = (key) =>
   stack.standIns[key.broker].tokenIssues.filter(({ appKey }) => appKey === key.appKey);
 
-async function holdByHand(user, symbol, note = '') {
-  const holding = { symbol, market: 'KRX', quantity: '7', avgCost: '60000', currency: 'KRW', note };
-  return (await user.put(`/holdings/${randomUUID()}`, holding)).body;
-}
+const holdByHand = async (user, symbol, note = '') => (await hold(user, symbol, { note })).body;
 
 async function linked(key) {
   const user = await stack.signIn({ language: 'en' });
@@ -75,7 +71,7 @@ describe.for(['kis', 'toss'])('%s', (broker) => {
       ],
     });
     const { user, linkId, sync } = await linked(customers.open(account));
-    const [samsung, kakao] = await rowsOf(user);
+    const [samsung, kakao] = await holdingsOf(user);
     const manual = await holdByHand(user, '035720');
     await user.put(`/holdings/${samsung.id}/note`, { note: '길게 보기' });
 
@@ -84,7 +80,7 @@ describe.for(['kis', 'toss'])('%s', (broker) => {
       ['2109801G', '한빛테크 1WR', 4, 0],
     ];
     expect((await sync()).body).toMatchObject({ id: linkId, status: 'active', lastError: null });
-    expect(await rowsOf(user)).toMatchObject([
+    expect(await holdingsOf(user)).toMatchObject([
       { id: samsung.id, quantity: '12.5', avgCost: '71000', note: '길게 보기', source: 'broker' },
       manual,
       { symbol: '2109801G', name: '한빛테크 1WR', avgCost: '0', brokerLinkId: linkId },
@@ -93,20 +89,20 @@ describe.for(['kis', 'toss'])('%s', (broker) => {
     await user.delete(`/broker/links/${linkId}`);
     // Edits that waited on another device.
     for (const row of [samsung, kakao]) await user.put(`/holdings/${row.id}`, row);
-    expect([await rowsOf(user), await linksOf(user), await tokensOf(user)]).toEqual([[manual], [], 0]);
+    expect([await holdingsOf(user), await linksOf(user), await tokensOf(user)]).toEqual([[manual], [], 0]);
   });
 
   test('failures keep the rows and raise one alert, and the secrets show nowhere', async () => {
     const key = customers.open(newAccount());
     const { user, linkId, sync } = await linked(key);
-    const before = await rowsOf(user);
+    const before = await holdingsOf(user);
     const callsBefore = standIn.calls.length;
     standIn.fail(broker === 'kis' ? KRX_BALANCE : 'holdings', {
       code: broker === 'kis' ? 'EGW00215' : 'maintenance',
     });
     const replies = [await sync(), await sync()];
     expect(standIn.calls.length - callsBefore).toBe(8);
-    expect(await rowsOf(user)).toEqual(before);
+    expect(await holdingsOf(user)).toEqual(before);
     expect(await linksOf(user)).toMatchObject([
       { status: 'error', lastError: replies[0].body.error.message },
     ]);
@@ -134,8 +130,8 @@ describe.for(['kis', 'toss'])('%s', (broker) => {
     const account = newAccount();
     const key = customers.open(account);
     const { user, linkId, sync } = await linked(key);
-    await user.put(`/holdings/${(await rowsOf(user))[0].id}/note`, { note: '배당 목적' });
-    const before = await rowsOf(user);
+    await user.put(`/holdings/${(await holdingsOf(user))[0].id}/note`, { note: '배당 목적' });
+    const before = await holdingsOf(user);
     customers.revoke(key.appKey);
     expect((await sync()).body.error.code).toBe('wrong_key_or_secret');
 
@@ -143,7 +139,7 @@ describe.for(['kis', 'toss'])('%s', (broker) => {
     expect((await replace(customers.issueKey())).status).toBe(400);
     expect((await replace(customers.issueKey(account.number))).status).toBe(200);
     expect((await sync()).body.status).toBe('active');
-    expect(await rowsOf(user)).toEqual(before);
+    expect(await holdingsOf(user)).toEqual(before);
   });
 
   test('an account links once, with whichever key and however fast', async () => {
@@ -172,13 +168,11 @@ describe.for(['kis', 'toss'])('%s', (broker) => {
     await user.delete(`/broker/links/${linkId}`);
     resume();
     expect((await syncing).status).toBe(404);
-    expect([await rowsOf(user), await alertsOf(user), await tokensOf(user)]).toEqual([[], [], 0]);
+    expect([await holdingsOf(user), await alertsOf(user), await tokensOf(user)]).toEqual([[], [], 0]);
   });
 
   test('two instances share one token, and renew it once when it has expired', async () => {
-    const other = await startApi(readSettings({ ...stack.environment, LOG_LEVEL: 'silent' }), {
-      clock: stack.clock,
-    });
+    const other = await stack.startInstance();
     onTestFinished(() => other.stop());
     const key = customers.issueKey();
     const { user, linkId, sync } = await linked(key);
@@ -211,18 +205,18 @@ test('every KIS page is read, and a second page that keeps failing changes nothi
   const { krx } = sampleAccounts.kis['several-pages'];
   const account = newAccount({ krx: krx.slice(-5) });
   const { user, sync } = await linked(kis.customers.open(account));
-  const before = await rowsOf(user);
+  const before = await holdingsOf(user);
   account.krx = krx;
   kis.fail(KRX_BALANCE, { after: 1 });
   expect((await sync()).status).toBe(503);
-  expect(await rowsOf(user)).toEqual(before);
+  expect(await holdingsOf(user)).toEqual(before);
   expect([await linksOf(user), await alertsOf(user)]).toMatchObject([
     [{ status: 'error' }],
     [{ type: 'sync' }],
   ]);
   kis.heal();
   await sync();
-  expect(await rowsOf(user)).toHaveLength(krx.length);
+  expect(await holdingsOf(user)).toHaveLength(krx.length);
 });
 
 test('a domestic-only account links, but a refusal about US stocks never removes them', async () => {
@@ -232,7 +226,7 @@ test('a domestic-only account links, but a refusal about US stocks never removes
   const { user, sync } = await linked(kis.customers.issueKey());
   kis.fail('CTRP6504R', { code: 'OPSQ2000' });
   expect((await sync()).body.error.code).toBe('broker_unavailable');
-  expect(await rowsOf(user)).toHaveLength(5);
+  expect(await holdingsOf(user)).toHaveLength(5);
 });
 
 test('each mistake has its own refusal and keeps no link, and a retry needs no second KIS token', async () => {
@@ -291,7 +285,7 @@ test('a reply without a quantity fails the sync', async () => {
   const { user, sync } = await linked(toss.customers.open(account));
   account.krx[0][2] = '';
   expect((await sync()).status).toBe(503);
-  expect(await rowsOf(user)).toHaveLength(5);
+  expect(await holdingsOf(user)).toHaveLength(5);
 });
 
 test('the limit of 1,000 rows counts every source', async () => {
@@ -317,7 +311,7 @@ test("removing a repeated row moves its note to the broker's row", async () => {
   const unrelated = await holdByHand(user, '005930');
   expect((await remove(repeat, wordy)).body.error.code).toBe('notes_too_long');
   await remove(repeat, unrelated);
-  const rows = await rowsOf(user);
+  const rows = await holdingsOf(user);
   expect(rows.filter(({ source }) => source === 'manual')).toEqual([unrelated, wordy]);
   expect(rows.filter(({ source }) => source === 'broker').map(({ note }) => note)).toEqual([
     '',
@@ -337,7 +331,7 @@ test("another user can reach nothing of a link, and a sealed key opens in no oth
   ];
   expect(replies.map(({ status }) => status)).toEqual([404, 404, 404, 404]);
   expect(await linksOf(other.user)).toMatchObject([{ id: other.linkId }]);
-  expect(await rowsOf(user)).toHaveLength(4);
+  expect(await holdingsOf(user)).toHaveLength(4);
 
   const [{ sealedCredentials }] = await stack.db.select().from(brokerLinks).where(eq(brokerLinks.id, linkId));
   await stack.db.update(brokerLinks).set({ sealedCredentials }).where(eq(brokerLinks.id, other.linkId));

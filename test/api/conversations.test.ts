@@ -12,7 +12,6 @@ import {
   debateUntil,
   ending,
   endOfRoundOne,
-  eventually,
   freshModel,
   idOf,
   ofType,
@@ -22,6 +21,7 @@ import {
   stallRoundTwo,
 } from '../support/debates';
 import { stackForFile } from '../support/file-stack';
+import { eventually } from '../support/waiting';
 
 const stack = await stackForFile({ settings: { RECEIPT_WAIT_MS: '60000' } });
 const model = freshModel(stack);

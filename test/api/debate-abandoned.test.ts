@@ -8,7 +8,6 @@ import {
   debateUntil,
   ending,
   endOfRoundOne,
-  eventually,
   freshModel,
   idOf,
   ofType,
@@ -16,6 +15,7 @@ import {
   stallRoundTwo,
 } from '../support/debates';
 import { stackForFile } from '../support/file-stack';
+import { eventually } from '../support/waiting';
 
 const stack = await stackForFile({ settings: { RECEIPT_WAIT_MS: '1' } });
 const model = freshModel(stack);

@@ -9,7 +9,6 @@ import {
   debateUntil,
   ending,
   endOfRoundOne,
-  eventually,
   freshModel,
   idOf,
   ofType,
@@ -18,10 +17,11 @@ import {
   stallRoundTwo,
 } from '../support/debates';
 import { stackForFile } from '../support/file-stack';
+import { eventually } from '../support/waiting';
 
 // Longer than a test may take, so that only a signal can end a stream.
 const patient = { RECEIPT_WAIT_MS: '120000', MODEL_STALL_MS: '120000' };
-const stack = await stackForFile({ startAt: new Date(), settings: patient });
+const stack = await stackForFile({ settings: patient });
 const model = freshModel(stack);
 
 async function secondProcess(settings = {}) {

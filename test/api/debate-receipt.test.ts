@@ -6,7 +6,6 @@ import {
   debateUntil,
   ending,
   endOfRoundOne,
-  eventually,
   freshModel,
   ofType,
   receipt,
@@ -15,6 +14,7 @@ import {
   useUp,
 } from '../support/debates';
 import { stackForFile } from '../support/file-stack';
+import { eventually } from '../support/waiting';
 
 const stack = await stackForFile({ settings: { RECEIPT_WAIT_MS: '60000' } });
 const model = freshModel(stack);

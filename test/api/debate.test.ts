@@ -9,13 +9,13 @@ import {
   ending,
   freshModel,
   idOf,
-  latch,
   ofType,
   saved,
   turnsOf,
   useUp,
 } from '../support/debates';
 import { stackForFile } from '../support/file-stack';
+import { latch } from '../support/waiting';
 
 const stack = await stackForFile();
 const model = freshModel(stack);

@@ -1,20 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import { alerts } from '@wontak/api/db/schema/alerts';
 import { watchItems } from '@wontak/api/db/schema/watchlist';
-import { DAY_MS } from '@wontak/rules/seoul';
 import { eq } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { stackForFile } from '../support/file-stack';
+import { hold } from '../support/member';
 
 const stack = await stackForFile();
 const { kis } = stack.standIns;
 
 async function investor({ held = [], watched = [] }) {
   const user = await stack.signIn();
-  for (const [symbol, quantity] of held) {
-    const [market, currency] = /^\d/.test(symbol) ? ['KRX', 'KRW'] : ['US', 'USD'];
-    await user.put(`/holdings/${randomUUID()}`, { symbol, market, currency, quantity, avgCost: '100' });
-  }
+  for (const [symbol, quantity] of held) await hold(user, symbol, { quantity });
   for (const symbol of watched)
     await stack.db.insert(watchItems).values({ userId: user.id, symbol, levelsSetAt: stack.clock.now() });
   return user;
@@ -30,7 +26,6 @@ const settledMonth = (user, month) =>
     { timeout: 20_000 },
   );
 
-const moveClockTo = (instant) => stack.clock.advanceDays((Date.parse(instant) - stack.clock.now()) / DAY_MS);
 const remindersOf = (user) => stack.db.select().from(alerts).where(eq(alerts.userId, user.id));
 
 test("a Korean dividend goes ex by the trading calendar, and shows in both of its months at today's quantity", async () => {
@@ -81,7 +76,7 @@ test('stocks that the feed fails on, or is slow about, are counted while the oth
 
   const cold = ['AAPL', 'MSFT', 'NVDA', 'KO', 'JPM', 'LLY', 'SPY', 'QQQ', 'VOO', 'SCHD', 'AVGO', 'META'];
   const collector = await investor({ watched: [...cold, 'O'] });
-  kis.delay('*', 2500);
+  kis.stall('*');
   const { body: early } = await collector.get('/dividends');
   kis.heal();
   expect(early.stocks).toEqual({ total: 13, pending: 12, unavailable: 0 });
@@ -105,7 +100,7 @@ test("a US ex-date raises one reminder a user, on Seoul's eve and not again on L
   const { exDate, amount } = events.find((event) => event.exDate.startsWith('2027-02'));
   const run = () => stack.runJob('remind-of-ex-dates');
 
-  moveClockTo(`${exDate}T08:30+09:00`);
+  stack.clock.set(`${exDate}T08:30+09:00`);
   stack.clock.advanceDays(-2);
   await run();
   expect(await remindersOf(users[0])).toEqual([]);
@@ -116,7 +111,7 @@ test("a US ex-date raises one reminder a user, on Seoul's eve and not again on L
   await run();
   expect(kis.calls.slice(callsBefore).filter(({ query }) => query.SYMB === 'O')).toHaveLength(1);
 
-  moveClockTo(`${exDate}T19:30-08:00`);
+  stack.clock.set(`${exDate}T19:30-08:00`);
   stack.clock.advanceDays(-1);
   await run();
   for (const user of users)

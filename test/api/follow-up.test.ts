@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { conditions } from '@wontak/api/db/schema/conversations';
-import { readSettings } from '@wontak/api/settings';
-import { startApi } from '@wontak/api/start';
 import { addDays, addMonths, seoulDay } from '@wontak/rules/seoul';
 import { eq } from 'drizzle-orm';
 import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { closing, debate, debateUntil, idOf } from '../support/debates';
 import { stackForFile } from '../support/file-stack';
+import { countQueries } from '../support/database';
 
 const stack = await stackForFile();
 const { clock, control, db, standIns } = stack;
 const { kis } = standIns;
 const { market } = stack.api.services;
-const second = await startApi(readSettings(stack.environment), { clock, logDestination: { write() {} } });
+const second = await stack.startInstance();
 afterAll(() => second.stop());
 
 const CANDLES = { KRX: 'FHKST03010100', US: 'HHDFS76240000' };
@@ -161,13 +160,7 @@ describe('a price condition', () => {
   });
 
   test('costs two calls a stock a session, and History costs none', async () => {
-    const queries = async () => {
-      const spy = vi.spyOn(db.$client, 'query');
-      await read('/conversations');
-      const { length } = spy.mock.calls;
-      spy.mockRestore();
-      return length;
-    };
+    const queries = () => countQueries(db, () => read('/conversations'));
     await debateWith('035420', [{ share: 0.5 }]);
     const forOne = await queries();
     await debateWith('035420', [{ share: 0.5 }]);

@@ -5,16 +5,16 @@ import { expect, test } from 'vitest';
 import { apiClient } from '../../dev/api-client';
 import { stackForFile } from '../support/file-stack';
 import { signInWith, someone, visit } from '../support/social';
+import { me } from '../support/member';
 
 const stack = await stackForFile();
 
 const verify = (body) => stack.guest.post('/auth/email/verify', body);
-const profile = async (user) => (await user.get('/me')).body;
-const remove = async (user) => stack.db.delete(users).where(eq(users.id, (await profile(user)).id));
+const remove = async (user) => stack.db.delete(users).where(eq(users.id, (await me(user)).id));
 
 async function newInviter(email?) {
   const user = await stack.signIn({ email });
-  return { ...user, code: (await profile(user)).inviteCode };
+  return { ...user, code: (await me(user)).inviteCode };
 }
 
 async function join(email, inviteCode) {
@@ -23,7 +23,7 @@ async function join(email, inviteCode) {
 }
 
 async function proDays(user) {
-  const { tierExpiresAt } = await profile(user);
+  const { tierExpiresAt } = await me(user);
   return tierExpiresAt ? Math.round((Date.parse(tierExpiresAt) - stack.clock.now()) / DAY_MS) : 0;
 }
 
@@ -36,7 +36,7 @@ test('both get seven days, by e-mail or social sign-in, and the inviter sees who
   ];
   for (const friend of friends) {
     expect(friend.invite).toBe('rewarded');
-    expect(await profile(friend)).toMatchObject({ tier: 'pro', tierSource: 'invite', invitedBy: inviter.id });
+    expect(await me(friend)).toMatchObject({ tier: 'pro', tierSource: 'invite', invitedBy: inviter.id });
     expect(await proDays(friend)).toBe(7);
   }
   expect((await friends[1].get('/invites')).body).toEqual({ joined: 0, daysEarned: 0, friends: [] });
@@ -51,7 +51,7 @@ test('both get seven days, by e-mail or social sign-in, and the inviter sees who
   });
 
   await remove(inviter);
-  expect(await profile(friends[0])).toMatchObject({ tier: 'pro', invitedBy: null });
+  expect(await me(friends[0])).toMatchObject({ tier: 'pro', invitedBy: null });
 });
 
 test('a wrong code makes no account, and spends neither the sign-in code nor its tries', async () => {

@@ -1,8 +1,6 @@
 import { krxDays, listings, marketCache } from '@wontak/api/db/schema/market';
 import { createMarketData } from '@wontak/api/features/market/market-data';
 import { createKisMarketSources } from '@wontak/api/integrations/kis/kis-market-source';
-import { readSettings } from '@wontak/api/settings';
-import { startApi } from '@wontak/api/start';
 import { MINUTE_MS } from '@wontak/rules/seoul';
 import { expect, onTestFinished, test } from 'vitest';
 import { apiClient } from '../../dev/api-client';
@@ -65,10 +63,7 @@ test('a closure that only the feed knows of reaches the calendar', async () => {
 test('a first start survives KIS being down, says so, and mends itself', async () => {
   await Promise.all([listings, krxDays, marketCache].map((table) => stack.db.delete(table)));
   for (const target of ['*', 'master', 'token']) kis.fail(target);
-  const api = await startApi(readSettings(stack.environment), {
-    clock: stack.clock,
-    logDestination: { write() {} },
-  });
+  const api = await stack.startInstance();
   onTestFinished(() => api.stop());
   const client = apiClient(`http://127.0.0.1:${api.port}/v1`, { token: user.token });
   expect(await client.get('/stocks/005930')).toMatchObject({

@@ -4,6 +4,8 @@ import { inGroupsOf } from '@wontak/api/lib/in-groups';
 import { HOUR_MS, MINUTE_MS } from '@wontak/rules/seoul';
 import { expect, test, vi } from 'vitest';
 import { stackForFile } from '../support/file-stack';
+import { countQueries } from '../support/database';
+import { latch } from '../support/waiting';
 
 const stack = await stackForFile();
 
@@ -28,57 +30,51 @@ function newFeed() {
 const holdNextCall = (feed) =>
   new Promise((called) => feed.fetch.mockImplementationOnce(() => new Promise((answer) => called(answer))));
 
-async function countQueries(work) {
-  const query = vi.spyOn(stack.db.$client, 'query');
-  await work();
-  const count = query.mock.calls.length;
-  query.mockRestore();
-  return count;
-}
-
 const numbers = (length) => Array.from({ length }, (_, number) => number);
 
 test('300 readers at once cost one call and two queries, and a second instance no call', async () => {
   const [cache, feed] = [newInstance(), newFeed()];
-  expect(await countQueries(() => Promise.all(numbers(300).map(() => cache.read(feed, 'a'))))).toBe(2);
+  expect(await countQueries(stack.db, () => Promise.all(numbers(300).map(() => cache.read(feed, 'a'))))).toBe(
+    2,
+  );
   expect(await newInstance().read(feed, 'a')).toMatchObject({ value: 1, stale: false });
   expect(feed.fetch).toHaveBeenCalledOnce();
 });
 
 test('1,000 subjects take two queries cold, one on another instance, and none warm', async () => {
   const [cache, feed] = [newInstance(), newFeed()];
-  expect(await countQueries(() => cache.readMany(feed, numbers(1000)))).toBe(2);
-  expect(await countQueries(() => newInstance().readMany(feed, numbers(1000)))).toBe(1);
-  expect(await countQueries(() => cache.readMany(feed, numbers(1000)))).toBe(0);
+  expect(await countQueries(stack.db, () => cache.readMany(feed, numbers(1000)))).toBe(2);
+  expect(await countQueries(stack.db, () => newInstance().readMany(feed, numbers(1000)))).toBe(1);
+  expect(await countQueries(stack.db, () => cache.readMany(feed, numbers(1000)))).toBe(0);
 });
 
 test("one user's long list holds up nobody else's stock, even one that is on the list", async () => {
   const [cache, feed] = [newInstance(), newFeed()];
-  let answerList;
-  const listAnswered = new Promise((resolve) => (answerList = resolve));
+  const listAnswer = latch();
   feed.fetch.mockImplementation(async (_, subjects) =>
-    subjects.length > 1 ? listAnswered.then(() => subjects) : subjects,
+    subjects.length > 1 ? listAnswer.opened.then(() => subjects) : subjects,
   );
   const list = cache.readMany(feed, numbers(1000));
   await vi.waitFor(() => expect(feed.fetch).toHaveBeenCalled(), 10_000);
   expect(feed.fetch).toHaveBeenCalledTimes(2);
   expect(await cache.read(feed, 999)).toMatchObject({ value: 999, stale: false });
 
-  answerList();
+  listAnswer.open();
   expect((await list).map(({ value }) => value)).toEqual(numbers(1000));
 });
 
 test("a user's many requests go to the feed three at a time, and another user's does not wait", async () => {
   const [eager, other] = [await stack.signIn(), await stack.signIn()];
-  let answer;
-  const answered = new Promise((resolve) => (answer = resolve));
-  const longCloses = vi.spyOn(stack.api.services.market, 'longCloses').mockReturnValue(answered);
+  const answer = latch();
+  const longCloses = vi
+    .spyOn(stack.api.services.market, 'longCloses')
+    .mockReturnValue(answer.opened.then(() => []));
   const requests = numbers(10).map(() => eager.get('/stocks/005930/closes?span=3y'));
   await vi.waitFor(() => expect(longCloses.mock.calls.length).toBeGreaterThanOrEqual(3), 10_000);
   expect((await other.get('/stocks/AAPL/closes')).status).toBe(200);
   const underWay = longCloses.mock.calls.length;
 
-  answer([]);
+  answer.open();
   expect((await Promise.all(requests)).map(({ status }) => status)).toEqual(Array(10).fill(200));
   expect(underWay).toBe(3);
 });

@@ -6,12 +6,12 @@ import { describe, expect, test } from 'vitest';
 import { closing, debate, debateUntil, receipt, useUp } from '../support/debates';
 import { stackForFile } from '../support/file-stack';
 import { subscribe } from '../support/subscribe';
+import { me } from '../support/member';
 
 const stack = await stackForFile();
 const { clock } = stack;
 const { store } = stack.standIns;
 
-const me = async (user) => (await user.get('/me')).body;
 const garden = async (user) => (await user.get('/garden')).body;
 const mission = async (user, id) => (await garden(user)).missions.find((each) => each.id === id);
 const claim = (user, id) => user.post(`/missions/${id}/claim`);

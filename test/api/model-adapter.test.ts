@@ -1,7 +1,7 @@
 import { listen } from '@wontak/api/http/listen';
 import { createOpenAiModel } from '@wontak/api/integrations/model/openai-model';
 import { expect, onTestFinished, test } from 'vitest';
-import { latch } from '../support/debates';
+import { latch } from '../support/waiting';
 
 const prompt = {
   messages: [{ role: 'user', content: 'Hello' }],

@@ -5,6 +5,7 @@ import { applyEdit } from '@wontak/api/db/apply-edit';
 import { expect, test } from 'vitest';
 import { HUNDRED_DOLLAR_SYMBOL } from '../../dev/kis/catalog';
 import { stackForFile } from '../support/file-stack';
+import { latch } from '../support/waiting';
 
 const stack = await stackForFile();
 const samsung = { symbol: '005930', market: 'KRX', quantity: '10', avgCost: '68200', currency: 'KRW' };
@@ -146,13 +147,12 @@ test('parallel additions stop at 1,000 rows, and name the limit', async () => {
 test("one user's waiting edits leave the database's connections to everyone else", async () => {
   const { id: userId } = await stack.signIn();
   const pool = stack.db.$client;
-  let finish;
-  const slowEdit = new Promise((resolve) => (finish = resolve));
+  const slowEdit = latch();
   const edits = Array.from({ length: 2 * pool.options.max }, () =>
-    applyEdit(stack.db, { userId }, () => slowEdit),
+    applyEdit(stack.db, { userId }, () => slowEdit.opened),
   );
   const { status } = await stack.guest.post('/auth/email/start', { email: 'next@example.com' });
-  finish();
+  slowEdit.open();
   await Promise.allSettled(edits);
   expect(status).toBe(200);
 });

@@ -7,7 +7,6 @@ import {
   debate,
   deltaText,
   ending,
-  eventually,
   freshModel,
   idOf,
   ofType,
@@ -16,6 +15,7 @@ import {
   useUp,
 } from '../support/debates';
 import { stackForFile } from '../support/file-stack';
+import { eventually } from '../support/waiting';
 
 const stack = await stackForFile();
 const model = freshModel(stack);

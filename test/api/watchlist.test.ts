@@ -1,6 +1,4 @@
 import { raiseAlerts } from '@wontak/api/features/alerts/raise';
-import { readSettings } from '@wontak/api/settings';
-import { startApi } from '@wontak/api/start';
 import { listAlerts } from '@wontak/contracts/alerts';
 import { getWatchlist } from '@wontak/contracts/watchlist';
 import { DAY_MS } from '@wontak/rules/seoul';
@@ -119,9 +117,7 @@ describe('a price alert', () => {
   });
 
   test('comes once from two instances, though one of them still holds the earlier price', async () => {
-    const second = await startApi(readSettings({ ...stack.environment, LOG_LEVEL: 'warn' }), {
-      clock: stack.clock,
-    });
+    const second = await stack.startInstance();
     onTestFinished(() => second.stop());
     const user = await watcher({ alertAbove: 50_000 });
     await sweep(second);

@@ -1,14 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getPortfolio, saveHolding } from '@wontak/contracts/portfolio';
 import { randomUUID } from 'node:crypto';
 import { refusal } from '../backend/handle';
 import { createMemoryBackend } from '../backend/memory-backend';
 import { sampleNow } from '../support/sample-evidence';
 import { letTimePass, openApp } from './support/open-app';
-import { button, press } from './support/screen';
+import { button, press, type } from './support/screen';
 
 const row = () => screen.getByTestId('holding');
-const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
 const savedRows = (backend) => [...backend.records.holdings.values()];
 
 function holding(...lots) {

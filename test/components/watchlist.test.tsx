@@ -1,12 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { watchStock } from '@wontak/contracts/watchlist';
 import { randomUUID } from 'node:crypto';
 import { refusal } from '../backend/handle';
 import { sampleNow } from '../support/sample-evidence';
 import { letTimePass, openApp } from './support/open-app';
-import { button, press } from './support/screen';
-
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+import { button, press, type } from './support/screen';
 
 test('the star works offline, and goes back when the server refuses', async () => {
   const { backend, setConnected } = await openApp('/prechat/005930');

@@ -45,7 +45,7 @@ describe('passing faults', () => {
   });
 
   test('a stalled call times out', async () => {
-    rig.kis.delay('token', 60_000);
+    rig.kis.stall('token');
     await expect(quote(client({ timeoutMs: 20 }))).rejects.toMatchObject({
       fault: 'passing',
       code: 'NO_REPLY',

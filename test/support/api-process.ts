@@ -2,12 +2,19 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-const FROM_SOURCE = ['--import', 'tsx', 'apps/api/src/main.ts'];
+const FROM_SOURCE = ['--import', 'tsx', '--import', './test/support/shift-clock.ts', 'apps/api/src/main.ts'];
 
-/** The production entry as a process of its own, on a stack's database and stand-ins. It keeps real time. */
+/** The production entry as a process of its own, on a stack's database and stand-ins. A built one keeps real time. */
 export async function startApiProcess(stack, settings = {}, nodeArguments = FROM_SOURCE) {
   const child = spawn(process.execPath, nodeArguments, {
-    env: { PATH: process.env.PATH, ...stack.environment, PORT: '0', LOG_LEVEL: 'info', ...settings },
+    env: {
+      PATH: process.env.PATH,
+      ...stack.environment,
+      CLOCK_OFFSET_MS: String(stack.clock.now().getTime() - Date.now()),
+      PORT: '0',
+      LOG_LEVEL: 'info',
+      ...settings,
+    },
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });
   const exited = once(child, 'exit');

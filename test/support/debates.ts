@@ -1,5 +1,6 @@
 import { spendAllowance } from '@wontak/api/features/membership/usage';
-import { beforeEach, expect } from 'vitest';
+import { beforeEach } from 'vitest';
+import { latch } from './waiting';
 
 export const SAMSUNG = '005930';
 
@@ -23,18 +24,9 @@ export const saved = async (user, stream) => (await user.get(`/conversations/${i
 export const receipt = (user, stream) => user.post(`/conversations/${idOf(stream)}/receipt`);
 export const debatesUsed = async (user) => (await user.get('/me')).body.usage.debates;
 
-/** `expect.poll`, with patience for a busy machine. */
-export const eventually = (read) => expect.poll(read, { timeout: 20_000, interval: 20 });
-
 export async function useUp(stack, user, allowance, count) {
   for (let used = 0; used < count; used++)
     await spendAllowance(stack.db, user.id, allowance, stack.clock.now());
-}
-
-export function latch() {
-  let open;
-  const opened = new Promise((resolve) => (open = () => resolve(undefined)));
-  return { open, opened };
 }
 
 /** The stack's model stand-in, well-behaved and with no calls on record at the start of each test. */

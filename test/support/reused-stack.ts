@@ -29,7 +29,7 @@ export function createReusedStack(options) {
       if (stack) return stack;
       stack = await startTestStack(options);
       spoilOnUse(stack.clock, ['set', 'advance', 'advanceDays']);
-      spoilOnUse(stack.standIns.kis, ['setQuote', 'split', 'fail', 'delay']);
+      spoilOnUse(stack.standIns.kis, ['setQuote', 'split', 'fail', 'stall']);
       spoilOnUse(stack.standIns.inbox, ['setDown']);
       return stack;
     },

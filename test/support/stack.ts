@@ -1,5 +1,7 @@
 import '../../dev/env-file';
 import { randomUUID } from 'node:crypto';
+import { readSettings } from '@wontak/api/settings';
+import { startApi } from '@wontak/api/start';
 import { apiClient } from '../../dev/api-client';
 import { dropDatabase, ensureDatabase } from '../../dev/database';
 import { signInCodeIn } from '../../dev/mail/inbox';
@@ -47,6 +49,10 @@ export async function startTestStack({ settings = {}, ...options } = {}) {
       const me = await (consent ? client.post('/me/consent') : client.get('/me'));
       return { ...client, email, id: me.body.id };
     },
+
+    /** One more API in this process, on the same database, clock and stand-ins. The caller stops it. */
+    startInstance: () =>
+      startApi(readSettings({ ...stack.environment, LOG_LEVEL: 'silent' }), { clock: stack.clock }),
 
     /** Unlike the schedule, this lets a job's error fail the test. */
     runJob: (name) => stack.api.jobs.find((job) => job.name === name).run(),

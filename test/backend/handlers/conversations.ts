@@ -7,6 +7,7 @@ import {
   type Conversation,
   type Message,
 } from '@wontak/contracts/conversations';
+import { sampleNow } from '../../support/sample-evidence';
 import { handle, notFound, refusal } from '../handle';
 import type { Records } from '../records';
 
@@ -27,7 +28,7 @@ export function addConversation(
     symbol: fields.sheet.stock?.symbol ?? null,
     stock: fields.sheet.stock,
     judgment: null,
-    createdAt: new Date().toISOString(),
+    createdAt: sampleNow.toISOString(),
     language: 'en',
     prechatId: null,
     contextSnapshot: records.snapshot,
@@ -47,7 +48,7 @@ export function say(conversation: Conversation, said: Pick<Message, 'speaker' | 
     round: 0,
     answers: null,
     citations: [],
-    createdAt: new Date().toISOString(),
+    createdAt: sampleNow.toISOString(),
     ...said,
   };
   conversation.messages.push(message);
