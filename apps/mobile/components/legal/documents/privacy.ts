@@ -33,8 +33,8 @@ export const privacy: LegalDocument = {
           en: 'Each time you ask a question or start a debate or analysis, we send your questions and notes, the names, weights and returns of your holdings, the weights of your cash, sectors and dollar assets, and the judgments and conditions of your earlier debates, so that the reply can be written. The provider may be outside Korea.',
         },
         {
-          ko: '이름, 이메일, 계좌번호, 보유 수량, 잔고 금액, 증권사 키, 스크린샷은 보내지 않습니다. 다만 질문과 메모에 직접 적은 내용은 이메일 주소와 하이픈이 든 계좌번호만 가리고 그대로 전달됩니다.',
-          en: 'We never send your name, e-mail, account numbers, quantities, balances, broker keys or screenshots. Whatever you type into a question or note goes as written, with only e-mail addresses and hyphenated account numbers masked.',
+          ko: '이름, 이메일, 계좌번호, 보유 수량, 잔고 금액, 증권사 키, 스크린샷은 보내지 않습니다. 다만 질문과 메모에 직접 적은 내용은 이메일 주소, 키, 계좌·전화번호로 보이는 부분만 가리고 그대로 전달됩니다.',
+          en: 'We never send your name, e-mail, account numbers, quantities, balances, broker keys or screenshots. Whatever you type into a question or note goes as written, except that we mask what looks like an e-mail address, a key, or an account or phone number.',
         },
         {
           ko: '원하지 않으면 질문·토론·분석을 쓰지 않으면 됩니다. 나머지 기능은 그대로 이용할 수 있습니다.',
