@@ -2,7 +2,7 @@ export default {
   workspaces: {
     '.': {
       // These are loaded by their file names, and nothing imports them.
-      entry: ['bench/*.bench.ts', 'scripts/register-service-worker.js'],
+      entry: ['bench/*.bench.ts', 'scripts/register-service-worker.js', 'test/support/shift-clock.ts'],
       paths: { '@/*': ['apps/mobile/*'] },
     },
     // Language data, which is read as files.
