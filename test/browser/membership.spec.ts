@@ -25,7 +25,7 @@ test('300 points buy three days of Pro, and a subscription then takes over', asy
   await expect(shown(page, 'Sapling')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Points history').click();
-  await expect(page.getByTestId('point-entries').getByText(/\d P$/)).toHaveText([
+  await expect(page.getByTestId('point-entries').getByText(/\d\sP$/)).toHaveText([
     '−300 P',
     '+20 P',
     '+10 P',
