@@ -12,8 +12,7 @@ export const WatchItem = z.object({
 });
 export type WatchItem = z.infer<typeof WatchItem>;
 
-export const Watchlist = z.object({ items: z.array(WatchItem), quotes: z.array(Quote) });
-export type Watchlist = z.infer<typeof Watchlist>;
+const Watchlist = z.object({ items: z.array(WatchItem), quotes: z.array(Quote) });
 
 /** A level that is left out, null or empty is off. */
 export const AlertLevels = z.object({ alertAbove: TypedAmount.nullish(), alertBelow: TypedAmount.nullish() });

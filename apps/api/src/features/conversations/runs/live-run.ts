@@ -20,7 +20,7 @@ export interface Run<Event> {
 }
 
 /** What the reader pays for. It is stored before `closing`, and `reveal` is sent only after the receipt. */
-export interface RunResult<Event> {
+interface RunResult<Event> {
   store(conversationId: string): Promise<void>;
   reveal: Event;
 }
