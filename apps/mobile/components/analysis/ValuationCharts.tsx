@@ -99,4 +99,4 @@ export function YearRange({ sheet }: { sheet: FactSheet }) {
   );
 }
 
-const styles = StyleSheet.create({ ratio: { gap: 2 }, side: { width: '26%', maxWidth: 84 } });
+const styles = StyleSheet.create({ ratio: { gap: 2 }, side: { width: '33%', maxWidth: 84 } });

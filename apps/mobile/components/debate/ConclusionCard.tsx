@@ -2,11 +2,13 @@ import type { Conclusion } from '@wontak/contracts/conversations';
 import type { FactSheet } from '@wontak/contracts/facts';
 import type { FollowUp } from '@wontak/contracts/follow-up';
 import { standingOf } from '@wontak/rules/conditions';
+import { seoulDay } from '@wontak/rules/seoul';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { useAsOf } from '@/lib/text/time-labels';
 import { themedStyles } from '@/lib/theme';
+import { useToday } from '@/lib/use-today';
 import { CitedWords } from '../conversation/CitedWords';
 import { AiLabel } from '../conversation/Disclaimer';
 import { GapList } from '../conversation/GapList';
@@ -39,7 +41,9 @@ export function ConclusionCard({ conclusion, sheet, followUp, isNew }: Conclusio
   const watching = standingOf(conditions) === 'watching';
   const met = conditions.find(({ state }) => state === 'met');
   const latest = followUp?.latest;
-  const quoteThen = !isNew && sheet.quote;
+  const isFromToday = seoulDay(new Date(sheet.asOf)) === useToday();
+  const hasNewerPrice = !!latest && Date.parse(latest.asOf) > Date.parse(sheet.asOf);
+  const quoteThen = !isNew && (!isFromToday || hasNewerPrice) && sheet.quote;
   return (
     <View testID="conclusion-card" style={styles.card}>
       {met && <OverturnedMark by={met} />}

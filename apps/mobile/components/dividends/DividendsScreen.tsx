@@ -78,7 +78,7 @@ export function DividendsScreen() {
         header={
           <>
             {data && <OfflineNotice asOf={query.fulfilledTimeStamp} />}
-            {data?.stocks.total !== 0 && <ExpectedTotal month={month} data={data} />}
+            {(data ? data.stocks.total > 0 : !query.isError) && <ExpectedTotal month={month} data={data} />}
             <MonthCard
               month={month}
               entries={entries}

@@ -9,12 +9,14 @@ import { useTimeLabel } from '@/lib/text/time-labels';
 import { Column } from '../ui/Flex';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { useIsTight } from '../ui/use-is-cramped';
 import { useDividendText } from './text';
 
 export function ExpectedTotal({ month, data }: { month: string; data?: DividendMonth }) {
   const t = useDividendText();
   const language = useLanguage();
   const { asOf } = useTimeLabel();
+  const tight = useIsTight();
   const rate = data?.usdKrw;
   const { won, dollars, totalKrw, undeclared } = expectedIn(month, data?.events ?? [], rate?.rate ?? null);
   const inWon = (amount: number) => formatMoney(amount, 'KRW', language);
@@ -44,7 +46,7 @@ export function ExpectedTotal({ month, data }: { month: string; data?: DividendM
         {t('expected', { month: formatMonth(month, language) })}
       </Text>
       {data ? (
-        <Text variant="hero" color={won || dollars ? 'heading' : 'muted'} tabular>
+        <Text variant={tight ? 'title' : 'hero'} color={won || dollars ? 'heading' : 'muted'} tabular>
           {sum(data)}
         </Text>
       ) : (

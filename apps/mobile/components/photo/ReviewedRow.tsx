@@ -53,7 +53,6 @@ function WaysToMatch({ row: { read }, onSearch, onEdit }: ReviewedRowProps) {
                 key={stock.symbol}
                 compact
                 kind="tinted"
-                style={styles.suggestion}
                 label={stockName(stock, language)}
                 onPress={() => onEdit({ stock })}
               />
@@ -115,5 +114,4 @@ const styles = StyleSheet.create({
   ways: { paddingBottom: 16 },
   way: { flexGrow: 1 },
   suggestions: { rowGap: 0 },
-  suggestion: { maxWidth: '100%' },
 });

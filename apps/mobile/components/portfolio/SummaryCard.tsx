@@ -1,5 +1,5 @@
 import { formatLargeMoney, formatMoney } from '@wontak/rules/format-number';
-import { useIsCramped } from '@/components/ui/use-is-cramped';
+import { useIsCramped, useIsTight } from '@/components/ui/use-is-cramped';
 import { useLanguage } from '@/lib/text/i18n';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Flex';
@@ -46,7 +46,8 @@ export function SummaryCard({ portfolio }: { portfolio: ValuedPortfolio }) {
 
 function Total({ won }: { won: number }) {
   const language = useLanguage();
-  const fitsLarge = won < (useIsCramped() ? 1e8 : 1e10);
+  const tight = useIsTight();
+  const fitsLarge = won < (useIsCramped() ? 1e8 : 1e10) && !tight;
   return (
     <Text variant={fitsLarge ? 'hero' : 'title'} tabular>
       {(won < 1e12 ? formatMoney : formatLargeMoney)(won, 'KRW', language)}

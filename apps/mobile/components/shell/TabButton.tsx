@@ -38,7 +38,7 @@ export function TabButton({ tab, active, inRail, onOpen }: TabButtonProps) {
         weight="semibold"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.15}
       >
         {t(tab.label)}
       </Text>

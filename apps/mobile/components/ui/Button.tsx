@@ -76,7 +76,7 @@ export function Button({
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: { minHeight: size.touch, justifyContent: 'center' },
+  target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center' },
   face: {
     flexDirection: 'row',
     alignItems: 'center',
