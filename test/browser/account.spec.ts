@@ -1,10 +1,9 @@
 import { fillPortfolio } from '../../dev/sample-investor/fill';
-import { button, expect, expectAccessible, heading, shown, tab, test } from '../support/browser';
+import { button, expect, expectAccessible, heading, shown, stored, tab, test } from '../support/browser';
 import { publishNotice } from '../support/notices';
 import { subscribe } from '../support/subscribe';
 
 const link = (page, name) => page.getByRole('link', { name });
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test('a hidden notice returns after seven days, or as a new version', async ({
   page,

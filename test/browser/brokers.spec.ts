@@ -1,20 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { brokerNames } from '@wontak/rules/brokers';
 import { button, expect, expectAccessible, shown, test } from '../support/browser';
+import { hold } from '../support/member';
 
 const rows = (page) => page.getByTestId('holding');
 const status = (page) => page.getByTestId('broker-link');
 const field = (page, label) => page.getByLabel(label, { exact: true });
-
-const holdByHand = (user, symbol, note = '') =>
-  user.put(`/holdings/${randomUUID()}`, {
-    symbol,
-    market: 'KRX',
-    quantity: '7',
-    avgCost: '60000',
-    currency: 'KRW',
-    note,
-  });
 
 async function enterKey(page, { appKey, appSecret, accountNumber }, submit = 'Link and sync') {
   await field(page, 'App key').fill(appKey);
@@ -32,7 +22,7 @@ for (const [broker, synced, guidance] of [
     user,
     stack,
   }) => {
-    await holdByHand(user, '005930');
+    await hold(user, '005930');
     await page.goto('/portfolio');
     await button(page, 'Add to portfolio').click();
     await button(page, /^Link broker/).click();
@@ -58,8 +48,8 @@ test('a mistake is named at its field, and a sync offers to remove repeats and t
   user,
   stack,
 }) => {
-  await holdByHand(user, '005930', 'For the long run');
-  await holdByHand(user, '069500');
+  await hold(user, '005930', { note: 'For the long run' });
+  await hold(user, '069500');
   const key = stack.standIns.kis.customers.issueKey();
   await page.goto('/brokers/link/kis');
   for (const [mistake, label, message] of [

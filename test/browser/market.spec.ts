@@ -1,16 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { formatDay, formatDayWithWeekday } from '@wontak/rules/format-date';
 import { formatMoney } from '@wontak/rules/format-number';
 import { button, expect, expectAccessible, heading, shown, tab, test } from '../support/browser';
-
-const hold = (user, holding) => user.put(`/holdings/${randomUUID()}`, { avgCost: '100', ...holding });
+import { hold } from '../support/member';
 
 test('Market leads to a stock with its chart, open conditions, figures and position', async ({
   page,
   user,
   context,
 }) => {
-  await hold(user, { symbol: '005930', market: 'KRX', currency: 'KRW', quantity: '120' });
+  await hold(user, '005930', { quantity: '120', avgCost: '100' });
   const { events } = await user.stream('/debates', { symbol: '005930' });
   const { conditions } = events.find(({ type }) => type === 'conclusion');
   const level = formatMoney(conditions.find(({ metric }) => metric === 'close').threshold, 'KRW', 'en');
@@ -48,7 +46,7 @@ test.describe('in Los Angeles', () => {
     user,
     stack,
   }) => {
-    await hold(user, { symbol: 'O', market: 'US', currency: 'USD', quantity: '10000' });
+    await hold(user, 'O', { quantity: '10000' });
     const { market } = stack.api.services;
     const dividends = await market.dividends(await market.stock('O'));
     const { exDate } = dividends.find((dividend) => dividend.exDate.startsWith('2026-12'));

@@ -1,12 +1,10 @@
 import { appendFile, cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { button, expect, expectAccessible, shown, tab, test } from '../support/browser';
+import { button, expect, expectAccessible, shown, stored, tab, test } from '../support/browser';
 import { readyForOffline, signInOnScreen } from '../support/browser-steps';
 import { startTestStack } from '../support/stack';
 import { WEB_ROOT } from '../support/web-export';
-
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function enterCash(page, won) {
   await page.getByTestId('cash').click();

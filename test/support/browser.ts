@@ -56,6 +56,8 @@ export const tab = (page, name) => page.getByRole('tab', { name });
 /** Screens lower in the stack stay in the page, hidden, and may hold the same words. */
 export const shown = (within, text) => within.getByText(text, { exact: true }).filter({ visible: true });
 
+export const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
+
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const serious = violations

@@ -1,6 +1,15 @@
 import type { Admission } from '@wontak/contracts/sign-in';
+import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, Keyboard, StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
+import {
+  ActivityIndicator,
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  type ScrollView,
+} from 'react-native';
 import { useAppSelector } from '@/lib/store/hooks';
 import { selectSessionStatus } from '@/lib/store/session';
 import { useTheme } from '@/lib/theme';
@@ -48,6 +57,17 @@ export function SignInPage({ linkedCode, onAdmitted }: SignInPageProps) {
     const keyboard = Keyboard.addListener('keyboardDidShow', showFields);
     return () => keyboard.remove();
   }, [problem]);
+
+  // The code step is no route, so Android's Back would otherwise leave the app from it.
+  useEffect(() => {
+    if (!codeSent || Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (router.canGoBack()) return false;
+      setProgress({ email, codeSent: false });
+      return true;
+    });
+    return () => back.remove();
+  }, [codeSent, email]);
 
   const forms = (
     <>
