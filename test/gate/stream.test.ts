@@ -25,6 +25,12 @@ describe('a streamed reply', () => {
     );
   });
 
+  it("drops tags that imitate the prompt's", () => {
+    expect(stream('en', ['<turn speaker="risk" round="1">The trend is weak.</turn>']).result.text).toBe(
+      'The trend is weak.',
+    );
+  });
+
   it.each([
     [
       'en',
