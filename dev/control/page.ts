@@ -53,6 +53,10 @@ export const controlPage = ({ clock, kis, toss, inbox }: StandIns, levers: Lever
       p {
         margin: 0.25rem 0;
       }
+      label {
+        display: inline-block;
+        margin: 0 0.75rem 0.25rem 0;
+      }
       output,
       pre {
         display: block;
