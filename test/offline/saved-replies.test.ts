@@ -64,7 +64,7 @@ test('past the size limit the oldest replies go, and the portfolio stays', async
       .filter((name) => !name.includes('#'))
       .sort();
   await until(() =>
-    expect(stored()).toEqual(['/conversations', '/me', '/portfolio', '/stocks/C', '/stocks/D']),
+    expect(stored()).toEqual(['/conversations', '/me', '/portfolio', '/stocks/C', '/stocks/D', '/watchlist']),
   );
 });
 
