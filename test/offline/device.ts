@@ -107,6 +107,7 @@ export function createDevice(stack, { token }) {
         dispatch(lib.meQuery.initiate({})),
         dispatch(lib.historyQuery.initiate({ query: {} })),
         dispatch(lib.api.endpoints['GET /portfolio'].initiate({})),
+        dispatch(lib.api.endpoints['GET /watchlist'].initiate({})),
       ]);
     function setConnected(connected) {
       device.connected = connected;
