@@ -18,6 +18,10 @@ const localSettings = {
   LOG_LEVEL: 'warn',
 };
 
+export const threadsFromSource = {
+  execArgv: ['--import', new URL('typescript-in-threads.js', import.meta.url).href],
+};
+
 export interface StackOptions extends StandInOptions, Pick<HandedIn, 'logDestination'> {
   /** Must hold DATABASE_URL. Any other setting replaces its stand-in. */
   settings: Environment;
@@ -37,6 +41,7 @@ export async function startStack({ settings, startAt, logDestination, ...standIn
     clock,
     logDestination,
     receiptVerifier: standIns.store.verifier,
+    threadOptions: threadsFromSource,
   });
   const apiUrl = `http://127.0.0.1:${api.port}/v1`;
   // Providers send the browser back to this address, and a freely chosen port is known only now.

@@ -1,6 +1,7 @@
 import { listen } from '@wontak/api/http/listen';
-import { createOpenAiModel } from '@wontak/api/integrations/model/openai-model';
+import { createThreadedModel } from '@wontak/api/integrations/model/threaded-model';
 import { expect, onTestFinished, test } from 'vitest';
+import { threadsFromSource } from '../../dev/stack';
 import { latch } from '../support/waiting';
 
 const prompt = {
@@ -20,7 +21,10 @@ const neverEnding = (start) =>
 const refusal = (status, message, headers = {}) => Response.json({ error: { message } }, { status, headers });
 
 /** Calls the adapter against a server that answers each request with `respond(body)`. */
-async function call(respond, { signal = new AbortController().signal, stallMs = 60_000 } = {}) {
+async function call(
+  respond,
+  { signal = new AbortController().signal, stallMs = 60_000, onText = undefined } = {},
+) {
   const outcome = { requests: [], tokens: [], text: '', error: undefined };
   const server = await listen(
     {
@@ -32,16 +36,23 @@ async function call(respond, { signal = new AbortController().signal, stallMs = 
     { port: 0, host: '127.0.0.1' },
   );
   onTestFinished(() => server.close());
-  const model = createOpenAiModel({
-    MODEL_BASE_URL: `http://127.0.0.1:${server.port}`,
-    MODEL_API_KEY: 'key',
-    MODEL_NAME: 'any',
-    MODEL_STALL_MS: stallMs,
-    MODEL_REASONING_TOKENS: 100,
-  });
+  const model = createThreadedModel(
+    {
+      MODEL_BASE_URL: `http://127.0.0.1:${server.port}`,
+      MODEL_API_KEY: 'key',
+      MODEL_NAME: 'any',
+      MODEL_STALL_MS: stallMs,
+      MODEL_REASONING_TOKENS: 100,
+    },
+    threadsFromSource,
+  );
+  onTestFinished(model.close);
   try {
-    for await (const chunk of model.stream(prompt, { signal, onTokens: (use) => outcome.tokens.push(use) }))
-      outcome.text += chunk;
+    await model.stream(prompt, {
+      signal,
+      onText: onText ?? ((text) => (outcome.text += text)),
+      onTokens: (use) => outcome.tokens.push(use),
+    });
   } catch (error) {
     outcome.error = error;
   }

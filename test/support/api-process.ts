@@ -2,7 +2,13 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-const FROM_SOURCE = ['--import', 'tsx', '--import', './test/support/shift-clock.ts', 'apps/api/src/main.ts'];
+const FROM_SOURCE = [
+  '--import',
+  './dev/typescript-in-threads.js',
+  '--import',
+  './test/support/shift-clock.ts',
+  'apps/api/src/main.ts',
+];
 
 /** The production entry as a process of its own, on a stack's database and stand-ins. A built one keeps real time. */
 export async function startApiProcess(stack, settings = {}, nodeArguments = FROM_SOURCE) {

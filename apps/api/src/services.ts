@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import type { WorkerOptions } from 'node:worker_threads';
 import type { DestinationStream } from 'pino';
 import type { Clock } from './clock';
 import type { Core } from './core';
@@ -9,7 +10,7 @@ import { createMarketData } from './features/market/market-data';
 import type { ReceiptVerifier } from './integrations/billing/receipt-verifier';
 import { createKisBroker } from './integrations/kis/kis-broker';
 import { createKisMarketSources } from './integrations/kis/kis-market-source';
-import { createOpenAiModel } from './integrations/model/openai-model';
+import { createThreadedModel } from './integrations/model/threaded-model';
 import { createTesseractOcr } from './integrations/ocr/tesseract-ocr';
 import { createOidcProvider } from './integrations/oidc/oidc-provider';
 import { createSmtpMailer } from './integrations/smtp/smtp-mailer';
@@ -30,9 +31,11 @@ export interface HandedIn {
   logDestination?: DestinationStream;
   /** Without one, no purchase is believed. */
   receiptVerifier?: ReceiptVerifier;
+  threadOptions?: WorkerOptions;
 }
 
-export async function openServices(settings: Settings, { clock, logDestination, receiptVerifier }: HandedIn) {
+export async function openServices(settings: Settings, handedIn: HandedIn) {
+  const { clock, logDestination, receiptVerifier, threadOptions } = handedIn;
   const log = createLog(settings.LOG_LEVEL, logDestination);
   const db = connectDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
   await migrateDatabase(db, MIGRATIONS);
@@ -42,6 +45,7 @@ export async function openServices(settings: Settings, { clock, logDestination, 
   const feedCore = { ...core, db: feedDb };
   const runs = await openRuns(core);
   const ocr = createTesseractOcr();
+  const model = createThreadedModel(settings, threadOptions);
 
   return {
     ...core,
@@ -49,13 +53,13 @@ export async function openServices(settings: Settings, { clock, logDestination, 
     identityProviders: settings.OIDC_PROVIDERS.map(createOidcProvider),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     market: createMarketData(feedCore, createKisMarketSources(feedCore)),
-    model: createOpenAiModel(settings),
+    model,
     ocr,
     runs,
     receiptVerifier,
     async close() {
       await runs.close();
-      await ocr.close();
+      await Promise.all([ocr.close(), model.close()]);
       await Promise.all([db.$client.end(), feedDb.$client.end()]);
     },
   };

@@ -1,6 +1,6 @@
 import type { CitedText } from '@wontak/contracts/citations';
 import type { FailureCode } from '@wontak/contracts/conversations';
-import { ModelError, type Model, type Prompt } from '../../integrations/model/model';
+import { ModelError, type Caller, type Model, type Prompt } from '../../integrations/model/model';
 import type { Gate, GatedText } from './gate/gate';
 
 /** In sentences. */
@@ -29,9 +29,10 @@ export function failureCodeOf(error: unknown): FailureCode {
   return error instanceof UnusableReply ? 'model_unusable' : 'internal';
 }
 
-export const callModel = ({ model, tally, signal }: Voice, prompt: Prompt) =>
+export const callModel = ({ model, tally, signal }: Voice, prompt: Prompt, onText: Caller['onText']) =>
   model.stream(prompt, {
     signal,
+    onText,
     onTokens({ input, output }) {
       tally.inputTokens += input;
       tally.outputTokens += output;
@@ -60,7 +61,7 @@ export async function speak(
       onSentence(sentence);
     };
     try {
-      for await (const chunk of callModel(voice, promptFor(retry))) reader.push(chunk).forEach(pass);
+      await callModel(voice, promptFor(retry), (text) => reader.push(text).forEach(pass));
       reader.end().forEach(pass);
       if (usable(reader.result())) return reader.result();
     } catch (error) {

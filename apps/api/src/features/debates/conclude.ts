@@ -78,8 +78,7 @@ export async function conclude(voice: Voice, briefing: Briefing, turns: Turn[], 
   async function ask(repair?: { reply: string; problem: string }): Promise<Verdict> {
     let reply = '';
     try {
-      for await (const chunk of callModel(voice, conclusionPrompt(briefing, { turns, menu, repair })))
-        reply += chunk;
+      await callModel(voice, conclusionPrompt(briefing, { turns, menu, repair }), (text) => (reply += text));
       return readVerdictReply(voice, reply, menu);
     } catch (error) {
       if (!repair && error instanceof UnusableReply) return ask({ reply, problem: error.message });

@@ -15,12 +15,15 @@ export interface TokenUse {
   output: number;
 }
 
+export interface Caller {
+  signal: AbortSignal;
+  onText(text: string): void;
+  onTokens(use: TokenUse): void;
+}
+
 export interface Model {
-  /** Yields the reply as it is written. Throws unless the model itself ended the reply. */
-  stream(
-    prompt: Prompt,
-    options: { signal: AbortSignal; onTokens(use: TokenUse): void },
-  ): AsyncIterable<string>;
+  /** Hands over the reply as it is written. Rejects unless the model itself ended the reply. */
+  stream(prompt: Prompt, caller: Caller): Promise<void>;
 }
 
 /**

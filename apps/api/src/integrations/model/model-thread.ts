@@ -1,0 +1,57 @@
+import { parentPort, workerData } from 'node:worker_threads';
+import { ModelError, type Prompt, type TokenUse } from './model';
+import { createOpenAiModel } from './openai-model';
+
+/** Starts a call, or without a prompt stops it. */
+export interface Order {
+  id: number;
+  prompt?: Prompt;
+}
+
+/** What has become of a call since its last report. */
+export interface Report {
+  id: number;
+  text: string;
+  ending?: { tokens: TokenUse[]; failure?: Pick<ModelError, 'kind' | 'cause'> };
+}
+
+/** Readers get whole sentences, so text can wait this long for company. A call's end never waits. */
+const REPORT_EVERY_MS = 50;
+
+const port = parentPort!;
+const model = createOpenAiModel(workerData);
+const underWay = new Map<number, AbortController>();
+const unreported = new Map<number, string>();
+let reportTimer: NodeJS.Timeout | undefined;
+
+const report = (reports: Report[]) => port.postMessage(reports);
+
+function reportTexts() {
+  report(Array.from(unreported, ([id, text]) => ({ id, text })));
+  unreported.clear();
+  reportTimer = undefined;
+}
+
+async function call(id: number, prompt: Prompt) {
+  const stop = new AbortController();
+  const ending: Report['ending'] = { tokens: [] };
+  underWay.set(id, stop);
+  try {
+    await model.stream(prompt, {
+      signal: stop.signal,
+      onText(text) {
+        unreported.set(id, (unreported.get(id) ?? '') + text);
+        reportTimer ??= setTimeout(reportTexts, REPORT_EVERY_MS);
+      },
+      onTokens: (use) => ending.tokens.push(use),
+    });
+  } catch (error) {
+    const { kind, cause } = error instanceof ModelError ? error : new ModelError('broken', String(error));
+    ending.failure = { kind, cause };
+  }
+  report([{ id, text: unreported.get(id) ?? '', ending }]);
+  unreported.delete(id);
+  underWay.delete(id);
+}
+
+port.on('message', ({ id, prompt }: Order) => void (prompt ? call(id, prompt) : underWay.get(id)?.abort()));
