@@ -5,19 +5,22 @@ export const DAY_MS = 24 * HOUR_MS;
 // Korea keeps no summer time, so a fixed offset is exact and needs no Intl support on the phone.
 const SEOUL_OFFSET_MS = 9 * HOUR_MS;
 
-const seoulWallClock = (instant: Date) => new Date(instant.getTime() + SEOUL_OFFSET_MS).toISOString();
+const twoDigits = (value: number) => (value < 10 ? `0${value}` : value);
+// Several times quicker than toISOString, and the trading calendar asks on every request.
+const dayOf = (date: Date) =>
+  `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+const seoulWallClock = (instant: Date) => new Date(instant.getTime() + SEOUL_OFFSET_MS);
 
 /** YYYY-MM-DD */
-export const seoulDay = (instant: Date) => seoulWallClock(instant).slice(0, 10);
+export const seoulDay = (instant: Date) => dayOf(seoulWallClock(instant));
 /** YYYY-MM */
-export const seoulMonth = (instant: Date) => seoulWallClock(instant).slice(0, 7);
+export const seoulMonth = (instant: Date) => seoulDay(instant).slice(0, 7);
 /** HH:MM */
-export const seoulTime = (instant: Date) => seoulWallClock(instant).slice(11, 16);
+export const seoulTime = (instant: Date) => seoulWallClock(instant).toISOString().slice(11, 16);
 
 export const startOfSeoulDay = (day: string) => new Date(Date.parse(day) - SEOUL_OFFSET_MS);
 
-export const addDays = (day: string, count: number) =>
-  new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+export const addDays = (day: string, count: number) => dayOf(new Date(Date.parse(day) + count * DAY_MS));
 
 export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
@@ -27,7 +30,7 @@ export const weekdayOf = (day: string) => new Date(day).getUTCDay();
 export function shiftMonth(month: string, count: number) {
   const first = new Date(`${month}-01`);
   first.setUTCMonth(first.getUTCMonth() + count);
-  return first.toISOString().slice(0, 7);
+  return dayOf(first).slice(0, 7);
 }
 
 /** The same day of another month, or that month's last day if it is shorter. */

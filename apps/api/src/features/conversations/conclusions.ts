@@ -4,7 +4,7 @@ import type { Conclusion } from '@wontak/contracts/conversations';
 import { conditionInWords } from '@wontak/rules/conditions';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
-import { preparedOnce } from '../../db/prepared';
+import { placeholders, preparedOnce, rowsFromJson } from '../../db/prepared';
 import { conclusions, conditions, conversations } from '../../db/schema/conversations';
 import { readSplits } from '../splits/share-basis';
 import { splitsSinceDebate, toWatchedCondition, type Debate } from './since-debate';
@@ -35,20 +35,25 @@ export const toConclusion = (verdict: Verdict, language: Language): Conclusion =
   conditions: verdict.conditions,
 });
 
-export async function storeVerdict(db: Queryable, conversationId: string, symbol: string, verdict: Verdict) {
-  const conclusion = db.$with('conclusion').as(db.insert(conclusions).values({ ...verdict, conversationId }));
-  await db
-    .with(conclusion)
+const insertVerdict = preparedOnce((db) => {
+  const conclusion = db
+    .insert(conclusions)
+    .values(placeholders('conversationId', 'judgment', 'summary', 'reasons', 'stances', 'wordedCondition'));
+  return db
+    .with(db.$with('conclusion').as(conclusion))
     .insert(conditions)
-    .values(
-      verdict.conditions.map((condition, position) => ({
-        ...condition,
-        conversationId,
-        position,
-        symbol,
-        settledAt: null,
-      })),
-    );
+    .select(rowsFromJson(conditions))
+    .prepare('insert_verdict');
+});
+
+export async function storeVerdict(db: Queryable, conversationId: string, symbol: string, verdict: Verdict) {
+  const placed = verdict.conditions.map((condition, position) => ({
+    ...condition,
+    conversationId,
+    position,
+    symbol,
+  }));
+  await insertVerdict(db).execute({ ...verdict, conversationId, rows: JSON.stringify(placed) });
 }
 
 const selectConditions = preparedOnce((db) =>

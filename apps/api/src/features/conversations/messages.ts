@@ -2,7 +2,7 @@ import type { Message } from '@wontak/contracts/conversations';
 import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../db/connect';
-import { preparedOnce } from '../../db/prepared';
+import { preparedOnce, rowsFromJson } from '../../db/prepared';
 import { messages } from '../../db/schema/conversations';
 
 export type MessageDraft = Omit<Message, 'id' | 'createdAt'>;
@@ -15,16 +15,12 @@ export const newMessage = (draft: MessageDraft, now: Date): Message => ({
 
 export type PlacedMessage = Message & { conversationId: string; position: number };
 
+const insertMessages = preparedOnce((db) =>
+  db.insert(messages).select(rowsFromJson(messages)).prepare('insert_messages'),
+);
+
 export async function storeMessages(db: Queryable, placed: PlacedMessage[]) {
-  // One JSON parameter costs a fraction of what a row of parameters for each message does.
-  const rows = placed.map(({ conversationId, createdAt, ...row }) => ({
-    ...row,
-    conversation_id: conversationId,
-    created_at: createdAt,
-  }));
-  await db.execute(
-    sql`insert into ${messages} select * from json_populate_recordset(null::${messages}, ${JSON.stringify(rows)})`,
-  );
+  await insertMessages(db).execute({ rows: JSON.stringify(placed) });
 }
 
 const selectMessages = preparedOnce((db) =>

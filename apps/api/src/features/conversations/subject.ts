@@ -11,7 +11,8 @@ export interface Subject {
 
 export const subjectColumns = ({ sheet, portfolio, language }: Subject) => ({
   symbol: sheet.stock?.symbol,
-  stock: sheet.stock,
+  // A prepared insert would store null as JSON's null.
+  stock: sheet.stock ?? undefined,
   price: sheet.quote?.price,
   quarterEnd: sheet.quarters.at(-1)?.end,
   sheet,

@@ -3,21 +3,27 @@ import { missions, missionStatus, streakOf } from '@wontak/rules/garden';
 import { seoulDay } from '@wontak/rules/seoul';
 import { and, eq, lt, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
-import { preparedOnce } from '../../db/prepared';
+import { given, placeholders, preparedOnce } from '../../db/prepared';
 import { missionProgress as progress } from '../../db/schema/membership';
 import { readBalance, recordPoints } from './points';
 import { alreadyCheckedIn, nothingToClaim } from './refusals';
 
-/** Counts one deed towards today's mission. Past the day's target it does nothing. */
-export async function advanceMission(db: Queryable, userId: string, missionId: MissionId, now: Date) {
-  await db
+const countDeed = preparedOnce((db) =>
+  db
     .insert(progress)
-    .values({ userId, missionId, date: seoulDay(now), count: 1 })
+    .values({ ...placeholders('userId', 'missionId', 'date'), count: 1 })
     .onConflictDoUpdate({
       target: [progress.userId, progress.missionId, progress.date],
       set: { count: sql`${progress.count} + 1` },
-      setWhere: lt(progress.count, missions[missionId].dailyTarget),
-    });
+      setWhere: lt(progress.count, given('dailyTarget')),
+    })
+    .prepare('count_deed'),
+);
+
+/** Counts one deed towards today's mission. Past the day's target it does nothing. */
+export async function advanceMission(db: Queryable, userId: string, missionId: MissionId, now: Date) {
+  const { dailyTarget } = missions[missionId];
+  await countDeed(db).execute({ userId, missionId, date: seoulDay(now), dailyTarget });
 }
 
 /** Pays for all that was done today and not yet claimed. It runs inside `applyEdit`. */

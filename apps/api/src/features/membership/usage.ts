@@ -2,9 +2,9 @@ import { Allowance } from '@wontak/contracts/membership';
 import { formatDay } from '@wontak/rules/format-date';
 import { quotaPeriod, quotaRenewsAt, quotas } from '@wontak/rules/quotas';
 import { seoulDay } from '@wontak/rules/seoul';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
-import { preparedOnce } from '../../db/prepared';
+import { given, placeholders, preparedOnce } from '../../db/prepared';
 import { usageCounters } from '../../db/schema/membership';
 import { defineRefusal } from '../../http/refusal';
 import { readStanding } from './tier';
@@ -63,22 +63,32 @@ export async function readUsage(db: Queryable, userId: string, now: Date) {
 
 /** Refuses with 402 when nothing is left. It reserves nothing: `spendAllowance` has the last word. */
 export async function requireAllowance(db: Queryable, userId: string, allowance: Allowance, now: Date) {
-  const limit = await readLimit(db, userId, allowance, now);
-  if ((await readUsage(db, userId, now))[allowance] >= limit) throw refusalFor(allowance, limit, now);
+  const [limit, usage] = await Promise.all([
+    readLimit(db, userId, allowance, now),
+    readUsage(db, userId, now),
+  ]);
+  if (usage[allowance] >= limit) throw refusalFor(allowance, limit, now);
 }
+
+const countUse = preparedOnce((db) =>
+  db
+    .insert(usageCounters)
+    .values({ ...placeholders('userId', 'allowance', 'period'), used: 1 })
+    .onConflictDoUpdate({
+      target: [usageCounters.userId, usageCounters.period, usageCounters.allowance],
+      set: { used: sql`${usageCounters.used} + 1` },
+      // A float, since the limit may be infinite.
+      setWhere: sql`${usageCounters.used} < ${given('limit')}::float`,
+    })
+    .prepare('count_use'),
+);
 
 /** Checks and counts one use in a single statement, or refuses with 402. */
 export async function spendAllowance(db: Queryable, userId: string, allowance: Allowance, now: Date) {
   const limit = await readLimit(db, userId, allowance, now);
   if (limit === 0) throw refusalFor(allowance, limit, now);
-  const { rowCount } = await db
-    .insert(usageCounters)
-    .values({ userId, allowance, period: quotaPeriod(allowance, now), used: 1 })
-    .onConflictDoUpdate({
-      target: [usageCounters.userId, usageCounters.period, usageCounters.allowance],
-      set: { used: sql`${usageCounters.used} + 1` },
-      setWhere: Number.isFinite(limit) ? lt(usageCounters.used, limit) : undefined,
-    });
+  const period = quotaPeriod(allowance, now);
+  const { rowCount } = await countUse(db).execute({ userId, allowance, period, limit });
   if (!rowCount) throw refusalFor(allowance, limit, now);
 }
 

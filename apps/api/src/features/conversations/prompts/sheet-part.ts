@@ -46,11 +46,11 @@ function subject({ stock, quote: price, index, previous, asOf }: FactSheet, lang
 }
 
 function factLine(fact: Fact, language: Language) {
-  const label = inert(factLabel(fact, language), NAME_LENGTH);
-  const period = factPeriod(fact, language);
+  // Only a subject's name is someone else's text.
+  const label = fact.subject ? inert(factLabel(fact, language), NAME_LENGTH) : factLabel(fact, language);
   // A time on every line would cost many tokens and tell the model nothing.
-  const needsDate = fact.metric === 'price' || (fact.period.kind === 'quarter' && !label.includes(period));
-  return `- ${label}: ${formatFact(fact, language)}${needsDate ? ` (${period})` : ''}`;
+  const period = fact.metric === 'price' || fact.period.kind === 'quarter' ? factPeriod(fact, language) : '';
+  return `- ${label}: ${formatFact(fact, language)}${label.includes(period) ? '' : ` (${period})`}`;
 }
 
 const facts = (sheet: FactSheet, language: Language) =>

@@ -64,7 +64,9 @@ export async function streamRun<Event>(
   function say(draft: MessageDraft) {
     signal.throwIfAborted();
     const message = newMessage(draft, clock.now());
-    enqueue(() => storeMessage({ ...message, conversationId: id, position: position++ }));
+    const stored = storeMessage({ ...message, conversationId: id, position: position++ });
+    stored.catch(onFault);
+    enqueue(() => stored);
     send({ type: 'message', ...message });
   }
 

@@ -2,6 +2,7 @@ import type { Conversation, ConversationKind } from '@wontak/contracts/conversat
 import type { Allowance } from '@wontak/contracts/membership';
 import { and, gte, lt, sql } from 'drizzle-orm';
 import type { Core } from '../../../core';
+import { given, preparedOnce } from '../../../db/prepared';
 import { conversations } from '../../../db/schema/conversations';
 import { defineRefusal, Refusal } from '../../../http/refusal';
 import { advanceMission } from '../../membership/missions';
@@ -22,6 +23,24 @@ const notClosing = defineRefusal(409, 'not_closing', {
   en: 'There is no result to receive yet.',
 });
 
+const markDone = preparedOnce((db) =>
+  db
+    .update(conversations)
+    .set({ status: 'done' })
+    .where(
+      and(
+        ownConversation(sql.placeholder('userId'), sql.placeholder('id')),
+        isRunning,
+        gte(conversations.receiptDueAt, given('now')),
+      ),
+    )
+    .returning({
+      kind: conversations.kind,
+      announced: sql`case when ${conversations.runner} <> ${given('runner')} then ${announceOutcome} end`,
+    })
+    .prepare('mark_done'),
+);
+
 interface Receipt {
   userId: string;
   id: string;
@@ -39,14 +58,7 @@ export async function takeReceipt(
   const own = ownConversation(userId, id);
   try {
     const taken = await core.db.transaction(async (transaction) => {
-      const [run] = await transaction
-        .update(conversations)
-        .set({ status: 'done' })
-        .where(and(own, isRunning, gte(conversations.receiptDueAt, now)))
-        .returning({
-          kind: conversations.kind,
-          announced: sql`case when ${conversations.runner} <> ${runner} then ${announceOutcome} end`,
-        });
+      const [run] = await markDone(transaction).execute({ userId, id, runner, now });
       if (run) await spendAllowance(transaction, userId, allowanceFor[run.kind], now);
       if (run?.kind === 'debate') await advanceMission(transaction, userId, 'debate', now);
       return run;

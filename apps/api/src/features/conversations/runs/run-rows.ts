@@ -2,6 +2,7 @@ import type { ConversationKind } from '@wontak/contracts/conversations';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Core } from '../../../core';
 import type { Queryable } from '../../../db/connect';
+import { given, placeholders, preparedOnce } from '../../../db/prepared';
 import { conversations } from '../../../db/schema/conversations';
 import type { Tally } from '../speech';
 import { subjectColumns, type Subject } from '../subject';
@@ -16,22 +17,31 @@ export interface RunRequest {
   prechatId?: string | null;
 }
 
+const insertRow = preparedOnce((db) =>
+  db
+    .insert(conversations)
+    .values({
+      ...placeholders('id', 'userId', 'kind', 'prechatId', 'runner', 'createdAt'),
+      ...placeholders('symbol', 'stock', 'price', 'quarterEnd', 'sheet', 'contextSnapshot', 'language'),
+      status: 'running',
+    })
+    .onConflictDoNothing()
+    .prepare('insert_run'),
+);
+
 /** Stores a new run in place of the user's running one. A refusal rolls back, and leaves that one going. */
 export async function insertRun(
   { db, clock }: Core,
   id: string,
   runner: string,
-  { subject, ...request }: RunRequest,
+  { userId, kind, subject, prechatId }: RunRequest,
 ) {
-  const { userId, kind } = request;
   const now = clock.now();
+  const row = { id, userId, kind, prechatId, runner, createdAt: now, ...subjectColumns(subject) };
 
   async function insertUnlessRunning(on: Queryable) {
     await enforceAbandonmentLimits(on, userId, now);
-    const { rowCount } = await on
-      .insert(conversations)
-      .values({ ...request, ...subjectColumns(subject), id, runner, status: 'running', createdAt: now })
-      .onConflictDoNothing();
+    const { rowCount } = await insertRow(on).execute(row);
     return Boolean(rowCount);
   }
 
@@ -44,12 +54,23 @@ export async function insertRun(
   });
 }
 
+const updateReceiptDue = preparedOnce((db) =>
+  db
+    .update(conversations)
+    .set({
+      inputTokens: given('inputTokens'),
+      outputTokens: given('outputTokens'),
+      withheldSentences: given('withheldSentences'),
+      receiptDueAt: given('dueAt'),
+    })
+    .where(and(eq(conversations.id, given('id')), isRunning))
+    .prepare('open_for_receipt'),
+);
+
 /** Starts the time for the receipt. False when the run has already ended. */
 export async function openForReceipt({ db, clock, settings }: Core, id: string, tally: Tally) {
-  const { rowCount } = await db
-    .update(conversations)
-    .set({ ...tally, receiptDueAt: new Date(clock.now().getTime() + settings.RECEIPT_WAIT_MS) })
-    .where(and(eq(conversations.id, id), isRunning));
+  const dueAt = new Date(clock.now().getTime() + settings.RECEIPT_WAIT_MS);
+  const { rowCount } = await updateReceiptDue(db).execute({ id, dueAt, ...tally });
   return Boolean(rowCount);
 }
 

@@ -1,6 +1,7 @@
 import { quoteDay } from '@wontak/rules/quote-day';
 import { addDays, addMonths } from '@wontak/rules/seoul';
 import type { Candle } from '../../../integrations/kis/market-source';
+import { oncePer } from '../../../lib/memoize';
 import { isHalted, type Evidence } from './evidence';
 import { macd, maxDrawdown, movingAverage, rsi, volatility, volumeRatio } from './indicators';
 import { atClose, atInstant, factsFrom, type Section } from './section';
@@ -40,17 +41,10 @@ export function returnFacts({ quote, candles }: Evidence): Section {
 }
 
 // These two are most of a sheet's cost, and the cache hands the same bars to every debate on a stock.
-const knownMomentum = new WeakMap<Candle[], { rsi: number | null; lines: ReturnType<typeof macd> }>();
-
-function momentumOf(candles: Candle[]) {
-  let momentum = knownMomentum.get(candles);
-  if (!momentum) {
-    const closes = closesOf(tradedOnly(candles));
-    momentum = { rsi: rsi(closes), lines: macd(closes) };
-    knownMomentum.set(candles, momentum);
-  }
-  return momentum;
-}
+const momentumOf = oncePer((candles: Candle[]) => {
+  const closes = closesOf(tradedOnly(candles));
+  return { rsi: rsi(closes), lines: macd(closes) };
+});
 
 /** From completed sessions alone, and dated by the last one in which the stock traded. */
 export function indicatorFacts({ stock, quote, candles }: Evidence): Section {

@@ -1,4 +1,5 @@
 import type { Listing } from '../../../integrations/kis/market-source';
+import { oncePer } from '../../../lib/memoize';
 import { aliasesOf } from '../../market/listings/aliases';
 import { plainOf } from '../../market/listings/spelling';
 
@@ -32,11 +33,5 @@ function buildIndex(listed: Listing[]) {
 
 export type NameIndex = ReturnType<typeof buildIndex>;
 
-const indexes = new WeakMap<Listing[], NameIndex>();
-
 /** Built once for each load of the listings. */
-export function nameIndexOf(listed: Listing[]) {
-  const index = indexes.get(listed) ?? buildIndex(listed);
-  indexes.set(listed, index);
-  return index;
-}
+export const nameIndexOf = oncePer(buildIndex);
