@@ -17,11 +17,30 @@ export function cutIntoChunks(text: string, count = 20) {
   );
 }
 
+/** Node accepts one connection a turn of the event loop, so long turns would leave a crowd's new calls waiting. */
+const WRITES_A_TURN = 10;
+const waitingWrites = new Set<() => void>();
+
+function writeSome() {
+  let left = WRITES_A_TURN;
+  for (const write of waitingWrites) {
+    if (left-- === 0) return void setImmediate(writeSome);
+    waitingWrites.delete(write);
+    write();
+  }
+}
+
+function queueWrite(write: () => void) {
+  if (!waitingWrites.size) setImmediate(writeSome);
+  waitingWrites.add(write);
+}
+
 /** Each event is due at a fixed time from the start, so a busy process does not stretch the reply. */
 export function writePaced(response: ServerResponse, events: string[], delayMs: number, onEnd: () => void) {
   let sent = 0;
   function writeUpTo(due: number) {
-    if (due > sent) response.write(events.slice(sent, due).join(''));
+    if (due <= sent) return;
+    response.write(events.slice(sent, due).join(''));
     sent = due;
   }
   function finish() {
@@ -31,7 +50,9 @@ export function writePaced(response: ServerResponse, events: string[], delayMs: 
   if (!delayMs) return finish();
 
   const startedAt = performance.now();
-  const ticker = setInterval(() => writeUpTo(Math.round((performance.now() - startedAt) / delayMs)), delayMs);
+  const writeDue = () =>
+    writeUpTo(Math.min(events.length, Math.round((performance.now() - startedAt) / delayMs)));
+  const ticker = setInterval(queueWrite, delayMs, writeDue);
   setTimeout(() => {
     clearInterval(ticker);
     finish();

@@ -55,9 +55,9 @@ const sentencesOf = (text) => text.split(/(?<=[.?]) /);
 async function debate(briefing) {
   const replies = [];
   const model = {
-    async *stream(prompt) {
+    async stream(prompt, { onText }) {
       replies.push(replyTo(prompt));
-      yield replies.at(-1);
+      onText(replies.at(-1));
     },
   };
   const trial = await runTrial(model, briefing);

@@ -11,7 +11,8 @@ export type Market = z.infer<typeof Market>;
 export const Currency = z.enum(['KRW', 'USD']);
 export type Currency = z.infer<typeof Currency>;
 
-export const Id = z.uuid();
+/** In lower case, as the database gives it back. */
+export const Id = z.uuid().toLowerCase();
 export const IdParams = z.object({ id: Id });
 export const Instant = z.iso.datetime();
 /** YYYY-MM-DD, the same day in every time zone. */

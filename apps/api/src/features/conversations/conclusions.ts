@@ -6,6 +6,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { placeholders, preparedOnce, rowsFromJson } from '../../db/prepared';
 import { conclusions, conditions, conversations } from '../../db/schema/conversations';
+import { isAskedFor, sharedRead } from '../../db/shared-read';
 import { readSplits } from '../splits/share-basis';
 import { splitsSinceDebate, toWatchedCondition, type Debate } from './since-debate';
 
@@ -68,30 +69,31 @@ const selectConditions = preparedOnce((db) =>
 /** Only for conversations that are `done`. */
 export const readConditionRows = (db: Queryable, ids: string[]) => selectConditions(db).execute({ ids });
 
-const selectVerdict = preparedOnce((db) =>
+const selectVerdict = sharedRead('id', (db) =>
   db
-    .select()
+    .select({ id: conclusions.conversationId, conclusion: conclusions, condition: conditions })
     .from(conclusions)
     .innerJoin(conditions, eq(conditions.conversationId, conclusions.conversationId))
-    .where(eq(conclusions.conversationId, sql.placeholder('id')))
+    .where(isAskedFor(conclusions.conversationId))
     .orderBy(conditions.position)
     .prepare('verdict'),
 );
 
 export async function readVerdict(db: Queryable, id: string, debate: Debate): Promise<Verdict | undefined> {
-  const [rows, recorded] = await Promise.all([selectVerdict(db).execute({ id }), readSplits(db, [debate])]);
+  const [rows, recorded] = await Promise.all([selectVerdict(db, id), readSplits(db, [debate])]);
   const { ratio } = splitsSinceDebate(recorded, debate);
   return (
     rows[0] && {
-      ...rows[0].conclusions,
-      conditions: rows.map((row) => toWatchedCondition(row.conditions, ratio)),
+      ...rows[0].conclusion,
+      conditions: rows.map(({ condition }) => toWatchedCondition(condition, ratio)),
     }
   );
 }
 
-const selectLastDebate = preparedOnce((db) =>
+const selectLastDebate = sharedRead('userId', (db) =>
   db
-    .select({
+    .selectDistinctOn([conversations.userId], {
+      userId: conversations.userId,
       conversationId: conversations.id,
       judgment: conclusions.judgment,
       at: conversations.createdAt,
@@ -99,19 +101,13 @@ const selectLastDebate = preparedOnce((db) =>
     })
     .from(conversations)
     .innerJoin(conclusions, revealedConclusion)
-    .where(
-      and(
-        eq(conversations.userId, sql.placeholder('userId')),
-        eq(conversations.symbol, sql.placeholder('symbol')),
-      ),
-    )
-    .orderBy(desc(conversations.createdAt))
-    .limit(1)
+    .where(and(isAskedFor(conversations.userId), eq(conversations.symbol, sql.placeholder('symbol'))))
+    .orderBy(conversations.userId, desc(conversations.createdAt))
     .prepare('last_debate'),
 );
 
 /** The user's latest finished debate on a stock. */
 export async function readLastDebate(db: Queryable, userId: string, symbol: string) {
-  const [last] = await selectLastDebate(db).execute({ userId, symbol });
+  const [last] = await selectLastDebate(db, userId, { symbol });
   return last && { ...last, at: last.at.toISOString() };
 }

@@ -1,11 +1,12 @@
 import type { Conversation, ConversationKind, ConversationSummary } from '@wontak/contracts/conversations';
+import type { FactSheet } from '@wontak/contracts/facts';
 import { percentChange } from '@wontak/rules/percent';
 import { and, desc, eq, ne, notExists, sql, type Placeholder } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
 import { afterPageStart, PAGE_ROWS, pageStart, toPage } from '../../db/paging';
-import { eqIfGiven, preparedOnce } from '../../db/prepared';
+import { eqIfGiven, given, preparedOnce } from '../../db/prepared';
 import { conclusions, conversations } from '../../db/schema/conversations';
 import { trustedPrices } from '../../db/schema/splits';
 import { notFound } from '../../http/common-refusals';
@@ -85,7 +86,7 @@ const selectConversation = preparedOnce((db) =>
       ...summaryColumns,
       language: conversations.language,
       prechatId: conversations.prechatId,
-      sheet: conversations.sheet,
+      sheet: sql<FactSheet>`case when ${given('needsSheet')} then ${conversations.sheet} end`,
       contextSnapshot: conversations.contextSnapshot,
       summary: conversations.summary,
       withheldSentences: conversations.withheldSentences,
@@ -97,16 +98,23 @@ const selectConversation = preparedOnce((db) =>
     .prepare('conversation'),
 );
 
-export async function readConversation(db: Queryable, userId: string, id: string): Promise<Conversation> {
-  const [row] = await selectConversation(db).execute({ userId, id });
+/** Its sheet is most of the reading, so a caller who has that at hand passes it. */
+export async function readConversation(
+  db: Queryable,
+  userId: string,
+  id: string,
+  sheet?: FactSheet,
+): Promise<Conversation> {
+  const [row] = await selectConversation(db).execute({ userId, id, needsSheet: !sheet });
   if (!row) throw notFound();
   const [messages, verdict] = await Promise.all([
-    readMessages(db, id),
-    row.judgment && readVerdict(db, id, row),
+    readMessages(db, row.id),
+    row.judgment && readVerdict(db, row.id, row),
   ]);
   const { price, summary, ...conversation } = row;
   return {
     ...conversation,
+    sheet: sheet ?? row.sheet,
     ...(summary && row.status === 'done' && { summary }),
     createdAt: row.createdAt.toISOString(),
     messages,

@@ -1,9 +1,9 @@
 import type { Message } from '@wontak/contracts/conversations';
-import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../db/connect';
 import { preparedOnce, rowsFromJson } from '../../db/prepared';
 import { messages } from '../../db/schema/conversations';
+import { isAskedFor, sharedRead } from '../../db/shared-read';
 
 export type MessageDraft = Omit<Message, 'id' | 'createdAt'>;
 
@@ -23,17 +23,17 @@ export async function storeMessages(db: Queryable, placed: PlacedMessage[]) {
   await insertMessages(db).execute({ rows: JSON.stringify(placed) });
 }
 
-const selectMessages = preparedOnce((db) =>
+const selectMessages = sharedRead('conversationId', (db) =>
   db
     .select()
     .from(messages)
-    .where(eq(messages.conversationId, sql.placeholder('id')))
+    .where(isAskedFor(messages.conversationId))
     .orderBy(messages.position, messages.createdAt)
     .prepare('messages'),
 );
 
 export async function readMessages(db: Queryable, id: string): Promise<Message[]> {
-  const rows = await selectMessages(db).execute({ id });
+  const rows = await selectMessages(db, id);
   return rows.map(({ conversationId, position, section, createdAt, ...message }) => ({
     ...message,
     ...(section && { section }),

@@ -2,8 +2,9 @@ import type { CitedText } from '@wontak/contracts/citations';
 import type { Condition } from '@wontak/contracts/conditions';
 import { overturns } from '@wontak/rules/conditions';
 import { z } from 'zod';
+import { memoize } from '../../lib/memoize';
 import type { Verdict } from '../conversations/conclusions';
-import { readJsonReply } from '../conversations/gate/json-reply';
+import { readJsonReply, watchForStrings } from '../conversations/gate/json-reply';
 import type { Briefing, Turn } from '../conversations/prompts/briefing';
 import { conclusionPrompt, ConclusionReply } from '../conversations/prompts/conclusion';
 import { callModel, isUnfinished, UnusableReply, type Voice } from '../conversations/speech';
@@ -75,11 +76,17 @@ function readVerdictReply({ gate, tally }: Voice, raw: string, menu: Condition[]
 
 /** One structured call, repaired once. A judgment is never defaulted. */
 export async function conclude(voice: Voice, briefing: Briefing, turns: Turn[], menu: Condition[]) {
+  // Each sentence is checked as soon as it is written, so that little is left to do when the reply ends.
+  const gate = { ...voice.gate, check: memoize(voice.gate.check) };
+
   async function ask(repair?: { reply: string; problem: string }): Promise<Verdict> {
     let reply = '';
+    const readAhead = watchForStrings((written) => written.includes(' ') && gate.check(written));
     try {
-      await callModel(voice, conclusionPrompt(briefing, { turns, menu, repair }), (text) => (reply += text));
-      return readVerdictReply(voice, reply, menu);
+      await callModel(voice, conclusionPrompt(briefing, { turns, menu, repair }), (text) =>
+        readAhead((reply += text)),
+      );
+      return readVerdictReply({ ...voice, gate }, reply, menu);
     } catch (error) {
       if (!repair && error instanceof UnusableReply) return ask({ reply, problem: error.message });
       if (!repair && isUnfinished(error)) return ask({ reply, problem: 'It was cut off. Be briefer.' });

@@ -3,6 +3,7 @@ import { ForeignCurrency, IndexCode } from '@wontak/contracts/market';
 import { HOUR_MS, MINUTE_MS, nextSeoulDayStart, seoulDay } from '@wontak/rules/seoul';
 import type { Clock } from '../../clock';
 import type { LevelSeries } from '../../integrations/kis/market-source';
+import { oncePer } from '../../lib/memoize';
 import { oneByOne, type Feed, type FeedCache, type ReadOptions } from './cache/feed-cache';
 import { sessionExpiry, type Lifetimes } from './cache/freshness';
 import type { TradingCalendar } from './calendar/trading-calendar';
@@ -14,6 +15,13 @@ const RECENT_DAYS = 14;
 const indexMarket: Record<IndexCode, Market> = { KOSPI: 'KRX', KOSDAQ: 'KRX', SP500: 'US', NASDAQ: 'US' };
 
 export type DatedLevels = LevelSeries & { asOf: string; stale: boolean };
+
+const joinedTo = oncePer((year: LevelSeries) =>
+  oncePer(({ closes: recent }: LevelSeries) => [
+    ...year.closes.filter(({ date }) => !recent[0] || date < recent[0].date),
+    ...recent,
+  ]),
+);
 
 /** Indices and exchange rates. A year of closes takes several calls, so the level is renewed apart from it. */
 export function createLevels(cache: FeedCache, calendar: TradingCalendar, clock: Clock) {
@@ -51,9 +59,7 @@ export function createLevels(cache: FeedCache, calendar: TradingCalendar, clock:
         cache.read(recent, code, options),
         cache.readMany(history, [code], options),
       ]);
-      const [firstRecent] = value.closes;
-      const older = year?.value.closes.filter(({ date }) => !firstRecent || date < firstRecent.date) ?? [];
-      const closes = [...older, ...value.closes];
+      const closes = year ? joinedTo(year.value)(value) : value.closes;
       return { ...value, closes, asOf: asOf(code, fetchedAt).toISOString(), stale };
     };
 

@@ -1,25 +1,21 @@
 import { standingAt } from '@wontak/rules/standing';
-import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
-import { preparedOnce } from '../../db/prepared';
 import { entitlements } from '../../db/schema/membership';
+import { isAskedFor, sharedRead } from '../../db/shared-read';
 import { takeTurn } from '../../db/take-turn';
 
-const runningEntitlements = preparedOnce((db) =>
-  db
-    .select({ source: entitlements.source, productId: entitlements.productId, endsAt: entitlements.endsAt })
+const selectEntitlements = sharedRead('userId', (db) => {
+  const { userId, source, productId, endsAt } = entitlements;
+  return db
+    .select({ userId, source, productId, endsAt })
     .from(entitlements)
-    .where(
-      and(
-        eq(entitlements.userId, sql.placeholder('userId')),
-        gt(entitlements.endsAt, sql.placeholder('now')),
-      ),
-    )
-    .prepare('running_entitlements'),
-);
+    .where(isAskedFor(userId))
+    .prepare('entitlements');
+});
 
-export const readEntitlements = (db: Queryable, userId: string, now: Date) =>
-  runningEntitlements(db).execute({ userId, now: now.toISOString() });
+/** Those that have not ended. */
+export const readEntitlements = async (db: Queryable, userId: string, now: Date) =>
+  (await selectEntitlements(db, userId)).filter(({ endsAt }) => endsAt > now);
 
 export const readStanding = async (db: Queryable, userId: string, now: Date) =>
   standingAt(await readEntitlements(db, userId, now), now);

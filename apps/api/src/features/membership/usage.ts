@@ -6,6 +6,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
 import { given, placeholders, preparedOnce } from '../../db/prepared';
 import { usageCounters } from '../../db/schema/membership';
+import { isAskedFor, sharedRead } from '../../db/shared-read';
 import { defineRefusal } from '../../http/refusal';
 import { readStanding } from './tier';
 
@@ -40,13 +41,13 @@ async function readLimit(db: Queryable, userId: string, allowance: Allowance, no
   return quotas[(await readStanding(db, userId, now)).tier][allowance];
 }
 
-const selectCounters = preparedOnce((db) =>
+const selectCounters = sharedRead('userId', (db) =>
   db
     .select()
     .from(usageCounters)
     .where(
       and(
-        eq(usageCounters.userId, sql.placeholder('userId')),
+        isAskedFor(usageCounters.userId),
         sql`${usageCounters.period} = any(${sql.placeholder('periods')})`,
       ),
     )
@@ -55,7 +56,7 @@ const selectCounters = preparedOnce((db) =>
 
 export async function readUsage(db: Queryable, userId: string, now: Date) {
   const periods = Allowance.options.map((allowance) => quotaPeriod(allowance, now));
-  const counters = await selectCounters(db).execute({ userId, periods });
+  const counters = await selectCounters(db, userId, { periods });
   const usage: Record<Allowance, number> = { debates: 0, analyses: 0, prechat: 0 };
   for (const { allowance, used } of counters) usage[allowance] = used;
   return usage;

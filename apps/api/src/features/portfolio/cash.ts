@@ -1,21 +1,16 @@
 import type { Cash } from '@wontak/contracts/portfolio';
 import { amountRules } from '@wontak/rules/amounts';
-import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
-import { preparedOnce } from '../../db/prepared';
 import { cashBalances } from '../../db/schema/portfolio';
+import { isAskedFor, sharedRead } from '../../db/shared-read';
 import { requireAmount } from '../../http/require-amount';
 
-const selectCash = preparedOnce((db) =>
-  db
-    .select()
-    .from(cashBalances)
-    .where(eq(cashBalances.userId, sql.placeholder('userId')))
-    .prepare('cash'),
+const selectCash = sharedRead('userId', (db) =>
+  db.select().from(cashBalances).where(isAskedFor(cashBalances.userId)).prepare('cash'),
 );
 
 export async function readCash(db: Queryable, userId: string): Promise<Cash> {
-  const [row] = await selectCash(db).execute({ userId });
+  const [row] = await selectCash(db, userId);
   return { krw: row?.krw ?? '0', usd: row?.usd ?? '0', updatedAt: row?.updatedAt.toISOString() ?? null };
 }
 

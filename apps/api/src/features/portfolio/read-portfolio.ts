@@ -1,17 +1,18 @@
 import type { Holding, Portfolio } from '@wontak/contracts/portfolio';
 import { accountOf, toSnapshot } from '@wontak/rules/weights';
-import { and, eq, sql } from 'drizzle-orm';
-import { eqIfGiven, preparedOnce } from '../../db/prepared';
+import { and } from 'drizzle-orm';
+import { eqIfGiven } from '../../db/prepared';
 import { holdings } from '../../db/schema/portfolio';
+import { isAskedFor, sharedRead } from '../../db/shared-read';
 import { readDollarRate } from '../market/dollar-rate';
 import type { MarketDeps } from '../market/market-data';
 import { readCash } from './cash';
 
-const selectHoldings = preparedOnce((db) =>
+const selectHoldings = sharedRead('userId', (db) =>
   db
     .select()
     .from(holdings)
-    .where(and(eq(holdings.userId, sql.placeholder('userId')), eqIfGiven(holdings.id, 'id')))
+    .where(and(isAskedFor(holdings.userId), eqIfGiven(holdings.id, 'id')))
     .orderBy(holdings.symbol, holdings.id)
     .prepare('holdings'),
 );
@@ -22,7 +23,7 @@ export async function readHoldings(
   userId: string,
   id?: string,
 ): Promise<Holding[]> {
-  const rows = await selectHoldings(db).execute({ userId, id });
+  const rows = await selectHoldings(db, userId, { id });
   const stocks = await market.stocks(rows.map(({ symbol }) => symbol));
   return rows.map(({ userId: _owner, lotChangedAt, ...row }) => {
     const { name = row.name, englishName = null, sector = null } = stocks.get(row.symbol) ?? {};

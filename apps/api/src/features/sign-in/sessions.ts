@@ -1,9 +1,9 @@
 import { DAY_MS } from '@wontak/rules/seoul';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { eq, lte } from 'drizzle-orm';
 import type { Core } from '../../core';
 import type { Queryable } from '../../db/connect';
-import { preparedOnce } from '../../db/prepared';
 import { sessions, users } from '../../db/schema/users';
+import { isAskedFor, sharedRead } from '../../db/shared-read';
 import type { Session } from '../../http/endpoint';
 import { hashToken, randomToken } from './tokens';
 
@@ -17,25 +17,25 @@ export async function openSession(db: Queryable, userId: string, now: Date) {
   return token;
 }
 
-const selectSession = preparedOnce((db) =>
+const selectSession = sharedRead('tokenHash', (db) =>
   db
-    .select({ userId: users.id, consentedAt: users.consentedAt, expiresAt: sessions.expiresAt })
+    .select({
+      tokenHash: sessions.tokenHash,
+      userId: users.id,
+      consentedAt: users.consentedAt,
+      expiresAt: sessions.expiresAt,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-        gt(sessions.expiresAt, sql.placeholder('now')),
-      ),
-    )
+    .where(isAskedFor(sessions.tokenHash))
     .prepare('session'),
 );
 
 export async function findSession({ db, clock }: Core, token: string): Promise<Session | undefined> {
   const now = clock.now();
   const tokenHash = hashToken(token);
-  const [found] = await selectSession(db).execute({ tokenHash, now });
-  if (!found) return undefined;
+  const [found] = await selectSession(db, tokenHash);
+  if (!found || found.expiresAt <= now) return undefined;
 
   // A session in use stays alive, at the cost of one write a day.
   const expiresAt = expiryFrom(now);

@@ -1,7 +1,7 @@
 import { lte, sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/connect';
-import { preparedOnce } from '../../db/prepared';
 import { splits } from '../../db/schema/splits';
+import { isAskedFor, sharedRead } from '../../db/shared-read';
 
 export type RecordedSplit = typeof splits.$inferSelect;
 type Step = Pick<RecordedSplit, 'ratio' | 'closeBefore'>;
@@ -28,14 +28,12 @@ export const nearerOldPrice = (split: Step, price: AnyColumn | SQL) =>
 export const countsOldShares = (split: RecordedSplit, at: AnyColumn, looksOld: SQL) =>
   sql`(${lte(at, split.oldUntil)} or (${lte(at, split.newFrom)} and (${looksOld})))`;
 
-const selectSplits = preparedOnce((db) =>
-  db
-    .select()
-    .from(splits)
-    .where(sql`${splits.symbol} = any(${sql.placeholder('symbols')})`)
-    .orderBy(splits.date)
-    .prepare('splits'),
+const selectSplits = sharedRead('symbol', (db) =>
+  db.select().from(splits).where(isAskedFor(splits.symbol)).orderBy(splits.date).prepare('splits'),
 );
 
-export const readSplits = (db: Queryable, stocks: { symbol: string | null }[]) =>
-  selectSplits(db).execute({ symbols: stocks.flatMap(({ symbol }) => symbol ?? []) });
+/** Each stock's are oldest first. */
+export async function readSplits(db: Queryable, stocks: { symbol: string | null }[]) {
+  const symbols = new Set(stocks.flatMap(({ symbol }) => symbol ?? []));
+  return (await Promise.all(Array.from(symbols, (symbol) => selectSplits(db, symbol)))).flat();
+}

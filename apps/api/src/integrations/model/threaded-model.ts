@@ -6,6 +6,8 @@ import type { ModelSettings } from './openai-model';
 
 // Beside this file in both src/ and the built dist/.
 const THREAD = new URL(`model-thread${extname(import.meta.url)}`, import.meta.url);
+/** Far more than it needs. Under a limit of this size, V8 lets much less garbage gather. */
+const HEAP = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 24 };
 
 /**
  * Calls the model from a thread of its own. A crowd's replies are tens of thousands of tiny reads a second, and
@@ -18,7 +20,7 @@ export function createThreadedModel(settings: ModelSettings, options?: WorkerOpt
 
   function startThread() {
     let cause: unknown = 'The model thread stopped';
-    return new Worker(THREAD, { ...options, workerData: settings })
+    return new Worker(THREAD, { ...options, workerData: settings, resourceLimits: HEAP })
       .on('message', (reports: Report[]) => reports.forEach((report) => listeners.get(report.id)?.(report)))
       .on('error', (error) => (cause = error))
       .on('exit', () => {

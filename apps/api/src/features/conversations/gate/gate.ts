@@ -29,6 +29,8 @@ interface ReplyReader {
 export interface Gate {
   open(): ReplyReader;
   check(text: string): GatedText;
+  /** Marks the figures in a sentence that code wrote, which needs no judging. */
+  cite(sentence: string): Citation[];
 }
 
 interface Evidence {
@@ -104,6 +106,7 @@ export function createGate(
 
   return {
     open,
+    cite: (sentence) => checkFigures(fold(sentence)) ?? [],
     check(text) {
       const reader = open();
       reader.push(text);

@@ -6,3 +6,13 @@ export function readJsonReply(raw: string): unknown {
   const spoken = createReasoningFilter()(raw).split(closingTag).at(-1) ?? '';
   return JSON.parse(spoken.slice(spoken.indexOf('{'), spoken.lastIndexOf('}') + 1));
 }
+
+/** Given a JSON reply each time that it grows, tells of each string as it closes. Escapes are left unread. */
+export function watchForStrings(onString: (written: string) => unknown) {
+  const nextString = /[^"]*"((?:[^"\\]|\\.)*)"/y;
+  let readUpTo = 0;
+  return (reply: string) => {
+    nextString.lastIndex = readUpTo;
+    for (let found; (found = nextString.exec(reply)); readUpTo = nextString.lastIndex) onString(found[1]!);
+  };
+}

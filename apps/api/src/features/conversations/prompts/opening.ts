@@ -4,7 +4,7 @@ import { formatMoney } from '@wontak/rules/format-number';
 import { stockName } from '@wontak/rules/stock-name';
 import { latestQuestion, type Briefing } from './briefing';
 import { withParticle } from './particles';
-import { joinLines, shorten } from './quote';
+import { shorten } from './quote';
 
 const QUOTED_QUESTION_LENGTH = 80;
 
@@ -37,7 +37,7 @@ const sentences: Record<Language, (opening: Opening) => (string | undefined)[]> 
 };
 
 /** Composed in code, so that it is on the screen before the model has answered. */
-export function openingText(briefing: Briefing) {
+export function openingSentences(briefing: Briefing) {
   const { sheet, language } = briefing;
   const question = latestQuestion(briefing);
   const opening = {
@@ -47,5 +47,5 @@ export function openingText(briefing: Briefing) {
     lastJudgment: sheet.previous ? judgmentWords[sheet.previous.judgment][language] : undefined,
     question: question && shorten(question.text, QUOTED_QUESTION_LENGTH),
   };
-  return joinLines(sentences[language](opening), ' ');
+  return sentences[language](opening).filter((sentence) => sentence !== undefined);
 }

@@ -1,9 +1,11 @@
 import type { Language } from '@wontak/contracts/common';
-import type { Fact, FactSheet } from '@wontak/contracts/facts';
+import type { Fact, FactSheet, Headline } from '@wontak/contracts/facts';
 import type { Stock, StockFlag } from '@wontak/contracts/market';
 import { factLabel, factPeriod, formatFact, gapWords, groupWords, metrics } from '@wontak/rules/facts';
 import { formatMoment } from '@wontak/rules/format-date';
 import { stockName } from '@wontak/rules/stock-name';
+import { groupBy } from '../../../lib/in-groups';
+import { memoize, oncePer } from '../../../lib/memoize';
 import { inert, joinLines, quote, section } from './quote';
 
 const NAME_LENGTH = 80;
@@ -53,18 +55,26 @@ function factLine(fact: Fact, language: Language) {
   return `- ${label}: ${formatFact(fact, language)}${label.includes(period) ? '' : ` (${period})`}`;
 }
 
-const facts = (sheet: FactSheet, language: Language) =>
-  Object.entries(groupWords).flatMap(([group, heading]) => {
-    const members = sheet.facts.filter((fact) => metrics[fact.metric].group === group);
-    return members.length ? [heading[language], ...members.map((fact) => factLine(fact, language))] : [];
+const headlineLine = ({ title, outlet, publishedAt }: Headline, language: Language) =>
+  `- ${quote(title, HEADLINE_LENGTH)} from ${quote(outlet, NAME_LENGTH)}, ${formatMoment(publishedAt, language)}`;
+
+/** Debates on one stock share its facts and headlines. */
+const writtenOnce = <Item extends object>(write: (item: Item, language: Language) => string) =>
+  memoize((language: Language) => oncePer((item: Item) => write(item, language)));
+const factLineIn = writtenOnce(factLine);
+const headlineLineIn = writtenOnce(headlineLine);
+
+function facts(sheet: FactSheet, language: Language) {
+  const groups = groupBy<Fact, string>(sheet.facts, ({ metric }) => metrics[metric].group);
+  return Object.entries(groupWords).map(([group, heading]) => {
+    const lines = groups.get(group)?.map(factLineIn(language));
+    return lines && [heading[language], ...lines].join('\n');
   });
+}
 
 export function sheetPart(sheet: FactSheet, language: Language) {
   const gaps = sheet.gaps.map((gap) => `- ${gapWords[gap][language]}`);
-  const headlines = sheet.headlines.map(
-    ({ title, outlet, publishedAt }) =>
-      `- ${quote(title, HEADLINE_LENGTH)} from ${quote(outlet, NAME_LENGTH)}, ${formatMoment(publishedAt, language)}`,
-  );
+  const headlines = sheet.headlines.map(headlineLineIn(language));
   return joinLines(
     [
       subject(sheet, language),

@@ -7,11 +7,11 @@ import {
   seoulMonth,
   startOfSeoulDay,
 } from '@wontak/rules/seoul';
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, gte, lt, sql } from 'drizzle-orm';
 import type { Core } from '../../../core';
 import type { Queryable } from '../../../db/connect';
-import { preparedOnce } from '../../../db/prepared';
 import { abandonedRuns } from '../../../db/schema/conversations';
+import { isAskedFor, sharedRead } from '../../../db/shared-read';
 import { defineRefusal } from '../../../http/refusal';
 import { readStanding } from '../../membership/tier';
 
@@ -31,22 +31,17 @@ const tooManyAbandoned = defineRefusal<{ limit: number; retryAt: string }>(429, 
 
 const monthStart = (now: Date) => startOfSeoulDay(`${seoulMonth(now)}-01`);
 
-const selectAbandoned = preparedOnce((db) =>
+const selectAbandoned = sharedRead('userId', (db) =>
   db
-    .select({ at: abandonedRuns.abandonedAt })
+    .select({ userId: abandonedRuns.userId, at: abandonedRuns.abandonedAt })
     .from(abandonedRuns)
-    .where(
-      and(
-        eq(abandonedRuns.userId, sql.placeholder('userId')),
-        gte(abandonedRuns.abandonedAt, sql.placeholder('since')),
-      ),
-    )
+    .where(and(isAskedFor(abandonedRuns.userId), gte(abandonedRuns.abandonedAt, sql.placeholder('since'))))
     .prepare('abandoned_runs'),
 );
 
 /** An unfinished run is free, so without this limit skipping the receipt would buy endless model time. */
 export async function enforceAbandonmentLimits(db: Queryable, userId: string, now: Date) {
-  const thisMonth = await selectAbandoned(db).execute({ userId, since: monthStart(now) });
+  const thisMonth = await selectAbandoned(db, userId, { since: monthStart(now) });
   if (thisMonth.length >= FREE_MONTHLY_LIMIT && (await readStanding(db, userId, now)).tier === 'free') {
     throw tooManyAbandoned({ limit: FREE_MONTHLY_LIMIT, retryAt: nextSeoulMonthStart(now).toISOString() });
   }

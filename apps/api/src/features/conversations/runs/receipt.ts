@@ -9,7 +9,8 @@ import { advanceMission } from '../../membership/missions';
 import { spendAllowance } from '../../membership/usage';
 import { ownConversation, readConversation } from '../history';
 import { failRunsNow, isRunning } from './fail-runs';
-import { announceOutcome } from './signals';
+import type { LiveRun } from './live-run';
+import { announceOutcome, type Outcome } from './signals';
 
 const allowanceFor: Record<ConversationKind, Allowance> = {
   prechat: 'prechat',
@@ -46,14 +47,12 @@ interface Receipt {
   id: string;
   /** This process. It needs no announcement, which would make all receipts commit one at a time. */
   runner: string;
-  onDone(): void;
+  /** The run, if this process is streaming it. */
+  live: LiveRun | undefined;
 }
 
 /** Reveals and charges for a closing run. For one that has ended, it only tells how: `done` or `failed`. */
-export async function takeReceipt(
-  core: Core,
-  { userId, id, runner, onDone }: Receipt,
-): Promise<Conversation> {
+export async function takeReceipt(core: Core, { userId, id, runner, live }: Receipt): Promise<Conversation> {
   const now = core.clock.now();
   const own = ownConversation(userId, id);
   try {
@@ -63,14 +62,14 @@ export async function takeReceipt(
       if (run?.kind === 'debate') await advanceMission(transaction, userId, 'debate', now);
       return run;
     });
-    if (taken) onDone();
+    if (taken) live?.ending.abort('done' satisfies Outcome);
     else await failRunsNow(core, and(own, lt(conversations.receiptDueAt, now)), 'no_receipt');
   } catch (error) {
     if (error instanceof Refusal) await failRunsNow(core, own, 'quota_exceeded');
     throw error;
   }
 
-  const conversation = await readConversation(core.db, userId, id);
+  const conversation = await readConversation(core.db, userId, id, live?.sheet);
   if (conversation.status === 'running') throw notClosing();
   return conversation;
 }

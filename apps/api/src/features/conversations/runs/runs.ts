@@ -78,7 +78,7 @@ export async function openRuns(core: Core) {
     },
 
     takeReceipt: (userId: string, id: string) =>
-      takeReceipt(core, { userId, id, runner: listener.runner, onDone: () => end(id, 'done') }),
+      takeReceipt(core, { userId, id, runner: listener.runner, live: live.get(id) }),
 
     /** Refuses new runs and waits for those under way. Any left after `graceMs` fail as `interrupted`, free. */
     async drain(graceMs: number) {

@@ -3,6 +3,8 @@ import type { PortfolioSnapshot } from '@wontak/contracts/portfolio-snapshot';
 import { groupWords, metrics } from '@wontak/rules/facts';
 import { quoteDay } from '@wontak/rules/quote-day';
 import { addMonths, DAY_MS } from '@wontak/rules/seoul';
+import { LRUCache } from 'lru-cache';
+import { isDeepStrictEqual } from 'node:util';
 import { toCloses } from '../../market/daily-series';
 import { accountFacts } from './account-facts';
 import { dividendFacts } from './dividend-facts';
@@ -45,6 +47,23 @@ const recentHeadlines = (headlines: Headline[], now: Date) =>
     .filter(({ title }, place, all) => all.findIndex((other) => other.title === title) === place)
     .slice(0, HEADLINES);
 
+const workOut = (evidence: Evidence) => ({
+  evidence,
+  ofStock: stockSections.map((section) => section(evidence)),
+  closes: toCloses(since(evidence.candles ?? [], addMonths(quoteDay(evidence.quote), -CHART.months))),
+});
+
+const lastWorkedOut = new LRUCache<string, ReturnType<typeof workOut>>({ max: 200 });
+
+/** Whoever debates a stock on the same evidence shares its facts, and with them their prompt lines and readings. */
+function stockPart(evidence: Evidence) {
+  const { symbol } = evidence.stock;
+  const last = lastWorkedOut.get(symbol);
+  const part = last && isDeepStrictEqual(last.evidence, evidence) ? last : workOut(evidence);
+  lastWorkedOut.set(symbol, part);
+  return part;
+}
+
 interface Occasion {
   now: Date;
   portfolio: PortfolioSnapshot;
@@ -52,8 +71,8 @@ interface Occasion {
 }
 
 export function computeSheet(evidence: Evidence, { now, portfolio, previous }: Occasion): StockSheet {
-  const { stock, quote, candles = [], index, statements, headlines } = evidence;
-  const ofStock = stockSections.map((section) => section(evidence));
+  const { stock, quote, index, statements, headlines } = evidence;
+  const { ofStock, closes } = stockPart(evidence);
   const deepestFall = factsOf(ofStock).find(({ id }) => id === 'maxDrawdown')?.value;
   const sections: Section[] = [
     ...ofStock,
@@ -70,7 +89,7 @@ export function computeSheet(evidence: Evidence, { now, portfolio, previous }: O
     facts: factsOf(sections).sort((a, b) => groupRank(a) - groupRank(b)),
     gaps: sections.flatMap(({ gaps = [] }) => gaps).filter((gap) => gap !== false),
     headlines: recentHeadlines(headlines ?? [], now),
-    closes: toCloses(since(candles, addMonths(quoteDay(quote), -CHART.months))),
+    closes,
     quarters: statements?.quarters.slice(-CHART.quarters) ?? [],
     years: statements?.years.slice(-CHART.years) ?? [],
     previous: previous

@@ -1,6 +1,7 @@
 import type { Fact, Metric } from '@wontak/contracts/facts';
 import { closingMonth } from '@wontak/rules/earnings';
 import { metrics } from '@wontak/rules/facts';
+import { oncePer } from '../../../../lib/memoize';
 import { metricNames, ownerOfFact, type MetricName } from '../words/metric-names';
 import type { ReportPeriod } from '../words/times';
 import type { Cue } from './cues';
@@ -60,7 +61,7 @@ export const conventionsAt = ({ size, unit }: Figure, cues: Cue[]) =>
 const mayBeNegative: Metric[] = ['operatingProfit', 'operatingMargin', 'netIncome', 'eps', 'roe'];
 
 /** A fact as it is and, where it has a sign, as its opposite. */
-export function readingsOf(fact: Fact): Reading[] {
+export const readingsOf = oncePer((fact: Fact): Reading[] => {
   const { metric, unit, value, id } = fact;
   const name = metricNames[metric];
   const kind = [name.topics[0], unit === 'KRW' || unit === 'USD' ? 'money' : unit, name.owner]
@@ -72,7 +73,7 @@ export function readingsOf(fact: Fact): Reading[] {
   const signs =
     hasSign && metric !== 'maxDrawdown' ? ([1, -1] as const) : [hasSign ? (-1 as const) : undefined];
   return signs.map((sign) => toReading({ kind, name, fact, owner: ownerOfFact(fact), age, sign }));
-}
+});
 
 function isOfPeriod(said: ReportPeriod, { fact, age }: Reading) {
   if (!fact || !age || fact.period.kind === 'instant') return undefined;

@@ -24,9 +24,11 @@ export function unpackWeights(packed: Record<string, Record<string, string>>): W
   const features = new Map<Feature, number[]>();
   Object.values(packed).forEach((byTenths, bearing) => {
     for (const [tenths, list] of Object.entries(byTenths)) {
+      // Most features have one pair, and sharing it keeps it in the processor's cache.
+      const pair = [bearing, Number(tenths)];
       for (const written of list.split(' ')) {
         const feature = parseInt(written, 36);
-        features.set(feature, [bearing, Number(tenths)].concat(features.get(feature) ?? []));
+        features.set(feature, features.get(feature)?.concat(pair) ?? pair);
       }
     }
   });
