@@ -5,7 +5,7 @@ import { createApp } from '@wontak/api/http/app';
 import { listen } from '@wontak/api/http/listen';
 import { readCalls } from '@wontak/api/integrations/kis/client/read-calls';
 import { findFact, formatFact } from '@wontak/rules/facts';
-import { addDays } from '@wontak/rules/seoul';
+import { addDays, HOUR_MS } from '@wontak/rules/seoul';
 import { toSnapshot } from '@wontak/rules/weights';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { apiClient } from '../../dev/api-client';
@@ -23,6 +23,7 @@ import {
   turnsOf,
 } from '../support/debates';
 import { stackForFile } from '../support/file-stack';
+import { hold } from '../support/member';
 
 const stack = await stackForFile({ startAt: new Date('2027-01-07T10:00:00+09:00') });
 const { services } = stack.api;
@@ -185,4 +186,14 @@ test("a debate at 16:00 has fresh data, and one at 10:00 leaves out the morning'
 test('the gap of a long holiday is no reason to refuse', async () => {
   stack.clock.set('2027-02-09T20:00:00+09:00');
   expect(ending(await debate(await stack.signIn()))).toBe('done');
+});
+
+test('weights that rest on a last known price are a gap of the debate', async () => {
+  const user = await stack.signIn();
+  await hold(user, 'AAPL');
+  const gaps = async () => (await saved(user, await debate(user))).sheet.gaps;
+  expect(await gaps()).not.toContain('livePrices');
+  stack.clock.advance(24 * HOUR_MS);
+  for (const { trId } of [readCalls.usQuote, readCalls.usQuotes]) kis.fail(trId);
+  expect(await gaps()).toContain('livePrices');
 });

@@ -70,7 +70,6 @@ const portfolioReports = fc
       rate: { rate: 1400, asOf: sampleNow.toISOString() },
       funds: new Set(holdings.filter(({ kind }) => kind === 'etf').map(({ symbol }) => symbol)),
       judgments: state ? [judged] : [],
-      hasStalePrices: false,
     });
     return { sheet, portfolio };
   });

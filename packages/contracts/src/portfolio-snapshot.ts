@@ -21,6 +21,8 @@ export const PortfolioSnapshot = z.object({
   asOf: Instant,
   totalKrw: z.number().nullable(),
   usdKrw: z.number().nullable(),
+  /** Something in it is valued at a last known price or exchange rate. */
+  stale: z.boolean().optional(),
   cash: z.object({ krw: z.string(), usd: z.string(), weight: z.number().nullable() }),
   /** Largest first. */
   positions: z.array(Position),

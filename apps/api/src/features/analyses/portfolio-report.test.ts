@@ -23,7 +23,7 @@ function reportOf(holdings, cash = {}, known = prices) {
   );
   const rate = { rate: 1400, asOf: now.toISOString() };
   const sheet = Conversation.shape.sheet.parse(
-    portfolioReport({ snapshot, rate, funds: new Set([kodex.symbol]), judgments: [], hasStalePrices: false }),
+    portfolioReport({ snapshot, rate, funds: new Set([kodex.symbol]), judgments: [] }),
   );
   return {
     ...sheet,

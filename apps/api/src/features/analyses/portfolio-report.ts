@@ -17,11 +17,10 @@ interface Account {
   /** The symbols of ETFs and other baskets. */
   funds: Set<string>;
   judgments: PortfolioOutline['judgments'];
-  hasStalePrices: boolean;
 }
 
 export function portfolioReport(account: Account): ReportSheet {
-  const { snapshot, rate, hasStalePrices } = account;
+  const { snapshot, rate } = account;
   const { asOf, positions, totalKrw, cash } = snapshot;
   const measures = measure(snapshot, account.funds);
   const { priced, baskets, sectors, weightOf, dollarsKrw, dollarWeight, cashWeight } = measures;
@@ -71,7 +70,7 @@ export function portfolioReport(account: Account): ReportSheet {
       : []),
     rate && factsFrom('exchangeRate', atInstant(rate.asOf))('usdKrw', rate.rate, 'KRW'),
   ];
-  const gaps: (Gap | false)[] = [unpriced.length > 0 && 'weights', hasStalePrices && 'livePrices'];
+  const gaps: (Gap | false)[] = [unpriced.length > 0 && 'weights', Boolean(snapshot.stale) && 'livePrices'];
 
   return {
     asOf,

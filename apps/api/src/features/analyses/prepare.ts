@@ -1,10 +1,9 @@
 import { isCompany } from '@wontak/rules/stock-kind';
-import { accountOf, toSnapshot } from '@wontak/rules/weights';
 import { computeSheet } from '../conversations/sheet/compute-sheet';
 import type { Evidence } from '../conversations/sheet/evidence';
 import { gatherEvidence, startDeadline } from '../conversations/sheet/gather';
 import type { MarketDeps } from '../market/market-data';
-import { holdsDollars, readPortfolio, readSnapshot } from '../portfolio/read-portfolio';
+import { readPortfolio, readSnapshot, snapshotOf } from '../portfolio/read-portfolio';
 import { portfolioReport } from './portfolio-report';
 import { emptyPortfolio, portfolioUnpriced, tooLittleData } from './refusals';
 import { named } from './report-sheet';
@@ -40,7 +39,7 @@ export async function preparePortfolio(deps: MarketDeps, userId: string) {
   const account = await readPortfolio(deps, userId);
   const { holdings, quotes, usdKrw: rate } = account;
   if (!holdings.length) throw emptyPortfolio();
-  const portfolio = toSnapshot(accountOf(account), deps.clock.now());
+  const portfolio = snapshotOf(account, deps.clock.now());
   const { totalKrw, positions } = portfolio;
   if (!totalKrw || quotes.every(({ stale }) => stale)) throw portfolioUnpriced();
 
@@ -56,7 +55,6 @@ export async function preparePortfolio(deps: MarketDeps, userId: string) {
       [...listings.values()].filter((listing) => !isCompany(listing)).map(({ symbol }) => symbol),
     ),
     judgments,
-    hasStalePrices: quotes.some(({ stale }) => stale) || (holdsDollars(account) && Boolean(rate?.stale)),
   });
   return { sheet, portfolio };
 }

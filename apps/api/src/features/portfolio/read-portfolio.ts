@@ -1,4 +1,5 @@
 import type { Holding, Portfolio } from '@wontak/contracts/portfolio';
+import type { PortfolioSnapshot } from '@wontak/contracts/portfolio-snapshot';
 import { accountOf, toSnapshot } from '@wontak/rules/weights';
 import { and } from 'drizzle-orm';
 import { eqIfGiven } from '../../db/prepared';
@@ -31,7 +32,7 @@ export async function readHoldings(
   });
 }
 
-export const holdsDollars = (account: Pick<Portfolio, 'holdings' | 'cash'>) =>
+const holdsDollars = (account: Pick<Portfolio, 'holdings' | 'cash'>) =>
   account.cash.usd !== '0' || account.holdings.some(({ market }) => market === 'US');
 
 export async function readPortfolio(deps: MarketDeps, userId: string): Promise<Portfolio> {
@@ -44,5 +45,11 @@ export async function readPortfolio(deps: MarketDeps, userId: string): Promise<P
   return { holdings: held, cash, quotes: [...quotes.values()], usdKrw };
 }
 
+export const snapshotOf = (account: Portfolio, now: Date): PortfolioSnapshot => ({
+  ...toSnapshot(accountOf(account), now),
+  stale:
+    account.quotes.some(({ stale }) => stale) || (holdsDollars(account) && Boolean(account.usdKrw?.stale)),
+});
+
 export const readSnapshot = async (deps: MarketDeps, userId: string) =>
-  toSnapshot(accountOf(await readPortfolio(deps, userId)), deps.clock.now());
+  snapshotOf(await readPortfolio(deps, userId), deps.clock.now());

@@ -54,6 +54,9 @@ export function accountFacts(
         }),
       ),
     ],
-    gaps: [positions.some(({ weight }) => weight === null) && 'weights'],
+    gaps: [
+      positions.some(({ weight }) => weight === null) && 'weights',
+      Boolean(portfolio.stale) && 'livePrices',
+    ],
   };
 }
