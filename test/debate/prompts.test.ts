@@ -1,5 +1,5 @@
 import { conclusionPrompt, ConclusionReply } from '@wontak/api/features/conversations/prompts/conclusion';
-import { openingSentences } from '@wontak/api/features/conversations/prompts/opening';
+import { composeOpening } from '@wontak/api/features/conversations/prompts/opening';
 import { prechatPrompt } from '@wontak/api/features/conversations/prompts/prechat';
 import { quote } from '@wontak/api/features/conversations/prompts/quote';
 import { promptMessages } from '@wontak/api/features/conversations/prompts/shared';
@@ -129,7 +129,7 @@ test("the opening quotes the reader's latest question", () => {
     { speaker: 'user', text: '가장 큰\n위험은?' },
     { speaker: 'moderator', text: '위험은 보통 수준이에요.' },
   ];
-  expect(openingSentences(briefingOf('us', { prechat })).join(' ')).toBe(
+  expect(composeOpening(briefingOf('us', { prechat })).text).toBe(
     '애플 토론을 시작할게요. 현재가는 $254.63예요. “가장 큰 위험은?”이라는 질문은 결론에서 다룰게요.',
   );
 });

@@ -2,7 +2,7 @@ import type { CitedText } from '@wontak/contracts/citations';
 import { withoutLeadingSpace } from '@wontak/rules/sentences';
 import { shiftCitations } from './gate/gate';
 
-export const joinSentences = (sentences: CitedText[]) =>
+const join = (sentences: CitedText[]) =>
   sentences.reduce(
     (whole, { text, citations }) => ({
       text: whole.text + text,
@@ -47,7 +47,7 @@ export function createBubble(sendDelta: (sentence: CitedText) => void, alreadySa
     /** A reply with nothing new in it stands as written, since no bubble may be blank. */
     close(): CitedText {
       for (const { text } of shown) alreadySaid.add(text.trim());
-      return joinSentences(shown.length ? shown : written);
+      return join(shown.length ? shown : written);
     },
   };
 }

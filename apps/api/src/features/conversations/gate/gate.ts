@@ -1,19 +1,11 @@
 import type { Citation, CitedText } from '@wontak/contracts/citations';
 import type { Language } from '@wontak/contracts/common';
-import type { Condition } from '@wontak/contracts/conditions';
 import type { FactSheet } from '@wontak/contracts/facts';
-import { isAdvice } from './advice/advice';
-import { createFigureCheck } from './figures/check-figures';
-import { withoutLegalForm } from './figures/proper-names';
-import { languageOf } from './language';
+import { createJudge, type Evidence, type Reason } from './judge';
 import { trainedWeights } from './learned/score';
-import { fold } from './text/fold';
 import { toPlainText } from './text/markdown';
 import { createReasoningFilter } from './text/reasoning';
 import { createSentenceSplitter } from './text/sentences';
-import { ownerOfFact } from './words/metric-names';
-
-type Reason = 'figure' | 'advice' | 'language';
 
 export interface GatedText extends CitedText {
   withheld: { sentence: string; reason: Reason }[];
@@ -29,53 +21,15 @@ interface ReplyReader {
 export interface Gate {
   open(): ReplyReader;
   check(text: string): GatedText;
-  /** Marks the figures in a sentence that code wrote, which needs no judging. */
-  cite(sentence: string): Citation[];
 }
-
-interface Evidence {
-  sheet: FactSheet;
-  language: Language;
-  /** Notes and pre-chat messages, whose figures may be repeated as the user's. */
-  userTexts: string[];
-  conditions?: Condition[];
-}
-
-const isPresent = (name?: string | null): name is string => Boolean(name);
 
 export const shiftCitations = (citations: Citation[], by: number) =>
   citations.map((citation) => ({ ...citation, start: citation.start + by, end: citation.end + by }));
 
 /** The check that all model text passes, a sentence at a time, before it is sent or stored. */
-export function createGate(
-  { sheet, language, userTexts, conditions = [] }: Evidence,
-  weights = trainedWeights,
-): Gate {
-  const checkFigures = createFigureCheck(sheet, userTexts, conditions, weights);
-  const { stock, facts, headlines } = sheet;
-  // Best Buy and Target advise nothing.
-  const stockNames = facts
-    .filter((fact) => ownerOfFact(fact) === fact.subject)
-    .flatMap(({ subject, englishSubject }) => [subject, englishSubject])
-    .concat(stock?.name, stock?.englishName ?? undefined)
-    .filter(isPresent)
-    .map(withoutLegalForm)
-    .sort((a, b) => b.length - a.length);
-  const untranslated = [
-    ...headlines.flatMap(({ title, outlet }) => [title, outlet]),
-    ...facts.map(({ subject }) => subject),
-    ...stockNames,
-    stock?.sector,
-  ].filter(isPresent);
-
-  function judge(sentence: string, isFirst: boolean): Citation[] | Reason {
-    const written = languageOf(sentence, untranslated);
-    // "RSI 58.4." may follow a sentence in the right language, but must not be all that is left of a reply.
-    if (written !== language && (written !== 'either' || isFirst)) return 'language';
-    const unnamed = stockNames.reduce((text, name) => text.replaceAll(name, 'it'), sentence);
-    if (isAdvice(fold(unnamed), weights)) return 'advice';
-    return checkFigures(fold(sentence)) ?? 'figure';
-  }
+export function createGate(evidence: Evidence, weights = trainedWeights): Gate {
+  // Made for the first sentence, so that no model call waits for it.
+  let judge: ReturnType<typeof createJudge> | undefined;
 
   function open(): ReplyReader {
     const withoutReasoning = createReasoningFilter();
@@ -85,6 +39,7 @@ export function createGate(
     function admit(raw: string): CitedText[] {
       const sentence = toPlainText(raw);
       if (!/[\p{L}\p{N}]/u.test(sentence)) return [];
+      judge ??= createJudge(evidence, weights);
       const verdict = judge(sentence, !reply.text);
       if (typeof verdict === 'string') {
         reply.withheld.push({ sentence, reason: verdict });
@@ -106,7 +61,6 @@ export function createGate(
 
   return {
     open,
-    cite: (sentence) => checkFigures(fold(sentence)) ?? [],
     check(text) {
       const reader = open();
       reader.push(text);

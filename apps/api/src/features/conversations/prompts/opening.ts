@@ -1,10 +1,11 @@
+import type { CitedText } from '@wontak/contracts/citations';
 import type { Language } from '@wontak/contracts/common';
 import { judgmentWords } from '@wontak/rules/cast';
 import { formatMoney } from '@wontak/rules/format-number';
 import { stockName } from '@wontak/rules/stock-name';
 import { latestQuestion, type Briefing } from './briefing';
 import { withParticle } from './particles';
-import { shorten } from './quote';
+import { joinLines, shorten } from './quote';
 
 const QUOTED_QUESTION_LENGTH = 80;
 
@@ -37,7 +38,7 @@ const sentences: Record<Language, (opening: Opening) => (string | undefined)[]> 
 };
 
 /** Composed in code, so that it is on the screen before the model has answered. */
-export function openingSentences(briefing: Briefing) {
+export function composeOpening(briefing: Briefing): CitedText {
   const { sheet, language } = briefing;
   const question = latestQuestion(briefing);
   const opening = {
@@ -47,5 +48,7 @@ export function openingSentences(briefing: Briefing) {
     lastJudgment: sheet.previous ? judgmentWords[sheet.previous.judgment][language] : undefined,
     question: question && shorten(question.text, QUOTED_QUESTION_LENGTH),
   };
-  return sentences[language](opening).filter((sentence) => sentence !== undefined);
+  const text = joinLines(sentences[language](opening), ' ');
+  const start = text.indexOf(opening.price);
+  return { text, citations: [{ kind: 'fact', factId: 'price', start, end: start + opening.price.length }] };
 }
