@@ -112,3 +112,27 @@ test('a server that names a field in its 400 is sent the other form', async () =
     response_format: { type: 'json_object' },
   });
 });
+
+test("a fault in the caller's reading fails that call, and hangs up on the model", async () => {
+  const hungUp = latch();
+  const fault = new Error('Unreadable');
+  const start = (stream) => stream.enqueue(Buffer.from(text('안')));
+  const { error } = await call(() => reply(new ReadableStream({ start, cancel: hungUp.open })), {
+    onText() {
+      throw fault;
+    },
+  });
+  expect(error).toBe(fault);
+  await hungUp.opened;
+});
+
+test('a thread that dies fails its calls, and the next call starts another', async () => {
+  // With no address to read, the thread throws as it starts.
+  const model = createThreadedModel({}, threadsFromSource);
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await expect(model.stream(prompt, { signal: new AbortController().signal })).rejects.toMatchObject({
+      kind: 'broken',
+      cause: { name: 'TypeError' },
+    });
+  }
+});

@@ -157,3 +157,9 @@ test('Free has twenty questions a Seoul day, even in parallel, and they use no d
   stack.clock.set('2027-01-08T00:00:00+09:00');
   expect(ending(await ask(user, '요즘 어때요?'))).toBe('done');
 });
+
+test("a chat's id in capitals brings its question along all the same", async () => {
+  const user = await stack.signIn();
+  const prechatId = idOf(await ask(user, '배당은 어때요?')).toUpperCase();
+  expect(ofType(await debate(user, { prechatId }), 'message')[0].text).toContain('배당은 어때요?');
+});

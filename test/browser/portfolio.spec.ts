@@ -1,18 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { HUNDRED_DOLLAR_SYMBOL } from '../../dev/kis/catalog';
 import { button, expect, expectAccessible, heading, shown, tab, test } from '../support/browser';
 import { readyForOffline } from '../support/browser-steps';
+import { hold, holdingsOf } from '../support/member';
 
-const disney = {
-  symbol: HUNDRED_DOLLAR_SYMBOL,
-  market: 'US',
-  quantity: '10',
-  avgCost: '80',
-  currency: 'USD',
-};
-
-const hold = (user, holding = {}) => user.put(`/holdings/${randomUUID()}`, { ...disney, ...holding });
-const savedRows = async (user) => (await user.get('/portfolio')).body.holdings;
+const holdDisney = (user, fields = {}) =>
+  hold(user, HUNDRED_DOLLAR_SYMBOL, { quantity: '10', avgCost: '80', ...fields });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const rows = (page) => page.getByTestId('holding');
 const firstResult = (page) => page.getByTestId('stock-results').getByRole('button').first();
@@ -35,7 +27,7 @@ test('ten shares at $100 beside a million won weigh 58.3%', async ({ page, user:
   await tab(page, 'Portfolio').click();
   await expect(shown(page, 'Add your first holding')).toBeVisible();
 
-  await startAdding(page, disney.symbol);
+  await startAdding(page, HUNDRED_DOLLAR_SYMBOL);
   await enterLot(page, '10', '$100');
   await expect(page.getByTestId('lot-value')).toContainText('$1,000.00');
   await expectAccessible(page);
@@ -61,7 +53,7 @@ test.describe(() => {
     page,
     user,
   }) => {
-    await hold(user);
+    await holdDisney(user);
     await page.goto('/portfolio');
     await expect(button(page, 'Debate')).toBeEnabled();
     await readyForOffline(page);
@@ -69,7 +61,7 @@ test.describe(() => {
     await page.context().setOffline(true);
     await expect(button(page, 'Debate · Offline')).toBeDisabled();
     await expect(rows(page)).toContainText('10 shares');
-    await startAdding(page, disney.symbol);
+    await startAdding(page, HUNDRED_DOLLAR_SYMBOL);
     await enterLot(page, '2.5', '90');
     await button(page, 'Save').click();
     await button(page, 'Keep separate').click();
@@ -77,18 +69,18 @@ test.describe(() => {
 
     await page.reload();
     await expect(rows(page)).toHaveText([/\$1,000\.00/, /\$250\.00.*Waiting to send/]);
-    expect(await savedRows(user)).toHaveLength(1);
+    expect(await holdingsOf(user)).toHaveLength(1);
 
     await page.context().setOffline(false);
     await expect(shown(page, 'Waiting to send')).toBeHidden();
-    expect((await savedRows(user)).map(({ quantity }) => quantity).sort()).toEqual(['10', '2.5']);
+    expect((await holdingsOf(user)).map(({ quantity }) => quantity).sort()).toEqual(['10', '2.5']);
   });
 });
 
 test('a second lot merges at the weighted average, with both notes', async ({ page, user }) => {
-  await hold(user, { note: 'Parks' });
+  await holdDisney(user, { note: 'Parks' });
   await page.goto('/portfolio');
-  await startAdding(page, disney.symbol);
+  await startAdding(page, HUNDRED_DOLLAR_SYMBOL);
   await enterLot(page, '30', '120');
   await field(page, 'Note').fill('Streaming');
   await button(page, 'Save').click();
@@ -96,7 +88,9 @@ test('a second lot merges at the weighted average, with both notes', async ({ pa
   await button(page, 'Merge').click();
 
   await expect(heading(page, 'Holdings')).toBeVisible();
-  expect(await savedRows(user)).toMatchObject([{ quantity: '40', avgCost: '110', note: 'Parks\nStreaming' }]);
+  expect(await holdingsOf(user)).toMatchObject([
+    { quantity: '40', avgCost: '110', note: 'Parks\nStreaming' },
+  ]);
 });
 
 test('errors name their cause, and typed text is not lost without a question', async ({ page, user }) => {
@@ -118,11 +112,11 @@ test('errors name their cause, and typed text is not lost without a question', a
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await expect(shown(page, 'Add your first holding')).toBeVisible();
-  expect(await savedRows(user)).toEqual([]);
+  expect(await holdingsOf(user)).toEqual([]);
 });
 
 test('a holding leads the picker, is shown as shared, and is weighed on the card', async ({ page, user }) => {
-  await hold(user, { note: 'Parks' });
+  await holdDisney(user, { note: 'Parks' });
   await user.put('/cash', { krw: '1000000', usd: '0' });
   await page.goto('/portfolio');
   await button(page, 'Debate').click();

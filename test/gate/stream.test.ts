@@ -1,3 +1,4 @@
+import { watchForStrings } from '@wontak/api/features/conversations/gate/json-reply';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { gateFor } from './evidence';
@@ -109,4 +110,17 @@ describe('a streamed reply', () => {
       { seed: 3, numRuns: 1000 },
     );
   });
+});
+
+it('tells of each string in a growing JSON reply once, wherever the chunks fall', () => {
+  const reply = String.raw`{"reasons":["추세가 좋아요.","a \"b\" c\\"],"n":1}`;
+  fc.assert(
+    fc.property(fc.array(fc.nat(reply.length)), (cuts) => {
+      const strings = [];
+      const read = watchForStrings((written) => strings.push(written));
+      for (const cut of [...cuts.sort((a, b) => a - b), reply.length]) read(reply.slice(0, cut));
+      expect(strings).toEqual(['reasons', '추세가 좋아요.', String.raw`a \"b\" c\\`, 'n']);
+    }),
+    { seed: 7 },
+  );
 });
