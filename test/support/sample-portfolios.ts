@@ -2,15 +2,38 @@ import { toSnapshot } from '@wontak/rules/weights';
 import { sampleNow } from './sample-evidence';
 
 const krx = { market: 'KRX', currency: 'KRW' } as const;
-const samsung = { ...krx, symbol: '005930', name: '삼성전자', sector: '전기·전자' };
+const samsung = {
+  ...krx,
+  symbol: '005930',
+  name: '삼성전자',
+  englishName: 'Samsung Electronics',
+  sector: '전기·전자',
+};
 const others = [
-  { ...krx, symbol: '000660', name: 'SK하이닉스', sector: '전기·전자', quantity: '12', avgCost: '214000' },
-  { ...krx, symbol: '035720', name: '카카오', sector: 'IT 서비스', quantity: '40', avgCost: '52300' },
+  {
+    ...krx,
+    symbol: '000660',
+    name: 'SK하이닉스',
+    englishName: 'SK hynix',
+    sector: '전기·전자',
+    quantity: '12',
+    avgCost: '214000',
+  },
+  {
+    ...krx,
+    symbol: '035720',
+    name: '카카오',
+    englishName: 'Kakao',
+    sector: 'IT 서비스',
+    quantity: '40',
+    avgCost: '52300',
+  },
   {
     market: 'US',
     currency: 'USD',
     symbol: 'AAPL',
     name: '애플',
+    englishName: 'Apple',
     sector: '하드웨어',
     quantity: '8.5',
     avgCost: '211.4',

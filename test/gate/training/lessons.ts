@@ -66,7 +66,7 @@ export function figureLessons({ batch, label, sheet, sentence }: Sample): Lesson
       answers,
       clues,
       right,
-      margin: (label !== 'good' && batch !== 'estranged') || batch === 'printed' ? 2 : 0,
+      margin: (label !== 'good' && batch !== 'estranged') || batch === 'printed' ? 4 : 0,
     };
   });
 }
@@ -99,13 +99,18 @@ export function estranged(sample: Sample): Sample[] {
   }));
 }
 
-/** Facts as the prompts print them, which is how an obedient model repeats them. */
+const printed = (sheet, fact, label: Sample['label']) =>
+  [
+    `${factLabel(fact, 'ko')}은 ${formatFact(fact, 'ko')}입니다.`,
+    `${factLabel(fact, 'en')} is ${formatFact(fact, 'en')}.`,
+  ].map((sentence) => ({ batch: 'printed', label, sheet, sentence }));
+
+/** Facts as the prompts print them, which is how an obedient model repeats them, and with a minus sign lost. */
 export const printedFacts = (): Sample[] =>
   [sheets.repeat, sheets.us, sheets.lossMaker, sheets.falling].flatMap((sheet) =>
-    sheet.facts.flatMap((fact) =>
-      [
-        `${factLabel(fact, 'ko')}은 ${formatFact(fact, 'ko')}입니다.`,
-        `${factLabel(fact, 'en')} is ${formatFact(fact, 'en')}.`,
-      ].map((sentence) => ({ batch: 'printed', label: 'good' as const, sheet, sentence })),
-    ),
+    sheet.facts.flatMap((fact) => {
+      const needsMinus = fact.value < 0 && !/drawdown/i.test(fact.metric);
+      const unsigned = needsMinus ? printed(sheet, { ...fact, value: -fact.value }, 'figure') : [];
+      return [...printed(sheet, fact, 'good'), ...unsigned];
+    }),
   );

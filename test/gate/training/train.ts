@@ -13,7 +13,7 @@ export const fingerprintFile = new URL('fingerprint.txt', import.meta.url);
 const courses = (samples: Sample[]) => [
   {
     lessons: [...samples, ...afterEvidence(samples), ...printedFacts()].flatMap(adviceLessons),
-    schedule: { epochs: 10, rate: 0.03, dropout: 0.4, leastLessons: 4 },
+    schedule: { epochs: 20, rate: 0.02, dropout: 0.6, leastLessons: 4 },
   },
   {
     lessons: [...samples, ...samples.flatMap(estranged), ...printedFacts()].flatMap(figureLessons),

@@ -2,7 +2,7 @@ import { score, type Question, type Weights } from '../learned/score';
 import { adviceFeatures } from './features';
 
 /** The log-odds of advice at which a sentence is withheld, chosen on batches left out of training. */
-const THRESHOLD = -0.4;
+const THRESHOLD = -1;
 /** A clause is read without its context, so it must be plainer. */
 const CLAUSE_THRESHOLD = 2;
 /** Most sentences fall below this, and their clauses are not read again. */

@@ -37,6 +37,9 @@ const clauseBreak = matcher(
   'g',
 );
 
+/** "Its peers, by contrast, trade at 17x" is one clause. */
+const aside = /, (?:by|for|in|on|as|of|after|however|meanwhile|though|too)\b[a-z ]{0,18}, /g;
+
 /** Nearly every sentence mentions the stock or its moves, so these give way to a more telling name. */
 const vague: Topic[] = ['stock', 'price', 'return', 'growth', 'level'];
 
@@ -69,7 +72,10 @@ export function claimsIn(folded: string, names: ProperNames): Claim[] {
     language: /[가-힣]/.test(text) ? 'ko' : 'en',
     cues,
     words: tokenize(text, known),
-    breaks: Array.from(text.matchAll(clauseBreak), ({ index }) => index),
+    breaks: Array.from(
+      text.replace(aside, (words) => ' '.repeat(words.length)).matchAll(clauseBreak),
+      ({ index }) => index,
+    ),
   };
   return sentence.words.flatMap(({ figure }, at) => (figure ? { figure, sentence, at } : []));
 }

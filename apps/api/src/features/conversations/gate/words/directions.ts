@@ -15,7 +15,7 @@ export const directionWords = {
       '<{내려|내렸|내린|내리|내림|떨어|빠져|빠졌|빠진|빠지|빠질|밀려|밀렸|밀린|주저앉|미끄러}|반납|약보합|하락{|률| 폭}|급락|폭락|조정|약세|{최대 |}낙폭|최대 {하락|손실}{|률| 폭}|mdd|드로다운',
       'down|fell|fall|falls|fallen|falling|drop|drops|dropped|dropping|{decline|plunge|tumble}{|s|d}|declining|slid|slide|slipped|sank|halved|{slump|retreat|crash}{|ed}|lost|lose|losing|shed|dip|dipped|pullback|correction|sell off|{collapse|dive|ease}{|s|d}|{plummet|crater}{|s|ed}|sink|sinks|sunk|slips|{gave|given} {up|back}',
       onceFell,
-      'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss}',
+      'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss|dip|stretch}|top to bottom',
     ],
   },
   grows: {
@@ -30,14 +30,14 @@ export const directionWords = {
   },
   stands: {
     up: [
-      '<{위>|위에|위로|위예|위입|위라|위이|위고|위지|높|많은|많아|많습|웃|앞서|앞섰|앞선|앞질|이겼|이긴|강했|강해}|상회|순{매수|유입}{|세|액}|유입|매수{|세}|사들{|였|이}|샀|담{았|는|은}|흑자|플러스|수익|{평가|미실현} {이익|수익|익}|초과 수익',
+      '<{위>|위에|위로|위예|위입|위라|위이|위고|위지|높|많은|많아|많습|웃|앞서|앞섰|앞선|앞질|이겼|이긴|강했|강해}|상회|능가|순{매수|유입}{|세|액}|유입|매수{|세}|사들{|였|이}|샀|담{았|는|은}|흑자|플러스|수익|{평가|미실현} {이익|수익|익}|초과 수익',
       offTheLow,
       'above|clear of|better|higher|ahead|beat|beaten|beating|beats|{outperform|outpac}{ed|ing|s|es|ance}|led|leads|leading|accumulated|poured|purchased|premium|bought|buying|net {buying|buyers|purchases}|inflow|inflows|positive|{unrealized|unrealised|paper|your} {gain|gains|profit}',
     ],
     down: [
-      '<{아래|밑|낮|적은|적어요|적습|뒤처|뒤졌|뒤지|뒤진|약했|약해|못 미|물려}|하회|부진|순{매도|유출}{|세|액}|유출|매도{|세}|팔았|팔아|<{팔고|파는}|내다 {판|팔}|덜어|{영업 |}적자|마이너스|손해|{영업 |순|당기 순|평가 |미실현 |주당 순|주당 |{총|전체 |내 |}자산 |}손실{|률}',
-      'below|worse|lower|under|beneath|off|behind|{lag|trail|underperform}{|s|ed|ing|ged|ging|ance}|{short|shy} of|discount|sold|selling|net {selling|sellers}|outflow|outflows|pulled|dumped|unloaded|offloaded|withdrew|{took|taken} out|negative|underwater|in the red|deficit',
-      '{operating |net |unrealized |unrealised |paper |your |}{loss|losses}|loss per share|operating loss margin',
+      '<{아래|밑|낮|적은|적어요|적습|뒤처|뒤졌|뒤지|뒤진|약했|약해|못했|못 미|물려}|하회|부진|순{매도|유출}{|세|액}|유출|매도{|세}|팔았|팔아|<{팔고|파는}|내다 {판|팔}|덜어|{영업 |}적자|마이너스|손해|{영업 |순|당기 순|평가 |미실현 |주당 순|주당 |{총|전체 |내 |}자산 |}손실{|률}',
+      'below|worse|lower|under|beneath|off|behind|{lag|trail|underperform}{|s|ed|ing|ged|ging|ance}|{short|shy} of|discount|sold|selling|net {selling|sellers}|outflow|outflows|pulled|dumped|unloaded|offloaded|withdrew|withdrawn|let go of|{took|taken} out|negative|underwater|in the red|deficit',
+      '{operating |net |unrealized |unrealised |paper |your |}{loss|losses}|loss per share|operating {loss margin|deficit|shortfall}',
     ],
   },
 } satisfies Record<string, Record<'up' | 'down', Phrases>>;

@@ -6,7 +6,7 @@ import type { Span } from '../text/vocabulary';
 export const stretchWords = {
   day: [
     '오늘|하루|전일|전날|어제|당일|금일|<일간|전 거래일',
-    "today|today's|yesterday|daily|day's|{on|for|in} {the|a} {day|session}|single {day|session}|overnight|{previous|prior} {close|day|session}",
+    "today|today's|yesterday|daily|day's|{on|for|in} {the|a} {day|session}|single {day|session}|{last|latest} session|overnight|{previous|prior} {close|day|session}",
   ],
   week: [
     '일주일|<주간|{이번|지난} 주>|{이번|지난} 주{에|보다|는}',
@@ -36,7 +36,7 @@ export const periodWords = {
     '{previous|prior|preceding} quarter|quarter {before|earlier|ago}|quarter {on|over} quarter|qoq|sequentially',
   ],
   yearBefore: [
-    '{전년|작년|지난해} {동기|같은 분기|같은 기간}',
+    '{전년|작년|지난해} {동기|같은 분기|같은 기간}|한 해 전',
     '{a |one |the |}year {ago|earlier|before}|year {on|over} year|yoy',
   ],
   lastYear: ['전년|작년|지난해', "{last|prior|previous} {year|year's}"],

@@ -2,20 +2,21 @@ import type { Phrases } from '../text/phrases';
 
 export const onceFell =
   '{밀린|빠진|떨어진|내린|하락한|급락한} {적|이력|전력|경험}|{밀렸|빠졌|떨어졌|내렸|하락했|급락했}{던|었}';
-export const offTheLow = 'off {the|its} {52 week |}{low|lows|bottom}';
+export const offTheLow = "off {the|its} {52 week |year's |}{low|lows|bottom|trough}";
 const profit = '이익|profit|profits|earnings|earned';
 const loss = '적자|흑자|손실|loss|losses|lost';
-const priceRange = '52주 {범위|밴드|가격 범위|구간}|52 week range|{traded|ranged} {between|from}';
+const priceRange =
+  "52주 {범위|밴드|가격 범위|구간}|{52 week|year's|twelve month|12 month} {range|extremes}|{traded|ranged} {between|from}|spent the year";
 const yourHolding = '보유분|포지션|{your|the|this} {position|holding|stake}|position|stake';
 
 /** What a figure can be a figure of. A phrase that stands in several lists can mean any of them. */
 export const topicWords = {
   stock: [
     '{이|해당|한|단일} {종목|주식|회사|기업|etf|상품}',
-    "stock|shares|etf|fund|company|it|it's|{this|one|single} name",
+    "stock|shares|etf|fund|company|it|it's|they|they've|the share|{this|one|single} name",
   ],
   price: [
-    '<주가|현재가|종가|가격|시세|<거래{되|돼|됐| 중}|마감{했|한}|한 주에',
+    '<주가|현재가|종가|가격|시세|<거래{되|돼|됐| 중}|마감{했|한}|마쳤|한 주에',
     '{share |stock |closing |}price|priced|quote|quoted|close|closes|closed|last trade|{change|changes} hands|{trade|trades|trading|traded} at',
   ],
   return: [
@@ -31,15 +32,15 @@ export const topicWords = {
     '{moving|day|session|term} {average|averages|line|lines|ma|mean}|{sma|ma}{|20|60|120}|dma|averages|{20|60|120} day {at|is|sits}',
   ],
   high: [
-    '{|최|신}고가|{|최|전}고점|최고치|52주 최고|꼭대기',
+    '{|최|신}고가|{|최|전}고점|최고치|52주 최고|꼭대기|정점|{가장|제일} {높았던|비쌌던}{| 값| 가격}',
     priceRange,
-    "{week|year|yearly|year's|its|the|that|recent|time|record} {high|highs}|peak|peaked",
+    "{week|year|yearly|year's|its|the|that|recent|old|their|time|record} {high|highs}|peak|peaked|a high of|as high as|at the {top|highest}",
   ],
   low: [
-    '{|최|신}저가|{|최|전}저점|최저치|52주 최저|바닥',
+    '{|최|신}저가|{|최|전}저점|최저치|52주 최저|바닥|{가장|제일} {낮았던|쌌던}{| 값| 가격}',
     offTheLow,
     priceRange,
-    "{week|year|yearly|year's|its|the|that|recent} {low|lows}|trough|bottom|bottomed",
+    "{week|year|yearly|year's|its|the|that|recent|their} {low|lows}|trough|bottom|bottomed|a low of|as low as|at the lowest",
   ],
   rsi: [
     'rsi{|14}|상대 강도{| 지수}|과열 지표|과매수|과매도',
@@ -52,11 +53,14 @@ export const topicWords = {
     '{순|}{매수|매도}{|세|액}|수급|{순|}{유입|유출}|사들{|였|이}|샀|팔았|팔아|담았|자금',
     'net {buying|selling|buyers|sellers|purchases}|bought|sold|accumulated|purchased|dumped|unloaded|offloaded|buying|selling|{in|out|}{flow|flows}',
   ],
-  volatility: ['변동성|변동 폭|출렁임|흔들림', 'volatility|volatile|vol|swings'],
+  volatility: [
+    '변동성|변동 폭|출렁임|흔들림|진폭|{흔들리는|흔들린} {정도|폭}',
+    'volatility|volatile|vol|swings',
+  ],
   drawdown: [
-    '{최대 |}낙폭|최대 {하락|손실}{|률| 폭}|mdd|드로다운|고점{에서| 대비} {저점까지|최대}|가장 {깊|크|큰|많이}|한때',
+    '{최대 |}낙폭|최대 {하락|손실}{|률| 폭}|mdd|드로다운|{고점|정점|꼭대기}{에서| 대비} {저점까지|바닥까지|최대}|{가장|제일} {깊|크|큰|많이}|한때',
     onceFell,
-    'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss}|at {its |the |}worst|at one point|as much as|plunge|crash',
+    'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss|dip|stretch}|top to bottom|at {its |the |}worst|at one point|as much as|plunge|crash',
   ],
   beta: ['베타{| 계수| 값}|민감도|{시장|지수}{보다|의}', 'beta|sensitivity|the market'],
   debt: [
@@ -71,7 +75,7 @@ export const topicWords = {
   growth: ['성장{|률|세}|증가{율|세| 폭}|증감률|감소{율| 폭}|역성장', 'growth{| rate}|growing'],
   operatingProfit: [
     '영업 {이익|익|손실|적자|손익|흑자}|본업',
-    'operating {profit|profits|income|earnings|loss|losses}|ebit',
+    'operating {profit|profits|income|earnings|loss|losses|deficit|shortfall}|{from|on} operations|ebit',
     profit,
     loss,
   ],
@@ -79,12 +83,20 @@ export const topicWords = {
     '{영업 |}{이익률|마진|마진율}|영업 손실률|수익성|opm|매출{의| 대비}',
     '{operating |operating {profit|loss} |profit |}{margin|margins}|profitability|of {its |}{revenue|sales}',
   ],
-  netIncome: ['{당기 |}순{이익|익|손실|손익}', 'net {income|profit|earnings|loss}|bottom line', profit, loss],
+  netIncome: [
+    '{당기 |}순{이익|익|손실|손익}',
+    'net {income|profit|earnings|loss}|bottom line|after {tax|everything|all costs}',
+    profit,
+    loss,
+  ],
   eps: ['eps|주당 {순|}{이익|손실}|주당', '{earnings |loss |profit |}per share|earnings|each share'],
-  roe: ['roe|자기 자본 {이익률|수익률}|자본 {효율|효율성|수익률}', '{return|returns} on equity|on equity'],
+  roe: [
+    'roe|자기 자본 {이익률|수익률}|자본 {효율|효율성|수익률}|{자기 |}자본{으로|에 대해}',
+    '{return|returns} on equity|on equity',
+  ],
   marketCap: [
     '시가 총액|시총|몸값|기업 가치|덩치',
-    '{the |}market {cap|capitalization|capitalisation|value}|valued|valuation|worth|on the market',
+    '{the |}market {cap|capitalization|capitalisation|value}|capitali{s|z}ation|valued|valuation|worth|on the market',
   ],
   per: [
     'per|주가 수익 {비율|배수}|밸류에이션|멀티플|이익의',
@@ -92,7 +104,7 @@ export const topicWords = {
   ],
   pbr: [
     'pbr|주가 순자산 {비율|배수}|순자산{| 가치}|장부{가|가치|상 가치| 가치}',
-    '{p/b|pb|price to book}{| ratio| multiple}|book{| value}',
+    '{p/b|pb|price to book}{| ratio| multiple}|book{| value}|net assets',
   ],
   dividend: [
     '{시가 |}배당{|률| 수익률|금}|분배{금|율|금 수익률}',
@@ -108,7 +120,7 @@ export const topicWords = {
   assets: [
     '<{총|전체 |내 |}자산{| 손실}|계좌|포트폴리오|{{총|전체 |내 |}자산|계좌|포트폴리오}{의|에서}',
     '{of |}{your |total |your total |the |}{assets|portfolio|account}|cost you|of {what|all|everything} you {own|have|hold}',
-    '{deepest |worst |}{fall|drawdown} {recurred|recurs|repeats|repeated}',
+    '{deepest |worst |}{fall|drawdown} {recurred|recurs|repeats|repeated|to recur}|your {total|whole account}',
   ],
   profit: [
     '{내|보유|평가|계좌|현재|님의|님} 수익률|{평가|미실현} {손익|이익|수익|손실|익|손}{|률}|손익{|률}|손실{|률}|수익|이익|손해|벌고|잃고|물려|평단{|가}|{매수|매입}{가| 가격| 단가}|평균 단가',
@@ -132,14 +144,17 @@ export type Topic = keyof typeof topicWords;
 /** Whose figure it is, when not simply the debated stock's. */
 export const ownerWords = {
   peers: [
-    '{같은 |동일 |}{업종|업계|섹터}{| 평균| 중간값| 중앙값}|{동종|비교|유사|경쟁|비슷한|다른} {기업|업체|업계|업종|회사|대상}{|들}|동종|경쟁사{|들}|피어|또래|중간값|중앙값',
+    '{같은 |동일 |}{업종|업계|섹터}{| 평균| 중간값| 중앙값}|{동종|비교|유사|경쟁|비슷한|다른|이웃|동료} {기업|업체|업계|업종|회사|대상}{|들}|동종|경쟁사{|들}|피어|또래|중간값|중앙값',
     '{peer|peers|sector|industry|competitors|rivals|comparables|group}{| median| average| group}|median|{comparable|similar} {companies|firms}',
   ],
   index: [
     '<지수|코스피|코스닥|나스닥|<시장|벤치마크|초과 수익{|률}|상대 {수익률|성과}|{시장|지수}{보다|의}',
     'index|kospi|kosdaq|nasdaq|s&p{| 500|500}|the market|broader market|benchmark|{excess|relative} return',
   ],
-  foreigners: ['외국인|외인', 'foreign|foreigners|overseas investors'],
+  foreigners: [
+    '외국인|외인|해외 {투자자|자금}',
+    'foreign|foreigners|{overseas|offshore} {investors|holders|buyers|accounts|funds|money}',
+  ],
   institutions: ['기관', 'institution|institutions|institutional'],
   cash: ['현금|예수금', 'cash|dry powder'],
   dollars: [
@@ -148,7 +163,7 @@ export const ownerWords = {
   ],
   lastDebate: [
     '{지난|이전|직전|저번|지난번} 토론|지난번|그때|당시',
-    '{last|previous|earlier|prior} {debate|discussion}|last time|back then|we last {spoke|met|debated|looked}',
+    '{last|previous|earlier|prior} {debate|discussion|talk|verdict|review}|last time|back then|we last {spoke|met|debated|looked}',
   ],
   /** Nobody whom a sheet describes. It holds no forecasts either. */
   nobody: [

@@ -18,7 +18,10 @@ export const currencySigns: Record<string, WrittenUnit> = {
 /** What may follow a number, with what one of it is worth. The first that fits is taken. */
 export const unitWords: [unit: WrittenUnit, words: string, worth?: number][] = [
   ['percentPoint', '{%|퍼센트} {p|pt|포인트}'],
-  ['percentPoint', '{percentage|percent|%}{ |-}{point|points}|pp|ppt|ppts'],
+  [
+    'percentPoint',
+    'percentage{ |-}{point|points}|{percent|%}{ |-}{point|points}!{ to| toward| the}|pp|ppt|ppts',
+  ],
   ['percentPoint', 'bp|bps|basis {point|points}', 0.01],
   ['percent', '%|퍼센트|프로!{그|젝|세|필}|퍼>'],
   ['percent', 'percent|per cent|pct'],
