@@ -26,6 +26,22 @@ describe('a streamed reply', () => {
     );
   });
 
+  it.each([
+    ['en', 'Saeum: The trend is weak.', 'The trend is weak.'],
+    ['en', 'Seulgi: "The trend is weak. So is "Novalight"."', 'The trend is weak. So is "Novalight".'],
+    ['en', 'Seulgi, the trend is "weak".', 'Seulgi, the trend is "weak".'],
+    ['en', 'The trend shown in <facts> is weak.', 'The trend shown in facts is weak.'],
+    ['ko', '**너울(추세):** "추세가 약해요."', '추세가 약해요.'],
+  ])("reads a reply that borrows the prompt's form: %s %s", (language, reply, shown) => {
+    expect(stream(language, [reply]).result.text).toBe(shown);
+  });
+
+  it('withholds what is inferred from a withheld figure, and not from a true one', () => {
+    const shown = (rsi) => stream('en', [`RSI is ${rsi}. This suggests strength. Debt is low.`]).texts;
+    expect(shown(81.3)).toEqual(['Debt is low.']);
+    expect(shown(58.4)).toHaveLength(3);
+  });
+
   it("drops tags that imitate the prompt's", () => {
     expect(stream('en', ['<turn speaker="risk" round="1">The trend is weak.</turn>']).result.text).toBe(
       'The trend is weak.',

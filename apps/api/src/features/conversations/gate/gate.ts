@@ -5,6 +5,7 @@ import { createJudge, type Evidence, type Reason } from './judge';
 import { trainedWeights } from './learned/score';
 import { toPlainText } from './text/markdown';
 import { createReasoningFilter } from './text/reasoning';
+import { createScriptFilter } from './text/script-marks';
 import { createSentenceSplitter } from './text/sentences';
 
 export interface GatedText extends CitedText {
@@ -23,6 +24,9 @@ export interface Gate {
   check(text: string): GatedText;
 }
 
+/** What is inferred from a withheld figure goes with it. */
+const inference = /^(?:(?:This|That) (?:suggests|indicates|means|shows|implies)|이는|즉,?) /;
+
 export const shiftCitations = (citations: Citation[], by: number) =>
   citations.map((citation) => ({ ...citation, start: citation.start + by, end: citation.end + by }));
 
@@ -34,13 +38,15 @@ export function createGate(evidence: Evidence, weights = trainedWeights): Gate {
   function open(): ReplyReader {
     const withoutReasoning = createReasoningFilter();
     const splitter = createSentenceSplitter();
+    const withoutScriptMarks = createScriptFilter();
     const reply: GatedText = { text: '', citations: [], withheld: [] };
+    let verdict: Citation[] | Reason = [];
 
     function admit(raw: string): CitedText[] {
-      const sentence = toPlainText(raw);
+      const sentence = withoutScriptMarks(toPlainText(raw));
       if (!/[\p{L}\p{N}]/u.test(sentence)) return [];
       judge ??= createJudge(evidence, weights);
-      const verdict = judge(sentence, !reply.text);
+      if (verdict !== 'figure' || !inference.test(sentence)) verdict = judge(sentence, !reply.text);
       if (typeof verdict === 'string') {
         reply.withheld.push({ sentence, reason: verdict });
         return [];

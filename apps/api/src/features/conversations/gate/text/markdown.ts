@@ -2,6 +2,8 @@ const replacements: [mark: RegExp, kept: string][] = [
   // Invisible characters could hide a word from the checks, and PostgreSQL refuses some of them.
   [/(?!\s)[\p{Cc}\p{Cf}\p{Cs}]/gu, ''],
   [/```[a-z]*/gi, ''],
+  // A prompt's tag that is spoken of, as in "listed in <facts>", is a word of its sentence.
+  [/(?<=[a-z] )<(facts|missing)>|<(facts|missing)>(?=[에의를])/g, '$1$2'],
   // HTML tags, echoes of the prompt's own, and a chat template's own tokens, such as <|im_end|>.
   [/<\/?[a-z][a-z0-9_]{0,20}(?: \w{1,20}="[^"<>]{0,40}"){0,4} ?\/?>|<\|\w{1,30}\|>/gi, ''],
   [/!?\[([^[\]]{0,200})\]\([^()\s]{0,300}\)/g, '$1'],
