@@ -13,5 +13,5 @@ COPY --from=build /wontak/apps/api apps/api
 COPY --from=build /wontak/apps/mobile/dist apps/mobile/dist
 USER node
 EXPOSE 8787
-HEALTHCHECK --start-period=30s CMD ["node", "--max-old-space-size=1024", "-e", "fetch(`http://127.0.0.1:${process.env.PORT || 8787}/health`).then((reply) => process.exit(reply.ok ? 0 : 1))"]
-CMD ["node", "apps/api/dist/server.js"]
+HEALTHCHECK --start-period=30s CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT || 8787}/health`).then((reply) => process.exit(reply.ok ? 0 : 1))"]
+CMD ["node", "--max-old-space-size=1024", "apps/api/dist/server.js"]

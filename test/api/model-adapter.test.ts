@@ -1,5 +1,6 @@
 import { listen } from '@wontak/api/http/listen';
 import { createThreadedModel } from '@wontak/api/integrations/model/threaded-model';
+import { createLog } from '@wontak/api/log';
 import { expect, onTestFinished, test } from 'vitest';
 import { threadsFromSource } from '../../dev/stack';
 import { latch } from '../support/waiting';
@@ -28,9 +29,9 @@ async function call(
   const outcome = { requests: [], tokens: [], text: '', error: undefined };
   const server = await listen(
     {
-      async fetch(request) {
+      async fetch(request, bindings) {
         outcome.requests.push(await request.json());
-        return respond(outcome.requests.at(-1));
+        return respond(outcome.requests.at(-1), bindings);
       },
     },
     { port: 0, host: '127.0.0.1' },
@@ -44,6 +45,7 @@ async function call(
       MODEL_STALL_MS: stallMs,
       MODEL_REASONING_TOKENS: 100,
     },
+    createLog('silent'),
     threadsFromSource,
   );
   onTestFinished(model.close);
@@ -126,13 +128,25 @@ test("a fault in the caller's reading fails that call, and hangs up on the model
   await hungUp.opened;
 });
 
-test('a thread that dies fails its calls, and the next call starts another', async () => {
+test('a thread that dies fails its calls and is logged, and the next call starts another until closing', async () => {
+  const logged = [];
   // With no address to read, the thread throws as it starts.
-  const model = createThreadedModel({}, threadsFromSource);
-  for (let attempt = 0; attempt < 2; attempt++) {
-    await expect(model.stream(prompt, { signal: new AbortController().signal })).rejects.toMatchObject({
-      kind: 'broken',
-      cause: { name: 'TypeError' },
-    });
-  }
+  const model = createThreadedModel(
+    {},
+    createLog('error', { write: (line) => logged.push(line) }),
+    threadsFromSource,
+  );
+  const failure = () => model.stream(prompt, new AbortController()).catch(({ kind }) => kind);
+  expect([await failure(), await failure()]).toEqual(['broken', 'broken']);
+  await model.close();
+  expect(await failure()).toBe('unavailable');
+  expect(logged).toEqual(Array(2).fill(expect.stringContaining('TypeError')));
+});
+
+test("a dropped connection's code reaches the caller", async () => {
+  const { error } = await call((_body, { incoming }) => new Promise(() => incoming.socket.destroy()));
+  expect(error).toMatchObject({
+    kind: 'unavailable',
+    cause: { name: 'SocketError', code: 'UND_ERR_SOCKET' },
+  });
 });

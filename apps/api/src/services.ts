@@ -45,7 +45,7 @@ export async function openServices(settings: Settings, handedIn: HandedIn) {
   const feedCore = { ...core, db: feedDb };
   const runs = await openRuns(core);
   const ocr = createTesseractOcr();
-  const model = createThreadedModel(settings, threadOptions);
+  const model = createThreadedModel(settings, log, threadOptions);
 
   return {
     ...core,

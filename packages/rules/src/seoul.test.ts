@@ -16,3 +16,7 @@ test('days and months renew at midnight in Seoul, across a year end', () => {
 test('day arithmetic knows leap years', () => {
   expect(addDays('2028-03-01', -1)).toBe('2028-02-29');
 });
+
+test('an impossible day is refused, and not stepped from', () => {
+  expect(() => addDays('2026-12-00', 1)).toThrow(RangeError);
+});

@@ -6,9 +6,14 @@ export const DAY_MS = 24 * HOUR_MS;
 const SEOUL_OFFSET_MS = 9 * HOUR_MS;
 
 const twoDigits = (value: number) => (value < 10 ? `0${value}` : value);
+
 // Several times quicker than toISOString, and the trading calendar asks on every request.
-const dayOf = (date: Date) =>
-  `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+function dayOf(date: Date) {
+  // Or a search through the days would never end.
+  if (Number.isNaN(date.getTime())) throw new RangeError('Invalid date');
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
+
 const seoulWallClock = (instant: Date) => new Date(instant.getTime() + SEOUL_OFFSET_MS);
 
 /** YYYY-MM-DD */

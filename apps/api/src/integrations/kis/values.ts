@@ -1,3 +1,4 @@
+import { PlainDate } from '@wontak/contracts/common';
 import { addDays, daysBetween } from '@wontak/rules/seoul';
 import type { DateRange } from './market-source';
 
@@ -25,7 +26,7 @@ export const inUnits = (amount: number | null, unit: number) =>
 /** Reads 20240419 and 2024/04/19. */
 export function dateOf(value: string | undefined) {
   const parts = value?.trim().match(/^([12]\d{3})\/?(\d\d)\/?(\d\d)$/);
-  return parts ? parts.slice(1).join('-') : null;
+  return PlainDate.safeParse(parts?.slice(1).join('-')).data ?? null;
 }
 
 export const toKisDate = (date: string) => date.replaceAll('-', '');

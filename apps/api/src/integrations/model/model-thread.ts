@@ -12,7 +12,12 @@ export interface Order {
 export interface Report {
   id: number;
   text: string;
-  ending?: { tokens: TokenUse[]; failure?: Pick<ModelError, 'kind' | 'cause'> };
+  ending?: { tokens: TokenUse[]; failure?: Failure };
+}
+
+interface Failure extends Pick<ModelError, 'kind' | 'cause'> {
+  /** An error loses these on its way between threads, and the log needs them. */
+  traits?: Pick<NodeJS.ErrnoException, 'name' | 'code'>;
 }
 
 /** Readers get whole sentences, so text can wait this long for company. A call's end never waits. */
@@ -47,7 +52,8 @@ async function call(id: number, prompt: Prompt) {
     });
   } catch (error) {
     const { kind, cause } = error instanceof ModelError ? error : new ModelError('broken', String(error));
-    ending.failure = { kind, cause };
+    const { name, code } = Object(cause);
+    ending.failure = { kind, cause, traits: { name, code } };
   }
   report([{ id, text: unreported.get(id) ?? '', ending }]);
   unreported.delete(id);

@@ -1,31 +1,36 @@
 import { extname } from 'node:path';
 import { Worker, type WorkerOptions } from 'node:worker_threads';
-import { ModelError, type Caller, type Model, type Prompt } from './model';
+import type { Log } from '../../log';
+import { ModelError, type Caller, type Prompt } from './model';
 import type { Order, Report } from './model-thread';
 import type { ModelSettings } from './openai-model';
 
 // Beside this file in both src/ and the built dist/.
 const THREAD = new URL(`model-thread${extname(import.meta.url)}`, import.meta.url);
-/** Far more than it needs. Under a limit of this size, V8 lets much less garbage gather. */
-const HEAP = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 24 };
+/** Half the default, which is plenty for garbage that lives as briefly as a token's. */
+const HEAP = { maxYoungGenerationSizeMb: 24 };
 
 /**
  * Calls the model from a thread of its own. A crowd's replies are tens of thousands of tiny reads a second, and
  * on the main thread every query and new connection would wait behind them.
  */
-export function createThreadedModel(settings: ModelSettings, options?: WorkerOptions) {
+export function createThreadedModel(settings: ModelSettings, log: Log, options?: WorkerOptions) {
   const listeners = new Map<number, (report: Report) => void>();
   let thread: Worker | undefined;
   let lastId = 0;
+  let isClosed = false;
 
   function startThread() {
-    let cause: unknown = 'The model thread stopped';
+    if (isClosed) throw new ModelError('unavailable', 'The server is stopping');
     return new Worker(THREAD, { ...options, workerData: settings, resourceLimits: HEAP })
       .on('message', (reports: Report[]) => reports.forEach((report) => listeners.get(report.id)?.(report)))
-      .on('error', (error) => (cause = error))
+      .on('error', (error) => log.error({ error }, 'model thread failed'))
       .on('exit', () => {
         thread = undefined;
-        const ending: Report['ending'] = { tokens: [], failure: { kind: 'broken', cause } };
+        const ending: Report['ending'] = {
+          tokens: [],
+          failure: { kind: 'broken', cause: 'Its thread stopped' },
+        };
         listeners.forEach((listener, id) => listener({ id, text: '', ending }));
       });
   }
@@ -52,8 +57,15 @@ export function createThreadedModel(settings: ModelSettings, options?: WorkerOpt
     });
     for (const use of tokens) onTokens(use);
     signal.throwIfAborted();
+    if (failure?.cause instanceof Error) Object.assign(failure.cause, failure.traits);
     if (failure) throw new ModelError(failure.kind, failure.cause);
   }
 
-  return { stream, close: async () => void (await thread?.terminate()) } satisfies Model & { close: unknown };
+  return {
+    stream,
+    async close() {
+      isClosed = true;
+      await thread?.terminate();
+    },
+  };
 }
