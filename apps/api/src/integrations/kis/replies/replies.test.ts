@@ -50,6 +50,7 @@ test("a US dividend survives a missing half, and another country's ticker is ign
   ];
   const amounts = [
     { pdno: 'ZZ', prdt_type_cd: '513', acpl_bass_dt: '20261201', alct_frcr_unpr: '0.26000' },
+    { pdno: 'ZZ', prdt_type_cd: '512', acpl_bass_dt: '20261200', alct_frcr_unpr: '0.26' },
     { pdno: 'ZZ', prdt_type_cd: '507', acpl_bass_dt: '20270301', alct_frcr_unpr: '900' },
   ];
   expect(readUsDividends('ZZ', { output1: actions }, [{ output: amounts }])).toEqual([
