@@ -3,6 +3,7 @@ import {
   getConversation,
   listConversations,
   sendReceipt,
+  type Conversation,
 } from '@wontak/contracts/conversations';
 import { eq } from 'drizzle-orm';
 import type { Core } from '../../core';
@@ -14,22 +15,33 @@ import { forgetOldAbandonments } from './runs/abandonment';
 import { failOrphans } from './runs/fail-runs';
 import type { Runs } from './runs/runs';
 
+const isGoing = ({ status }: Pick<Conversation, 'status'>) => status === 'running';
+
 export const conversationsFeature = (core: Core & { runs: Runs }): Feature => ({
-  // Reads sweep their own records first, so that nobody is shown a dead process's run as still going.
+  // A read that finds a run going sweeps it, so that nobody is shown a dead process's run as still going.
   endpoints: [
     endpoint(listConversations, async ({ userId, query }) => {
-      await failOrphans(core, eq(conversations.userId, userId));
-      return listHistory(core.db, userId, query);
+      const read = () => listHistory(core.db, userId, query);
+      const page = await read();
+      const swept = page.items.some(isGoing) && (await failOrphans(core, eq(conversations.userId, userId)));
+      return swept ? read() : page;
     }),
     endpoint(getConversation, async ({ userId, params }) => {
-      await failOrphans(core, ownConversation(userId, params.id));
-      return readConversation(core.db, userId, params.id);
+      const read = () => readConversation(core.db, userId, params.id);
+      const conversation = await read();
+      const swept = isGoing(conversation) && (await failOrphans(core, ownConversation(userId, params.id)));
+      return swept ? read() : conversation;
     }),
     endpoint(deleteConversation, ({ userId, params }) => removeConversation(core, userId, params.id)),
     endpoint(sendReceipt, ({ userId, params }) => core.runs.takeReceipt(userId, params.id)),
   ],
   jobs: [
-    { name: 'fail-orphaned-conversations', cron: '* * * * *', atStart: true, run: () => failOrphans(core) },
+    {
+      name: 'fail-orphaned-conversations',
+      cron: '* * * * *',
+      atStart: true,
+      run: async () => void (await failOrphans(core)),
+    },
     { name: 'forget-old-abandonments', cron: '23 18 * * *', run: () => forgetOldAbandonments(core) },
   ],
 });

@@ -43,15 +43,16 @@ export async function failRuns(transaction: Queryable, which: SQL | undefined, c
 export const failRunsNow = ({ db, clock }: Core, which: SQL | undefined, code: FailureCode) =>
   db.transaction((transaction) => failRuns(transaction, which, code, clock.now()));
 
-/** Fails what a dead process left running. */
+/** Fails what a dead process left running. False if it saw nothing of the kind. */
 export async function failOrphans(core: Core, among?: SQL) {
   const suspects = await core.db
     .select({ id: conversations.id })
     .from(conversations)
     .where(and(among, isRunning, not(runnerIsAlive)));
-  if (!suspects.length) return;
+  if (!suspects.length) return false;
   // A process that only lost its connection is back by the second look.
   await sleep(4 * RECONNECT_MS);
   const ids = suspects.map(({ id }) => id);
   await failRunsNow(core, and(inArray(conversations.id, ids), not(runnerIsAlive)), 'interrupted');
+  return true;
 }
