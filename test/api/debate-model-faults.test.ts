@@ -174,6 +174,17 @@ describe('a conclusion', () => {
     },
   );
 
+  test('whose conditions alone were wrong keeps its judgment, and is offered only what overturns that', async () => {
+    await debateWith(
+      theConclusion,
+      edited(() => ({ judgment: 'positive', conditionIds: [] })),
+    );
+    const { judgment, conditionIds } =
+      callsFor(theConclusion)[1].body.response_format.json_schema.schema.properties;
+    expect(judgment.enum).toEqual(['positive']);
+    expect(conditionIds.items.enum).toEqual(idsOnMenu().filter((id) => /below/i.test(id)));
+  });
+
   test('is read from a code fence after reasoning', async () => {
     const rewrite = (text) => `<think>{"judgment"?}</think>\n\`\`\`json\n${text}\n\`\`\``;
     expect(ending(await debateWith(theConclusion, { rewrite }))).toBe('done');

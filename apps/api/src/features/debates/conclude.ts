@@ -1,12 +1,13 @@
 import type { CitedText } from '@wontak/contracts/citations';
 import type { Condition } from '@wontak/contracts/conditions';
+import type { Judgment } from '@wontak/contracts/facts';
 import { overturns } from '@wontak/rules/conditions';
 import { z } from 'zod';
 import { memoize } from '../../lib/memoize';
 import type { Verdict } from '../conversations/conclusions';
 import { readJsonReply, watchForStrings } from '../conversations/gate/json-reply';
 import type { Briefing, Turn } from '../conversations/prompts/briefing';
-import { conclusionPrompt, ConclusionReply } from '../conversations/prompts/conclusion';
+import { conclusionPrompt, ConclusionReply, type Repair } from '../conversations/prompts/conclusion';
 import { callModel, isUnfinished, UnusableReply, type Voice } from '../conversations/speech';
 
 const MAX_CONDITIONS = 3;
@@ -19,6 +20,12 @@ const faultWords = {
   language: "is not in the reader's language",
   empty: 'is empty',
 };
+
+class UnfitConditions extends UnusableReply {
+  constructor(readonly judgment: Judgment) {
+    super(`conditionIds must name conditions that would overturn a ${judgment} judgment.`);
+  }
+}
 
 function parseReply(raw: string) {
   try {
@@ -36,9 +43,7 @@ function pickConditions({ judgment, conditionIds }: z.infer<typeof ConclusionRep
     fitting.filter((condition) => condition.id === id),
   );
   if (picked.length) return picked.slice(0, MAX_CONDITIONS);
-  throw new UnusableReply(
-    `conditionIds must name conditions that would overturn a ${judgment} judgment: ${fitting.map(({ id }) => id).join(', ')}.`,
-  );
+  throw new UnfitConditions(judgment);
 }
 
 function readVerdictReply({ gate, tally }: Voice, raw: string, menu: Condition[]): Verdict {
@@ -79,7 +84,7 @@ export async function conclude(voice: Voice, briefing: Briefing, turns: Turn[], 
   // Each sentence is checked as soon as it is written, so that little is left to do when the reply ends.
   const gate = { ...voice.gate, check: memoize(voice.gate.check) };
 
-  async function ask(repair?: { reply: string; problem: string }): Promise<Verdict> {
+  async function ask(repair?: Repair): Promise<Verdict> {
     let reply = '';
     const readAhead = watchForStrings((written) => written.includes(' ') && gate.check(written));
     try {
@@ -88,7 +93,8 @@ export async function conclude(voice: Voice, briefing: Briefing, turns: Turn[], 
       );
       return readVerdictReply({ ...voice, gate }, reply, menu);
     } catch (error) {
-      if (!repair && error instanceof UnusableReply) return ask({ reply, problem: error.message });
+      const judgment = error instanceof UnfitConditions ? error.judgment : undefined;
+      if (!repair && error instanceof UnusableReply) return ask({ reply, problem: error.message, judgment });
       if (!repair && isUnfinished(error)) return ask({ reply, problem: 'It was cut off. Be briefer.' });
       throw error;
     }

@@ -30,10 +30,11 @@ export type ConclusionReply = z.infer<typeof ConclusionReply>;
 const { $schema: _dialect, ...replySchema } = z.toJSONSchema(ConclusionReply);
 
 /** A server that enforces schemas then cannot pick a condition that is not on the menu. */
-const schemaFor = (menu: Condition[]) => ({
+const schemaFor = (menu: Condition[], judgment?: Judgment) => ({
   ...replySchema,
   properties: {
     ...replySchema.properties,
+    ...(judgment && { judgment: { type: 'string', enum: [judgment] } }),
     conditionIds: {
       type: 'array',
       items: { type: 'string', enum: menu.map(({ id }) => id) },
@@ -43,10 +44,17 @@ const schemaFor = (menu: Condition[]) => ({
   },
 });
 
+export interface Repair {
+  reply: string;
+  problem: string;
+  /** Set when only the conditions were wrong. It then stands, and only what would overturn it is offered. */
+  judgment?: Judgment;
+}
+
 interface ConclusionRequest {
   turns: Turn[];
   menu: Condition[];
-  repair?: { reply: string; problem: string };
+  repair?: Repair;
 }
 
 const fields = (briefing: Briefing) => [
@@ -72,7 +80,9 @@ const fields = (briefing: Briefing) => [
 
 export function conclusionPrompt(briefing: Briefing, { turns, menu, repair }: ConclusionRequest): Prompt {
   const { language } = briefing;
-  const conditions = menu.map((condition) => {
+  const standing = repair?.judgment;
+  const offered = menu.filter((condition) => !standing || overturns(condition, standing));
+  const conditions = offered.map((condition) => {
     const overturned = Judgment.options.filter((judgment) => overturns(condition, judgment));
     return `- ${condition.id}: ${conditionInWords(condition, language)} (overturns ${overturned.join(', ')})`;
   });
@@ -91,6 +101,6 @@ export function conclusionPrompt(briefing: Briefing, { turns, menu, repair }: Co
       section('task', task, { kind: 'conclusion' }),
     ),
     maxTokens: 1000,
-    jsonSchema: { name: 'conclusion', schema: schemaFor(menu) },
+    jsonSchema: { name: 'conclusion', schema: schemaFor(offered, standing) },
   };
 }
