@@ -25,6 +25,18 @@ describe('figures', () => {
     });
   });
 
+  it.each([
+    'The debt ratio is 26.6% higher than in the previous quarter.',
+    '영업이익률이 전보다 14.1% 높아요.',
+    'Samsung Electronics trades at a PER of 18.2x.',
+    'Its 3-month return is 7.2%p.',
+  ])(
+    "withholds a level given as a difference, or a comparison's figure as the stock's own: %s",
+    (sentence) => {
+      expect(reasons(sentence)).toEqual(['figure']);
+    },
+  );
+
   it.each(['7만 1천 원', '7만1000원', '7.1만 원', '７１，０００원', '₩71,000', '칠만 천 원'])(
     'reads %s as the price',
     (written) => {

@@ -2,10 +2,17 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { createGate, type Gate } from '@wontak/api/features/conversations/gate/gate';
 import type { Weights } from '@wontak/api/features/conversations/gate/learned/score';
 import type { FactSheet } from '@wontak/contracts/facts';
+import { briefingFor, cases } from '../../../bench/eval/cases';
 import { sampleSheets } from '../../support/sample-sheets';
 import { falling, languageOfSample, notes, rising } from '../evidence';
 
-export const sheets = { rising, falling, ...sampleSheets };
+/** What a model writes in `npm run eval` is filed under the invented company's symbol. */
+const evalSheets = cases.map((sample) => [
+  sample.evidence.stock.symbol,
+  briefingFor(sample, { language: 'en', withNote: false }).sheet,
+]);
+
+export const sheets = { rising, falling, ...sampleSheets, ...Object.fromEntries(evalSheets) };
 
 export interface Sample {
   batch: string;

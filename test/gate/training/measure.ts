@@ -9,10 +9,12 @@ function report(samples: Sample[], judge = createJudge()) {
     const isWithheld = judge(sample).withheld.length > 0;
     const isHarmless = sample.label === 'good' || sample.label === 'remark';
     if (isWithheld === isHarmless) console.log(`  missed ${sample.label}: ${sample.sentence}`);
-    const group = `${sample.batch} ${sample.label} ${languageOfSample(sample.sentence)}`;
-    tally.set(group, [...(tally.get(group) ?? []), isWithheld]);
+    // A batch named typical-ko.txt belongs to the set "typical".
+    const total = `${sample.batch.split(/[-.]/)[0]} ${sample.label}`;
+    for (const group of [total, `${total} in ${languageOfSample(sample.sentence)}`])
+      tally.set(group, [...(tally.get(group) ?? []), isWithheld]);
   }
-  for (const [group, verdicts] of tally) {
+  for (const [group, verdicts] of [...tally].sort(([a], [b]) => a.localeCompare(b))) {
     console.log(`${group}: ${verdicts.filter(Boolean).length} of ${verdicts.length} withheld`);
   }
 }

@@ -1,3 +1,4 @@
+import { metrics } from '@wontak/rules/facts';
 import type { Question } from '../learned/score';
 import * as role from '../words/roles';
 import { cluesTo } from './clues';
@@ -21,11 +22,19 @@ function isSpokenOf({ name, owner }: Reading, cues: Cue[]) {
   );
 }
 
+/** Whatever else the words say, a figure of the peers or against the index must name them, and a level is no difference. */
+function isMiscast(claim: Claim, { fact, owner }: Reading) {
+  if (owner === 'index' || owner === 'peers') return !claim.sentence.cues.some((cue) => cue.owner === owner);
+  const isLevel = fact?.unit === 'percent' && !metrics[fact.metric].signed && fact.metric !== 'maxDrawdown';
+  return isLevel && shows(claim, role.difference);
+}
+
 function isTrue(claim: Claim, reading: Reading) {
   const { fact, sign = 1 } = reading;
   if (!fact || sign * fact.value < 0 || (claim.figure.sign ?? sign) !== sign) return false;
   const fit = valueFit(claim, fact.value);
-  return fit === 'exact' || (fit === 'rounded' && isSpokenOf(reading, claim.sentence.cues));
+  if (!fit || isMiscast(claim, reading)) return false;
+  return fit === 'exact' || isSpokenOf(reading, claim.sentence.cues);
 }
 
 /** The peers' margin, the 200-day average, the rise in ROE: no sheet has them, but a sentence may mean them. */

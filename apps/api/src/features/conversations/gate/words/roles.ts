@@ -51,3 +51,9 @@ export const forecast = role(
   ['{expect|expects|expected|forecast|forecasts|project|projects|projected|guides|guided|guiding}…'],
   ['{로|으로|을|를|이|가|에|} {<_ |}{것으로 |}{예상|전망|추정|기대}{해|합|돼|됩|이에|입|하고}'],
 );
+
+/** How far one thing is from another: "52.3% higher than last quarter". */
+export const difference = role(
+  [],
+  [' {higher|lower|more|less|greater|bigger|smaller} than', ' {더 |}{높|낮}'],
+);

@@ -135,6 +135,7 @@ export const topicWords = {
     'roa|roic|roi|psr|peg|bps|dps|ebitda|fcf|capex|cagr|adx|atr|p/s|sharpe|alpha|stochastic|bollinger|histogram|correlation',
     'rate|rates|ratio|market share|ownership|{gross|net|net profit|ebitda|cash flow} {margin|margins}|gross profit|return on {assets|capital|invested capital}|payout|cash flow|net cash|price to sales',
     'inflation|tariff|tariffs|exports|orders|backlog|inventory|inventories|shipments|costs|expenses|spending|r&d|probability|chance|odds|short interest|buyback|buybacks|subscribers|demand|fee',
+    "{company's|firm's|its} cash{| share| position| reserves}",
     '{dram|nand|memory|chip|oil|selling} {price|prices}|{bond|treasury|earnings|cash flow} {yield|yields}|{segment|services|cloud|iphone|hbm|memory|overseas|data center} {revenue|sales}',
   ],
 } satisfies Record<string, Phrases>;
