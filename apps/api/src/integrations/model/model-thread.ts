@@ -2,11 +2,8 @@ import { parentPort, workerData } from 'node:worker_threads';
 import { ModelError, type Prompt, type TokenUse } from './model';
 import { createOpenAiModel } from './openai-model';
 
-/** Starts a call, or without a prompt stops it. */
-export interface Order {
-  id: number;
-  prompt?: Prompt;
-}
+export type Order =
+  { type: 'call'; id: number; prompt: Prompt } | { type: 'stop'; id: number } | { type: 'report' };
 
 /** What has become of a call since its last report. */
 export interface Report {
@@ -20,21 +17,16 @@ interface Failure extends Pick<ModelError, 'kind' | 'cause'> {
   traits?: Pick<NodeJS.ErrnoException, 'name' | 'code'>;
 }
 
-/** Readers get whole sentences, so text can wait this long for company. A call's end never waits. */
-const REPORT_EVERY_MS = 50;
-
 const port = parentPort!;
 const model = createOpenAiModel(workerData);
 const underWay = new Map<number, AbortController>();
 const unreported = new Map<number, string>();
-let reportTimer: NodeJS.Timeout | undefined;
 
 const report = (reports: Report[]) => port.postMessage(reports);
 
 function reportTexts() {
   report(Array.from(unreported, ([id, text]) => ({ id, text })));
   unreported.clear();
-  reportTimer = undefined;
 }
 
 async function call(id: number, prompt: Prompt) {
@@ -44,10 +36,7 @@ async function call(id: number, prompt: Prompt) {
   try {
     await model.stream(prompt, {
       signal: stop.signal,
-      onText(text) {
-        unreported.set(id, (unreported.get(id) ?? '') + text);
-        reportTimer ??= setTimeout(reportTexts, REPORT_EVERY_MS);
-      },
+      onText: (text) => unreported.set(id, (unreported.get(id) ?? '') + text),
       onTokens: (use) => ending.tokens.push(use),
     });
   } catch (error) {
@@ -60,4 +49,8 @@ async function call(id: number, prompt: Prompt) {
   underWay.delete(id);
 }
 
-port.on('message', ({ id, prompt }: Order) => void (prompt ? call(id, prompt) : underWay.get(id)?.abort()));
+port.on('message', (order: Order) => {
+  if (order.type === 'call') void call(order.id, order.prompt);
+  else if (order.type === 'stop') underWay.get(order.id)?.abort();
+  else reportTexts();
+});

@@ -1,5 +1,6 @@
 import { extname } from 'node:path';
 import { Worker, type WorkerOptions } from 'node:worker_threads';
+import { breather } from '../../lib/breather';
 import type { Log } from '../../log';
 import { ModelError, type Caller, type Prompt } from './model';
 import type { Order, Report } from './model-thread';
@@ -9,6 +10,8 @@ import type { ModelSettings } from './openai-model';
 const THREAD = new URL(`model-thread${extname(import.meta.url)}`, import.meta.url);
 /** Half the default, which is plenty for garbage that lives as briefly as a token's. */
 const HEAP = { maxYoungGenerationSizeMb: 24 };
+/** How often text is collected. At full load it gives way to requests, and to the ends of calls, which never wait. */
+const COLLECTING = { leastMs: 50, mostMs: 1000 };
 
 /**
  * Calls the model from a thread of its own. A crowd's replies are tens of thousands of tiny reads a second, and
@@ -19,6 +22,17 @@ export function createThreadedModel(settings: ModelSettings, log: Log, options?:
   let thread: Worker | undefined;
   let lastId = 0;
   let isClosed = false;
+  let collecting: Promise<void> | undefined;
+
+  const order = (what: Order) => thread?.postMessage(what);
+
+  async function collectTexts() {
+    do {
+      await breather(COLLECTING);
+      order({ type: 'report' });
+    } while (listeners.size);
+    collecting = undefined;
+  }
 
   function startThread() {
     if (isClosed) throw new ModelError('unavailable', 'The server is stopping');
@@ -38,7 +52,7 @@ export function createThreadedModel(settings: ModelSettings, log: Log, options?:
   async function stream(prompt: Prompt, { signal, onText, onTokens }: Caller) {
     signal.throwIfAborted();
     const id = ++lastId;
-    const stop = () => thread?.postMessage({ id } satisfies Order);
+    const stop = () => order({ type: 'stop', id });
     signal.addEventListener('abort', stop);
     const { tokens, failure } = await new Promise<NonNullable<Report['ending']>>((resolve, reject) => {
       listeners.set(id, ({ text, ending }) => {
@@ -50,7 +64,9 @@ export function createThreadedModel(settings: ModelSettings, log: Log, options?:
           reject(error);
         }
       });
-      (thread ??= startThread()).postMessage({ id, prompt } satisfies Order);
+      thread ??= startThread();
+      order({ type: 'call', id, prompt });
+      collecting ??= collectTexts();
     }).finally(() => {
       listeners.delete(id);
       signal.removeEventListener('abort', stop);
