@@ -1,8 +1,8 @@
-import { metrics } from '@wontak/rules/facts';
 import type { Question } from '../learned/score';
 import * as role from '../words/roles';
 import { cluesTo } from './clues';
 import { isLandmark, type Cue } from './cues';
+import { isMiscast } from './miscast';
 import { aspects, conventionsAt, count, offSheet, toReading, type Reading } from './readings';
 import { isSupposed, mentions, shows, wordsFrom, type Claim } from './sentence';
 import { unitFits, valueFit } from './value-fit';
@@ -20,13 +20,6 @@ function isSpokenOf({ name, owner }: Reading, cues: Cue[]) {
     mentions(cues, name.topics) ||
     cues.some((cue) => (owner && cue.owner === owner) || (name.over && cue.stretch === name.over))
   );
-}
-
-/** Whatever else the words say, a figure of the peers or against the index must name them, and a level is no difference. */
-function isMiscast(claim: Claim, { fact, owner }: Reading) {
-  if (owner === 'index' || owner === 'peers') return !claim.sentence.cues.some((cue) => cue.owner === owner);
-  const isLevel = fact?.unit === 'percent' && !metrics[fact.metric].signed && fact.metric !== 'maxDrawdown';
-  return isLevel && shows(claim, role.difference);
 }
 
 function isTrue(claim: Claim, reading: Reading) {

@@ -75,7 +75,9 @@ export const readingsOf = oncePer((fact: Fact): Reading[] => {
   return signs.map((sign) => toReading({ kind, name, fact, owner: ownerOfFact(fact), age, sign }));
 });
 
-function isOfPeriod(said: ReportPeriod, { fact, age }: Reading) {
+function isOfPeriod(said: ReportPeriod, { fact, age, name }: Reading) {
+  // A year's deepest fall is not last quarter's.
+  if (name.over === 'year' && (said === 'lastQuarter' || said === 'newest')) return false;
   if (!fact || !age || fact.period.kind === 'instant') return undefined;
   const { kind, end } = fact.period;
   const isGrowth = Boolean(metrics[fact.metric].signed);

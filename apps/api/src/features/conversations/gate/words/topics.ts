@@ -145,12 +145,12 @@ export type Topic = keyof typeof topicWords;
 /** Whose figure it is, when not simply the debated stock's. */
 export const ownerWords = {
   peers: [
-    '{같은 |동일 |}{업종|업계|섹터}{| 평균| 중간값| 중앙값}|{동종|비교|유사|경쟁|비슷한|다른|이웃|동료} {기업|업체|업계|업종|회사|대상}{|들}|동종|경쟁사{|들}|피어|또래|중간값|중앙값',
+    '{같은 |동일 |}{업종|업계|섹터}{| 평균| 중간값| 중앙값}|{동종|비교|유사|경쟁|비슷한|다른|이웃|동료} {기업|업체|업계|업종|회사|대상}{|들}|동종|경쟁{사|자}{|들}|비교할 만한|피어|또래|중간값|중앙값',
     '{peer|peers|sector|industry|competitors|rivals|comparables|group}{| median| average| group}|median|{comparable|similar} {companies|firms}',
   ],
   index: [
     '<지수|코스피|코스닥|나스닥|<시장|벤치마크|초과 수익{|률}|상대 {수익률|성과}|{시장|지수}{보다|의}',
-    'index|kospi|kosdaq|nasdaq|s&p{| 500|500}|the market|broader market|benchmark|{excess|relative} return',
+    'index|kospi|kosdaq|nasdaq|s&p{| 500|500}|the market|{broader|wider|overall} market|benchmark|{excess|relative} return',
   ],
   foreigners: [
     '외국인|외인|해외 {투자자|자금}',
