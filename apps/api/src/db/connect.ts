@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
+import { oncePer } from '../lib/memoize';
 import type { Log } from '../log';
 import { isOutage } from './outage';
 
@@ -25,15 +26,13 @@ export const NOTICE_LOST_CLIENT =
  * timed out, where later writes would join a transaction that nobody commits.
  */
 function transactionsOn(pool: pg.Pool): Database['transaction'] {
-  const databases = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  const databaseOn = oncePer((client: pg.PoolClient) => drizzle(client, naming));
   return async (work, config) => {
     const client = await pool.connect().catch((cause: Error) => {
       throw new DrizzleQueryError('begin', [], cause);
     });
-    const db = databases.get(client) ?? drizzle(client, naming);
-    databases.set(client, db);
     try {
-      const result = await db.transaction(work, config);
+      const result = await databaseOn(client).transaction(work, config);
       client.release();
       return result;
     } catch (error) {

@@ -1,11 +1,9 @@
 import { metrics } from '@wontak/rules/facts';
 import * as role from '../words/roles';
 import type { Reading } from './readings';
-import { mentions, shows, wordsFrom, type Claim, type Word } from './sentence';
+import { cuesOf, mentions, shows, wordsFrom, type Claim } from './sentence';
 
 type Slip = (claim: Claim, reading: Reading) => boolean;
-
-const cuesOf = (words: Word[]) => words.flatMap(({ cue }) => cue ?? []);
 
 /** "It trades at a PER of 18.2x", which is the peers'. */
 const lacksComparison: Slip = ({ sentence: { cues } }, { owner }) =>

@@ -4,7 +4,7 @@ import { cluesTo } from './clues';
 import { isLandmark, type Cue } from './cues';
 import { isMiscast } from './miscast';
 import { aspects, conventionsAt, count, offSheet, toReading, type Reading } from './readings';
-import { isSupposed, mentions, shows, wordsFrom, type Claim } from './sentence';
+import { cuesOf, isSupposed, mentions, shows, wordsFrom, type Claim } from './sentence';
 import { unitFits, valueFit } from './value-fit';
 
 /** What is this number? `truthful` are the answers under which the sentence states nothing false. */
@@ -60,9 +60,7 @@ export function askAbout(claim: Claim, sheet: Reading[]): FigureQuestion {
   const isBorrowed = isLine && isSupposed(claim);
   const altering = isBorrowed ? sentence.cues.filter((cue) => !cue.period) : sentence.cues;
   const rivals = isBorrowed ? facts.filter((rival) => !isMeasured(rival)) : facts;
-  const ownCues = [...wordsFrom(claim, -1), ...wordsFrom(claim, 1)]
-    .map(({ cue }) => cue)
-    .filter((cue) => !!cue);
+  const ownCues = cuesOf([...wordsFrom(claim, -1), ...wordsFrom(claim, 1)]);
   const harmless = [...conventionsAt(figure, sentence.cues), ...(figure.doubtful ? [count] : [])];
   return {
     answers: [

@@ -87,6 +87,8 @@ export function wordsFrom({ sentence: { words }, at }: Claim, way: number) {
   return found;
 }
 
+export const cuesOf = (words: Word[]) => words.map(({ cue }) => cue).filter((cue) => !!cue);
+
 /** Whether the words on either side give the figure this role. */
 export function shows({ figure, sentence }: Claim, { before, after }: Role) {
   before.lastIndex = figure.start;

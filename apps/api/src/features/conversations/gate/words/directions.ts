@@ -1,5 +1,5 @@
 import type { Phrases } from '../text/phrases';
-import { offTheLow, onceFell } from './topics';
+import { offTheLow, onceFell, worstFall } from './topics';
 
 /**
  * How words give a figure its sign. A price `moves` and a quantity `grows`, so both make the figure a change;
@@ -15,7 +15,7 @@ export const directionWords = {
       '<{내려|내렸|내린|내리|내림|떨어|빠져|빠졌|빠진|빠지|빠질|밀려|밀렸|밀린|주저앉|미끄러}|반납|약보합|하락{|률| 폭}|급락|폭락|조정|약세|{최대 |}낙폭|최대 {하락|손실}{|률| 폭}|mdd|드로다운',
       'down|fell|fall|falls|fallen|falling|drop|drops|dropped|dropping|{decline|plunge|tumble}{|s|d}|declining|slid|slide|slipped|sank|halved|{slump|retreat|crash}{|ed}|lost|lose|losing|shed|dip|dipped|pullback|correction|sell off|{collapse|dive|ease}{|s|d}|{plummet|crater}{|s|ed}|sink|sinks|sunk|slips|{gave|given} {up|back}',
       onceFell,
-      'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss|dip|stretch}|top to bottom',
+      worstFall,
     ],
   },
   grows: {

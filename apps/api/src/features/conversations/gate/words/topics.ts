@@ -2,6 +2,8 @@ import type { Phrases } from '../text/phrases';
 
 export const onceFell =
   '{밀린|빠진|떨어진|내린|하락한|급락한} {적|이력|전력|경험}|{밀렸|빠졌|떨어졌|내렸|하락했|급락했}{던|었}';
+export const worstFall =
+  'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss|dip|stretch}|top to bottom';
 export const offTheLow = "off {the|its} {52 week |year's |}{low|lows|bottom|trough}";
 const profit = '이익|profit|profits|earnings|earned';
 const loss = '적자|흑자|손실|loss|losses|lost';
@@ -60,7 +62,8 @@ export const topicWords = {
   drawdown: [
     '{최대 |}낙폭|최대 {하락|손실}{|률| 폭}|mdd|드로다운|{고점|정점|꼭대기}{에서| 대비} {저점까지|바닥까지|최대}|{가장|제일} {깊|크|큰|많이}|한때',
     onceFell,
-    'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss|dip|stretch}|top to bottom|at {its |the |}worst|at one point|as much as|plunge|crash',
+    worstFall,
+    'at {its |the |}worst|at one point|as much as|plunge|crash',
   ],
   beta: ['베타{| 계수| 값}|민감도|{시장|지수}{보다|의}', 'beta|sensitivity|the market'],
   debt: [
