@@ -20,7 +20,9 @@ const briefingOf = (name, rest = {}) => ({
 });
 
 function promptsOf(briefing, text = '흐름은 위쪽이에요.') {
-  const turns = [1, 2, 3].flatMap((round) => Analyst.options.map((speaker) => ({ speaker, round, text })));
+  const turns = [1, 2, 3].flatMap((round) =>
+    Analyst.options.map((speaker) => ({ speaker, round, text, citations: [] })),
+  );
   return [
     turnPrompt(briefing, { speaker: 'risk', round: 1, answers: null, earlier: [] }),
     turnPrompt(briefing, { speaker: 'risk', round: 2, answers: 'fundamental', earlier: turns.slice(0, 3) }),
@@ -60,6 +62,22 @@ test('concentration is raised when the weight is large, and no position is inven
 
 test('a rebuttal is told whom it answers', () => {
   expect(promptsOf(briefingOf('strong'))[1].task).toContain('Answer 새움');
+});
+
+test('an analyst is handed their own facts, without those that a turn has cited', () => {
+  const earlier = [
+    { speaker: 'technical', round: 1, text: '', citations: [{ kind: 'fact', factId: 'beta' }] },
+  ];
+  const taskAfter = (earlier) =>
+    turnPrompt(briefingOf('repeat', { language: 'en' }), {
+      speaker: 'risk',
+      round: 2,
+      answers: 'technical',
+      earlier,
+    }).messages[1].content;
+  expect(taskAfter([])).toContain('- Beta (KOSPI): 1.73');
+  expect(taskAfter(earlier)).toContain('- Weight in your assets: 12.0%');
+  expect(taskAfter(earlier)).not.toMatch(/- (Beta|RSI|PER)/);
 });
 
 test('a sheet with no stock is about the whole portfolio, notes included', () => {

@@ -1,3 +1,4 @@
+import type { CitedText } from '@wontak/contracts/citations';
 import type { Language } from '@wontak/contracts/common';
 import type { Analyst, Message } from '@wontak/contracts/conversations';
 import type { FactSheet, StockSheet } from '@wontak/contracts/facts';
@@ -11,10 +12,9 @@ export interface Briefing<Sheet extends FactSheet = StockSheet> {
   language: Language;
 }
 
-export interface Turn {
+export interface Turn extends CitedText {
   speaker: Analyst;
   round: number;
-  text: string;
   answers: Analyst | null;
 }
 

@@ -61,7 +61,7 @@ const headlineLine = ({ title, outlet, publishedAt }: Headline, language: Langua
 /** Debates on one stock share its facts and headlines. */
 const writtenOnce = <Item extends object>(write: (item: Item, language: Language) => string) =>
   memoize((language: Language) => oncePer((item: Item) => write(item, language)));
-const factLineIn = writtenOnce(factLine);
+export const factLineIn = writtenOnce(factLine);
 const headlineLineIn = writtenOnce(headlineLine);
 
 function facts(sheet: FactSheet, language: Language) {

@@ -1,3 +1,4 @@
+import { ROUNDS } from '@wontak/contracts/debates';
 import { cast } from '@wontak/rules/cast';
 import { stockName } from '@wontak/rules/stock-name';
 import type { Prompt } from '../../../integrations/model/model';
@@ -8,14 +9,15 @@ import { isConcentrated } from './reader-part';
 import { secondTry, speechTokens } from './rules';
 import { promptMessages } from './shared';
 import { transcriptPart } from './transcript';
+import { unusedFactLines } from './unused-facts';
 
-interface TurnRequest extends Omit<Turn, 'text'> {
+interface TurnRequest extends Omit<Turn, 'text' | 'citations'> {
   earlier: Turn[];
   retry?: boolean;
 }
 
 const stateView = (briefing: Briefing, { speaker }: TurnRequest) => [
-  'Round 1 of 3. State your view of the next three months, and support it with your two strongest facts.',
+  'Round 1 of 3. Give your view of the next three months in a few words, then two of your facts that support it.',
   'If your evidence is in <missing>, say so first, and argue from what there is.',
   speaker === 'risk' &&
     isConcentrated(briefing) &&
@@ -25,7 +27,7 @@ const stateView = (briefing: Briefing, { speaker }: TurnRequest) => [
 
 const rebut = (colleague: string) => [
   `Round 2 of 3. Answer ${colleague}. Begin with that name, and take up one claim that they really made.`,
-  'Say what the claim overlooks, with a fact from your own evidence that nobody has used yet.',
+  'Say what the claim overlooks, with one of your facts.',
   'If you reach the same view, test their reasoning instead. Do not invent a quarrel.',
 ];
 
@@ -42,32 +44,40 @@ function handOver({ sheet, language }: Briefing, { speaker, round, answers }: Tu
   if (!answers)
     return {
       ko: `${name} 님, ${stock}의 앞으로 석 달을 어떻게 보세요?`,
-      en: `${name}, what do your figures say about the next three months for ${stock}?`,
+      en: `${name}, what do your figures say about ${stock}?`,
     }[language];
   const colleague = cast[answers][language].name;
   const cues =
     round === 2
       ? {
-          ko: `${name} 님, ${colleague} 님이 놓친 게 있나요?`,
-          en: `${name}, what has ${colleague} missed about ${stock}?`,
+          ko: `${name} 님, ${colleague} 님이 놓친 게 있나요? "${colleague} 님,"으로 시작하세요.`,
+          en: `${name}, what has ${colleague} missed about ${stock}? Begin with "${colleague}, you".`,
         }
       : {
-          ko: `${name} 님, ${colleague} 님의 반론을 듣고 난 결론은요?`,
-          en: `${name}, having heard ${colleague}, where do you come down on ${stock}?`,
+          ko: `${name} 님, ${colleague} 님의 반론을 듣고 난 결론은 긍정, 중립, 부정 중 어느 쪽인가요? "${colleague} 님,"으로 시작하세요.`,
+          en: `${name}, what is fair in that challenge, and are you positive, neutral or negative on ${stock}? Begin with "${colleague},".`,
         };
   return cues[language];
 }
+
+const brevity = {
+  ko: '짧은 세 문장으로, 직접 말하듯 들려주세요.',
+  en: 'Tell us in three short sentences, under 50 words in all.',
+};
 
 export function turnPrompt(briefing: Briefing, request: TurnRequest): Prompt {
   const { language } = briefing;
   const { speaker, round, answers, earlier, retry } = request;
   const answer = round === 2 ? rebut : close;
+  const facts = round < ROUNDS ? unusedFactLines(briefing, speaker, earlier) : [];
   const task = [
     ...personaLines(speaker, language),
+    facts.length > 0 && 'Your facts that nobody has used yet:',
+    ...facts,
     ...(answers ? answer(cast[answers][language].name) : stateView(briefing, request)),
     round > 1 && 'Repeat no sentence, figure or argument from <debate>. The reader has just read it.',
-    'Write two to four short sentences with at most three figures, in one paragraph. Write only what you say ' +
-      'aloud, without your own name in front.',
+    'Give at most three figures. Forecast none, and compare with peers only where their figure is given.',
+    'Write only what you say aloud, in one paragraph, without your own name in front.',
     retry && secondTry,
   ];
   return {
@@ -75,7 +85,7 @@ export function turnPrompt(briefing: Briefing, request: TurnRequest): Prompt {
       briefing,
       transcriptPart(earlier, language),
       section('task', task, { kind: 'turn', speaker, round, answers }),
-      handOver(briefing, request),
+      `${handOver(briefing, request)} ${brevity[language]}`,
     ),
     maxTokens: speechTokens[language],
   };
