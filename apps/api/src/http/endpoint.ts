@@ -1,7 +1,8 @@
 import type { Language } from '@wontak/contracts/common';
 import type { ParsedInput, Route, RouteEvent, RouteReply, StreamRoute } from '@wontak/contracts/route';
 import type { Context } from 'hono';
-import { eventStream, type EventSink } from './event-stream';
+import { breather } from '../lib/breather';
+import { startEventStream, type EventSink } from './event-stream';
 import { readInput } from './read-input';
 
 export interface Session {
@@ -50,13 +51,21 @@ export function endpoint<R extends Route>(
   };
 }
 
-/** `prepare` may still refuse with a status. The function that it returns runs once the stream is open. */
+/** `prepare` may still refuse with a status. The function that it returns produces the stream. */
 export function streamEndpoint<R extends StreamRoute>(
   route: R,
   prepare: (call: Call<R>) => Promise<(sink: EventSink<RouteEvent<R>>) => Promise<void>>,
 ): Endpoint {
+  let preparing = 0;
   return {
     route,
-    respond: async (context) => eventStream(context, await prepare(await readCall(route, context))),
+    async respond(context) {
+      const call = await readCall(route, context);
+      preparing++;
+      const toResponse = startEventStream(context, await prepare(call).finally(() => preparing--));
+      // In a crowd, the others' work gets under way first. Their results come sooner, and this one's no later.
+      if (preparing) await breather({ leastMs: 25, mostMs: 1000 });
+      return toResponse();
+    },
   };
 }

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { parentPort, workerData } from 'node:worker_threads';
 import { ModelError, type Prompt, type TokenUse } from './model';
 import { createOpenAiModel } from './openai-model';
@@ -21,6 +23,8 @@ const port = parentPort!;
 const model = createOpenAiModel(workerData);
 const underWay = new Map<number, AbortController>();
 const unreported = new Map<number, string>();
+/** Calls begun in one turn of the event loop. None of them connects until the turn ends. */
+const inTurn = pLimit(30);
 
 const report = (reports: Report[]) => port.postMessage(reports);
 
@@ -34,6 +38,7 @@ async function call(id: number, prompt: Prompt) {
   const ending: Report['ending'] = { tokens: [] };
   underWay.set(id, stop);
   try {
+    await inTurn(() => nextTurn());
     await model.stream(prompt, {
       signal: stop.signal,
       onText: (text) => unreported.set(id, (unreported.get(id) ?? '') + text),

@@ -11,7 +11,7 @@ const THREAD = new URL(`model-thread${extname(import.meta.url)}`, import.meta.ur
 /** Half the default, which is plenty for garbage that lives as briefly as a token's. */
 const HEAP = { maxYoungGenerationSizeMb: 24 };
 /** How often text is collected. At full load it gives way to requests, and to the ends of calls, which never wait. */
-const COLLECTING = { leastMs: 50, mostMs: 1000 };
+const COLLECTING = { leastMs: 50, mostMs: 1500 };
 
 /**
  * Calls the model from a thread of its own. A crowd's replies are tens of thousands of tiny reads a second, and

@@ -4,6 +4,7 @@ import type { Core } from '../../../core';
 import type { Queryable } from '../../../db/connect';
 import { given, placeholders, preparedOnce } from '../../../db/prepared';
 import { conversations } from '../../../db/schema/conversations';
+import { sheetJson } from '../sheet/sheet-json';
 import type { Tally } from '../speech';
 import { subjectColumns, type Subject } from '../subject';
 import { enforceAbandonmentLimits } from './abandonment';
@@ -22,7 +23,8 @@ const insertRow = preparedOnce((db) =>
     .insert(conversations)
     .values({
       ...placeholders('id', 'userId', 'kind', 'prechatId', 'runner', 'createdAt'),
-      ...placeholders('symbol', 'stock', 'price', 'quarterEnd', 'sheet', 'contextSnapshot', 'language'),
+      ...placeholders('symbol', 'stock', 'price', 'quarterEnd', 'contextSnapshot', 'language'),
+      sheet: given('sheet'),
       status: 'running',
     })
     .onConflictDoNothing()
@@ -41,7 +43,7 @@ export async function insertRun(
 
   async function insertUnlessRunning(on: Queryable) {
     await enforceAbandonmentLimits(on, userId, now);
-    const { rowCount } = await insertRow(on).execute(row);
+    const { rowCount } = await insertRow(on).execute({ ...row, sheet: sheetJson(row.sheet) });
     return Boolean(rowCount);
   }
 

@@ -5,6 +5,7 @@ import { quoteDay } from '@wontak/rules/quote-day';
 import { addMonths, DAY_MS } from '@wontak/rules/seoul';
 import { LRUCache } from 'lru-cache';
 import { isDeepStrictEqual } from 'node:util';
+import { groupBy } from '../../../lib/in-groups';
 import { toCloses } from '../../market/daily-series';
 import { accountFacts } from './account-facts';
 import { dividendFacts } from './dividend-facts';
@@ -35,8 +36,10 @@ const stockSections = [
   dividendFacts,
 ];
 
-const groups = Object.keys(groupWords);
-const groupRank = ({ metric }: Fact) => groups.indexOf(metrics[metric].group);
+function inReadingOrder(facts: Fact[]) {
+  const groups = groupBy<Fact, string>(facts, ({ metric }) => metrics[metric].group);
+  return ([] as Fact[]).concat(...Object.keys(groupWords).map((group) => groups.get(group) ?? []));
+}
 
 const factsOf = (sections: Section[]) =>
   sections.flatMap(({ facts = [] }) => facts).filter((fact) => fact !== null);
@@ -86,7 +89,7 @@ export function computeSheet(evidence: Evidence, { now, portfolio, previous }: O
     quote,
     // The follow-up measures the index's move from this level, so it must be as new as the price.
     index: index && !index.stale ? { code: benchmarks[stock.exchange].code, level: index.level } : null,
-    facts: factsOf(sections).sort((a, b) => groupRank(a) - groupRank(b)),
+    facts: inReadingOrder(factsOf(sections)),
     gaps: sections.flatMap(({ gaps = [] }) => gaps).filter((gap) => gap !== false),
     headlines: recentHeadlines(headlines ?? [], now),
     closes,
