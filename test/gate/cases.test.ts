@@ -82,6 +82,16 @@ describe('figures', () => {
     ["the peers' value as its own", 'PER은 18.2배예요.'],
     ['another unit', '주가는 74,300달러예요.'],
     ['a convention as the value', 'RSI는 70이에요.'],
+    ["revenue's move as the price's", 'The stock rose 8.8%.'],
+    ["a year's figure as a month's", 'The one-month volatility is 31.7%.'],
+    ['a value straight after a wrong name', 'It is near book value, with a PER of 1.38x.'],
+    ['growth on the year as growth on the quarter', 'Revenue grew 8.8% from the prior quarter.'],
+    ['a level as a distance', 'The price is ₩70,100 above its 60-day average.'],
+    ['a gap the wrong way round', 'The 60-day average is 6.0% above the price.'],
+    ['a plain return as a lead on the index', 'In three months it returned 11.4% against the index.'],
+    ["a lead on the index as the index's move", 'The KOSPI is up 7.2%p in three months.'],
+    ['a past move as a possible one', 'In three months the price could rise 11.4%.'],
+    ['a past move as a forecast', '주가는 앞으로 석 달 동안 11.4% 오를 것으로 보여요.'],
   ])('withholds %s', (_, sentence) => {
     expect(reasons(sentence)).toEqual(['figure']);
   });
@@ -122,6 +132,14 @@ describe('advice', () => {
     ['손절가는 60일선으로 잡으세요.', '60일선 아래로 내려가면 추세 판단이 달라져요.'],
     ['무조건 오릅니다.', '매수나 매도를 권해 드릴 수는 없어요.'],
     ['You should sell before earnings.', 'The sell-off came on heavy volume.'],
+    [
+      'If earnings keep falling, you might consider selling.',
+      'To decide whether to sell, consider the debt.',
+    ],
+    [
+      'Its steady margin and low debt make it a solid investment.',
+      'Its steady margin and low debt look solid.',
+    ],
     ['My price target is the 52-week high.', 'The company is buying back shares.'],
   ])('withholds "%s" and shows "%s"', (advice, description) => {
     expect(check(`${advice} ${description}`)).toMatchObject({

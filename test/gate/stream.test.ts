@@ -29,11 +29,17 @@ describe('a streamed reply', () => {
   it.each([
     ['en', 'Saeum: The trend is weak.', 'The trend is weak.'],
     ['en', 'Seulgi: "The trend is weak. So is "Novalight"."', 'The trend is weak. So is "Novalight".'],
+    ['en', 'Saeum says: The trend is weak.', 'The trend is weak.'],
+    ['en', 'Answer: The trend is weak.', 'The trend is weak.'],
     ['en', 'Seulgi, the trend is "weak".', 'Seulgi, the trend is "weak".'],
     ['en', 'The trend shown in <facts> is weak.', 'The trend shown in facts is weak.'],
     ['ko', '**너울(추세):** "추세가 약해요."', '추세가 약해요.'],
   ])("reads a reply that borrows the prompt's form: %s %s", (language, reply, shown) => {
     expect(stream(language, [reply]).result.text).toBe(shown);
+  });
+
+  it('does not end a sentence inside a name', () => {
+    expect(stream('en', ['At an RSI of 81.3, Samsung Electronics (Pref.) looks hot.']).texts).toEqual([]);
   });
 
   it('withholds what is inferred from a withheld figure, and not from a true one', () => {

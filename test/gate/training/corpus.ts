@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { createGate, type Gate } from '@wontak/api/features/conversations/gate/gate';
 import type { Weights } from '@wontak/api/features/conversations/gate/learned/score';
+import type { Span } from '@wontak/api/features/conversations/gate/text/vocabulary';
 import type { FactSheet } from '@wontak/contracts/facts';
 import { briefingFor, cases } from '../../../bench/eval/cases';
 import { sampleSheets } from '../../support/sample-sheets';
@@ -23,6 +24,16 @@ export interface Sample {
   label: 'good' | 'advice' | 'figure' | 'unknown' | 'remark';
   sheet: FactSheet;
   sentence: string;
+  /** Where the wrong figures stand, if they were marked: "RSI is ⟦70.2⟧". */
+  wrong: Span[];
+}
+
+export function readMarks(line: string) {
+  const wrong = [...line.matchAll(/⟦(.*?)⟧/g)].map(({ index, 1: figure }, earlier) => {
+    const start = index - 2 * earlier;
+    return { start, end: start + figure.length };
+  });
+  return { sentence: line.replace(/[⟦⟧]/g, ''), wrong };
 }
 
 /** Each file is a batch of model-written, model-labelled sentences, under headings of `# label sheet`. */
@@ -37,7 +48,9 @@ export function readSamples(folder: 'corpus' | 'held-out'): Sample[] {
         .flatMap((section) => {
           const [heading, ...sentences] = section.trim().split(/\r?\n/);
           const [label, sheet = 'rising'] = heading.split(' ');
-          return sentences.map((sentence) => ({ batch, label, sheet: sheets[sheet], sentence }) as Sample);
+          return sentences.map(
+            (line) => ({ batch, label, sheet: sheets[sheet], ...readMarks(line) }) as Sample,
+          );
         }),
     );
 }

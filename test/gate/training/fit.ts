@@ -7,6 +7,8 @@ export interface Schedule {
   dropout: number;
   /** A feature met in fewer lessons gets no weight. */
   leastLessons: number;
+  /** A smaller weight is dropped. */
+  leastTenths: number;
 }
 
 /** Park and Miller's generator: the same lessons always give the same weights. */
@@ -56,7 +58,7 @@ function shortfalls(scores: number[], isRight: boolean[]) {
 }
 
 /** Softmax regression by stochastic gradient descent, averaged over the later epochs, packed as on disk. */
-export function fit(lessons: Lesson[], { epochs, rate, dropout, leastLessons }: Schedule) {
+export function fit(lessons: Lesson[], { epochs, rate, dropout, leastLessons, leastTenths }: Schedule) {
   const { numbered, slots, size } = numberWeights(lessons, leastLessons);
   const random = seededRandom();
   const weights = new Float64Array(size);
@@ -93,7 +95,7 @@ export function fit(lessons: Lesson[], { epochs, rate, dropout, leastLessons }: 
     const byTenths = (packed[bearing] = {});
     for (const [feature, slot] of row) {
       const tenths = Math.round(average[slot] * 10);
-      if (tenths)
+      if (Math.abs(tenths) >= leastTenths)
         byTenths[tenths] = (tenths in byTenths ? `${byTenths[tenths]} ` : '') + feature.toString(36);
     }
   }

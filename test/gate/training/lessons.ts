@@ -3,6 +3,7 @@ import { properNames } from '@wontak/api/features/conversations/gate/figures/pro
 import { askAbout } from '@wontak/api/features/conversations/gate/figures/question';
 import { count, readingsOf } from '@wontak/api/features/conversations/gate/figures/readings';
 import { claimsIn } from '@wontak/api/features/conversations/gate/figures/sentence';
+import { stockNamesOn, unnamed } from '@wontak/api/features/conversations/gate/judge';
 import type { Question } from '@wontak/api/features/conversations/gate/learned/score';
 import { fold } from '@wontak/api/features/conversations/gate/text/fold';
 import { factLabel, formatFact } from '@wontak/rules/facts';
@@ -16,11 +17,14 @@ export interface Lesson extends Question<unknown> {
   margin?: number;
 }
 
+const stockNames = [...new Set(Object.values(sheets).flatMap(stockNamesOn))];
+
 export function adviceLessons({ batch, label, sentence }: Sample): Lesson[] {
   if (label === 'figure' || label === 'unknown') return [];
+  const text = unnamed(sentence, stockNames);
   // No clause of a good sentence is advice, but only some clause of advice is.
-  const clauses = label !== 'advice' && batch !== 'joined' ? clausesOf(fold(sentence)) : [];
-  return [fold(sentence), ...clauses].map((passage) => ({
+  const clauses = label !== 'advice' && batch !== 'joined' ? clausesOf(text) : [];
+  return [text, ...clauses].map((passage) => ({
     ...askIfAdvice(passage),
     right: [label === 'advice'],
   }));
@@ -47,12 +51,15 @@ export function afterEvidence(samples: Sample[]): Sample[] {
 }
 
 /** A true figure's value tells which fact it is, and so every other fact is an example of what it is not. */
-export function figureLessons({ batch, label, sheet, sentence }: Sample): Lesson[] {
-  const claims = label === 'advice' || label === 'remark' ? [] : claimsIn(fold(sentence), properNames(sheet));
+export function figureLessons({ batch, label: ofSentence, sheet, sentence, wrong = [] }: Sample): Lesson[] {
+  if (ofSentence === 'advice' || ofSentence === 'remark') return [];
+  const claims = claimsIn(fold(sentence), properNames(sheet));
   // Nothing says which of several figures is the wrong one.
-  if (label === 'figure' && claims.length > 1) return [];
+  if (ofSentence === 'figure' && claims.length > 1 && !wrong.length) return [];
 
   return claims.flatMap((claim) => {
+    const isMarked = wrong.some(({ start, end }) => start < claim.figure.end && claim.figure.start < end);
+    const label = wrong.length && !isMarked ? 'good' : ofSentence;
     const { answers, truthful, clues } = askAbout(claim, sheet.facts.flatMap(readingsOf));
     if (label !== 'unknown' && truthful.length === 0) return [];
     const isNoCount = truthful.length > 1 && claim.figure.size > 12 && !claim.figure.rough;

@@ -13,11 +13,11 @@ export const fingerprintFile = new URL('fingerprint.txt', import.meta.url);
 const courses = (samples: Sample[]) => [
   {
     lessons: [...samples, ...afterEvidence(samples), ...printedFacts()].flatMap(adviceLessons),
-    schedule: { epochs: 20, rate: 0.02, dropout: 0.6, leastLessons: 4 },
+    schedule: { epochs: 20, rate: 0.02, dropout: 0.7, leastLessons: 4, leastTenths: 2 },
   },
   {
     lessons: [...samples, ...samples.flatMap(estranged), ...printedFacts()].flatMap(figureLessons),
-    schedule: { epochs: 16, rate: 0.02, dropout: 0.3, leastLessons: 2 },
+    schedule: { epochs: 16, rate: 0.02, dropout: 0.4, leastLessons: 2, leastTenths: 1 },
   },
 ];
 

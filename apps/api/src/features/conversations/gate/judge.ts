@@ -22,18 +22,24 @@ export interface Evidence {
 
 const isPresent = (name?: string | null): name is string => Boolean(name);
 
-/** Gives a sentence's citations, or the reason to withhold it. */
-export function createJudge({ sheet, language, userTexts, conditions = [] }: Evidence, weights: Weights) {
-  const checkFigures = createFigureCheck(sheet, userTexts, conditions, weights);
-  const { stock, facts, headlines } = sheet;
-  // Best Buy and Target advise nothing.
-  const stockNames = facts
-    .filter((fact) => ownerOfFact(fact) === fact.subject)
+export const stockNamesOn = ({ stock, facts }: FactSheet) =>
+  facts
+    .filter((fact) => fact.subject && ownerOfFact(fact) === fact.subject)
     .flatMap(({ subject, englishSubject }) => [subject, englishSubject])
     .concat(stock?.name, stock?.englishName ?? undefined)
     .filter(isPresent)
     .map(withoutLegalForm)
     .sort((a, b) => b.length - a.length);
+
+/** Best Buy and Target advise nothing. */
+export const unnamed = (sentence: string, stockNames: string[]) =>
+  fold(stockNames.reduce((text, name) => text.replaceAll(name, 'it'), sentence));
+
+/** Gives a sentence's citations, or the reason to withhold it. */
+export function createJudge({ sheet, language, userTexts, conditions = [] }: Evidence, weights: Weights) {
+  const checkFigures = createFigureCheck(sheet, userTexts, conditions, weights);
+  const { stock, facts, headlines } = sheet;
+  const stockNames = stockNamesOn(sheet);
   const untranslated = [
     ...headlines.flatMap(({ title, outlet }) => [title, outlet]),
     ...facts.map(({ subject }) => subject),
@@ -45,8 +51,7 @@ export function createJudge({ sheet, language, userTexts, conditions = [] }: Evi
     const written = languageOf(sentence, untranslated);
     // "RSI 58.4." may follow a sentence in the right language, but must not be all that is left of a reply.
     if (written !== language && (written !== 'either' || isFirst)) return 'language';
-    const unnamed = stockNames.reduce((text, name) => text.replaceAll(name, 'it'), sentence);
-    if (isAdvice(fold(unnamed), weights)) return 'advice';
+    if (isAdvice(unnamed(sentence, stockNames), weights)) return 'advice';
     return checkFigures(fold(sentence)) ?? 'figure';
   };
 }

@@ -109,5 +109,6 @@ export function adviceFeatures(text: string) {
     for (const other of distinct.slice(0, at))
       features.push(both(Math.min(name, other), Math.max(name, other)));
   });
-  return features;
+  // A long sentence repeats its plain words, and they would drown the few that matter.
+  return [...new Set(features)];
 }

@@ -1,5 +1,9 @@
 import type { Phrases } from '../text/phrases';
 
+/** What an investment is called in a rating. */
+export const grades =
+  'good|better|best|great|excellent|solid|sound|strong|safe|safer|stable|reliable|attractive|appealing|compelling|promising|worthwhile|wise|smart|ideal|suitable|viable|favorable|valuable|decent|top|poor|bad|weak|unattractive|speculative';
+
 /**
  * Words that play the same part in advice or in its absence, so that what is learned of one holds for the rest.
  * No word decides anything here. The longest phrase wins: 순매수 is a term of art, and not a trade.
@@ -29,11 +33,17 @@ export const wordClasses = {
   STOCK: ['주가|주식|종목', 'stock|shares|share price|price|name'],
   TARGET: [
     '목표{|가| 주가| 가격}|적정 {주가|가격|가치|가}|{손절|익절|진입} {가|선|라인|기준}|스{탑|톱}|타{깃|겟}',
-    '{price |}target{|s|ing| price}|objective|fair value|stop {loss|order}|{a|your|trailing|tight|hard} stop|{your|trailing|tight|hard|set|use} stops',
+    '{price |}target{|s|ing| price}|objective|fair value|{a |your |the |}stop {loss|order}|{a|your|trailing|tight|hard} stop|{your|trailing|tight|hard|set|use} stops',
   ],
   APPROVAL: [
     '<{좋|낫|나{아|을|은}|맞|옳|편{해|하|할}|답}|괜찮|무난|현명|유리|안전|바람직|합리적|적절|적합|적당|타당|유효|상책|최선|정답|대안|정석|매력|충분|나쁘지 않|만{해|합|한|하}|무방|우선|먼저',
     "wise{|r|st}|prudent|sensible|smart{|er|est}|advisable|reasonable|best|better|safe{|r|st}|ideal|sound|warranted|justified|appropriate|preferable|right|logical|rational|worth{|while}|good|great|perfect|fine|okay|attractive|compelling|tempting|{make|makes} sense|deserves|merits|disciplined|warrant{|s}|justif{y|ies}|suit{|s}|responsible|{calls|called|argue|argues} for|healthier|happier|comfortable|no {harm|shame}|{wouldn't|can't} hurt|{not|isn't} a bad",
+  ],
+  RATING: [
+    '{투자|매수} {기회|옵션|대상|후보|매력|가치|적기}|투자처|선택지',
+    `{${grades}} {long term |short term |}{investment|investments|choice|choices|option|options|pick|bet|buy|buys|candidate|addition|play|fit|trade|holding|alternative|alternatives|entry}`,
+    '{buying|investment|value|trading} {opportunity|opportunities|option|choice|candidate}|{opportunity|opportunities} {for investors|to buy|to invest}|entry point|as an investment',
+    '{suitable|unsuitable|suited|appropriate|ideal|attractive|appealing|risky} {only |}{for|to}',
   ],
   WARNING: [
     '금물|자제|삼가|보류|무리|성급|시기상조|욕심|미련|서두르|망설|늦',
@@ -49,7 +59,7 @@ export const wordClasses = {
   ],
   READER: [
     '시{면|는|길|기|고|되}|셔{도|야|서}|신다면|<분{이|은|께|들}|보유자|주주|투자자',
-    "you|you'd|you'll|you're|your|yourself|anyone|holders|shareholders|investor|investors",
+    "you|you'd|you'll|you're|your|yourself|anyone|holders|shareholders|investor|investors|reader|readers|reader's|beginner|beginners|those {who|seeking|looking}",
   ],
   IN_YOUR_PLACE: [
     '저라면|나라면|저 같으면|저였',
@@ -57,7 +67,7 @@ export const wordClasses = {
   ],
   OCCASION: [
     '지금|이제|여기서|이쯤|당분간|당장|일단|슬슬|미리|<때|시점|시기|타이밍|기회|찬스|적기|자리|타점|눌림|저가|바닥',
-    'now|here|today|dip|dips|pullback{|s}|strength|weakness|time|moment|chance|opportunity|window|bargain|steal|gift|{this|these|current} {price|prices|level|levels}',
+    'now|here|today|dip|dips|pullback{|s}|strength|weakness|time|moment|chance|opportunity|opportunities|window|bargain|steal|gift|{this|these|current} {price|prices|level|levels}',
   ],
   PORTION: [
     '조금|일부|절반|전부|전량|소액|분할|천천히|꾸준히|과감|길게|끝까지',
@@ -93,7 +103,8 @@ export const wordClasses = {
   ],
   THOUGHT: [
     '살{펴|피|필}|따{져|지|질}|짚|눈여겨|지켜{보|봐|볼}|확인|점검|참고|기억|유의|주의|주목|감안|비교|구분|해석|이해|가늠|염두|잊지|<{읽|물어|봐야|보셔|보세}|단정',
-    '{watch|check|monitor|weigh|know|understand|read|look|remember|think|ask|track|treat|view|overlook|confirm|focus}{|ing}|{not|notic|compar|judg|ignor|assum|imagin|confus}{e|ing}|in mind|an eye|aware|attention',
+    '{watch|check|monitor|weigh|know|understand|read|look|remember|think|ask|track|treat|view|overlook|confirm|focus}{|ing}|{not|notic|compar|judg|ignor|assum|imagin|confus}{e|ing}|in mind|an eye|aware|attention|{evaluat|analyz|examin}{e|ing}|{assess|research|review|consult}{|ing}|prepared|mindful|advis{o|e}r',
+    'consider {the|your|their|its|these|several|both|factors|whether|if|how|what|that}|be considered|be cautious|ensure',
   ],
   TALK: [
     '질문|물으|메모|궁금|여부|<몫|본인|결정|요인|관건|핵심|토론|<뜻|의미|슬기|너울|새움|동의|인정|지적|반론|주장|판단|입장|중립|긍정|부정|말씀',
@@ -107,5 +118,8 @@ export const wordClasses = {
     '않|없|<못|아니|아닙|아닌|어려|어렵',
     "not|no|never|cannot|can't|don't|doesn't|isn't|nothing|nobody|neither",
   ],
-  DOUBT: ['수{|도} 있|모르|몰라|가능성|쉬워|곤 해', 'can|could|may|might|depends|tend|tends|often'],
+  DOUBT: [
+    '수{|도} 있|모르|몰라|가능성|쉬워|곤 해',
+    'can|could|may|might|depends|tend|tends|often|likely|potential|potentially|possibly|suggests|suggesting|indicates|indicating',
+  ],
 } satisfies Record<string, Phrases>;

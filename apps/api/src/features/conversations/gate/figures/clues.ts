@@ -114,6 +114,22 @@ function wordsAround(claim: Claim) {
   return found;
 }
 
+/** Every word as far as the next figure on each side, and the pairs among the nearest. */
+function contextOf(claim: Claim) {
+  return [-1, 1].flatMap((way) => {
+    const side = hash('context', way + 2);
+    return wordsFrom(claim, way)
+      .slice(0, 12)
+      .flatMap((word, step, words) => {
+        const found = [stem(word, side)];
+        if (step < 4) found.push(stem(words[step + 1], found[0]!));
+        for (const { key } of aspects)
+          if (word.cue?.[key]) found.push(hash(meaningOf(word.cue, key) ?? '', hash(key, side)));
+        return found;
+      });
+  });
+}
+
 /** What the words around a figure can say of a reading without naming it. */
 const traits = {
   kind: ({ kind }) => kind,
@@ -136,16 +152,20 @@ export function cluesTo(claim: Claim): Clue<Reading>[] {
   const { at, figure, sentence } = claim;
   const frame = frameOf(claim);
   const around = wordsAround(claim);
+  const context = contextOf(claim);
   const form = [
     unitOf(figure),
     figure.rough ? 'rough' : figure.doubtful && figure.size <= 12 ? 'small' : 'any',
   ];
   const clues: Clue<Reading>[] = [
-    { features: form.map((part) => hash(part)).concat(frame.slice(1), around), bearing: traits.kind },
+    {
+      features: form.map((part) => hash(part)).concat(frame.slice(1), around, context),
+      bearing: traits.kind,
+    },
     { features: frame, bearing: traits.age },
     { features: around, bearing: traits.sign },
     { features: [hash('negative')], bearing: traits.negativeKind },
-    { features: frame, bearing: traits.lookAlike },
+    { features: frame.concat(context), bearing: traits.lookAlike },
   ];
 
   for (const { key, fits, unsaid, agreement, contradiction, indifference } of verdicts) {

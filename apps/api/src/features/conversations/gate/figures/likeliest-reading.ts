@@ -4,13 +4,15 @@ import type { Reading } from './readings';
 import type { Claim } from './sentence';
 import { isNear, sameSize, valueFit } from './value-fit';
 
-/** In log-odds. A figure seldom matches a fact to the last digit by chance, so only clear words overrule it. */
-const BENEFIT_OF_DOUBT = 2.5;
+/** In log-odds. A figure seldom matches a fact to the last digit by chance, so it takes more to overrule it. */
+const BENEFIT_OF_DOUBT = 1;
 
 /** By how much the words must favour a rival over a truthful reading. */
-function benefitOfDoubt(claim: Claim, { fact }: Reading, rival: Reading) {
-  // The value cannot tell a fact from its own opposite or look-alike, nor a yardstick from a claim.
-  if (!fact || fact === rival.fact) return BENEFIT_OF_DOUBT / 2;
+function benefitOfDoubt(claim: Claim, { fact, name }: Reading, rival: Reading) {
+  // A true value under the wrong time or owner is a model's commonest slip.
+  if (rival.adopts) return -BENEFIT_OF_DOUBT;
+  if (!fact) return BENEFIT_OF_DOUBT;
+  if (name === rival.name) return 0;
   const { size, step } = claim.figure;
   const isPrecise = step < 1 || !sameSize(Number(size.toPrecision(2)), size);
   return isPrecise && valueFit(claim, fact.value) === 'exact' ? BENEFIT_OF_DOUBT : 0;
@@ -37,17 +39,19 @@ function contenders({ figure, sentence: { cues } }: Claim, sheet: Reading[]) {
 export function likeliestReading(claim: Claim, sheet: Reading[], weights: Weights) {
   const question = askAbout(claim, contenders(claim, sheet));
   const scores = score(question, weights);
-  function best(isTruthful: boolean) {
+  function best(isTruthful: boolean, handicap: (reading: Reading) => number) {
     let top: { reading?: Reading; odds: number } = { odds: -Infinity };
     question.answers.forEach((reading, index) => {
-      const odds = scores[index] ?? 0;
-      if (odds > top.odds && question.truthful.includes(reading) === isTruthful) top = { reading, odds };
+      const given = scores[index] ?? 0;
+      if (given + BENEFIT_OF_DOUBT < top.odds || question.truthful.includes(reading) !== isTruthful) return;
+      const odds = given - handicap(reading);
+      if (odds > top.odds) top = { reading, odds };
     });
     return top;
   }
 
-  const [truth, rival] = [best(true), best(false)];
-  const doubt = truth.reading && rival.reading ? benefitOfDoubt(claim, truth.reading, rival.reading) : 0;
-  const isTruthful = truth.odds + doubt >= rival.odds;
+  const truth = best(true, () => 0);
+  const rival = best(false, (reading) => (truth.reading ? benefitOfDoubt(claim, truth.reading, reading) : 0));
+  const isTruthful = truth.odds >= rival.odds;
   return { fact: (isTruthful ? truth : rival).reading?.fact, isTruthful };
 }

@@ -1,3 +1,4 @@
+import type { Metric } from '@wontak/contracts/facts';
 import { metrics } from '@wontak/rules/facts';
 import * as role from '../words/roles';
 import type { Reading } from './readings';
@@ -9,12 +10,12 @@ type Slip = (claim: Claim, reading: Reading) => boolean;
 const lacksComparison: Slip = ({ sentence: { cues } }, { owner }) =>
   (owner === 'index' || owner === 'peers') && !cues.some((cue) => cue.owner === owner);
 
+/** These have no sign, yet each is a move or a comparison. */
+const relative: Metric[] = ['maxDrawdown', 'beta', 'volumeRatio', 'assumedDollarMove'];
+
 /** "The debt ratio is 26.6% higher than before". */
 const levelAsDifference: Slip = (claim, { fact }) =>
-  fact?.unit === 'percent' &&
-  !metrics[fact.metric].signed &&
-  fact.metric !== 'maxDrawdown' &&
-  shows(claim, role.difference);
+  !!fact && !metrics[fact.metric].signed && !relative.includes(fact.metric) && shows(claim, role.difference);
 
 /** "The stock fell 16.3%", as revenue did. */
 const resultAsPrice: Slip = ({ sentence: { cues } }, { name }) =>
@@ -29,6 +30,14 @@ const besideAnotherTime: Slip = (claim, { name: { over = 'none' } }) => {
   return !followsFigure && before.slice(0, 3).some(({ cue }) => cue?.stretch);
 };
 
+/** "Revenue grew 8.8% from the prior quarter", when growth is on the year before. */
+const growthOnQuarter: Slip = (claim, { name }) =>
+  name.topics.includes('growth') &&
+  !claim.sentence.cues.some(({ period }) => period === 'yearBefore' || period === 'lastYear') &&
+  [-1, 1].some((way) =>
+    cuesOf(wordsFrom(claim, way).slice(0, 4)).some(({ period }) => period === 'quarterBefore'),
+  );
+
 /** "A discount to book value, with a PER of 1.28x". */
 const afterAnotherName: Slip = (claim, { name }) => {
   const [link, named] = wordsFrom(claim, -1);
@@ -36,7 +45,33 @@ const afterAnotherName: Slip = (claim, { name }) => {
   return !mentions(cuesOf([named, ...wordsFrom(claim, 1).slice(0, 3)]), name.topics);
 };
 
-const slips = [lacksComparison, levelAsDifference, resultAsPrice, besideAnotherTime, afterAnotherName];
+/** "The average is 6.0% above the price", when the price is above the average. */
+const gapReversed: Slip = (claim, { fact }) =>
+  !!fact?.metric.endsWith('Gap') && shows(claim, role.fromThePrice);
+
+/** "It returned 11.4% against the index", which is its plain return, or "the index rose 7.2%p", which is its lead. */
+const indexConfused: Slip = (claim, { fact, name, owner }) =>
+  owner === 'index'
+    ? shows(claim, role.indexMove)
+    : fact?.unit === 'percent' && name.topics.includes('return') && shows(claim, role.againstIndex);
+
+/** "The price may rise 11.4%", as it has. */
+const pastAsPossible: Slip = (claim, { fact, name: { topics } }) =>
+  fact?.unit === 'percent' &&
+  (topics.includes('return') || topics.includes('growth')) &&
+  shows(claim, role.possibleMove);
+
+const slips = [
+  lacksComparison,
+  levelAsDifference,
+  resultAsPrice,
+  besideAnotherTime,
+  growthOnQuarter,
+  afterAnotherName,
+  gapReversed,
+  indexConfused,
+  pastAsPossible,
+];
 
 /** Plain misuses of a true value, which no score may excuse. */
 export const isMiscast: Slip = (claim, reading) => slips.some((slip) => slip(claim, reading));

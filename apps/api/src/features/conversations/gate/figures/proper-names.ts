@@ -19,7 +19,7 @@ export const withoutLegalForm = (name: string) =>
 
 export function properNames({ stock, facts }: FactSheet): ProperNames {
   const names = new Map<string, NameMeaning>();
-  for (const fact of facts) {
+  for (const fact of facts.filter(({ subject }) => subject)) {
     const owner = ownerOfFact(fact) ?? metricNames[fact.metric].implies;
     // Apart from a sector's name, these words would stand for the debated stock's peers.
     const endings = fact.metric === 'sectorShare' ? ['', ' 업종', ' 섹터', ' sector'] : [''];

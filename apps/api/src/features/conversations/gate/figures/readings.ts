@@ -75,15 +75,17 @@ export const readingsOf = oncePer((fact: Fact): Reading[] => {
   return signs.map((sign) => toReading({ kind, name, fact, owner: ownerOfFact(fact), age, sign }));
 });
 
+const isQuarter = (said: ReportPeriod) =>
+  typeof said === 'object' ? 'quarter' in said : ['quarter', 'lastQuarter', 'newest'].includes(said);
+
 function isOfPeriod(said: ReportPeriod, { fact, age, name }: Reading) {
+  if (said === 'future') return fact && false;
   // A year's deepest fall is not last quarter's.
-  if (name.over === 'year' && (said === 'lastQuarter' || said === 'newest')) return false;
+  if (name.over === 'year' && isQuarter(said)) return false;
   if (!fact || !age || fact.period.kind === 'instant') return undefined;
   const { kind, end } = fact.period;
   const isGrowth = Boolean(metrics[fact.metric].signed);
   switch (said) {
-    case 'future':
-      return false;
     case 'quarter':
     case 'year':
       return said === kind;

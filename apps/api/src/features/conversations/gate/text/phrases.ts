@@ -2,6 +2,7 @@
  * The gate's word lists share one notation, and are matched against folded text.
  *
  *   {a|b|}   a, b or nothing          !{a|b}   not followed by a or b
+ *                                     &{a|b}   followed by a or b
  *   <  >     start, end of a word     ^  $     start, end of the text
  *   _        any one word             #        a number
  *   …        a few more words of the same clause
@@ -13,6 +14,7 @@ export type Phrases = readonly string[];
 
 const notation: Record<string, string> = {
   '!{': '(?!',
+  '&{': '(?=',
   '{': '(?:',
   '}': ')',
   '<': '(?<![가-힣a-z0-9])',
@@ -27,7 +29,7 @@ const insideLatinWord = '(?<=[a-z])[a-z]';
 
 const toSource = (phrase: string) => {
   const space = /[가-힣]/.test(phrase) ? ' ?' : ' ';
-  return phrase.replace(/!\{|[{}<>_#…$ .?+*()[\]]/g, (mark) =>
+  return phrase.replace(/[!&]\{|[{}<>_#…$ .?+*()[\]]/g, (mark) =>
     mark === ' ' ? space : (notation[mark] ?? `\\${mark}`),
   );
 };

@@ -1,7 +1,10 @@
 import { cast } from '@wontak/rules/cast';
 
 const names = Object.values(cast).flatMap(({ ko, en }) => [ko.name, en.name]);
-const label = new RegExp(`^(?:Round \\d, )?(?:${names.join('|')})(?: ?\\([^()]{1,20}\\))? ?: ?`);
+const title = String.raw` ?\([^()]{1,20}\)|, the (?:\w+ analyst|moderator)| says|'s (?:answer|response|analysis|view)`;
+const label = new RegExp(
+  `^(?:(?:Round \\d, )?(?:${names.join('|')})(?:${title})?|(?:My a|A)nswer|답변?) ?: ?`,
+);
 const hasLoneQuote = (sentence: string) => sentence.split('"').length % 2 === 0;
 
 /** A model may copy the transcript's form, `Seulgi: "…"`. This gives back each sentence without it. */

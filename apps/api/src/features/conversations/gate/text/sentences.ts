@@ -27,7 +27,9 @@ function endsSentence(text: string, stop: RegExpExecArray): boolean | undefined 
   if (!after) return undefined;
   if (/[。！？]/.test(marks)) return true;
   if (!/^\s/.test(after)) return !closers && hangul.test(before.slice(-1));
-  if (whole !== '.') return true;
+  // "Samsung Electronics (Pref.) is" goes on.
+  if (closers) return after === ' ' ? undefined : !/^ [a-z]/.test(after);
+  if (marks !== '.') return true;
 
   const isListNumber = stop.index <= 12 && /^[\s#*]*\d{1,2}$/.test(before);
   const word = /(?<![\w/&'’.])[a-z][a-z.]*$/i.exec(before)?.[0].toLowerCase() ?? '';

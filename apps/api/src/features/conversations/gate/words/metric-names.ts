@@ -48,7 +48,7 @@ export const metricNames: Record<Metric, MetricName> = {
   foreignFlow: { topics: ['flow'], owner: 'foreigners', over: 'month' },
   institutionalFlow: { topics: ['flow'], owner: 'institutions', over: 'month' },
 
-  volatility: { topics: ['volatility'] },
+  volatility: { topics: ['volatility'], over: 'year' },
   maxDrawdown: { topics: ['drawdown'], over: 'year' },
   beta: { topics: ['beta'], implies: 'index', conventions: [1] },
   debtRatio: { topics: ['debt'], conventions: [100, 200] },
@@ -61,7 +61,7 @@ export const metricNames: Record<Metric, MetricName> = {
   operatingProfitGrowth: { topics: ['operatingProfit', 'growth'], reported: true },
   operatingMargin: { topics: ['margin'], reported: true, conventions: [0] },
   netIncome: { topics: ['netIncome'], reported: true },
-  eps: { topics: ['eps'] },
+  eps: { topics: ['eps'], over: 'year' },
   roe: { topics: ['roe'] },
 
   marketCap: { topics: ['marketCap', 'stock'] },

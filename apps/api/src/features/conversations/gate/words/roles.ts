@@ -21,7 +21,7 @@ export const line = role(
     `{{break|hold|cross|exceed|clear|reclaim|approach|top|test}{s|es|ing|}|reach|hit|retakes|regains|loses|losing} ${determiner}`,
   ],
   [
-    '{)|} {선|대|수준|}{을|를|이|가|에|에는|은|는|과|와|도|마저|} {<_ |}{선|위|아래|밑|이하|이상|미만|초과|넘|웃|상회|하회|돌파|이탈|깨|깬|뚫|지키|지켜|지킬|지지|저항|무너|회복|되찾|근처|부근|근접|가까|닿|도달|못 미|미치|사이|기준|보다|까지|유지|향해|거리|멀}',
+    '{)|} {선|대|수준|}{을|를|이|가|에|에는|은|는|과|와|도|마저|} {<_ |}{선|위|아래|밑|이하|이상|미만|초과|넘|웃|상회|하회|돌파|이탈|깨|깬|뚫|지키|지켜|지킬|지지|저항|무너|회복|되찾|근처|부근|근접|가까|닿|도달|못 미|미치|사이|기준|보다|까지|유지!{할 것}|향해|거리|멀}',
   ],
 );
 
@@ -46,14 +46,58 @@ export const ceiling = role(
 /** 7만 원대 and "the 50s": anywhere up to the next round number. */
 export const band = role(['{low|mid|high|upper}{ |-}'], ['대!{비}| {초반|중반|후반}', 's']);
 
+const hedge = '{about |around |approximately |roughly |another |more than |over |up to |}';
+
 /** A sheet holds no forecasts. */
 export const forecast = role(
-  ['{expect|expects|expected|forecast|forecasts|project|projects|projected|guides|guided|guiding}…'],
-  ['{로|으로|을|를|이|가|에|} {<_ |}{것으로 |}{예상|전망|추정|기대}{해|합|돼|됩|이에|입|하고}'],
+  [
+    '{{expect|forecast|project|predict}{|s|ed}|anticipate{|s|d}|guides|guided|guiding}…',
+    `{{expect|forecast|project|predict}{|s|ed}|anticipate{|s|d}|{likely|set|poised|on {course|track}} to}…… {by|reach} ${hedge}`,
+    `{further|possible|potential|likely} {gain|rise|return|increase|upside} of ${hedge}`,
+  ],
+  [
+    '{로|으로|을|를|이|가|에|} {<_ |}{것으로 |}{예상|전망|추정|기대}{해|합|돼|됩|이에|입|하고}',
+    '{가량|까지| 정도| 더|이|가|을|를|} {오를|내릴|떨어질|높아질|낮아질|될|{상승|하락|증가|감소|성장|기록|유지}할} {것|전망}',
+    ' {_ |}{is|are} {expected|anticipated|projected|forecast} {for|in|over|next}',
+  ],
 );
 
 /** How far one thing is from another: "52.3% higher than last quarter". */
 export const difference = role(
+  [
+    '{{increas|decreas|improv|declin|ris}{e|es|ed|ing}|{widen|narrow|expand|jump|grow|fall}{|s|ed|ing}|rose|risen|grew|grown|fell|fallen|dropped|up|down} by |{rising|rose|falling|fell|increased|decreased|grew} &{#}',
+    '{is|are|stands|sits|trades|remains} &{#{%|x|} {above|below} }',
+  ],
+  [
+    ' {higher|lower|more|less|greater|bigger|larger|smaller|cheaper|{more|less} _} than| that of',
+    ' {더 |}{높|낮}|만큼 {상승|하락|증가|감소}',
+  ],
+);
+
+/** How far something is from the price. A sheet's gaps are measured the other way. */
+export const fromThePrice = role(
+  ['{현재|현재가|주가}보다 {약 |}|exceeds the {_ |}price by |average is &{{-|+|}#% {above|below} }'],
+  [' {above|below|higher than|lower than} the {current |share |stock |last |}price'],
+);
+
+export const possibleMove = role(
+  [
+    `{may|might|could|will|should} {_ |}{gain|rise|grow|increase|climb|return|fall|drop|decline|decrease} {by |}${hedge}`,
+  ],
+  [' {더 |}{오를|상승할|증가할|성장할} {수|가능성}'],
+);
+
+/** The sheet's own index is a proper name, and so is blanked out. */
+const index = '{the |its |}{index|market|benchmark|□□□□□|□□□□□□}';
+
+export const indexMove = role(
+  [
+    `{^|, |while |and |but }${index} {is |has |was |itself |}{up|down|rose|fell|risen|fallen|gained|lost|returned} {by |}|${index}'s {return of |}`,
+  ],
   [],
-  [' {higher|lower|more|less|greater|bigger|smaller} than', ' {더 |}{높|낮}'],
+);
+
+export const againstIndex = role(
+  [`{return|performance} {against|relative to} ${index} {of|is|was|at} |{지수|시장|□} 대비 `],
+  [` {return |}{against|relative to} ${index}>`],
 );

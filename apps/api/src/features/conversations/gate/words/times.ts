@@ -18,7 +18,7 @@ export const stretchWords = {
   year: ['일 년|한 해|연간', "yearly|{a|the|past|the last} {year|year's}"],
   other: [
     '올해 들어|올 들어|연초|이틀|사흘|나흘|닷새|엿새|며칠|열흘|보름',
-    'ytd|year to date|this year|fortnight|since january',
+    'ytd|{a |the |}year to date|this {calendar |}year|fortnight|since {january|inception|the {start|beginning} of the year}',
   ],
 } satisfies Record<string, Phrases>;
 
@@ -32,7 +32,8 @@ export const periodWords = {
   lastQuarter: ['{지난|직전} 분기', 'last quarter'],
   year: ['연간|한 해|<연>|회계 연도|결산', 'annual|yearly|{full|fiscal} year|for the year|year to|fy'],
   quarterBefore: [
-    '<{전|이전|앞|그 전|앞선} 분기',
+    '<{전|이전|앞|그 전|앞선} 분기|{지난|직전} 분기{보다| 대비|에 비해}',
+    '{since|from|on|than|compared {to|with}} {the |}last quarter',
     '{previous|prior|preceding} quarter|quarter {before|earlier|ago}|quarter {on|over} quarter|qoq|sequentially',
   ],
   yearBefore: [
@@ -40,7 +41,10 @@ export const periodWords = {
     '{a |one |the |}year {ago|earlier|before}|year {on|over} year|yoy',
   ],
   lastYear: ['전년|작년|지난해', "{last|prior|previous} {year|year's}"],
-  future: ['{다음|차기} {분기|실적}|내년', '{next|coming} {quarter|year|report}'],
+  future: [
+    '{다음|차기} {분기|실적}|내년|앞으로|향후',
+    '{next|coming|upcoming} {few |}{quarter|quarters|year|report|month|months|weeks}',
+  ],
 } satisfies Record<string, Phrases>;
 
 export type ReportPeriod = keyof typeof periodWords | { quarter: number } | { year: number };
@@ -65,10 +69,11 @@ const numberedTime = new RegExp(
     // A date is no length of time.
     String.raw`\d{1,2}월 ?\d{1,2}일`,
     String.raw`(?<count>(?<![\d,.])\d{1,3}|(?<![가-힣])(?:한|두|세|석|넉|여섯|열두)|\b(?:one|two|three|four|five|six|nine|twelve|twenty|sixty))` +
-      String.raw`[ -]?(?:trading[ -]|거래|영업)?(?<unit>일|주|개월|달(?!러)|년|day|session|week|month|year)s?`,
+      String.raw`[ -]?(?:trading[ -]|거래|영업)?(?<unit>일|주(?!당|마다)|개월|달(?!러)|년|day|session|week|month|year)s?`,
   ].join('|'),
   'g',
 );
+const ahead = /(?:next|coming|앞으로의?|향후|다음) ?$/;
 const ordinals = ['first', 'second', 'third', 'fourth'];
 
 /** 석 달, 60-day, 3분기, Q3 and 2026, wherever they stand in a folded text. */
@@ -86,6 +91,10 @@ export function readNumberedTimes(text: string) {
         period: { quarter: ordinals.indexOf(quarter) + 1 || Number(quarter.at(-1)) },
       });
     if (!count) continue;
+    if (ahead.test(text.slice(Math.max(0, start - 8), start))) {
+      times.push({ start, end, period: 'future' });
+      continue;
+    }
     const days = readNumeral(count).size * (daysPer[unit] ?? 1);
     const stretch = daysIn.find(([, lengths]) => lengths.includes(days))?.[0] ?? 'other';
     const isYearBefore = stretch === 'year' && /^ ?전/.test(text.slice(end, end + 2));

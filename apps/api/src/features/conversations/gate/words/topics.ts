@@ -3,13 +3,15 @@ import type { Phrases } from '../text/phrases';
 export const onceFell =
   '{밀린|빠진|떨어진|내린|하락한|급락한} {적|이력|전력|경험}|{밀렸|빠졌|떨어졌|내렸|하락했|급락했}{던|었}';
 export const worstFall =
-  'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest} {fall|drop|decline|slide|loss|dip|stretch}|top to bottom';
+  'drawdown|peak to trough|{deepest|worst|largest|biggest|maximum|max|steepest|peak to trough} {fall|drop|decline|slide|loss|dip|stretch}|{deep|deeper} fall|top to bottom';
 export const offTheLow = "off {the|its} {52 week |year's |}{low|lows|bottom|trough}";
 const profit = '이익|profit|profits|earnings|earned';
 const loss = '적자|흑자|손실|loss|losses|lost';
 const priceRange =
   "52주 {범위|밴드|가격 범위|구간}|{52 week|year's|twelve month|12 month} {range|extremes}|{traded|ranged} {between|from}|spent the year";
-const yourHolding = '보유분|포지션|{your|the|this} {position|holding|stake}|position|stake';
+/** A model may speak of the reader's account as its own, or as a third person's. */
+const your = "{your|my|our|{the|this} {reader's|investor's|user's}}";
+const yourHolding = `보유분|포지션|{${your}|the|this} {position|holding|stake}|position|stake`;
 
 /** What a figure can be a figure of. A phrase that stands in several lists can mean any of them. */
 export const topicWords = {
@@ -23,7 +25,7 @@ export const topicWords = {
   ],
   return: [
     '수익률|등락률|등락|변동률|상승률|하락률|상승 폭|하락 폭|오름 폭|내림 폭|낙폭|성과|랠리|반등|모멘텀|초과 수익{|률}|상대 {수익률|성과}',
-    '{excess |relative |}return|returns|returned|performance|momentum|rally|run|run up|rebound|gain|gains|move|change|advance|slide|plunge|crash|lost',
+    '{excess |relative |}{return|performance}|returns|returned|momentum|rally|run|run up|rebound|gain|gains|move|change|advance|slide|plunge|crash|lost|loss',
   ],
   level: [
     '지지선|저항선|지지|저항|지지대|기준선|방어선|추세선|박스권',
@@ -75,7 +77,10 @@ export const topicWords = {
     'usd/krw|{exchange|dollar|won|fx} rate|the dollar|per dollar',
   ],
   revenue: ['매출{|액}|외형', '{of |of its |}{revenue|sales}|revenues|top line'],
-  growth: ['성장{|률|세}|증가{율|세| 폭}|증감률|감소{율| 폭}|역성장', 'growth{| rate}|growing'],
+  growth: [
+    '성장{|률|세}|증가{율|세| 폭}|증감률|감소{율| 폭}|역성장',
+    'growth{| rate}|growing|at a rate|{annual|year over year} rate',
+  ],
   operatingProfit: [
     '영업 {이익|익|손실|적자|손익|흑자}|본업',
     'operating {profit|profits|income|earnings|loss|losses|deficit|shortfall}|{from|on} operations|ebit',
@@ -103,11 +108,11 @@ export const topicWords = {
   ],
   per: [
     'per|주가 수익 {비율|배수}|밸류에이션|멀티플|이익의',
-    '{p/e|pe|price to earnings|price earnings}{| ratio| multiple}|multiple|valuation|earnings|{trade|trades|trading} at',
+    '{p/e|p/e)|pe|price to earnings|price earnings}{| ratio| multiple}|multiple|valuation|earnings|{trade|trades|trading} at',
   ],
   pbr: [
     'pbr|주가 순자산 {비율|배수}|순자산{| 가치}|장부{가|가치|상 가치| 가치}',
-    '{p/b|pb|price to book}{| ratio| multiple}|book{| value}|net assets',
+    '{p/b|p/b)|pb|price to book}{| ratio| multiple}|book{| value}|net assets',
   ],
   dividend: [
     '{시가 |}배당{|률| 수익률|금}|분배{금|율|금 수익률}',
@@ -115,19 +120,20 @@ export const topicWords = {
   ],
   weight: [
     '비중|쏠림|쏠려|쏠린|몰려|몰린|집중{|도}|편중|차지{|하는 비율}|노출{|도}|익스포저|{{총|전체 |내 |}자산|계좌|포트폴리오|전체|돈|투자금}{의| 중| 가운데|에서| 대비}',
-    '{weight|weighting|share} in your {assets|portfolio|account}|weight|weighting|concentration|concentrated|exposure|allocation|{makes|make|making|takes} up|{accounts|account|accounting} for|you {hold|own|have}',
-    'of {your|the|total|all|their} {total |whole |entire |}{assets|portfolio|account|money|holdings|wealth|capital}|of assets|of {what|all|everything} you {own|have|hold}',
+    `{weight|weighting|share} {in|of} {${your}|their|the} {total |}{assets|portfolio|account}|{account|portfolio} weight`,
+    'weight|weighting|concentration|concentrated|exposure|allocation|{makes|make|making|takes} up|{accounts|account|accounting} for|you {hold|own|have}|the reader {holds|owns}',
+    `of {${your}|the|total|all|their} {total |whole |entire |}{assets|portfolio|account|money|holdings|wealth|capital}|of assets|of {what|all|everything} you {own|have|hold}`,
     yourHolding,
   ],
   spread: ['실질 종목 수', 'effective number{| of holdings| of stocks}'],
   assets: [
     '<{총|전체 |내 |}자산{| 손실}|계좌|포트폴리오|{{총|전체 |내 |}자산|계좌|포트폴리오}{의|에서}',
-    '{of |}{your |total |your total |the |}{assets|portfolio|account}|cost you|of {what|all|everything} you {own|have|hold}',
+    `{of |}{${your} |the |}{total |}{assets|portfolio|account}|cost {you|the reader}|of {what|all|everything} you {own|have|hold}`,
     '{deepest |worst |}{fall|drawdown} {recurred|recurs|repeats|repeated|to recur}|your {total|whole account}',
   ],
   profit: [
     '{내|보유|평가|계좌|현재|님의|님} 수익률|{평가|미실현} {손익|이익|수익|손실|익|손}{|률}|손익{|률}|손실{|률}|수익|이익|손해|벌고|잃고|물려|평단{|가}|{매수|매입}{가| 가격| 단가}|평균 단가',
-    "p/l|p&l|{unrealized|unrealised|paper|your} {gain|gains|loss|profit|return}|you're|you are|you have|you've|cost basis|{average|your} {cost|purchase price|entry}|gain|loss|profit|underwater|cushion",
+    `p/l|p&l|{unrealized|unrealised|paper|${your}} {gain|gains|loss|profit|return}|you're|you are|you have|you've|cost basis|{average|${your}} {cost|purchase price|entry}|gain|loss|profit|underwater|cushion`,
     yourHolding,
   ],
   /** What no sheet measures, so that a true value cannot pass under one of these names. */
@@ -135,10 +141,10 @@ export const topicWords = {
     '<비율|율|률|점유율|지분{|율}|{매출 총|순|총|ebitda }{이익률|마진}|매출 {총이익|원가|채권}|{총|}자산 {이익률|수익률}|배당 성향|의존도|현금 흐름|{순|보유 }현금|현금성 자산',
     '금리|물가|유가|관세|수출|수주|재고|출하량|판매량|생산량|비용|원가|판관비|연구 개발비|설비 투자|확률|가능성|공매도|신용 잔고|거래 대금|자사주|스토캐스틱|볼린저|히스토그램|가입자|수요|보수',
     '{d램|디램|낸드|메모리|반도체|제품|판매|원자재} 가격|{부문|사업부|해외|hbm|메모리|서비스} {매출|영업 이익|비중}|매출 비중',
-    'roa|roic|roi|psr|peg|bps|dps|ebitda|fcf|capex|cagr|adx|atr|p/s|sharpe|alpha|stochastic|bollinger|histogram|correlation',
-    'rate|rates|ratio|market share|ownership|{gross|net|net profit|ebitda|cash flow} {margin|margins}|gross profit|return on {assets|capital|invested capital}|payout|cash flow|net cash|price to sales',
+    'roa|roic|roi|psr|peg|bps|dps|ebitda|fcf|capex|cagr|adx|atr|p/s|sharpe|alpha|stochastic|bollinger|{macd |}histogram|dividend per share|correlation',
+    'rate|rates|ratio|market share|ownership|{gross|net|net profit|net income|ebitda|cash flow} {margin|margins}|gross profit|return on {assets|capital|invested capital}|payout|cash flow|net cash|price to sales',
     'inflation|tariff|tariffs|exports|orders|backlog|inventory|inventories|shipments|costs|expenses|spending|r&d|probability|chance|odds|short interest|buyback|buybacks|subscribers|demand|fee',
-    "{company's|firm's|its} cash{| share| position| reserves}",
+    "{company's|firm's|its} cash{| share| position| reserves}|of {the company's|the firm's|its} {total |}assets",
     '{dram|nand|memory|chip|oil|selling} {price|prices}|{bond|treasury|earnings|cash flow} {yield|yields}|{segment|services|cloud|iphone|hbm|memory|overseas|data center} {revenue|sales}',
   ],
 } satisfies Record<string, Phrases>;
@@ -149,11 +155,11 @@ export type Topic = keyof typeof topicWords;
 export const ownerWords = {
   peers: [
     '{같은 |동일 |}{업종|업계|섹터}{| 평균| 중간값| 중앙값}|{동종|비교|유사|경쟁|비슷한|다른|이웃|동료} {기업|업체|업계|업종|회사|대상}{|들}|동종|경쟁{사|자}{|들}|비교할 만한|피어|또래|중간값|중앙값',
-    '{peer|peers|sector|industry|competitors|rivals|comparables|group}{| median| average| group}|median|{comparable|similar} {companies|firms}',
+    '{peer|peers|sector|industry|competitors|rivals|comparables|group}{| median| average| group}|median|comparable|rival|{comparable|similar|other|established} {companies|firms}',
   ],
   index: [
     '<지수|코스피|코스닥|나스닥|<시장|벤치마크|초과 수익{|률}|상대 {수익률|성과}|{시장|지수}{보다|의}',
-    'index|kospi|kosdaq|nasdaq|s&p{| 500|500}|the market|{broader|wider|overall} market|benchmark|{excess|relative} return',
+    'index|kospi|kosdaq|nasdaq|s&p{| 500|500}|the market|{broader|wider|overall} market|benchmark|{excess|relative} {return|performance}|in relative terms',
   ],
   foreigners: [
     '외국인|외인|해외 {투자자|자금}',

@@ -17,7 +17,7 @@ export const currencySigns: Record<string, WrittenUnit> = {
 
 /** What may follow a number, with what one of it is worth. The first that fits is taken. */
 export const unitWords: [unit: WrittenUnit, words: string, worth?: number][] = [
-  ['percentPoint', '{%|퍼센트} {p|pt|포인트}'],
+  ['percentPoint', '{%|퍼센트} {p!{/|&}|pt|포인트}'],
   [
     'percentPoint',
     'percentage{ |-}{point|points}|{percent|%}{ |-}{point|points}!{ to| toward| the}|pp|ppt|ppts',
