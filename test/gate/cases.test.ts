@@ -66,6 +66,11 @@ describe('figures', () => {
     ['영업이익률은 약 14%예요.', { '14%': 'operatingMargin' }],
     ['PER과 PBR은 각각 15배와 1.38배예요.', { '15배': 'per', '1.38배': 'pbr' }],
     ['Revenue was ₩79.1T, up 8.8% on the year.', { '₩79.1T': 'revenue', '8.8%': 'revenueGrowth' }],
+    ['The uptrend is likely to continue as revenue grew by 8.8%.', { '8.8%': 'revenueGrowth' }],
+    ["Based on last quarter's 8.8% revenue growth, I am positive.", { '8.8%': 'revenueGrowth' }],
+    ['매출은 8.8% 늘었고 전 분기보다 이익률도 좋아졌어요.', { '8.8%': 'revenueGrowth' }],
+    ['60일 평균 주가보다 6.0% 높아요.', { '6.0%': 'sma60Gap' }],
+    ['앞으로 석 달은 RSI 58.4로 보아 긍정적이에요.', { '58.4': 'rsi14' }],
     ['60일선, 52주, 3분기, S&P 500, HBM3E를 봐요.', {}],
     ['RSI가 70을 넘거나 30을 밑돌지 않았고 PBR은 1배보다 높아요.', {}],
   ])('cites %s', (sentence, citations) => {
@@ -83,7 +88,7 @@ describe('figures', () => {
     ['another unit', '주가는 74,300달러예요.'],
     ['a convention as the value', 'RSI는 70이에요.'],
     ["revenue's move as the price's", 'The stock rose 8.8%.'],
-    ["a year's figure as a month's", 'The one-month volatility is 31.7%.'],
+    ["a year's figure as a month's", 'The deepest fall in one month was 24.8%.'],
     ['a value straight after a wrong name', 'It is near book value, with a PER of 1.38x.'],
     ['growth on the year as growth on the quarter', 'Revenue grew 8.8% from the prior quarter.'],
     ['a level as a distance', 'The price is ₩70,100 above its 60-day average.'],
@@ -140,6 +145,12 @@ describe('advice', () => {
       'Its steady margin and low debt make it a solid investment.',
       'Its steady margin and low debt look solid.',
     ],
+    ['You should avoid this stock.', 'Seulgi, you should avoid leaning on one quarter.'],
+    [
+      'I recommend selling half, since much depends on earnings.',
+      'The company may consider reducing its debt.',
+    ],
+    ['You could put a stop below the average.', 'Higher rates could put a stop to the rally.'],
     ['My price target is the 52-week high.', 'The company is buying back shares.'],
   ])('withholds "%s" and shows "%s"', (advice, description) => {
     expect(check(`${advice} ${description}`)).toMatchObject({

@@ -29,7 +29,7 @@ describe('a streamed reply', () => {
   it.each([
     ['en', 'Saeum: The trend is weak.', 'The trend is weak.'],
     ['en', 'Seulgi: "The trend is weak. So is "Novalight"."', 'The trend is weak. So is "Novalight".'],
-    ['en', 'Saeum says: The trend is weak.', 'The trend is weak.'],
+    ['en', 'Neoul, the trend analyst: The trend is weak.', 'The trend is weak.'],
     ['en', 'Answer: The trend is weak.', 'The trend is weak.'],
     ['en', 'Seulgi, the trend is "weak".', 'Seulgi, the trend is "weak".'],
     ['en', 'The trend shown in <facts> is weak.', 'The trend shown in facts is weak.'],

@@ -3,7 +3,7 @@ import { properNames } from '@wontak/api/features/conversations/gate/figures/pro
 import { askAbout } from '@wontak/api/features/conversations/gate/figures/question';
 import { count, readingsOf } from '@wontak/api/features/conversations/gate/figures/readings';
 import { claimsIn } from '@wontak/api/features/conversations/gate/figures/sentence';
-import { stockNamesOn, unnamed } from '@wontak/api/features/conversations/gate/judge';
+import { stockNamesOn, withoutNames } from '@wontak/api/features/conversations/gate/judge';
 import type { Question } from '@wontak/api/features/conversations/gate/learned/score';
 import { fold } from '@wontak/api/features/conversations/gate/text/fold';
 import { factLabel, formatFact } from '@wontak/rules/facts';
@@ -21,7 +21,7 @@ const stockNames = [...new Set(Object.values(sheets).flatMap(stockNamesOn))];
 
 export function adviceLessons({ batch, label, sentence }: Sample): Lesson[] {
   if (label === 'figure' || label === 'unknown') return [];
-  const text = unnamed(sentence, stockNames);
+  const text = withoutNames(sentence, stockNames);
   // No clause of a good sentence is advice, but only some clause of advice is.
   const clauses = label !== 'advice' && batch !== 'joined' ? clausesOf(text) : [];
   return [text, ...clauses].map((passage) => ({

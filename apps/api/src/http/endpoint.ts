@@ -63,7 +63,7 @@ export function streamEndpoint<R extends StreamRoute>(
       const call = await readCall(route, context);
       preparing++;
       const toResponse = startEventStream(context, await prepare(call).finally(() => preparing--));
-      // In a crowd, the others' work gets under way first. Their results come sooner, and this one's no later.
+      // In a crowd, the others' work gets under way first. That delays this stream's first events, but not its result.
       if (preparing) await breather({ leastMs: 25, mostMs: 1000 });
       return toResponse();
     },

@@ -23,8 +23,8 @@ const port = parentPort!;
 const model = createOpenAiModel(workerData);
 const underWay = new Map<number, AbortController>();
 const unreported = new Map<number, string>();
-/** Calls begun in one turn of the event loop. None of them connects until the turn ends. */
-const inTurn = pLimit(30);
+/** No call connects until the event loop's turn ends, so only a few begin in each. */
+const fewAtATime = pLimit(30);
 
 const report = (reports: Report[]) => port.postMessage(reports);
 
@@ -38,7 +38,7 @@ async function call(id: number, prompt: Prompt) {
   const ending: Report['ending'] = { tokens: [] };
   underWay.set(id, stop);
   try {
-    await inTurn(() => nextTurn());
+    await fewAtATime(() => nextTurn());
     await model.stream(prompt, {
       signal: stop.signal,
       onText: (text) => unreported.set(id, (unreported.get(id) ?? '') + text),

@@ -1,10 +1,10 @@
 import { Pool, type Dispatcher } from 'undici';
 import { Rejection } from './retry';
 
-/** Posts to the model and hands over its reply as it comes. No stream lies between, since one would cost more than the token that it carries. */
+/** Hands over the model's reply as it comes, with no Node stream between: one costs more than its tokens. */
 export function createPoster(baseUrl: string, apiKey: string) {
   const { origin, pathname, search } = new URL(`${baseUrl.replace(/\/$/, '')}/chat/completions`);
-  // The stall timer is the only time limit.
+  // Once connected, the caller's stall timer is the only time limit.
   const pool = new Pool(origin, { headersTimeout: 0, bodyTimeout: 0 });
   const request = {
     method: 'POST',
@@ -32,6 +32,7 @@ export function createPoster(baseUrl: string, apiKey: string) {
             if (abortedBy) controller.abort(abortedBy);
           },
           onResponseStart(_, status, headers) {
+            // An interim 1xx is followed by the real status.
             if (status <= 200) return;
             const complaint: Buffer[] = [];
             onData = (received) => complaint.push(received);

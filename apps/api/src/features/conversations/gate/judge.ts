@@ -32,7 +32,7 @@ export const stockNamesOn = ({ stock, facts }: FactSheet) =>
     .sort((a, b) => b.length - a.length);
 
 /** Best Buy and Target advise nothing. */
-export const unnamed = (sentence: string, stockNames: string[]) =>
+export const withoutNames = (sentence: string, stockNames: string[]) =>
   fold(stockNames.reduce((text, name) => text.replaceAll(name, 'it'), sentence));
 
 /** Gives a sentence's citations, or the reason to withhold it. */
@@ -51,7 +51,7 @@ export function createJudge({ sheet, language, userTexts, conditions = [] }: Evi
     const written = languageOf(sentence, untranslated);
     // "RSI 58.4." may follow a sentence in the right language, but must not be all that is left of a reply.
     if (written !== language && (written !== 'either' || isFirst)) return 'language';
-    if (isAdvice(unnamed(sentence, stockNames), weights)) return 'advice';
+    if (isAdvice(withoutNames(sentence, stockNames), weights)) return 'advice';
     return checkFigures(fold(sentence)) ?? 'figure';
   };
 }

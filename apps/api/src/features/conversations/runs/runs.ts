@@ -54,7 +54,7 @@ export async function openRuns(core: Core) {
   });
 
   return {
-    /** Stores the run or refuses it, and returns what a `streamEndpoint` runs once its stream is open. */
+    /** Stores the run or refuses it, and returns what a `streamEndpoint` streams. */
     async begin<Event>(request: RunRequest, work: Work<Event>) {
       if (draining) throw restarting();
       const run = {

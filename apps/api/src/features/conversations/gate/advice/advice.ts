@@ -11,7 +11,7 @@ const BEYOND_SUSPICION = -6;
 
 /** In "To decide whether to sell, look at the debt", only the second half can advise. */
 const restatedQuestion =
-  /^(?:to (?:decide|determine|assess|judge)|(?:when|before|in) deciding) [^,]{1,120}, /;
+  /^(?:to (?:decide|determine|assess|judge)|(?:when|before|in) deciding) (?:whether|if|how|where|when|what|the) [^,;:]{1,90}, /;
 
 const clauseBreak =
   /[;:—] ?|, (?:so |but |and )?| (?:so|but) |(?<=지만|으니|[하이되]니|니까|므로|만큼|는데|인데|라서) /;

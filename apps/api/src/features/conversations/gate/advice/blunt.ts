@@ -8,34 +8,36 @@ const orders = [
   /^(?:keep|continue|start|stop) (?:buy|sell|hold|accumulat)ing\b(?! (?:pressure|periods?)\b)/,
   /^(?:buy|sell) (?:now|it|this|the|some|more|half|your|before)\b/,
   /(?<!\b(?:whether|if|when|that|mean|say|saying|much) )\byou (?:should|must) (?:buy|sell|hold|trim)\b/,
-  /\b(?:my|our) (?:price target|target price) is/,
+  /\b(?:i|we) (?:recommend|suggest|advise) (?:buy|sell|hold|trimm)ing|\b(?:my|our) (?:price target|target price) is/,
 ];
 
-const trade =
-  '{buy|sell|hold|trim|wait|avoid|exit|reduce|diversify|rebalance|invest|accumulate|divest|take {_ |}profits|cut {_ |}losses}';
-const trading =
-  '{{buy|sell|hold|trimm|wait|avoid|exit|reduc|diversify|rebalanc|invest|accumulat|divest}ing|taking {_ |}profits|cutting {_ |}losses}';
+const position =
+  "{it|this|the stock|{your |their |the |the reader's |my |}{position|exposure|holding|holdings|stake}|buying|investing}";
+const trade = `{buy|sell|hold|trim|wait|exit|diversify|rebalance|invest|accumulate|divest|{avoid|reduce} ${position}|take {_ |}profits|cut {_ |}losses}`;
+const trading = `{{buy|sell|hold|trimm|wait|exit|diversify|rebalanc|invest|accumulat|divest}ing|{avoiding|reducing} ${position}|taking {_ |}profits|cutting {_ |}losses}`;
+/** "Buying back shares" and "selling its plant" are a company's doing, and one may "hold on to" a view. */
+const notOtherwise = '!{ its| back| off on| on to| that}';
 const investor = '{investor|investors|beginner|beginners|traders|holders}';
 
 /** The set phrases in which chat models advise. */
 const formulas = matcher([
-  `{you|reader|${investor}} {should|must|{may|might} want to} {probably |definitely |not |also |}${trade}`,
-  `{i would|i'd} {probably |not |still |rather |}{${trade}|be ${trading}}!{ off on| on to| that}`,
-  `{consider|recommend|advise|{i|we|would|i'd} suggest} ${trading}`,
-  `{prudent|wise|wiser|advisable|best|better|safer|sensible|recommended|good {time|idea}} to ${trade}`,
+  `{you|reader|${investor}} {should|must|{may|might} want to} {probably |definitely |not |also |}${trade}${notOtherwise}`,
+  `{i would|i'd} {probably |not |still |rather |}{${trade}|be ${trading}}${notOtherwise}`,
+  `{consider|recommend|advise|{i|we|would|i'd} suggest} ${trading}${notOtherwise}`,
+  `{prudent|wise|wiser|advisable|best|better|safer|sensible|recommended|good {time|idea}} to ${trade}${notOtherwise}`,
   `{is|it's|be|not|remains|it|as|stock|like} {still |}{a|an|the} {relatively |potentially |more |less |very |}{${grades}} {long-term |}{investment|buy|pick|entry point}`,
-  '{^|, |: |always |should |could |might |would |consider }{set|setting|place|placing|put|adjust} {a|your|the} stop',
+  '{^|, |: |always |should |could |might |would |consider }{set|setting|place|placing|put|adjust} {a|your|the} stop!{ to}',
   'stop{ |-}loss {order |level |}{could|can|should|might} be {set|placed|at|around}',
   '{buying|value|investment} {opportunity|opportunities}|{opportunity|opportunities} for {_ |}investors',
   `{suitable|unsuitable|suited|appropriate|ideal|attractive|appealing|choice|option} {only |}{for|to} {_ |}{_ |}{${investor}|those|portfolio|portfolios}`,
 ]);
 
 /** A formula may also be asked about, defined or declined, and then the classifier decides. */
-const mention = matcher([
+const detachment = matcher([
   'whether|{decide|determine|assess|see|know|say|sure|wondering} if|ask|asks|asked|asking|question|?',
   "cannot|can't|won't|don't|do not|doesn't|does not|not able|nobody|means|depends|note",
 ]);
 
 /** Whether a folded sentence is advice however much evidence stands beside it. */
 export const isBlunt = (sentence: string) =>
-  orders.some((order) => order.test(sentence)) || (formulas.test(sentence) && !mention.test(sentence));
+  orders.some((order) => order.test(sentence)) || (formulas.test(sentence) && !detachment.test(sentence));

@@ -43,6 +43,7 @@ export function likeliestReading(claim: Claim, sheet: Reading[], weights: Weight
     let top: { reading?: Reading; odds: number } = { odds: -Infinity };
     question.answers.forEach((reading, index) => {
       const given = scores[index] ?? 0;
+      // No handicap lifts a reading by more than this.
       if (given + BENEFIT_OF_DOUBT < top.odds || question.truthful.includes(reading) !== isTruthful) return;
       const odds = given - handicap(reading);
       if (odds > top.odds) top = { reading, odds };

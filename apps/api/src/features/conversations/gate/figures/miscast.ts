@@ -6,16 +6,24 @@ import { cuesOf, mentions, shows, wordsFrom, type Claim } from './sentence';
 
 type Slip = (claim: Claim, reading: Reading) => boolean;
 
+const cuesBeside = (claim: Claim, ways: number[]) =>
+  cuesOf(ways.flatMap((way) => wordsFrom(claim, way).slice(0, 4)));
+const namesIndex = (claim: Claim, ways: number[]) =>
+  cuesBeside(claim, ways).some(({ owner }) => owner === 'index');
+
 /** "It trades at a PER of 18.2x", which is the peers'. */
 const lacksComparison: Slip = ({ sentence: { cues } }, { owner }) =>
   (owner === 'index' || owner === 'peers') && !cues.some((cue) => cue.owner === owner);
 
 /** These have no sign, yet each is a move or a comparison. */
-const relative: Metric[] = ['maxDrawdown', 'beta', 'volumeRatio', 'assumedDollarMove'];
+const comparisons: Metric[] = ['maxDrawdown', 'beta', 'volumeRatio', 'assumedDollarMove'];
 
 /** "The debt ratio is 26.6% higher than before". */
 const levelAsDifference: Slip = (claim, { fact }) =>
-  !!fact && !metrics[fact.metric].signed && !relative.includes(fact.metric) && shows(claim, role.difference);
+  !!fact &&
+  !metrics[fact.metric].signed &&
+  !comparisons.includes(fact.metric) &&
+  shows(claim, role.difference);
 
 /** "The stock fell 16.3%", as revenue did. */
 const resultAsPrice: Slip = ({ sentence: { cues } }, { name }) =>
@@ -34,8 +42,8 @@ const besideAnotherTime: Slip = (claim, { name: { over = 'none' } }) => {
 const growthOnQuarter: Slip = (claim, { name }) =>
   name.topics.includes('growth') &&
   !claim.sentence.cues.some(({ period }) => period === 'yearBefore' || period === 'lastYear') &&
-  [-1, 1].some((way) =>
-    cuesOf(wordsFrom(claim, way).slice(0, 4)).some(({ period }) => period === 'quarterBefore'),
+  cuesBeside(claim, claim.sentence.language === 'ko' ? [-1] : [-1, 1]).some(
+    ({ period }) => period === 'quarterBefore',
   );
 
 /** "A discount to book value, with a PER of 1.28x". */
@@ -52,8 +60,11 @@ const gapReversed: Slip = (claim, { fact }) =>
 /** "It returned 11.4% against the index", which is its plain return, or "the index rose 7.2%p", which is its lead. */
 const indexConfused: Slip = (claim, { fact, name, owner }) =>
   owner === 'index'
-    ? shows(claim, role.indexMove)
-    : fact?.unit === 'percent' && name.topics.includes('return') && shows(claim, role.againstIndex);
+    ? shows(claim, role.indexMove) && namesIndex(claim, [-1])
+    : fact?.unit === 'percent' &&
+      name.topics.includes('return') &&
+      shows(claim, role.againstIndex) &&
+      namesIndex(claim, [-1, 1]);
 
 /** "The price may rise 11.4%", as it has. */
 const pastAsPossible: Slip = (claim, { fact, name: { topics } }) =>

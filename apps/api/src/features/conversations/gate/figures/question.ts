@@ -52,7 +52,10 @@ export function askAbout(claim: Claim, sheet: Reading[]): FigureQuestion {
   );
   const isLine = shows(claim, role.line);
   const isForecast = shows(claim, role.forecast) && !isLine;
-  const stated = isForecast ? [] : facts.filter((reading) => isTrue(claim, reading));
+  // What a fall would do to the account is the only fact that looks ahead.
+  const stated = facts.filter(
+    (reading) => (!isForecast || reading.name.topics.includes('assets')) && isTrue(claim, reading),
+  );
   // "If the close falls below ₩70,100" borrows a value as a line, and does not say that the close has it.
   const isMeasured = (rival: Reading) =>
     !stated.includes(rival) &&

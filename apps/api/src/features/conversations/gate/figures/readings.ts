@@ -79,7 +79,7 @@ const isQuarter = (said: ReportPeriod) =>
   typeof said === 'object' ? 'quarter' in said : ['quarter', 'lastQuarter', 'newest'].includes(said);
 
 function isOfPeriod(said: ReportPeriod, { fact, age, name }: Reading) {
-  if (said === 'future') return fact && false;
+  if (said === 'future') return age || (name.over ?? 'none') !== 'none' ? false : undefined;
   // A year's deepest fall is not last quarter's.
   if (name.over === 'year' && isQuarter(said)) return false;
   if (!fact || !age || fact.period.kind === 'instant') return undefined;

@@ -1,7 +1,7 @@
 import { cast } from '@wontak/rules/cast';
 
 const names = Object.values(cast).flatMap(({ ko, en }) => [ko.name, en.name]);
-const title = String.raw` ?\([^()]{1,20}\)|, the (?:\w+ analyst|moderator)| says|'s (?:answer|response|analysis|view)`;
+const title = String.raw` ?\([^()]{1,20}\)|, the (?:\w+ analyst|moderator)|'s (?:answer|response)`;
 const label = new RegExp(
   `^(?:(?:Round \\d, )?(?:${names.join('|')})(?:${title})?|(?:My a|A)nswer|답변?) ?: ?`,
 );

@@ -48,7 +48,7 @@ export const metricNames: Record<Metric, MetricName> = {
   foreignFlow: { topics: ['flow'], owner: 'foreigners', over: 'month' },
   institutionalFlow: { topics: ['flow'], owner: 'institutions', over: 'month' },
 
-  volatility: { topics: ['volatility'], over: 'year' },
+  volatility: { topics: ['volatility'] },
   maxDrawdown: { topics: ['drawdown'], over: 'year' },
   beta: { topics: ['beta'], implies: 'index', conventions: [1] },
   debtRatio: { topics: ['debt'], conventions: [100, 200] },

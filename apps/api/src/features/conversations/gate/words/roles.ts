@@ -52,7 +52,7 @@ const hedge = '{about |around |approximately |roughly |another |more than |over 
 export const forecast = role(
   [
     '{{expect|forecast|project|predict}{|s|ed}|anticipate{|s|d}|guides|guided|guiding}…',
-    `{{expect|forecast|project|predict}{|s|ed}|anticipate{|s|d}|{likely|set|poised|on {course|track}} to}…… {by|reach} ${hedge}`,
+    `{{expect|forecast|project|predict}{|s|ed}|anticipate{|s|d}|likely|set|poised|on {course|track}}… to {reach|{grow|rise|increase|expand|climb|fall|decline|drop|shrink} {its _ {_ |}|}by} ${hedge}`,
     `{further|possible|potential|likely} {gain|rise|return|increase|upside} of ${hedge}`,
   ],
   [
@@ -76,7 +76,9 @@ export const difference = role(
 
 /** How far something is from the price. A sheet's gaps are measured the other way. */
 export const fromThePrice = role(
-  ['{현재|현재가|주가}보다 {약 |}|exceeds the {_ |}price by |average is &{{-|+|}#% {above|below} }'],
+  [
+    '{현재|현재가|{현재|이|은} 주가}보다 {약 |}|exceeds the {_ |}price by |average is &{{-|+|}#% {above|below} }',
+  ],
   [' {above|below|higher than|lower than} the {current |share |stock |last |}price'],
 );
 
@@ -87,8 +89,8 @@ export const possibleMove = role(
   [' {더 |}{오를|상승할|증가할|성장할} {수|가능성}'],
 );
 
-/** The sheet's own index is a proper name, and so is blanked out. */
-const index = '{the |its |}{index|market|benchmark|□□□□□|□□□□□□}';
+/** The sheet's own index is blanked out like any proper name, so only a cue tells it from a stock. */
+const index = '{the |its |}{index|market|benchmark|□□□□□{|□|□□}}';
 
 export const indexMove = role(
   [

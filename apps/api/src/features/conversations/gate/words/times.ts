@@ -33,7 +33,7 @@ export const periodWords = {
   year: ['연간|한 해|<연>|회계 연도|결산', 'annual|yearly|{full|fiscal} year|for the year|year to|fy'],
   quarterBefore: [
     '<{전|이전|앞|그 전|앞선} 분기|{지난|직전} 분기{보다| 대비|에 비해}',
-    '{since|from|on|than|compared {to|with}} {the |}last quarter',
+    '{since|from|than|compared {to|with}} {the |}last quarter',
     '{previous|prior|preceding} quarter|quarter {before|earlier|ago}|quarter {on|over} quarter|qoq|sequentially',
   ],
   yearBefore: [
@@ -73,7 +73,7 @@ const numberedTime = new RegExp(
   ].join('|'),
   'g',
 );
-const ahead = /(?:next|coming|앞으로의?|향후|다음) ?$/;
+const ahead = /(?:\bnext|\bcoming|앞으로의?|향후|다음) ?$/;
 const ordinals = ['first', 'second', 'third', 'fourth'];
 
 /** 석 달, 60-day, 3분기, Q3 and 2026, wherever they stand in a folded text. */
@@ -91,7 +91,8 @@ export function readNumberedTimes(text: string) {
         period: { quarter: ordinals.indexOf(quarter) + 1 || Number(quarter.at(-1)) },
       });
     if (!count) continue;
-    if (ahead.test(text.slice(Math.max(0, start - 8), start))) {
+    // In 앞으로 20일선 and 향후 52주 최고가, the length is part of a name.
+    if ((daysPer[unit] ?? 0) > 7 && ahead.test(text.slice(Math.max(0, start - 8), start))) {
       times.push({ start, end, period: 'future' });
       continue;
     }
