@@ -55,7 +55,7 @@ function handOver({ sheet, language }: Briefing, { speaker, round, answers }: Tu
         }
       : {
           ko: `${name} 님, ${colleague} 님의 반론을 듣고 난 결론은 긍정, 중립, 부정 중 어느 쪽인가요? "${colleague} 님,"으로 시작하세요.`,
-          en: `${name}, what is fair in that challenge, and are you positive, neutral or negative on ${stock}? Begin with "${colleague},".`,
+          en: `${name}, what is fair in that challenge, and are you positive, neutral or negative on ${stock}? Begin with "${colleague}, I".`,
         };
   return cues[language];
 }
