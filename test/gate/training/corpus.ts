@@ -28,7 +28,7 @@ export interface Sample {
   wrong: Span[];
 }
 
-export function readMarks(line: string) {
+function readMarks(line: string) {
   const wrong = [...line.matchAll(/⟦(.*?)⟧/g)].map(({ index, 1: figure }, earlier) => {
     const start = index - 2 * earlier;
     return { start, end: start + figure.length };
