@@ -69,7 +69,8 @@ function toFigure(text: string, match: RegExpExecArray): Figure | undefined {
   // Neither is a year, nor the "one" of "no one".
   if (!unit && (year.test(written) || (size <= 12 && !/\d/.test(written)))) return undefined;
   const mark = sign ?? innerSign;
-  const isPlain = !unit || unit === 'points' || (unit === 'multiple' && !/\d/.test(written));
+  // A speaker may make 3 points, but not 36.
+  const isPlain = !unit || (unit === 'points' && size <= 12) || (unit === 'multiple' && !/\d/.test(written));
   return {
     start: match.index,
     end: end + (suffix?.length ?? 0),
