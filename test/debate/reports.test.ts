@@ -79,13 +79,14 @@ async function lostFrom(briefing) {
   const written = [];
   const shown = [];
   const model = {
-    async *stream({ messages }) {
+    async stream({ messages }, { onText }) {
       written.push(composeReply(messages, readTask(messages)));
-      yield written.at(-1);
+      onText(written.at(-1));
     },
   };
   const run = { signal: new AbortController().signal, tally: {}, send() {}, say: (said) => shown.push(said) };
   const summary = await writeReport(model, briefing, run).catch(() => []);
+  expect(written).not.toEqual([]);
   const text = [...shown, ...summary].map((each) => each.text).join(' ');
   return written.flatMap((reply) => reply.split(/(?<=\.) /)).filter((sentence) => !text.includes(sentence));
 }

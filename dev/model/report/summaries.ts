@@ -124,7 +124,7 @@ export const portfolioSummary: Beat[] = [
     [
       (_, { found }) => found('oneStockHeavy', 'fewStocksHeavy') && found('ampleCash'),
       '소수 종목에 쏠려 있지만, 현금이 받쳐 주고 있어요.',
-      'The account is concentrated, but cash cushions it.',
+      'The account is concentrated, but its cash softens the swings.',
     ],
     ['oneStockHeavy', '한 종목에 크게 기대고 있는 계좌예요.', 'The account leans heavily on one stock.'],
     [

@@ -9,9 +9,9 @@ const BENEFIT_OF_DOUBT = 1;
 
 /** By how much the words must favour a rival over a truthful reading. */
 function benefitOfDoubt(claim: Claim, { fact, name }: Reading, rival: Reading) {
-  // A true value under the wrong time or owner is a model's commonest slip.
-  if (rival.adopts) return -BENEFIT_OF_DOUBT;
   if (!fact) return BENEFIT_OF_DOUBT;
+  // A fact's own look-alike is a model's commonest slip. Another's only shares the value by chance.
+  if (rival.adopts) return rival.fact === fact ? -BENEFIT_OF_DOUBT : Infinity;
   if (name === rival.name) return 0;
   const { size, step } = claim.figure;
   const isPrecise = step < 1 || !sameSize(Number(size.toPrecision(2)), size);

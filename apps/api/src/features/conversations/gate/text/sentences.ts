@@ -5,7 +5,7 @@ const MAX_SENTENCE_LENGTH = 600;
 const leadIns = new Set(['vs', 'e.g', 'i.e', 'approx', 'est', 'avg', 'mr', 'ms', 'mrs', 'dr', 'st', 'cf']);
 /** These end one only when a word that usually begins a sentence comes next. */
 const abbreviations = new Set(
-  'inc corp co ltd plc bros etc pt pts jan feb mar apr jun jul aug sep sept oct nov dec'.split(' '),
+  'inc corp co ltd plc bros ent etc pt pts jan feb mar apr jun jul aug sep sept oct nov dec'.split(' '),
 );
 const initials = /^(?:[a-z]\.)*[a-z]$/;
 const openers = new Set(
