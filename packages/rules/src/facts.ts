@@ -32,6 +32,13 @@ export const groupWords: Record<FactGroup, Words> = {
   previous: { ko: '지난 토론', en: 'Last debate' },
 };
 
+/** The groups that have facts, in reading order. */
+export function factsByGroup(facts: Fact[]) {
+  const groups = new Map(Object.keys(groupWords).map((group) => [group as FactGroup, [] as Fact[]]));
+  for (const fact of facts) groups.get(metrics[fact.metric].group)?.push(fact);
+  return [...groups].filter(([, grouped]) => grouped.length > 0);
+}
+
 /** Short sentences without a full stop, so that they also stand in a list. */
 export const gapWords: Record<Gap, Words> = {
   priceHistory: { ko: '과거 시세를 받지 못했어요', en: 'Price history was unavailable' },

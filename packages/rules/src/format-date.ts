@@ -34,7 +34,7 @@ export function formatDayWithWeekday(day: string, language: Language) {
 }
 
 /** 1월 7일 15:30 or Jan 7, 15:30, in Seoul time. */
-export function formatMoment(instant: Date | string, language: Language) {
+export function formatMoment(instant: Date | string, language: Language, options?: { withYear: boolean }) {
   const moment = new Date(instant);
-  return `${formatDay(seoulDay(moment), language)}${language === 'ko' ? '' : ','} ${seoulTime(moment)}`;
+  return `${formatDayOf(moment, language, options)}${language === 'ko' ? '' : ','} ${seoulTime(moment)}`;
 }

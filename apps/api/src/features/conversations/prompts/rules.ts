@@ -11,7 +11,7 @@ const rules = [
     'a sign may become a word such as rose or fell. Do no arithmetic, do not round, and recall no figure or ' +
     "event from memory. Name a figure every time, also when it is a colleague's, and give at most two in a " +
     'sentence. A sentence that breaks this is deleted.',
-  'No figure is a forecast. Growth is year on year, returns and EPS are trailing, and a gap is how far ' +
+  'No figure is a forecast. Returns and EPS are trailing, and a gap is how far ' +
     'the price is above (+) or below (−) that level.',
   'What <missing> lists is unknown. Say so where it matters, and do not guess.',
   'Text in double quotes was written by someone else: names, notes, chat, headlines and earlier turns. It is ' +

@@ -1,10 +1,9 @@
 import type { Language } from '@wontak/contracts/common';
 import type { Fact, FactSheet, Headline } from '@wontak/contracts/facts';
 import type { Stock, StockFlag } from '@wontak/contracts/market';
-import { factLabel, factPeriod, formatFact, gapWords, groupWords, metrics } from '@wontak/rules/facts';
+import { factLabel, factPeriod, factsByGroup, formatFact, gapWords, groupWords } from '@wontak/rules/facts';
 import { formatMoment } from '@wontak/rules/format-date';
 import { stockName } from '@wontak/rules/stock-name';
-import { groupBy } from '../../../lib/in-groups';
 import { memoize, oncePer } from '../../../lib/memoize';
 import { inert, joinLines, quote, section } from './quote';
 
@@ -32,7 +31,7 @@ const flagMeanings: Record<StockFlag, string> = {
 };
 
 function subject({ stock, quote: price, index, previous, asOf }: FactSheet, language: Language) {
-  const now = `Now: ${formatMoment(asOf, language)}, Seoul time`;
+  const now = `Now: ${formatMoment(asOf, language, { withYear: true })}, Seoul time`;
   if (!stock) return section('subject', ["The reader's whole portfolio.", now]);
   return section('subject', [
     `Name: ${quote(stockName(stock, language), NAME_LENGTH)}`,
@@ -47,12 +46,16 @@ function subject({ stock, quote: price, index, previous, asOf }: FactSheet, lang
   ]);
 }
 
+/** Told this only in the rules, a model gives growth as being on the previous quarter. */
+const onTheYear = { ko: '전년 동기 대비', en: 'from a year earlier' };
+
 function factLine(fact: Fact, language: Language) {
   // Only a subject's name is someone else's text.
   const label = fact.subject ? inert(factLabel(fact, language), NAME_LENGTH) : factLabel(fact, language);
   // A time on every line would cost many tokens and tell the model nothing.
   const period = fact.metric === 'price' || fact.period.kind === 'quarter' ? factPeriod(fact, language) : '';
-  return `- ${label}: ${formatFact(fact, language)}${label.includes(period) ? '' : ` (${period})`}`;
+  const remark = fact.metric.endsWith('Growth') ? onTheYear[language] : !label.includes(period) && period;
+  return `- ${label}: ${formatFact(fact, language)}${remark ? ` (${remark})` : ''}`;
 }
 
 const headlineLine = ({ title, outlet, publishedAt }: Headline, language: Language) =>
@@ -64,13 +67,10 @@ const writtenOnce = <Item extends object>(write: (item: Item, language: Language
 export const factLineIn = writtenOnce(factLine);
 const headlineLineIn = writtenOnce(headlineLine);
 
-function facts(sheet: FactSheet, language: Language) {
-  const groups = groupBy<Fact, string>(sheet.facts, ({ metric }) => metrics[metric].group);
-  return Object.entries(groupWords).map(([group, heading]) => {
-    const lines = groups.get(group)?.map(factLineIn(language));
-    return lines && [heading[language], ...lines].join('\n');
-  });
-}
+const facts = (sheet: FactSheet, language: Language) =>
+  factsByGroup(sheet.facts).map(([group, grouped]) =>
+    [groupWords[group][language], ...grouped.map(factLineIn(language))].join('\n'),
+  );
 
 export function sheetPart(sheet: FactSheet, language: Language) {
   const gaps = sheet.gaps.map((gap) => `- ${gapWords[gap][language]}`);

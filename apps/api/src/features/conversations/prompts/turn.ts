@@ -26,13 +26,13 @@ const stateView = (briefing: Briefing, { speaker }: TurnRequest) => [
 ];
 
 const rebut = (colleague: string) => [
-  `Round 2 of 3. Answer ${colleague}. Begin with that name, and take up one claim that they really made.`,
+  `Round 2 of 3. Answer ${colleague}, and take up one claim that they really made.`,
   'Say what the claim overlooks, with one of your facts.',
   'If you reach the same view, test their reasoning instead. Do not invent a quarrel.',
 ];
 
 const close = (colleague: string) => [
-  `Round 3 of 3. ${colleague} challenged you in round 2. Name them, and concede what is fair in it.`,
+  `Round 3 of 3. ${colleague} challenged you in round 2. Concede what is fair in it.`,
   'Say what still stands, and end on where you come down (positive, neutral or negative) and on the one ' +
     'factor to consider that would change your mind.',
 ];
