@@ -1,7 +1,7 @@
 import type { Condition } from '@wontak/contracts/conditions';
 import type { FactSheet } from '@wontak/contracts/facts';
 import type { Stock } from '@wontak/contracts/market';
-import { groupWords, metrics, type FactGroup } from '@wontak/rules/facts';
+import { factsByGroup, groupWords } from '@wontak/rules/facts';
 import { formatMoment } from '@wontak/rules/format-date';
 import { sectorName } from '@wontak/rules/sector-name';
 import { stockName } from '@wontak/rules/stock-name';
@@ -77,20 +77,16 @@ function Evidence({ sheet, conditions }: { sheet: FactSheet; conditions: Conditi
           </Card>
         </>
       )}
-      {(Object.keys(groupWords) as FactGroup[]).map((group) => {
-        const facts = sheet.facts.filter(({ metric }) => metrics[metric].group === group);
-        if (!facts.length) return null;
-        return (
-          <Fragment key={group}>
-            <SectionHeader title={groupWords[group][language]} />
-            {stock && group === 'trend' && (
-              <PriceCard sheet={sheet} currency={stock.currency} conditions={conditions} />
-            )}
-            {stock && group === 'earnings' && <EarningsCard sheet={sheet} currency={stock.currency} />}
-            <FactRows facts={facts} />
-          </Fragment>
-        );
-      })}
+      {factsByGroup(sheet.facts).map(([group, facts]) => (
+        <Fragment key={group}>
+          <SectionHeader title={groupWords[group][language]} />
+          {stock && group === 'trend' && (
+            <PriceCard sheet={sheet} currency={stock.currency} conditions={conditions} />
+          )}
+          {stock && group === 'earnings' && <EarningsCard sheet={sheet} currency={stock.currency} />}
+          <FactRows facts={facts} />
+        </Fragment>
+      ))}
       {headlines.length > 0 && (
         <>
           <SectionHeader title={t('headlines')} />

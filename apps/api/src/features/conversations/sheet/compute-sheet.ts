@@ -1,11 +1,10 @@
 import type { Fact, Headline, StockSheet } from '@wontak/contracts/facts';
 import type { PortfolioSnapshot } from '@wontak/contracts/portfolio-snapshot';
-import { groupWords, metrics } from '@wontak/rules/facts';
+import { factsByGroup } from '@wontak/rules/facts';
 import { quoteDay } from '@wontak/rules/quote-day';
 import { addMonths, DAY_MS } from '@wontak/rules/seoul';
 import { LRUCache } from 'lru-cache';
 import { isDeepStrictEqual } from 'node:util';
-import { groupBy } from '../../../lib/in-groups';
 import { toCloses } from '../../market/daily-series';
 import { accountFacts } from './account-facts';
 import { dividendFacts } from './dividend-facts';
@@ -36,10 +35,8 @@ const stockSections = [
   dividendFacts,
 ];
 
-function inReadingOrder(facts: Fact[]) {
-  const groups = groupBy<Fact, string>(facts, ({ metric }) => metrics[metric].group);
-  return ([] as Fact[]).concat(...Object.keys(groupWords).map((group) => groups.get(group) ?? []));
-}
+const inReadingOrder = (facts: Fact[]) =>
+  ([] as Fact[]).concat(...factsByGroup(facts).map(([, grouped]) => grouped));
 
 const factsOf = (sections: Section[]) =>
   sections.flatMap(({ facts = [] }) => facts).filter((fact) => fact !== null);
