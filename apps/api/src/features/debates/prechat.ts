@@ -10,6 +10,7 @@ import { newMessage, storeMessages } from '../conversations/messages';
 import type { Briefing } from '../conversations/prompts/briefing';
 import { noOrdersReply, prechatPrompt } from '../conversations/prompts/prechat';
 import { emptyTally, failureCodeOf, speak, type Voice } from '../conversations/speech';
+import { sendStarted } from '../conversations/started';
 import { refundAllowance } from '../membership/usage';
 import { asksForOrders } from './asks-for-orders';
 import { mergeSheets } from './prechat-sheet';
@@ -61,13 +62,14 @@ export async function beginAnswer(deps: DebateDeps, request: StockRequest & { te
   );
   const report = (error: unknown) => log.error({ error, conversationId: id }, 'pre-chat failed');
 
-  return async ({ send, signal }: EventSink<PrechatEvent>) => {
+  return async (sink: EventSink<PrechatEvent>) => {
+    const { send, signal } = sink;
     const moderator = { speaker: 'moderator', round: 0 } as const;
     const tally = emptyTally();
     let answerBegan = false;
     let last: PrechatEvent = { type: 'done' };
 
-    send({ type: 'started', conversationId: id, ...sheet });
+    sendStarted(sink, id, sheet);
     send({ type: 'message', ...question });
     try {
       const asked = { ...briefing, prechat: thread };

@@ -4,8 +4,8 @@ import { once } from 'node:events';
 import type { Core } from '../../../core';
 import type { EventSink } from '../../../http/event-stream';
 import { newMessage, type MessageDraft } from '../messages';
-import { sheetJson } from '../sheet/sheet-json';
 import { emptyTally, failureCodeOf, type Tally } from '../speech';
+import { sendStarted } from '../started';
 import type { MessageWriter } from './message-writer';
 import { openForReceipt, settleAsFailed } from './run-rows';
 import type { Outcome } from './signals';
@@ -76,7 +76,7 @@ export async function streamRun<Event>(
   if (sink.signal.aborted) onDisconnect();
   sink.signal.addEventListener('abort', onDisconnect);
   try {
-    sink.sendJson('started', `{"type":"started","conversationId":"${id}",${sheetJson(sheet).slice(1)}`);
+    sendStarted(sink, id, sheet);
     result = await work({ signal, tally, send, say });
     await outbox;
     signal.throwIfAborted();
