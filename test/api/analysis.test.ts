@@ -95,6 +95,20 @@ test('refusals come before any model call, and cost nothing', async () => {
   expect((await analyse(pro, SAMSUNG)).status).toBe(402);
 });
 
+test("a summary line that is withheld twice gives way to the last section's first sentence", async () => {
+  const user = await subscriber();
+  model.intercept(({ task }) => {
+    if (task.kind === 'summary') return { chunks: ['실적이 좋아요. 매출이 늘었어요. 지금 매수하세요.'] };
+    if (task.section === 'risks') return { chunks: ['변동성이 큰 편이에요. 부채는 적어요.'] };
+  });
+  const { summary } = await saved(user, await analyse(user, SAMSUNG));
+  expect(summary.map(({ text }) => text)).toEqual([
+    '실적이 좋아요.',
+    '매출이 늘었어요.',
+    '변동성이 큰 편이에요.',
+  ]);
+});
+
 test.for([
   [
     'a section',

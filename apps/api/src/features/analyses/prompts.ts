@@ -1,3 +1,4 @@
+import type { CitedText } from '@wontak/contracts/citations';
 import { SUMMARY_LINES, type ReportSection, type SectionName } from '@wontak/contracts/reports';
 import { judgmentWords } from '@wontak/rules/cast';
 import { conditionInWords } from '@wontak/rules/conditions';
@@ -92,7 +93,7 @@ export function sectionPrompt(
   };
 }
 
-export type Reading = ReportSection & { text: string };
+export type Reading = ReportSection & CitedText;
 
 export function summaryPrompt(briefing: ReportBriefing, readings: Reading[], retry = false): Prompt {
   const report = readings.map(

@@ -1,7 +1,7 @@
 import type { CitedText } from '@wontak/contracts/citations';
 import type { RunEvent } from '@wontak/contracts/conversations';
 import { SUMMARY_LINES } from '@wontak/contracts/reports';
-import { withoutLeadingSpace } from '@wontak/rules/sentences';
+import { sentencesOf, withoutLeadingSpace } from '@wontak/rules/sentences';
 import type { Model } from '../../integrations/model/model';
 import { createBubble } from '../conversations/bubble';
 import { gateFor } from '../conversations/gate-for';
@@ -32,7 +32,7 @@ async function writeSections(voice: Voice, briefing: ReportBriefing, run: Run<Ru
     await speak(voice, (retry) => sectionPrompt(briefing, section, retry), bubble);
     const written = bubble.close();
     run.say({ ...place, ...written, answers: null, section: section.name });
-    return { ...section, text: written.text };
+    return { ...section, ...written };
   });
   await Promise.allSettled(readings);
   return Promise.all(readings);
@@ -40,17 +40,24 @@ async function writeSections(voice: Voice, briefing: ReportBriefing, run: Run<Ru
 
 async function writeSummary(voice: Voice, briefing: ReportBriefing, readings: Reading[]) {
   const lines = new Map<string, CitedText>();
-  const isWhole = () => lines.size >= SUMMARY_LINES;
+  const add = (sentence: CitedText) =>
+    lines.set(sentence.text.trim(), withoutLeadingSpace({ ...sentence, text: sentence.text.trimEnd() }));
+  let wanted = SUMMARY_LINES;
   await speak(
     voice,
     (retry) => summaryPrompt(briefing, readings, retry),
     {
-      onSentence: (sentence) => lines.set(sentence.text.trim(), withoutLeadingSpace(sentence)),
-      onRestart: () => lines.clear(),
+      onSentence: add,
+      onRestart() {
+        lines.clear();
+        wanted--;
+      },
     },
-    isWhole,
+    () => lines.size >= wanted,
   );
-  if (!isWhole()) throw new UnusableReply('The summary was cut short');
+  // One stubborn line fails no report: the last section opens with its weightiest risk or factor.
+  for (const reading of readings.slice(-1)) add(sentencesOf(reading)[0]);
+  if (lines.size < SUMMARY_LINES) throw new UnusableReply('The summary was cut short');
   return [...lines.values()].slice(0, SUMMARY_LINES);
 }
 
