@@ -7,15 +7,19 @@ const label = new RegExp(
 );
 const hasLoneQuote = (sentence: string) => sentence.split('"').length % 2 === 0;
 
-/** A model may copy the transcript's form, `Seulgi: "…"`. This gives back each sentence without it. */
+/** A model may copy the transcript's form, `Seulgi: "…"`, or only its quotes. This gives back each sentence without it. */
 export function createScriptFilter() {
+  let isFirst = true;
   let isQuoting = false;
   return (sentence: string) => {
     let spoken = sentence.replace(label, '');
-    if (spoken !== sentence && spoken.startsWith('"') && (hasLoneQuote(spoken) || spoken.endsWith('"'))) {
+    const isLabelled = spoken !== sentence;
+    const spansReply = hasLoneQuote(spoken) ? isLabelled || isFirst : isLabelled && spoken.endsWith('"');
+    isFirst &&= !spoken;
+    if (spansReply && spoken.startsWith('"')) {
       isQuoting = true;
       spoken = spoken.slice(1);
     }
-    return isQuoting && hasLoneQuote(spoken) ? spoken.replace(/"$/, '') : spoken;
+    return isQuoting && hasLoneQuote(spoken) ? spoken.replace(/(?<=\S)"(?=[^"]*$)/, '') : spoken;
   };
 }
