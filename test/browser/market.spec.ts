@@ -38,6 +38,14 @@ test('Market leads to a stock with its chart, open conditions, figures and posit
   await expect(page.getByTestId('index-KOSPI')).toHaveText(/KOSPI14:\d\d[\d,]+\.\d\d/);
 });
 
+test('Market, first opened offline, says so once', async ({ page, user: _, context }) => {
+  await Promise.all([page.waitForResponse('**/v1/watchlist'), page.goto('/')]);
+  await context.route('**/v1/**', (route) => route.abort());
+  await tab(page, 'Market').click();
+  await expect(heading(page, 'Market')).toBeVisible();
+  await expect(shown(page, /^Offline$/)).toHaveCount(1);
+});
+
 test.describe('in Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 

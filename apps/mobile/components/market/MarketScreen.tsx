@@ -93,9 +93,12 @@ export function MarketScreen() {
             <MarketHeader status={status} current={online && !overview.error} />
             <OfflineNotice />
             {online && isStale && <Banner icon="time-outline" message={t('stale')} />}
-            <Loadable query={overview} skeleton={<LevelsSkeleton />}>
-              {(data) => <Levels {...data} />}
-            </Loadable>
+            {/* Offline, the notice above has already said why there are no levels. */}
+            {(online || overview.data) && (
+              <Loadable query={overview} skeleton={<LevelsSkeleton />}>
+                {(data) => <Levels {...data} />}
+              </Loadable>
+            )}
             <Segmented<StockList>
               spread={useIsCramped()}
               label={t('lists')}
