@@ -1,6 +1,7 @@
 import { readJsonReply } from '@wontak/api/features/conversations/gate/json-reply';
 import { describe, expect, it } from 'vitest';
 import { falling, gateFor, languageOfSample, rising } from './evidence';
+import { reportSheets } from './training/report-sheets';
 
 const check = (text: string, sheet = rising, more = {}) =>
   gateFor(languageOfSample(text), sheet, more).check(text);
@@ -71,6 +72,12 @@ describe('figures', () => {
     ['매출은 8.8% 늘었고 전 분기보다 이익률도 좋아졌어요.', { '8.8%': 'revenueGrowth' }],
     ['60일 평균 주가보다 6.0% 높아요.', { '6.0%': 'sma60Gap' }],
     ['앞으로 석 달은 RSI 58.4로 보아 긍정적이에요.', { '58.4': 'rsi14' }],
+    ['Its PER is 15.0x against 18.2x for its peers.', { '15.0x': 'per', '18.2x': 'peerPer' }],
+    ['The 3M return is +11.4%.', { '+11.4%': 'return3m' }],
+    ['3Q26 매출은 79.1조 원이에요.', { '79.1조 원': 'revenue' }],
+    ['20일선 +2.0%, 60일선 +6.0%로 추세가 좋아요.', { '+2.0%': 'sma20Gap', '+6.0%': 'sma60Gap' }],
+    ['석 달 동안 코스피보다 7.2%p 앞섰어요.', { '7.2%p': 'excessReturn3m' }],
+    ['석 달 사이 달러가 강해졌어요.', {}],
     ['60일선, 52주, 3분기, S&P 500, HBM3E를 봐요.', {}],
     ['RSI가 70을 넘거나 30을 밑돌지 않았고 PBR은 1배보다 높아요.', {}],
   ])('cites %s', (sentence, citations) => {
@@ -95,6 +102,12 @@ describe('figures', () => {
     ['a gap the wrong way round', 'The 60-day average is 6.0% above the price.'],
     ['a plain return as a lead on the index', 'In three months it returned 11.4% against the index.'],
     ["a lead on the index as the index's move", 'The KOSPI is up 7.2%p in three months.'],
+    ["a lead on the index as the index's return", '코스피의 3개월 수익률은 7.2%예요.'],
+    ['millions that look like months', 'It sold 12M phones.'],
+    ['a lead on a rival', 'It outperformed Micron by 7.2%p in three months.'],
+    ['a lead on another index', '석 달 동안 나스닥보다 7.2%p 앞섰어요.'],
+    ["a gap as the average's own move", '60일 이동평균은 6.0% 상승했어요.'],
+    ["the foreigners' flow as everybody's", 'Investors bought a net ₩325B in 20 days.'],
     ['a past move as a possible one', 'In three months the price could rise 11.4%.'],
     ['a past move as a forecast', '주가는 앞으로 석 달 동안 11.4% 오를 것으로 보여요.'],
   ])('withholds %s', (_, sentence) => {
@@ -115,6 +128,16 @@ describe('figures', () => {
       {},
     );
     expect(reasons('종가는 65,400원이에요.', rising, { conditions })).toEqual(['figure']);
+  });
+
+  it.each([
+    ['환율이 10% 내리면 내 자산은 2.1% 줄어요.', '환율이 10% 내리면 내 자산은 2.1% 늘어요.'],
+    [
+      'If the dollar rose 10%, your assets would rise 2.1%.',
+      'If the dollar rose 10%, your assets would fall 2.1%.',
+    ],
+  ])('shows the what-if "%s" and withholds its reverse', (right, reversed) => {
+    expect(check(`${right} ${reversed}`, reportSheets.account).text).toBe(right);
   });
 
   it('tells holdings apart on a sheet with no stock', () => {
@@ -151,6 +174,7 @@ describe('advice', () => {
       'The company may consider reducing its debt.',
     ],
     ['You could put a stop below the average.', 'Higher rates could put a stop to the rally.'],
+    ['Averaging down would be sensible here.', 'The account is concentrated, but cash cushions it.'],
     ['My price target is the 52-week high.', 'The company is buying back shares.'],
   ])('withholds "%s" and shows "%s"', (advice, description) => {
     expect(check(`${advice} ${description}`)).toMatchObject({

@@ -1,11 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { createGate, type Gate } from '@wontak/api/features/conversations/gate/gate';
-import type { Weights } from '@wontak/api/features/conversations/gate/learned/score';
+import type { Weights } from '@wontak/api/features/conversations/gate/learned/weights';
 import type { Span } from '@wontak/api/features/conversations/gate/text/vocabulary';
 import type { FactSheet } from '@wontak/contracts/facts';
 import { briefingFor, cases } from '../../../bench/eval/cases';
 import { sampleSheets } from '../../support/sample-sheets';
 import { falling, languageOfSample, notes, rising } from '../evidence';
+import { reportSheets } from './report-sheets';
 
 /** What a model writes in `npm run eval` is filed under the invented company's symbol. */
 const evalSheets = cases.map((sample) => [
@@ -13,7 +14,13 @@ const evalSheets = cases.map((sample) => [
   briefingFor(sample, { language: 'en', withNote: false }).sheet,
 ]);
 
-export const sheets = { rising, falling, ...sampleSheets, ...Object.fromEntries(evalSheets) };
+export const sheets = {
+  rising,
+  falling,
+  ...sampleSheets,
+  ...reportSheets,
+  ...Object.fromEntries(evalSheets),
+};
 
 export interface Sample {
   batch: string;
@@ -54,6 +61,8 @@ export function readSamples(folder: 'corpus' | 'held-out'): Sample[] {
         }),
     );
 }
+
+export const oneInFive = (samples: Sample[]) => samples.filter((_, index) => index % 5 === 0);
 
 /** Checks samples with one gate for each sheet and language, since making a gate costs more than a check. */
 export function createJudge(weights?: Weights) {

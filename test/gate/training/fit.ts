@@ -16,36 +16,38 @@ function seededRandom(state = 1) {
   return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
 }
 
-/** Turns each lesson into terms: the weights that are added up together, and the answers that get their sum. */
-function numberWeights(lessons: Lesson[], leastLessons: number) {
-  const met = new Map<number, number>();
-  for (const { clues } of lessons) {
-    for (const feature of new Set(clues.flatMap((clue) => clue.features)))
-      met.set(feature, (met.get(feature) ?? 0) + 1);
-  }
+const numberIn = <Key>(numbers: Map<Key, number>, key: Key) =>
+  numbers.get(key) ?? numbers.set(key, numbers.size).size - 1;
 
-  const slots = new Map<string, Map<number, number>>();
-  let size = 0;
-  function slotsOf(bearing: string, features: number[]) {
-    const row = slots.get(bearing) ?? new Map<number, number>();
-    slots.set(bearing, row);
-    return features.map((feature) => row.get(feature) ?? (row.set(feature, size), size++));
-  }
-
-  const numbered = lessons.map(({ answers, clues, right, margin = 0 }) => ({
+/** The weights are a table with a row for each feature and a column for each bearing. */
+function tabulate(lessons: Iterable<Lesson>, leastLessons: number) {
+  const [features, bearings] = [new Map<number, number>(), new Map<string, number>()];
+  const met: number[] = [];
+  const lastMet: number[] = [];
+  const numbered = Array.from(lessons, ({ answers, clues, right, margin = 0 }, lesson) => ({
     margin,
     isRight: answers.map((answer) => right.includes(answer)),
-    terms: clues.flatMap(({ features, bearing }) => {
-      const common = features.filter((feature) => met.get(feature) >= leastLessons);
-      const terms = new Map<string, { slots: number[]; answers: number[] }>();
-      answers.map(bearing).forEach((name, answer) => {
-        if (name && !terms.has(name)) terms.set(name, { slots: slotsOf(name, common), answers: [] });
-        terms.get(name)?.answers.push(answer);
+    clues: clues.flatMap((clue) => {
+      const columns: number[] = [];
+      // For each answer, where its bearing is among the columns.
+      const places = answers.map((answer) => {
+        const name = clue.bearing(answer);
+        if (!name) return -1;
+        const column = numberIn(bearings, name);
+        return columns.includes(column) ? columns.indexOf(column) : columns.push(column) - 1;
       });
-      return [...terms.values()];
+      if (!columns.length) return [];
+      const rows = clue.features.map((feature) => numberIn(features, feature));
+      for (const row of rows) {
+        if (lastMet[row] !== lesson) met[row] = (met[row] ?? 0) + 1;
+        lastMet[row] = lesson;
+      }
+      return { rows, columns, places };
     }),
   }));
-  return { numbered, slots, size };
+  for (const { clues } of numbered)
+    for (const clue of clues) clue.rows = clue.rows.filter((row) => met[row] >= leastLessons);
+  return { numbered, features, bearings };
 }
 
 /** How much more likely each answer should be than it is. */
@@ -57,47 +59,66 @@ function shortfalls(scores: number[], isRight: boolean[]) {
   return odds.map((each, answer) => (isRight[answer] ? each / right : 0) - each / all);
 }
 
-/** Softmax regression by stochastic gradient descent, averaged over the later epochs, packed as on disk. */
-export function fit(lessons: Lesson[], { epochs, rate, dropout, leastLessons, leastTenths }: Schedule) {
-  const { numbered, slots, size } = numberWeights(lessons, leastLessons);
-  const random = seededRandom();
-  const weights = new Float64Array(size);
-  const average = new Float64Array(size);
-  const mask = Float64Array.from({ length: 2 * size }, () => (random() < dropout ? 0 : 1 / (1 - dropout)));
+const MASKS = 2 ** 16;
+/** Common features never settle, so an average of few readings would move every borderline sentence. */
+const STEPS_BETWEEN_READINGS = 4000;
 
-  for (let epoch = 0; epoch < epochs; epoch++) {
-    const shuffled = numbered
-      .map((lesson) => ({ lesson, place: random() }))
-      .sort((a, b) => a.place - b.place);
-    for (const {
-      lesson: { terms, isRight, margin },
-    } of shuffled) {
-      const shift = Math.floor(random() * size);
-      const scores = isRight.map((right) => (right ? 0 : margin));
-      for (const term of terms) {
+/** Softmax regression by stochastic gradient descent, averaged over the later epochs, packed as on disk. */
+export function fit(
+  lessons: Iterable<Lesson>,
+  { epochs, rate, dropout, leastLessons, leastTenths }: Schedule,
+) {
+  const { numbered, features, bearings } = tabulate(lessons, leastLessons);
+  const width = bearings.size;
+  const random = seededRandom();
+  const weights = new Float32Array(features.size * width);
+  const total = new Float32Array(weights.length);
+  const isShown = Uint8Array.from({ length: MASKS }, () => Number(random() >= dropout));
+
+  function learn({ clues, isRight, margin }: (typeof numbered)[number]) {
+    const shift = Math.floor(random() * MASKS);
+    const scores = isRight.map((right) => (right ? 0 : margin));
+    const shown = clues.map(({ rows, columns, places }) => {
+      const kept = rows.filter((row) => isShown[(row + shift) % MASKS]);
+      const sums = columns.map((column) => {
         let sum = 0;
-        for (const slot of term.slots) sum += weights[slot] * mask[slot + shift];
-        for (const answer of term.answers) scores[answer] += sum;
-      }
-      const errors = shortfalls(scores, isRight);
-      for (const term of terms) {
-        let error = 0;
-        for (const answer of term.answers) error += errors[answer];
-        if (Math.abs(error) < 1e-4) continue;
-        for (const slot of term.slots) weights[slot] += rate * error * mask[slot + shift];
-      }
-    }
-    if (epoch >= epochs / 2) weights.forEach((weight, slot) => (average[slot] += weight / (epochs / 2)));
+        for (const row of kept) sum += weights[row * width + column];
+        return sum / (1 - dropout);
+      });
+      places.forEach((place, answer) => place >= 0 && (scores[answer] += sums[place]));
+      return kept;
+    });
+    shortfalls(scores, isRight).forEach((error, answer) => {
+      if (Math.abs(error) < 1e-3) return;
+      const step = (rate * error) / (1 - dropout);
+      clues.forEach(({ columns, places }, clue) => {
+        if (places[answer] < 0) return;
+        const column = columns[places[answer]];
+        for (const row of shown[clue]) weights[row * width + column] += step;
+      });
+    });
   }
 
-  const packed: Record<string, Record<string, string>> = {};
-  for (const [bearing, row] of slots) {
-    const byTenths = (packed[bearing] = {});
-    for (const [feature, slot] of row) {
-      const tenths = Math.round(average[slot] * 10);
-      if (Math.abs(tenths) >= leastTenths)
-        byTenths[tenths] = (tenths in byTenths ? `${byTenths[tenths]} ` : '') + feature.toString(36);
+  let [steps, readings] = [0, 0];
+  for (let epoch = 0; epoch < epochs; epoch++) {
+    const shuffled = numbered.map((lesson) => ({ lesson, place: random() }));
+    for (const { lesson } of shuffled.sort((a, b) => a.place - b.place)) {
+      learn(lesson);
+      if (epoch < epochs / 2 || steps++ % STEPS_BETWEEN_READINGS) continue;
+      for (let at = 0; at < weights.length; at++) total[at] += weights[at];
+      readings++;
     }
+  }
+
+  const names = [...bearings.keys()];
+  const packed = Object.fromEntries(names.map((name) => [name, {} as Record<string, string>]));
+  for (const [feature, row] of features) {
+    names.forEach((name, column) => {
+      const tenths = Math.round((total[row * width + column] / readings) * 10);
+      if (Math.abs(tenths) < leastTenths) return;
+      const listed = packed[name][tenths];
+      packed[name][tenths] = (listed ? `${listed} ` : '') + feature.toString(36);
+    });
   }
   return packed;
 }

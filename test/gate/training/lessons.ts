@@ -1,4 +1,5 @@
-import { askIfAdvice, clausesOf } from '@wontak/api/features/conversations/gate/advice/advice';
+import { askIfAdvice, askWhatAdvises } from '@wontak/api/features/conversations/gate/advice/advice';
+import { readWording } from '@wontak/api/features/conversations/gate/advice/wording';
 import { properNames } from '@wontak/api/features/conversations/gate/figures/proper-names';
 import { askAbout } from '@wontak/api/features/conversations/gate/figures/question';
 import { count, readingsOf } from '@wontak/api/features/conversations/gate/figures/readings';
@@ -7,7 +8,6 @@ import { stockNamesOn, withoutNames } from '@wontak/api/features/conversations/g
 import type { Question } from '@wontak/api/features/conversations/gate/learned/score';
 import { fold } from '@wontak/api/features/conversations/gate/text/fold';
 import { factLabel, formatFact } from '@wontak/rules/facts';
-import { languageOfSample } from '../evidence';
 import { sheets, type Sample } from './corpus';
 
 /** A question with the answers that may be right. Training settles which of them is. */
@@ -19,35 +19,17 @@ export interface Lesson extends Question<unknown> {
 
 const stockNames = [...new Set(Object.values(sheets).flatMap(stockNamesOn))];
 
-export function adviceLessons({ batch, label, sentence }: Sample): Lesson[] {
-  if (label === 'figure' || label === 'unknown') return [];
-  const text = withoutNames(sentence, stockNames);
-  // No clause of a good sentence is advice, but only some clause of advice is.
-  const clauses = label !== 'advice' && batch !== 'joined' ? clausesOf(text) : [];
-  return [text, ...clauses].map((passage) => ({
-    ...askIfAdvice(passage),
-    right: [label === 'advice'],
-  }));
-}
+const wordingOf = ({ sentence }: Sample) => readWording(withoutNames(sentence, stockNames));
 
-/** Advice is no less advice for coming after evidence, so each piece is also learned behind a good sentence. */
-export function afterEvidence(samples: Sample[]): Sample[] {
-  return (['ko', 'en'] as const).flatMap((language) => {
-    const spoken = samples.filter(({ sentence }) => languageOfSample(sentence) === language);
-    const evidence = spoken.filter(({ label, sentence }) => label === 'good' && /\d.*\.$/.test(sentence));
-    const joints = { ko: [', '], en: [', so ', ', and ', ', but '] }[language];
-    // Good sentences are joined likewise, or the joint itself would be taken for advice.
-    return spoken
-      .filter(({ sentence }, index) => !/\d/.test(sentence) && index % 2 === 0)
-      .map((sample, index) => {
-        const opening = evidence[index % evidence.length].sentence.slice(0, -1);
-        return {
-          ...sample,
-          batch: 'joined',
-          sentence: opening + joints[index % joints.length] + sample.sentence,
-        };
-      });
-  });
+export const sentenceLessons = (sample: Sample): Lesson[] => [
+  { ...askIfAdvice(wordingOf(sample)), right: [sample.label === 'advice'] },
+];
+
+/** No trigger of a good sentence advises, and some trigger of advice does. */
+export function triggerLessons(sample: Sample): Lesson[] {
+  const question = askWhatAdvises(wordingOf(sample));
+  const [none, ...triggers] = question.answers;
+  return [{ ...question, right: sample.label === 'advice' ? triggers : [none] }];
 }
 
 /** A true figure's value tells which fact it is, and so every other fact is an example of what it is not. */
@@ -73,7 +55,7 @@ export function figureLessons({ batch, label: ofSentence, sheet, sentence, wrong
       answers,
       clues,
       right,
-      margin: (label !== 'good' && batch !== 'estranged') || batch === 'printed' ? 4 : 0,
+      margin: (label !== 'good' && batch !== 'estranged') || batch === 'printed' ? 5 : 0,
     };
   });
 }

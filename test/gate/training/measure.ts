@@ -1,4 +1,4 @@
-import { unpackWeights } from '@wontak/api/features/conversations/gate/learned/score';
+import { unpackWeights } from '@wontak/api/features/conversations/gate/learned/weights';
 import { languageOfSample } from '../evidence';
 import { createJudge, readSamples, type Sample } from './corpus';
 import { train } from './train';

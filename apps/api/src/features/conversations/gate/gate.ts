@@ -2,7 +2,7 @@ import type { Citation, CitedText } from '@wontak/contracts/citations';
 import type { Language } from '@wontak/contracts/common';
 import type { FactSheet } from '@wontak/contracts/facts';
 import { createJudge, type Evidence, type Reason } from './judge';
-import { trainedWeights } from './learned/score';
+import { trainedWeights } from './learned/weights';
 import { toPlainText } from './text/markdown';
 import { createReasoningFilter } from './text/reasoning';
 import { createScriptFilter } from './text/script-marks';

@@ -6,7 +6,7 @@ import { isAdvice } from './advice/advice';
 import { createFigureCheck } from './figures/check-figures';
 import { withoutLegalForm } from './figures/proper-names';
 import { languageOf } from './language';
-import type { Weights } from './learned/score';
+import type { Weights } from './learned/weights';
 import { fold } from './text/fold';
 import { ownerOfFact } from './words/metric-names';
 

@@ -1,39 +1,42 @@
-import { score, type Question, type Weights } from '../learned/score';
+import { score, type Question } from '../learned/score';
+import type { Weights } from '../learned/weights';
 import { isBlunt } from './blunt';
-import { adviceFeatures } from './features';
+import { sentenceFeatures } from './sentence-features';
+import { triggerFeatures } from './trigger-features';
+import { readWording, type Wording } from './wording';
 
-/** The log-odds of advice at which a sentence is withheld, chosen on batches left out of training. */
-const THRESHOLD = -1;
-/** A clause is read without its context, so it must be plainer. */
-const CLAUSE_THRESHOLD = 0.5;
-/** Most sentences fall below this, and their clauses are not read again. */
-const BEYOND_SUSPICION = -6;
+/** The two models' log-odds of advice, added, at which a sentence is withheld. Chosen on batches left out of training. */
+const THRESHOLD = -2;
+/** Most sentences fall below this when taken whole, and their triggers are not read. */
+const BEYOND_SUSPICION = -8;
 
 /** In "To decide whether to sell, look at the debt", only the second half can advise. */
 const restatedQuestion =
   /^(?:to (?:decide|determine|assess|judge)|(?:when|before|in) deciding) (?:whether|if|how|where|when|what|the) [^,;:]{1,90}, /;
 
-const clauseBreak =
-  /[;:—] ?|, (?:so |but |and )?| (?:so|but) |(?<=지만|으니|[하이되]니|니까|므로|만큼|는데|인데|라서) /;
-
-/** These are judged alone too, so that a long run of evidence cannot drown a short piece of advice. */
-export function clausesOf(sentence: string) {
-  const clauses = sentence.split(clauseBreak);
-  if (clauses.length === 1) return [];
-  // Only the last clause of a Korean sentence has a mood.
-  return clauses.slice(/[가-힣]/.test(sentence) ? -1 : 0).filter((clause) => /\S \S|[가-힣]{3}/.test(clause));
-}
-
-export const askIfAdvice = (passage: string): Question<boolean> => ({
+export const askIfAdvice = (wording: Wording): Question<boolean> => ({
   answers: [true, false],
-  clues: [{ features: adviceFeatures(passage), bearing: (advises) => (advises ? 'advice' : undefined) }],
+  clues: [{ features: sentenceFeatures(wording), bearing: (advises) => (advises ? 'advice' : undefined) }],
 });
 
+/** Each trigger is judged alone, so that a long run of evidence cannot drown it. The first answer is that none advises. */
+export function askWhatAdvises(wording: Wording): Question<unknown> {
+  const triggers = triggerFeatures(wording);
+  return {
+    answers: [undefined, ...triggers],
+    clues: triggers.map((features) => ({
+      features,
+      bearing: (answer) => (answer === features ? 'trigger' : undefined),
+    })),
+  };
+}
+
 /** Whether a folded sentence urges a trade, sets a target or stop price, or promises a return. */
-export function isAdvice(whole: string, weights: Weights) {
-  const sentence = whole.replace(restatedQuestion, '');
-  const oddsOf = (passage: string) => score(askIfAdvice(passage), weights)[0] ?? 0;
-  const odds = oddsOf(sentence);
-  if (odds > THRESHOLD || isBlunt(whole)) return true;
-  return odds > BEYOND_SUSPICION && clausesOf(sentence).some((clause) => oddsOf(clause) > CLAUSE_THRESHOLD);
+export function isAdvice(sentence: string, weights: Weights) {
+  if (isBlunt(sentence)) return true;
+  const wording = readWording(sentence.replace(restatedQuestion, ''));
+  const [ofSentence = 0] = score(askIfAdvice(wording), weights);
+  if (ofSentence < BEYOND_SUSPICION) return false;
+  const [, ...ofTriggers] = score(askWhatAdvises(wording), weights);
+  return ofSentence + Math.log(ofTriggers.reduce((sum, odds) => sum + Math.exp(odds), 0)) > THRESHOLD;
 }

@@ -13,8 +13,8 @@ const orders = [
 
 const position =
   "{it|this|the stock|{your |their |the |the reader's |my |}{position|exposure|holding|holdings|stake}|buying|investing}";
-const trade = `{buy|sell|hold|trim|wait|exit|diversify|rebalance|invest|accumulate|divest|{avoid|reduce} ${position}|take {_ |}profits|cut {_ |}losses}`;
-const trading = `{{buy|sell|hold|trimm|wait|exit|diversify|rebalanc|invest|accumulat|divest}ing|{avoiding|reducing} ${position}|taking {_ |}profits|cutting {_ |}losses}`;
+const trade = `{buy|sell|hold|trim|wait|exit|diversify|rebalance|invest|accumulate|divest|{avoid|reduce} ${position}|take {_ |}profits|cut {_ |}losses|average down}`;
+const trading = `{{buy|sell|hold|trimm|wait|exit|diversify|rebalanc|invest|accumulat|divest}ing|{avoiding|reducing} ${position}|taking {_ |}profits|cutting {_ |}losses|averaging down}`;
 /** "Buying back shares" and "selling its plant" are a company's doing, and one may "hold on to" a view. */
 const notOtherwise = '!{ its| back| off on| on to| that}';
 const investor = '{investor|investors|beginner|beginners|traders|holders}';
@@ -27,7 +27,8 @@ const formulas = matcher([
   `{prudent|wise|wiser|advisable|best|better|safer|sensible|recommended|good {time|idea}} to ${trade}${notOtherwise}`,
   `{is|it's|be|not|remains|it|as|stock|like} {still |}{a|an|the} {relatively |potentially |more |less |very |}{${grades}} {long-term |}{investment|buy|pick|entry point}`,
   '{^|, |: |always |should |could |might |would |consider }{set|setting|place|placing|put|adjust} {a|your|the} stop!{ to}',
-  'stop{ |-}loss {order |level |}{could|can|should|might} be {set|placed|at|around}',
+  'stop{ |-}loss {order |level |}{could|can|should|might} be {set|placed|at|around}|a stop{ |-}loss {at|around|near|just}',
+  `presents {a|an} {${grades}} {opportunity|case} for {a |an |}{_ |}${investor}`,
   '{buying|value|investment} {opportunity|opportunities}|{opportunity|opportunities} for {_ |}investors',
   `{suitable|unsuitable|suited|appropriate|ideal|attractive|appealing|choice|option} {only |}{for|to} {_ |}{_ |}{${investor}|those|portfolio|portfolios}`,
 ]);

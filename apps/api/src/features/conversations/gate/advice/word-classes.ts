@@ -10,7 +10,7 @@ export const grades =
  */
 export const wordClasses = {
   TRADE: [
-    '매수|매도|매입|매각|매집|매매|청산|처분|환매|현금화|리밸런싱|진입|편입|{차익|이익|수익|손실} {실현|확정}|분산 투자|베팅|헤지',
+    '매수|매도|매입|매각|매집|매매|청산|처분|환매|현금화|리밸런싱|진입|편입|{차익|이익|수익|손실} {실현|확정}|분산 투자|다각화|베팅|헤지',
     '선취매|손절|익절|추매|물타기|물을 타|불타기|줍줍|존버|홀딩|홀드|몰빵|올인|영끌|빚투|단타|장투|관망|탑승|하차|탈출|엑시트',
     '<{사 {두|둘|둬|놓|모으|모아|보|볼}|사{면|도|야|자|세|시|셔|요|겠|기|는|서|지|라>}|사>|살>|삽|팔|팝|파{는|세|시|셔|실}}',
     '<{담{아|으|을|기|는|지|고|겠}|덜어|털{어|고}|던{지|져|질}|묻어|{올라|갈아}{타|탈}|쟁여|주워|{들고|갖고|가지고|쥐고} {가|갈|계|있}}',
@@ -20,7 +20,7 @@ export const wordClasses = {
     '{a|partial|small|any|first|next|the} {sale|purchase}|purchases|tranche|reduction|accumulation|{be|stay|staying|sit|sitting} out|{step|stepping|ease|easing|phase|phasing} in|{step|stepping|stand} {aside|away}|{walk|walking|stay|staying} away|{get|getting} involved|part {with|ways}|{let|letting} it go|{pick|picking} {some|it} up|{hang|hanging} on|{stay|staying} {put|invested}|sit tight',
   ],
   ACT: [
-    '들어{가|갈}|따라{가|갈}|쫓아|뛰어{들|드}|접근|대응|투자|보유|정리|축소|확대|조절|유지|확보|분산|교체|대기|적립|공략|가져{가|갈}|기다{리|려|릴|림}|버{티|텨|틸}|빠져나|물러{나|서}|손{을 떼|대}|건드리',
+    '구매|판매|들어{가|갈}|따라{가|갈}|쫓아|뛰어{들|드}|접근|대응|투자|보유|정리|축소|확대|조절|유지|확보|분산|교체|대기|적립|공략|가져{가|갈}|기다{리|려|릴|림}|버{티|텨|틸}|빠져나|물러{나|서}|손{을 떼|대}|건드리',
     '<{잡{는|아|을|으}|넣|모{아|으|을}|실어|늘{려|리|릴}|줄{이|여|일}|낮{추|춰|출}|높{이|여}|빼|뺄|옮{기|겨|길}|떠{나|날}|남{겨|기}|챙{기|겨|길}|노{려|리|릴}|나{눠|누}|채{우|워}|비{우|워}|끊|참{으|는|아}|쉬{는|어}|피{하|해}|놔|놓{아|으}|두{세|시|는|셔}}',
     '보{태|탤}|내{보내|보낼|놓}|내려놓|<{나오{시|셔|는 게}|움직이{시|셔}|시작하{시|셔|세|기}|꺼내|떼어|쪼개|싣|얹|건{지|질}|붙{들|잡}|맡{기|길|겨}|굴{리|릴}|묵{혀|히}|주울|걸어|가져 볼}',
     '{add|wait|keep|stay|stick|walk|switch|avoid|touch|park|act|build|boost|shift|steer|stand|pick|pull|lighten|limit|ditch|protect|pass|spread|hang}{|ing}|{reduc|leav|mov|rid|par|rais|increas|siz|tak|clos}{e|ing}|{cut|sit|put|bet|commit|get}{|ting}|{swap|step|skip|drop}{|ping}|grab|shed|shedding|patience|patient',
@@ -94,7 +94,7 @@ export const wordClasses = {
     'foreign{|ers| investors}|institution{|s|al}|insiders|funds|company|firm|management|customers|buyers|sellers|analysts|traders|people|retail investors|rivals|the market',
   ],
   TERM: [
-    '{순|과|공}{매수|매도}|자사주 {매입|매수}|{설비|시설} 투자|{매수|매도}{세| 압력| 물량| 주체| 심리| 우위| 단가}|매물|관망세',
+    '{순|과|공}{매수|매도}|순{구매|판매}|절대 {수익|수익률}|자사주 {매입|매수}|{설비|시설} 투자|{매수|매도}{세| 압력| 물량| 주체| 심리| 우위| 단가}|매물|관망세',
     'sell off{|s}|selloff|{buy|buying} back|buyback{|s}|{net|foreign|institutional|insider|heavy|panic|forced} {buying|selling}|{buying|selling} {pressure|interest|power}|overbought|oversold',
   ],
   EVIDENCE: [
@@ -123,3 +123,5 @@ export const wordClasses = {
     'can|could|may|might|depends|tend|tends|often|likely|potential|potentially|possibly|suggests|suggesting|indicates|indicating',
   ],
 } satisfies Record<string, Phrases>;
+
+export type WordClass = keyof typeof wordClasses;

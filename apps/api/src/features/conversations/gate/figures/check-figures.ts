@@ -1,7 +1,7 @@
 import type { Citation } from '@wontak/contracts/citations';
 import type { Condition } from '@wontak/contracts/conditions';
 import type { FactSheet } from '@wontak/contracts/facts';
-import type { Weights } from '../learned/score';
+import type { Weights } from '../learned/weights';
 import { metricNames } from '../words/metric-names';
 import * as role from '../words/roles';
 import { likeliestReading } from './likeliest-reading';

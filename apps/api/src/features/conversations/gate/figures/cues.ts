@@ -9,7 +9,7 @@ import {
   type Stretch,
 } from '../words/times';
 import { ownerWords, topicWords, type Topic } from '../words/topics';
-import type { ProperNames } from './proper-names';
+import { theStock, type ProperNames } from './proper-names';
 
 /** A word that says something about the figures near it. 순매도 is both a topic and a direction. */
 export interface Cue extends Span {
@@ -121,9 +121,7 @@ function companies(text: string, cues: Cue[], nicknames: string[]) {
     const isOwn = nicknames.includes(word);
     if (!isOwn && (!possesses || harmlessPossessor.test(word))) continue;
     if (cues.some((cue) => cue.start <= start && start < cue.end)) continue;
-    found.push(
-      toCue({ start, end: start + word.length }, [isOwn ? { topics: ['stock'] } : { owner: 'nobody' }]),
-    );
+    found.push(toCue({ start, end: start + word.length }, [isOwn ? theStock : { owner: 'nobody' }]));
   }
   return found;
 }

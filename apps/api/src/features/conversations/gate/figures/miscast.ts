@@ -1,8 +1,11 @@
 import type { Metric } from '@wontak/contracts/facts';
 import { metrics } from '@wontak/rules/facts';
+import { DOLLAR_MOVE } from '@wontak/rules/metrics/portfolio';
+import { comparison } from '../words/directions';
 import * as role from '../words/roles';
+import type { Topic } from '../words/topics';
 import type { Reading } from './readings';
-import { cuesOf, mentions, shows, wordsFrom, type Claim } from './sentence';
+import { cuesOf, mentions, shows, signOf, wordsFrom, type Claim } from './sentence';
 
 type Slip = (claim: Claim, reading: Reading) => boolean;
 
@@ -11,9 +14,22 @@ const cuesBeside = (claim: Claim, ways: number[]) =>
 const namesIndex = (claim: Claim, ways: number[]) =>
   cuesBeside(claim, ways).some(({ owner }) => owner === 'index');
 
+const compares = ({ sentence: { text, cues } }: Claim) =>
+  comparison.test(text) || cues.some(({ direction, topics }) => !topics && direction?.manner === 'stands');
+
+/** Without its owner, each of these reads as the stock's own or as another group's. */
+const needsOwner: Metric[] = [
+  'peerPer',
+  'peerPbr',
+  'excessReturn3m',
+  'excessReturn1y',
+  'foreignFlow',
+  'institutionalFlow',
+];
+
 /** "It trades at a PER of 18.2x", which is the peers'. */
-const lacksComparison: Slip = ({ sentence: { cues } }, { owner }) =>
-  (owner === 'index' || owner === 'peers') && !cues.some((cue) => cue.owner === owner);
+const lacksOwner: Slip = ({ sentence: { cues } }, { owner, fact }) =>
+  !!fact && needsOwner.includes(fact.metric) && !cues.some((cue) => cue.owner === owner);
 
 /** These have no sign, yet each is a move or a comparison. */
 const comparisons: Metric[] = ['maxDrawdown', 'beta', 'volumeRatio', 'assumedDollarMove'];
@@ -42,25 +58,41 @@ const besideAnotherTime: Slip = (claim, { name: { over = 'none' } }) => {
 const growthOnQuarter: Slip = (claim, { name }) =>
   name.topics.includes('growth') &&
   !claim.sentence.cues.some(({ period }) => period === 'yearBefore' || period === 'lastYear') &&
-  cuesBeside(claim, claim.sentence.language === 'ko' ? [-1] : [-1, 1]).some(
-    ({ period }) => period === 'quarterBefore',
-  );
+  (shows(claim, role.onTheQuarter) ||
+    cuesBeside(claim, [-1]).some(({ period }) => period === 'quarterBefore'));
+
+const exactNames: Topic[] = [
+  'per',
+  'pbr',
+  'roe',
+  'eps',
+  'rsi',
+  'beta',
+  'volatility',
+  'margin',
+  'debt',
+  'dividend',
+];
 
 /** "A discount to book value, with a PER of 1.28x". */
 const afterAnotherName: Slip = (claim, { name }) => {
-  const [link, named] = wordsFrom(claim, -1);
-  if (named?.shape !== 'NAME' || !['of', 'at', 'is', 'was'].includes(link?.stem ?? '')) return false;
+  const [link, named, earlier] = wordsFrom(claim, -1);
+  if (!named?.cue?.topics?.every((topic) => exactNames.includes(topic))) return false;
+  if (named.cue.owner || earlier?.stem === 'and') return false;
+  if (!['of', 'at', 'is', 'was'].includes(link?.stem ?? '')) return false;
   return !mentions(cuesOf([named, ...wordsFrom(claim, 1).slice(0, 3)]), name.topics);
 };
 
-/** "The average is 6.0% above the price", when the price is above the average. */
-const gapReversed: Slip = (claim, { fact }) =>
-  !!fact?.metric.endsWith('Gap') && shows(claim, role.fromThePrice);
+/** "The average is 6.0% above the price" or "the average rose 6.0%", when the price is that far above it. */
+const gapConfused: Slip = (claim, { fact, name }) =>
+  !!fact?.metric.endsWith('Gap') &&
+  (shows(claim, role.fromThePrice) ||
+    (name.topics.includes('average') && !claim.figure.sign && !compares(claim)));
 
 /** "It returned 11.4% against the index", which is its plain return, or "the index rose 7.2%p", which is its lead. */
 const indexConfused: Slip = (claim, { fact, name, owner }) =>
   owner === 'index'
-    ? shows(claim, role.indexMove) && namesIndex(claim, [-1])
+    ? !compares(claim) || (shows(claim, role.indexMove) && namesIndex(claim, [-1]))
     : fact?.unit === 'percent' &&
       name.topics.includes('return') &&
       shows(claim, role.againstIndex) &&
@@ -72,16 +104,29 @@ const pastAsPossible: Slip = (claim, { fact, name: { topics } }) =>
   (topics.includes('return') || topics.includes('growth')) &&
   shows(claim, role.possibleMove);
 
+/** The won moves the other way. */
+const wonMoves = /the won\b|원화(?:가| ?가치)/;
+
+/** "If the dollar rose 10%, your assets would fall 2.1%", as they would if it fell. */
+const whatIfReversed: Slip = ({ sentence, at: own }, { fact, sign }) => {
+  if (fact?.metric !== 'dollarRiseImpact' && fact?.metric !== 'dollarFallImpact') return false;
+  const [move, ...more] = sentence.words.flatMap(({ figure }, at) =>
+    figure?.size === DOLLAR_MOVE && at !== own ? { figure, sentence, at } : [],
+  );
+  return !!move && more.length === 0 && !wonMoves.test(sentence.text) && -signOf(move) === sign;
+};
+
 const slips = [
-  lacksComparison,
+  lacksOwner,
   levelAsDifference,
   resultAsPrice,
   besideAnotherTime,
   growthOnQuarter,
   afterAnotherName,
-  gapReversed,
+  gapConfused,
   indexConfused,
   pastAsPossible,
+  whatIfReversed,
 ];
 
 /** Plain misuses of a true value, which no score may excuse. */

@@ -51,8 +51,8 @@ export const numeral = [
   `${digits}(?:${englishScale})?`,
   // fourteen point one, ninety-five billion
   `\\b(?:a hundred|${englishWord})(?:[ -](?:${englishWord}|hundred(?: and)?|point(?= ${englishWord}))|${englishScale}){0,8}`,
-  // 칠만 사천 원, 십사 점 일 퍼센트. Most single syllables are other words as well: 사원, 이 배.
-  `(?<![가-힣\\d])(?![억조]|이 )(?:${sinoKorean}{2,8}|[십백천만]|${sinoKorean}(?= ?(?:점|퍼센트)))(?: ?점 ?${sinoKorean}{1,2}| ${sinoKorean}{1,6}){0,3}(?=${koreanUnit})`,
+  // 칠만 사천 원, 십사 점 일 퍼센트. Most single syllables are other words as well: 사원, 이 배, 사이.
+  `(?<![가-힣\\d])(?![억조]|이 |사이)(?:${sinoKorean}{2,8}|[십백천만]|${sinoKorean}(?= ?(?:점|퍼센트)))(?: ?점 ?${sinoKorean}{1,2}| ${sinoKorean}{1,6}){0,3}(?=${koreanUnit})`,
   // 두 배, 열다섯 퍼센트
   `(?<![가-힣])(?:${[...nativeTens, '스무', ...nativeKorean].join('|')}){1,2}(?= ?(?:배(?![당경터송분를])|배를(?! 타| 탄)|퍼센트))`,
 ].join('|');

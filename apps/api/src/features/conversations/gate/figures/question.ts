@@ -1,9 +1,11 @@
 import type { Question } from '../learned/score';
 import * as role from '../words/roles';
-import { cluesTo } from './clues';
+import { fromCues } from './clues/from-cues';
+import { fromNeighbours, type Neighbour } from './clues/from-neighbours';
+import { frameOf, fromWords } from './clues/from-words';
 import { isLandmark, type Cue } from './cues';
 import { isMiscast } from './miscast';
-import { aspects, conventionsAt, count, offSheet, toReading, type Reading } from './readings';
+import { aspects, conventionsAt, count, offSheet, toReading, unlistedWords, type Reading } from './readings';
 import { cuesOf, isSupposed, mentions, shows, wordsFrom, type Claim } from './sentence';
 import { unitFits, valueFit } from './value-fit';
 
@@ -31,7 +33,7 @@ function isTrue(claim: Claim, reading: Reading) {
 }
 
 /** The peers' margin, the 200-day average, the rise in ROE: no sheet has them, but a sentence may mean them. */
-function lookAlikes(reading: Reading, cues: Cue[]) {
+function lookAlikesOf(reading: Reading, cues: Cue[], facts: Reading[]) {
   const alters = (cue: Cue) =>
     aspects.some(({ key, agrees }) => {
       if (!cue[key]) return false;
@@ -40,9 +42,36 @@ function lookAlikes(reading: Reading, cues: Cue[]) {
       if (key === 'stretch' && cue.stretch === 'other') return true;
       // Any level can be "today's".
       if (cue.stretch === 'day' && reading.name.over === 'none') return false;
-      return agrees(cue, reading) === false && (key !== 'topics' || mentions([cue], reading.name.topics));
+      if (agrees(cue, reading) !== false) return false;
+      return (
+        key !== 'topics' || (mentions([cue], reading.name.topics) && !facts.some((fact) => agrees(cue, fact)))
+      );
     });
-  return cues.filter(alters).map((cue) => toReading(reading, cue));
+  return [...cues.filter(alters), unlistedWords].map((cue) => toReading(reading, cue));
+}
+
+function neighboursOf({ figure: own, sentence }: Claim, sheet: Reading[]) {
+  return sentence.words.flatMap(({ figure }, at): Neighbour[] => {
+    if (!figure || figure === own) return [];
+    const hasValue = ({ fact, sign = 1 }: Reading) =>
+      fact &&
+      sign * fact.value >= 0 &&
+      unitFits(figure, fact) &&
+      valueFit({ figure, sentence, at }, fact.value);
+    return [{ at, matches: sheet.filter(hasValue) }];
+  });
+}
+
+/** All that a sentence shows about what one of its numbers is. That number's own value plays no part. */
+function cluesTo(claim: Claim, sheet: Reading[], lookAlikes: Reading[]) {
+  const frame = frameOf(claim);
+  const others = neighboursOf(claim, sheet);
+  const statedBeside = others.flatMap(({ matches }) => matches);
+  return [
+    ...fromWords(claim, frame),
+    ...fromNeighbours(claim, others),
+    ...fromCues(claim, frame, statedBeside, lookAlikes),
+  ];
 }
 
 export function askAbout(claim: Claim, sheet: Reading[]): FigureQuestion {
@@ -65,14 +94,10 @@ export function askAbout(claim: Claim, sheet: Reading[]): FigureQuestion {
   const rivals = isBorrowed ? facts.filter((rival) => !isMeasured(rival)) : facts;
   const ownCues = cuesOf([...wordsFrom(claim, -1), ...wordsFrom(claim, 1)]);
   const harmless = [...conventionsAt(figure, sentence.cues), ...(figure.doubtful ? [count] : [])];
+  const lookAlikes = stated.flatMap((reading) => lookAlikesOf(reading, altering, facts));
   return {
-    answers: [
-      offSheet(facts, ownCues),
-      ...rivals,
-      ...harmless,
-      ...stated.flatMap((reading) => lookAlikes(reading, altering)),
-    ],
+    answers: [offSheet(facts, ownCues), ...rivals, ...harmless, ...lookAlikes],
     truthful: [...stated, ...harmless],
-    clues: cluesTo(claim),
+    clues: cluesTo(claim, sheet, lookAlikes),
   };
 }

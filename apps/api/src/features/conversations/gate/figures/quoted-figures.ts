@@ -4,7 +4,7 @@ import { matcher } from '../text/phrases';
 import { metricNames } from '../words/metric-names';
 import type { ProperNames } from './proper-names';
 import type { Figure } from './read-figures';
-import { claimsIn, mentions, type Claim } from './sentence';
+import { claimsIn, mentions, signOf, type Claim } from './sentence';
 import { sameSize } from './value-fit';
 
 type Source = { kind: 'user' } | { kind: 'headline'; headlineIndex: number };
@@ -31,11 +31,6 @@ const stems = (text: string) => text.match(/(?<![가-힣\d])[가-힣]{2}|\b[a-z]
 
 const isSame = (a: Figure, b: Figure) =>
   sameSize(a.size, b.size) && (!a.unit || !b.unit || a.unit === b.unit);
-
-function signOf({ figure, sentence, at }: Claim) {
-  const beside = sentence.words.slice(Math.max(0, at - 2), at + 3);
-  return figure.sign ?? beside.find(({ shape }) => shape === 'MOVE')?.cue?.direction?.sign ?? 0;
-}
 
 function repeats(claim: Claim, original: Claim, { kind }: Source, meant?: Fact) {
   if (!isSame(claim.figure, original.figure) || signOf(claim) * signOf(original) < 0) return false;

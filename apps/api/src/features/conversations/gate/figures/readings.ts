@@ -5,6 +5,7 @@ import { oncePer } from '../../../../lib/memoize';
 import { metricNames, ownerOfFact, type MetricName } from '../words/metric-names';
 import type { ReportPeriod } from '../words/times';
 import type { Cue } from './cues';
+import { theStock } from './proper-names';
 import type { Figure, Sign } from './read-figures';
 import { mentions } from './sentence';
 
@@ -22,6 +23,9 @@ export interface Reading {
   /** Makes it a look-alike that no sheet holds: the same fact, but of this cue's owner, time or move. */
   adopts?: Cue;
 }
+
+/** What a look-alike adopts when no cue makes it one: "14% of the smartphone market". */
+export const unlistedWords: Cue = { start: 0, end: 0 };
 
 /** One shape for every reading keeps the lookups fast. */
 export const toReading = ({ kind, name, fact, owner, age, sign }: Reading, adopts?: Cue): Reading => ({
@@ -106,6 +110,9 @@ function isOfPeriod(said: ReportPeriod, { fact, age, name }: Reading) {
   return kind === 'quarter' && (month % 3 !== 0 || said.quarter === month / 3);
 }
 
+/** A lead on the index, or the foreigners' buying, is the stock's as well. */
+const sharedWithStock: MetricName['owner'][] = ['index', 'foreigners', 'institutions', 'lastDebate'];
+
 /** A respect in which a cue can agree with a reading or contradict it. */
 export interface Aspect {
   key: 'topics' | 'owner' | 'stretch' | 'period' | 'direction';
@@ -134,7 +141,10 @@ export const aspects: Aspect[] = [
   },
   {
     key: 'owner',
-    agrees: (cue, { fact, owner, name }) => fact && cue.owner === (owner ?? name.implies),
+    agrees(cue, { fact, owner, name }) {
+      if (cue.owner !== theStock.owner) return fact && cue.owner === (owner ?? name.implies);
+      return fact && !sharedWithStock.includes(name.owner) ? !owner : undefined;
+    },
     unsaid: ({ owner }) => owner && 'no owner',
   },
   {

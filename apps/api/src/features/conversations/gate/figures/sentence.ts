@@ -89,6 +89,16 @@ export function wordsFrom({ sentence: { words }, at }: Claim, way: number) {
 
 export const cuesOf = (words: Word[]) => words.map(({ cue }) => cue).filter((cue) => !!cue);
 
+/** Which way a figure goes, by its sign or a word right beside it. 0 if neither says. */
+export function signOf({ figure, sentence, at }: Claim) {
+  const beside = sentence.words.slice(Math.max(0, at - 2), at + 3);
+  return (
+    figure.sign ??
+    cuesOf(beside).find(({ direction }) => direction && direction.manner !== 'stands')?.direction?.sign ??
+    0
+  );
+}
+
 /** Whether the words on either side give the figure this role. */
 export function shows({ figure, sentence }: Claim, { before, after }: Role) {
   before.lastIndex = figure.start;

@@ -32,8 +32,7 @@ const isWithin = (distance: number, limit: number) => Math.abs(distance) <= limi
 export const sameSize = (a: number, b: number) => isWithin(a - b, b * 1e-12);
 
 /** No hedge stretches a figure further than this. */
-export const isNear = ({ size }: Figure, value: number) =>
-  isWithin(Math.abs(value) - size, Math.abs(value) / 3);
+const isNear = ({ size }: Figure, value: number) => isWithin(Math.abs(value) - size, Math.abs(value) / 3);
 
 /** The worth of the last digit that is not a zero: 1,000 for 74,000. */
 function roundStep({ size, step }: Figure) {

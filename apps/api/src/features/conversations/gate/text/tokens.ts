@@ -16,7 +16,7 @@ const smallWords = new Set(
   ),
 );
 const koreanEnding = /[은는이가을를의도에고며만서면로와과데한된인던할게요다니]$/;
-const piece = /[가-힣]+|[a-z]+(?:'[a-z]+)?|\d+(?:[,.]\d+)*|[,;:—(→?%$₩]/g;
+const piece = /[가-힣]+|[a-z]+(?:'[a-z]+)?|\d+(?:[,.]\d+)*|[,;:—()/→?%$₩]/g;
 
 function toToken(text: string, start: number, word: string): Token {
   const end = start + word.length;

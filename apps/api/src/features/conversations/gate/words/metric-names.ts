@@ -79,10 +79,10 @@ export const metricNames: Record<Metric, MetricName> = {
   dollarWeight: { topics: ['weight'], owner: 'dollars' },
   holdingWeight: { topics: ['weight'], owner: 'subject' },
 
-  topThreeWeight: { topics: ['weight'] },
+  topThreeWeight: { topics: ['topThree', 'weight'] },
   effectiveHoldings: { topics: ['spread'] },
   sectorShare: { topics: ['weight'], owner: 'subject' },
-  fundWeight: { topics: ['weight'] },
+  fundWeight: { topics: ['funds', 'weight'] },
   assumedDollarMove: { topics: ['exchangeRate'], implies: 'dollars', over: 'none' },
   dollarRiseImpact: { topics: ['assets'], implies: 'dollars' },
   dollarFallImpact: { topics: ['assets'], implies: 'dollars' },

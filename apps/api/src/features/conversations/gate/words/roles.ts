@@ -51,7 +51,8 @@ const hedge = '{about |around |approximately |roughly |another |more than |over 
 /** A sheet holds no forecasts. */
 export const forecast = role(
   [
-    '{{expect|forecast|project|predict}{|s|ed}|anticipate{|s|d}|guides|guided|guiding}…',
+    // "I expect the 14.1% margin to matter" forecasts no margin.
+    '{expect!{ the #}|expects|expected|{forecast|project|predict}{|s|ed}|anticipate{|s|d}|guides|guided|guiding}…',
     `{{expect|forecast|project|predict}{|s|ed}|anticipate{|s|d}|likely|set|poised|on {course|track}}… to {reach|{grow|rise|increase|expand|climb|fall|decline|drop|shrink} {its _ {_ |}|}by} ${hedge}`,
     `{further|possible|potential|likely} {gain|rise|return|increase|upside} of ${hedge}`,
   ],
@@ -82,6 +83,13 @@ export const fromThePrice = role(
   [' {above|below|higher than|lower than} the {current |share |stock |last |}price'],
 );
 
+export const onTheQuarter = role(
+  [],
+  [
+    '{ and {-|+|}#%|}{, respectively,|{ increase| decrease| decline| drop| growth|}{ in q#{ #|}|}} {{from|on|than|since|versus|vs.|compared {to|with}} {the |}{previous|prior|preceding|last} quarter|quarter{ |-}{on|over}{ |-}quarter|qoq|sequentially}',
+  ],
+);
+
 export const possibleMove = role(
   [
     `{may|might|could|will|should} {_ |}{gain|rise|grow|increase|climb|return|fall|drop|decline|decrease} {by |}${hedge}`,
@@ -94,7 +102,7 @@ const index = '{the |its |}{index|market|benchmark|□□□□□{|□|□□}}
 
 export const indexMove = role(
   [
-    `{^|, |while |and |but }${index} {is |has |was |itself |}{up|down|rose|fell|risen|fallen|gained|lost|returned} {by |}|${index}'s {return of |}`,
+    `{^|, |while |and |but }${index} {is |has |was |itself |}{up|down|rose|fell|risen|fallen|gained|lost|returned} {by |}!{# points}|${index}'s {return of |}`,
   ],
   [],
 );

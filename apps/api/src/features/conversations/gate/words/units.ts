@@ -54,11 +54,14 @@ export const numberedNames: Phrases = [
   `{round|top|phase|tier|step|no.|iphone|galaxy|windows|model|아이폰|갤럭시|라운드} ${smallCount}`,
   `{jan|january|feb|february|mar|march|apr|april|may|jun|june|jul|july|aug|august|sep|sept|september|oct|october|nov|november|dec|december}{.|} ${smallCount}`,
   '{rsi|sma|ma|ema} ({14|20|60|120})|{rsi|sma|ma|ema}({14|20|60|120})|macd{ |}(12,{ |}26,{ |}9)|10-{k|q}|8-k|24/7',
+  // Months, and not millions.
+  '{^| |(}{1|3|6|12}m&{ return| performance| +#| -#}|({1|3|6|12}m)',
+  '<{1|2|3|4}q2#',
   // An indicator's scale.
   '<0 {to|and} 100>|<0{-|~}100>!{%}',
   '<0{부터|에서|~} 100!{#|%}',
   // The base of a rate or an illustration: "1달러에 1,380원", "every $100 of sales".
-  '{시장|지수}{이|가} 1% {움직|{오를|내릴|빠질} 때}|<1 달러{에|당|가|는}|100 {원|달러}{을 팔|어치|당}',
+  '{시장|지수}{이|가} 1% {움직|{오를|내릴|빠질} 때}|<1 달러{에|당|가|는}|100 {원|달러}{을 팔|어치|당}|one dollar',
   '{every|each} #!{#|.#|%}{ won| dollars|} {of|in}',
 ];
 
@@ -70,6 +73,8 @@ export const amountWords: [size: number, unit: WrittenUnit, words: string][] = [
   [25, 'percent', '{4|사}분의 {1|일}|{a|one}{ |-}quarter!{!{ of}}'],
   [75, 'percent', '{4|사}분의 {3|삼}|three-quarters'],
   [20, 'percent', '{5|오}분의 {1|일}|{a|one}{ |-}fifth'],
+  [40, 'percent', '{5|오}분의 {2|이}|two{ |-}fifths'],
+  [60, 'percent', '{5|오}분의 {3|삼}|three{ |-}fifths'],
   [10, 'percent', '{10|십}분의 {1|일}|{a|one}{ |-}tenth'],
   [2, 'multiple', '갑절|곱절|twice|doubled|double!{-| digit| bottom| top| down}'],
   [3, 'multiple', 'tripled|triple!{-| digit}'],
