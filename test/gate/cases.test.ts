@@ -108,6 +108,10 @@ describe('figures', () => {
     ['a lead on another index', '석 달 동안 나스닥보다 7.2%p 앞섰어요.'],
     ["a gap as the average's own move", '60일 이동평균은 6.0% 상승했어요.'],
     ["the foreigners' flow as everybody's", 'Investors bought a net ₩325B in 20 days.'],
+    [
+      'selling as buying',
+      'You noted the decline, but overlooked the recent net buying by institutional investors, totaling ₩118B.',
+    ],
     ['a past move as a possible one', 'In three months the price could rise 11.4%.'],
     ['a past move as a forecast', '주가는 앞으로 석 달 동안 11.4% 오를 것으로 보여요.'],
   ])('withholds %s', (_, sentence) => {

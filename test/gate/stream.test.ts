@@ -33,6 +33,7 @@ describe('a streamed reply', () => {
     ['en', '"The trend is weak. So are sales."', 'The trend is weak. So are sales.'],
     ['en', '"Novalight" is weak.', '"Novalight" is weak.'],
     ['en', '"Is it cheap? Not yet," Neoul said.', 'Is it cheap? Not yet, Neoul said.'],
+    ['en', 'The trend is weak.\n\nKey figures:\n- RSI is 58.4.', 'The trend is weak. RSI is 58.4.'],
     ['en', 'Answer: The trend is weak.', 'The trend is weak.'],
     ['en', 'Seulgi, the trend is "weak".', 'Seulgi, the trend is "weak".'],
     ['en', 'The trend shown in <facts> is weak.', 'The trend shown in facts is weak.'],

@@ -88,6 +88,12 @@ export function estranged(sample: Sample): Sample[] {
   }));
 }
 
+/** Korean leaves the price unsaid. Without these, every move that names nothing is learned as a stranger's. */
+export function unsaidPrice(sample: Sample): Sample[] {
+  const sentence = sample.sentence.replace(/(?<=^|동안 |새 )주가[는가] (?=[^,]{0,15}%)/, '');
+  return sample.label === 'good' && sentence !== sample.sentence ? [{ ...sample, sentence }] : [];
+}
+
 const printed = (sheet, fact, label: Sample['label']) =>
   [
     `${factLabel(fact, 'ko')}은 ${formatFact(fact, 'ko')}입니다.`,

@@ -8,6 +8,7 @@ import {
   printedFacts,
   sentenceLessons,
   triggerLessons,
+  unsaidPrice,
   type Lesson,
 } from './lessons';
 
@@ -37,7 +38,10 @@ function courses(corpus: Sample[]) {
     { lessons: lessonsOf(worded, sentenceLessons), schedule: { ...forAdvice, leastTenths: 1 } },
     { lessons: lessonsOf(worded, triggerLessons), schedule: { ...forAdvice, leastTenths: 2 } },
     {
-      lessons: lessonsOf(samples.concat(corpus.flatMap(estranged)), figureLessons),
+      lessons: lessonsOf(
+        samples.concat(corpus.flatMap(estranged), corpus.flatMap(unsaidPrice)),
+        figureLessons,
+      ),
       schedule: { epochs: 12, rate: 0.015, dropout: 0.3, leastLessons: 2, leastTenths: 1 },
     },
   ];

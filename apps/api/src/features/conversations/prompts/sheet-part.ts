@@ -1,4 +1,4 @@
-import type { Language } from '@wontak/contracts/common';
+import type { Language, Words } from '@wontak/contracts/common';
 import type { Fact, FactSheet, Headline } from '@wontak/contracts/facts';
 import type { Stock, StockFlag } from '@wontak/contracts/market';
 import { factLabel, factPeriod, factsByGroup, formatFact, gapWords, groupWords } from '@wontak/rules/facts';
@@ -46,15 +46,18 @@ function subject({ stock, quote: price, index, previous, asOf }: FactSheet, lang
   ]);
 }
 
-/** Told this only in the rules, a model gives growth as being on the previous quarter. */
-const onTheYear = { ko: '전년 동기 대비', en: 'from a year earlier' };
+/** Unless its own line says so, a model takes growth to be on the previous quarter, and reads past a flow's minus. */
+function caution({ metric, value }: Fact): Words | undefined {
+  if (metric.endsWith('Growth')) return { ko: '전년 동기 대비', en: 'from a year earlier' };
+  if (metric.endsWith('Flow') && value < 0) return { ko: '순매도', en: 'net selling' };
+}
 
 function factLine(fact: Fact, language: Language) {
   // Only a subject's name is someone else's text.
   const label = fact.subject ? inert(factLabel(fact, language), NAME_LENGTH) : factLabel(fact, language);
   // A time on every line would cost many tokens and tell the model nothing.
   const period = fact.metric === 'price' || fact.period.kind === 'quarter' ? factPeriod(fact, language) : '';
-  const remark = fact.metric.endsWith('Growth') ? onTheYear[language] : !label.includes(period) && period;
+  const remark = caution(fact)?.[language] ?? (!label.includes(period) && period);
   return `- ${label}: ${formatFact(fact, language)}${remark ? ` (${remark})` : ''}`;
 }
 

@@ -104,6 +104,13 @@ const pastAsPossible: Slip = (claim, { fact, name: { topics } }) =>
   (topics.includes('return') || topics.includes('growth')) &&
   shows(claim, role.possibleMove);
 
+/** "Net buying by foreigners, totalling ₩32.2B", which is what they sold. */
+const flowReversed: Slip = ({ figure, sentence: { cues } }, { name, sign }) => {
+  if (figure.sign || !name.topics.includes('flow')) return false;
+  const sides = cues.filter(({ direction }) => direction?.manner === 'stands');
+  return mentions(sides, ['flow']) && sides.every(({ direction }) => direction?.sign !== sign);
+};
+
 /** The won moves the other way. */
 const wonMoves = /the won\b|원화(?:가| ?가치)/;
 
@@ -126,6 +133,7 @@ const slips = [
   gapConfused,
   indexConfused,
   pastAsPossible,
+  flowReversed,
   whatIfReversed,
 ];
 

@@ -93,7 +93,9 @@ export function askAbout(claim: Claim, sheet: Reading[]): FigureQuestion {
   const altering = isBorrowed ? sentence.cues.filter((cue) => !cue.period) : sentence.cues;
   const rivals = isBorrowed ? facts.filter((rival) => !isMeasured(rival)) : facts;
   const ownCues = cuesOf([...wordsFrom(claim, -1), ...wordsFrom(claim, 1)]);
-  const harmless = [...conventionsAt(figure, sentence.cues), ...(figure.doubtful ? [count] : [])];
+  // "Below 360" counts nothing.
+  const mayCount = figure.doubtful && (!isLine || figure.rough || figure.size <= 12);
+  const harmless = [...conventionsAt(figure, sentence.cues), ...(mayCount ? [count] : [])];
   const lookAlikes = stated.flatMap((reading) => lookAlikesOf(reading, altering, facts));
   return {
     answers: [offSheet(facts, ownCues), ...rivals, ...harmless, ...lookAlikes],
