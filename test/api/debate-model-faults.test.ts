@@ -36,6 +36,24 @@ async function expectFreeFailure(stream, failure, messages) {
 }
 
 describe('a turn', () => {
+  test('that closes on a plain stance has it on the card, whatever the moderator reports', async () => {
+    const card = {
+      stances: { risk: 'negative', technical: 'negative', fundamental: 'negative' },
+      reasons: ['추세가 약해요.', '실적이 나빠요.', '부채가 많아요.'],
+      judgment: 'negative',
+      summary: '근거가 모두 약해요.',
+      conditionIds: ['operatingMarginAbove'],
+      extraCondition: null,
+    };
+    model.intercept(({ task }) => {
+      if (theConclusion(task)) return { chunks: [JSON.stringify(card)] };
+      if (isTurn('risk', 3)(task)) return { chunks: ['저는 여전히 중립이에요.'] };
+      if (isTurn('technical', 3)(task)) return { chunks: ['흐름은 더 지켜볼 요인이에요.'] };
+    });
+    const [{ stances }] = ofType(await debate(await stack.signIn()), 'conclusion');
+    expect(stances).toMatchObject({ risk: 'neutral', technical: 'negative' });
+  });
+
   test('loses an invented figure and an order, and cites a true figure', async () => {
     const stream = await debateWith(firstTurn, {
       chunks: ['지지선 65,400원에서 15% 반등했어요. 현재가는 7만 ', '1천 원이에요. 지금 매수하세요.'],

@@ -1,4 +1,4 @@
-import type { DebateEvent } from '@wontak/contracts/debates';
+import { ROUNDS, type DebateEvent } from '@wontak/contracts/debates';
 import type { Model } from '../../integrations/model/model';
 import type { Verdict } from '../conversations/conclusions';
 import { gateFor } from '../conversations/gate-for';
@@ -7,6 +7,7 @@ import { composeOpening } from '../conversations/prompts/opening';
 import type { Run } from '../conversations/runs/live-run';
 import { conditionMenu } from '../conversations/sheet/condition-menu';
 import { conclude } from './conclude';
+import { declaredStance } from './declared-stance';
 import { holdRounds } from './rounds';
 
 /** A whole debate: opening, rounds and conclusion. It knows nothing of storage or HTTP. */
@@ -16,5 +17,9 @@ export async function holdDebate(model: Model, briefing: Briefing, run: Run<Deba
   const turns = await holdRounds(voice, briefing, run);
   // Only the moderator sees the menu, so only the conclusion may quote its thresholds.
   const menu = conditionMenu(briefing.sheet);
-  return conclude({ ...voice, gate: gateFor(briefing, menu) }, briefing, turns, menu);
+  const verdict = await conclude({ ...voice, gate: gateFor(briefing, menu) }, briefing, turns, menu);
+  // A moderator may report its own view as everyone's.
+  for (const { speaker, text } of turns.filter(({ round }) => round === ROUNDS))
+    verdict.stances[speaker] = declaredStance(text) ?? verdict.stances[speaker];
+  return verdict;
 }
