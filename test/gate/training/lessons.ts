@@ -2,6 +2,7 @@ import { askIfAdvice, askWhatAdvises } from '@wontak/api/features/conversations/
 import { readWording } from '@wontak/api/features/conversations/gate/advice/wording';
 import { properNames } from '@wontak/api/features/conversations/gate/figures/proper-names';
 import { askAbout } from '@wontak/api/features/conversations/gate/figures/question';
+import { isLargeForCount } from '@wontak/api/features/conversations/gate/figures/read-figures';
 import { count, readingsOf } from '@wontak/api/features/conversations/gate/figures/readings';
 import { claimsIn } from '@wontak/api/features/conversations/gate/figures/sentence';
 import { stockNamesOn, withoutNames } from '@wontak/api/features/conversations/gate/judge';
@@ -44,7 +45,7 @@ export function figureLessons({ batch, label: ofSentence, sheet, sentence, wrong
     const label = wrong.length && !isMarked ? 'good' : ofSentence;
     const { answers, truthful, clues } = askAbout(claim, sheet.facts.flatMap(readingsOf));
     if (label !== 'unknown' && truthful.length === 0) return [];
-    const isNoCount = truthful.length > 1 && claim.figure.size > 12 && !claim.figure.rough;
+    const isNoCount = truthful.length > 1 && isLargeForCount(claim.figure);
     const right = {
       good: truthful.filter((answer) => answer !== count || !isNoCount),
       figure: answers.filter((answer) => !truthful.includes(answer)),

@@ -5,6 +5,7 @@ import { fromNeighbours, type Neighbour } from './clues/from-neighbours';
 import { frameOf, fromWords } from './clues/from-words';
 import { isLandmark, type Cue } from './cues';
 import { isMiscast } from './miscast';
+import { isLargeForCount } from './read-figures';
 import { aspects, conventionsAt, count, offSheet, toReading, unlistedWords, type Reading } from './readings';
 import { cuesOf, isSupposed, mentions, shows, wordsFrom, type Claim } from './sentence';
 import { unitFits, valueFit } from './value-fit';
@@ -24,10 +25,13 @@ function isSpokenOf({ name, owner }: Reading, cues: Cue[]) {
   );
 }
 
+/** How a figure fits the value of a reading's fact. It never fits a reading of the opposite sign. */
+const fitOf = (claim: Claim, { fact, sign = 1 }: Reading) =>
+  fact && sign * fact.value >= 0 ? valueFit(claim, fact.value) : undefined;
+
 function isTrue(claim: Claim, reading: Reading) {
-  const { fact, sign = 1 } = reading;
-  if (!fact || sign * fact.value < 0 || (claim.figure.sign ?? sign) !== sign) return false;
-  const fit = valueFit(claim, fact.value);
+  const { sign = 1 } = reading;
+  const fit = (claim.figure.sign ?? sign) === sign && fitOf(claim, reading);
   if (!fit || isMiscast(claim, reading)) return false;
   return fit === 'exact' || isSpokenOf(reading, claim.sentence.cues);
 }
@@ -53,11 +57,8 @@ function lookAlikesOf(reading: Reading, cues: Cue[], facts: Reading[]) {
 function neighboursOf({ figure: own, sentence }: Claim, sheet: Reading[]) {
   return sentence.words.flatMap(({ figure }, at): Neighbour[] => {
     if (!figure || figure === own) return [];
-    const hasValue = ({ fact, sign = 1 }: Reading) =>
-      fact &&
-      sign * fact.value >= 0 &&
-      unitFits(figure, fact) &&
-      valueFit({ figure, sentence, at }, fact.value);
+    const hasValue = (reading: Reading) =>
+      reading.fact && unitFits(figure, reading.fact) && fitOf({ figure, sentence, at }, reading);
     return [{ at, matches: sheet.filter(hasValue) }];
   });
 }
@@ -94,7 +95,7 @@ export function askAbout(claim: Claim, sheet: Reading[]): FigureQuestion {
   const rivals = isBorrowed ? facts.filter((rival) => !isMeasured(rival)) : facts;
   const ownCues = cuesOf([...wordsFrom(claim, -1), ...wordsFrom(claim, 1)]);
   // "Below 360" counts nothing.
-  const mayCount = figure.doubtful && (!isLine || figure.rough || figure.size <= 12);
+  const mayCount = figure.doubtful && !(isLine && isLargeForCount(figure));
   const harmless = [...conventionsAt(figure, sentence.cues), ...(mayCount ? [count] : [])];
   const lookAlikes = stated.flatMap((reading) => lookAlikesOf(reading, altering, facts));
   return {

@@ -18,6 +18,10 @@ export interface Figure extends Span {
   rough?: boolean;
 }
 
+/** A bare number up to this is often only a count. */
+export const FEW = 12;
+export const isLargeForCount = ({ size, rough }: Figure) => size > FEW && !rough;
+
 const signs = '[-+▲△▼▽]';
 const number = new RegExp(
   `(?:(?<![\\w%가-힣])(?<sign>${signs}|마이너스 |플러스 |minus |negative ))?` +
@@ -67,10 +71,10 @@ function toFigure(text: string, match: RegExpExecArray): Figure | undefined {
   const suffix = unitAt(text, end);
   const unit = currencySigns[currency] ?? suffix?.unit;
   // Neither is a year, nor the "one" of "no one".
-  if (!unit && (year.test(written) || (size <= 12 && !/\d/.test(written)))) return undefined;
+  if (!unit && (year.test(written) || (size <= FEW && !/\d/.test(written)))) return undefined;
   const mark = sign ?? innerSign;
   // A speaker may make 3 points, but not 36.
-  const isPlain = !unit || (unit === 'points' && size <= 12) || (unit === 'multiple' && !/\d/.test(written));
+  const isPlain = !unit || (unit === 'points' && size <= FEW) || (unit === 'multiple' && !/\d/.test(written));
   return {
     start: match.index,
     end: end + (suffix?.length ?? 0),

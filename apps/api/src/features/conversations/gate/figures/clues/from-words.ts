@@ -1,6 +1,7 @@
 import { both, hash, type Feature } from '../../learned/feature';
 import type { Clue } from '../../learned/score';
 import * as role from '../../words/roles';
+import { FEW } from '../read-figures';
 import { aspects, unlistedWords, type Reading } from '../readings';
 import { isSupposed, shows, wordsFrom, type Claim } from '../sentence';
 import { meaningOf, shape, stem, unitOf } from './features';
@@ -68,7 +69,7 @@ const traits: Clue<Reading>['bearing'][] = [
 /** The words around a figure teach what the word lists lack. */
 export function fromWords(claim: Claim, frame: Feature[]): Clue<Reading>[] {
   const { figure } = claim;
-  const size = figure.rough ? 'rough' : figure.doubtful && figure.size <= 12 ? 'small' : 'any';
+  const size = figure.rough ? 'rough' : figure.doubtful && figure.size <= FEW ? 'small' : 'any';
   const features = [hash(unitOf(figure)), hash(size)].concat(frame, contextOf(claim));
   return [
     ...traits.map((bearing) => ({ features, bearing })),
