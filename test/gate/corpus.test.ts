@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
-import { createJudge, oneInFive, readSamples } from './training/corpus';
+import { createJudge, readSamples } from './training/corpus';
 import { fingerprint, fingerprintFile } from './training/train';
 
 const samples = readSamples('corpus');
 const judge = createJudge();
-const judged = oneInFive(samples).map((sample) => ({ ...sample, ...judge(sample) }));
+const judged = samples.map((sample) => ({ ...sample, ...judge(sample) }));
 const labelled = (label: string) => judged.filter((sample) => sample.label === label);
 const shareShown = (results: { text: string }[]) =>
   results.filter(({ text }) => text).length / results.length;

@@ -62,8 +62,6 @@ export function readSamples(folder: 'corpus' | 'held-out'): Sample[] {
     );
 }
 
-export const oneInFive = (samples: Sample[]) => samples.filter((_, index) => index % 5 === 0);
-
 /** Checks samples with one gate for each sheet and language, since making a gate costs more than a check. */
 export function createJudge(weights?: Weights) {
   const gates = { ko: new Map<FactSheet, Gate>(), en: new Map<FactSheet, Gate>() };

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { oneInFive, type Sample } from './corpus';
+import type { Sample } from './corpus';
 import { fit } from './fit';
 import {
   estranged,
@@ -59,7 +59,7 @@ export function fingerprint(samples: Sample[]) {
   for (const file of [weightsFile, new URL('fit.ts', import.meta.url)])
     hash.update(readFileSync(file, 'utf8').replaceAll('\r', ''));
   for (const { label, sentence, wrong } of samples) hash.update(JSON.stringify([label, sentence, wrong]));
-  for (const { lessons, schedule } of courses(oneInFive(samples))) {
+  for (const { lessons, schedule } of courses(samples.filter((_, index) => index % 5 === 0))) {
     hash.update(JSON.stringify(schedule));
     for (const { answers, clues, right, margin } of lessons) {
       const bearings = clues.map(({ features, bearing }) => [features.length, answers.map(bearing)]);

@@ -105,7 +105,9 @@ export function readFigures(folded: string): Figure[] {
   const text = folded
     .replace(anyAmount, (words: string, start: number) => {
       const { size, unit } = amounts.find(({ pattern }) => matchAt(pattern, folded, start)) ?? { size: 0 };
-      figures.push({ start, end: start + words.length, size, step: 0.1, unit, doubtful: true, rough: true });
+      // "Half right" is a figure of speech, but a fraction too fine to have a size here never is.
+      const doubtful = !Number.isNaN(size);
+      figures.push({ start, end: start + words.length, size, step: 0.1, unit, doubtful, rough: true });
       return blank(words);
     })
     .replace(numberedName, blank)

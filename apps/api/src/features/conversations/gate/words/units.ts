@@ -68,6 +68,8 @@ export const numberedNames: Phrases = [
 /** Amounts without a number, as the percentage or multiple that they stand for. */
 export const amountWords: [size: number, unit: WrittenUnit, words: string][] = [
   [50, 'percent', '절반|반 토막|half!{ a year|-year| year}|halved'],
+  // Matches no fact, and keeps 35분의 3 from being read as 5분의 3.
+  [NaN, 'percent', `${digit}{3|4|5}분의 ${digit}`],
   [100 / 3, 'percent', '{3|삼}분의 {1|일}|{a|one}{ |-}third!{ quarter|-quarter}'],
   [200 / 3, 'percent', '{3|삼}분의 {2|이}|two{ |-}thirds'],
   [25, 'percent', '{4|사}분의 {1|일}|{a|one}{ |-}quarter!{!{ of}}'],
